@@ -1,0 +1,18 @@
+export * from './geo/outline';
+export * from './geo/position';
+export * from './geo/tiles';
+export * from './limits';
+export * from './mapPackage/heights';
+export * from './mapPackage/manifest';
+export * from './mapPackage/openPackage';
+export * from './mapPackage/PackageError';
+export * from './mapPackage/parts';
+export * from './mapPackage/places';
+export type { RandomAccess } from './mapPackage/zipDirectory';
+export { splitPart, ZIP_HEADER_BYTES } from './mapPackage/zipEntries';
+export * from './records';
+export * from './wire/account';
+export * from './wire/errors';
+export * from './wire/maps';
+export * from './wire/places';
+export * from './wire/sync';

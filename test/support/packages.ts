@@ -1,0 +1,68 @@
+import {
+    type Bbox,
+    type PackageFile,
+    PREVIEW_FILE,
+    type SheetManifest,
+    THUMBNAIL_FILE,
+    tileFile,
+    tilesIn,
+} from '@hachure/core';
+import { intoParts, writePackage } from '@hachure/mapmaker';
+import { createCipheriv, createHash } from 'node:crypto';
+
+/** Bytes that look random, and are the same for the same seed. */
+export function noise(seed: string, lengthBytes: number): Buffer {
+    const key = createHash('sha256').update(seed).digest();
+    return createCipheriv('aes-256-ctr', key, Buffer.alloc(16)).update(Buffer.alloc(lengthBytes));
+}
+
+export interface SheetRecipe extends Partial<Omit<SheetManifest, 'parts'>> {
+    tileBytes?: number;
+    /** Files whose contents differ from one edition to the next. */
+    revised?: (name: string) => boolean;
+    leftOut?: (name: string) => boolean;
+}
+
+/** Writes a real package whose tiles are noise, for checks that never draw it. */
+export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
+    const { tileBytes = 300, revised, leftOut, ...described } = recipe;
+    const bbox: Bbox = described.bbox ?? [-3.3, 54.4, -3.15, 54.48];
+    const [west, south, east, north] = bbox;
+    const sheet: Omit<SheetManifest, 'format' | 'parts' | 'size_bytes'> = {
+        kind: 'sheet',
+        id: 'gb.25k.test',
+        name: 'Test Fells',
+        code: 'NY99',
+        country: 'GB',
+        scale: 25000,
+        version: 1,
+        bbox,
+        outline: [
+            [west, south],
+            [east, south],
+            [east, north],
+            [west, north],
+        ],
+        min_zoom: 10,
+        max_zoom: 14,
+        tile_size_px: 512,
+        attribution: 'Generated for tests',
+        landmarks: [],
+        ...described,
+    };
+    const zooms = Array.from(
+        { length: sheet.max_zoom - sheet.min_zoom + 1 },
+        (_, i) => sheet.min_zoom + i,
+    );
+    const tiles = zooms.flatMap((zoom) => tilesIn(bbox, zoom).map(tileFile));
+    const names = [PREVIEW_FILE, THUMBNAIL_FILE, ...tiles].filter((name) => !leftOut?.(name));
+    const file = (name: string): PackageFile => ({
+        name,
+        bytes: noise(`${sheet.id} ${name} ${revised?.(name) ? sheet.version : ''}`, tileBytes),
+    });
+    function* parts() {
+        for (const part of intoParts(names, (name) => name)) yield part.map(file);
+    }
+    const manifest = (await writePackage(path, sheet, parts())) as SheetManifest;
+    return { path, manifest, names, file };
+}
