@@ -1,6 +1,13 @@
 export * from './geo/outline';
 export * from './geo/position';
 export * from './geo/tiles';
+export * from './grids/classifyQuery';
+export * from './grids/greatBritain';
+export * from './grids/kilometreGrid';
+export { toLatLon } from './grids/latLon';
+export { type GridFigures, toNationalGrid } from './grids/nationalGrid';
+export { parseReference } from './grids/parseReference';
+export { toUtm } from './grids/utm';
 export * from './limits';
 export * from './mapPackage/heights';
 export * from './mapPackage/manifest';

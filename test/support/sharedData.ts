@@ -1,0 +1,28 @@
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+
+/** The folder that holds `geodata/` and `reference/`: other people's data, which is not committed. */
+const DATA_DIR = process.env.HACHURE_DATA_DIR;
+
+export function dataPath(...parts: string[]): string {
+    if (!DATA_DIR) throw new Error('Call dataPath inside describeWithData.');
+    return join(DATA_DIR, ...parts);
+}
+
+/** `describe`, for specs that read `dataPath`. Without the data, `specs` is never called. */
+export function describeWithData(title: string, specs: () => void): void {
+    if (DATA_DIR) describe(title, specs);
+    else skip(title, 'HACHURE_DATA_DIR is not set');
+}
+
+/** `describe`, for specs that run another program, such as gpsbabel. */
+export function describeWithProgram(program: string, title: string, specs: () => void): void {
+    if (spawnSync(program, ['--version']).error) skip(title, `${program} is not installed`);
+    else describe(title, specs);
+}
+
+function skip(title: string, reason: string): void {
+    // Jest only counts what it skips, unless it is asked to be verbose.
+    process.stderr.write(`Skipped "${title}": ${reason}.\n`);
+    it.skip(`${title} (${reason})`, () => {});
+}
