@@ -1,4 +1,10 @@
-import type { Position } from './position';
+import {
+    distanceM,
+    EARTH_RADIUS_M,
+    type Position,
+    positionBetween,
+    RADIANS_PER_DEG,
+} from './position';
 
 export type Bbox = [minLon: number, minLat: number, maxLon: number, maxLat: number];
 
@@ -39,4 +45,42 @@ export function outlineContains(outline: Outline, { lat, lon }: Position): boole
         from = to;
     }
     return inside;
+}
+
+/** How far a position lies outside a box; 0 inside it. */
+export function gapM([west, south, east, north]: Bbox, at: Position): number {
+    const lat = Math.min(north, Math.max(south, at.lat));
+    return distanceM(at, { lat, lon: Math.min(east, Math.max(west, at.lon)) });
+}
+
+export function cornersOf(outline: Outline): Position[] {
+    return outline.map(([lon, lat]) => ({ lat, lon }));
+}
+
+export function areaKm2(outline: Outline): number {
+    let sum = 0;
+    let from = outline[outline.length - 1]!;
+    for (const to of outline) {
+        sum +=
+            (to[0] - from[0]) *
+            (Math.sin(from[1] * RADIANS_PER_DEG) + Math.sin(to[1] * RADIANS_PER_DEG));
+        from = to;
+    }
+    return (Math.abs(sum) / 2) * RADIANS_PER_DEG * (EARTH_RADIUS_M / 1000) ** 2;
+}
+
+/** Whether two sheets share ground, share an edge, or neither. A corner alone is not a join. */
+export function relateOutlines(a: Outline, b: Outline): 'overlaps' | 'joins' | null {
+    // Probes along one outline's edges, moved a little towards its middle or away from it.
+    const reaches = (from: Outline, into: Outline, stretch: number) => {
+        const middle = centreOf(bboxOf(from));
+        return cornersOf(from).some((corner, index, corners) =>
+            [0.1, 0.5, 0.9].some((share) => {
+                const onEdge = positionBetween(corner, corners.at(index - 1)!, share);
+                return outlineContains(into, positionBetween(middle, onEdge, stretch));
+            }),
+        );
+    };
+    if (reaches(a, b, 0.98) || reaches(b, a, 0.98)) return 'overlaps';
+    return reaches(a, b, 1.02) || reaches(b, a, 1.02) ? 'joins' : null;
 }
