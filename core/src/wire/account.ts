@@ -21,6 +21,17 @@ export const newPasswordRule = z
     .min(PASSWORD_MIN_CHARS, `Use at least ${PASSWORD_MIN_CHARS} characters`)
     .refine((text) => strToU8(text).length <= PASSWORD_MAX_BYTES, 'That password is too long');
 
+export const RESET_CODE_DIGITS = 8;
+export const RESET_CODE_LIFE_MIN = 15;
+
+export const resetCodeRule = z
+    .string('Enter the code from the e-mail')
+    .overwrite((text) => text.replace(/\s/g, ''))
+    .regex(
+        new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`),
+        `Enter the ${RESET_CODE_DIGITS}-digit code from the e-mail`,
+    );
+
 export interface Credentials {
     email: string;
     password: string;

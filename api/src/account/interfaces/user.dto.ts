@@ -1,0 +1,23 @@
+import type { User } from '@hachure/core';
+import { z } from 'zod';
+import { component } from '../../http/openApi';
+import type { UserEntity } from './user.entity';
+
+export const userSchema = component<User>(
+    'User',
+    z.object({
+        id: z.guid(),
+        email: z.string(),
+        created_at: z.iso.datetime(),
+        deletion_requested_at: z.iso.datetime().nullable(),
+    }),
+);
+
+export function toUser(user: UserEntity): User {
+    return {
+        id: user.id,
+        email: user.email,
+        created_at: user.created_at.toISOString(),
+        deletion_requested_at: user.deletion_requested_at?.toISOString() ?? null,
+    };
+}

@@ -1,0 +1,33 @@
+import {
+    type CallHandler,
+    type ExecutionContext,
+    type NestInterceptor,
+    PayloadTooLargeException,
+} from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { json, type Request } from 'express';
+import { promisify } from 'node:util';
+import { Refusal } from './Refusal';
+
+const USUAL_LIMIT_BYTES = 64_000;
+
+export const BodyLimitBytes = Reflector.createDecorator<number>();
+
+/** Reads the body only once the guards have passed, so a stranger cannot make us hold a large one. */
+export class JsonBodyInterceptor implements NestInterceptor {
+    async intercept(context: ExecutionContext, next: CallHandler) {
+        await readJsonBody(context);
+        return next.handle();
+    }
+}
+
+/** Harmless to call twice. */
+export async function readJsonBody(context: ExecutionContext): Promise<Record<string, unknown>> {
+    const request = context.switchToHttp().getRequest<Request>();
+    const limit = new Reflector().get(BodyLimitBytes, context.getHandler()) ?? USUAL_LIMIT_BYTES;
+    // Express would take in the whole of an oversized body before refusing it.
+    if (Number(request.get('Content-Length')) > limit) throw new PayloadTooLargeException();
+    await promisify(json({ limit }))(request, request.res!);
+    if (Array.isArray(request.body)) throw new Refusal('invalid', 'Send a JSON object.', {});
+    return (request.body ??= {});
+}

@@ -1,0 +1,36 @@
+import { applyDecorators, ValidationPipe } from '@nestjs/common';
+import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
+import { Transform } from 'class-transformer';
+import { ValidateBy } from 'class-validator';
+import { z } from 'zod';
+import { Refusal } from './Refusal';
+
+/** Tidies, checks and documents a DTO's field by one rule, which the app's forms can share. */
+export function Follows(rule: z.ZodType): PropertyDecorator {
+    return applyDecorators(
+        Transform(({ value }) => rule.safeParse(value).data ?? value),
+        ValidateBy({
+            name: 'follows',
+            validator: {
+                validate: (value) => rule.safeParse(value).success,
+                defaultMessage: (field) => rule.safeParse(field?.value).error!.issues[0]!.message,
+            },
+        }),
+        ApiProperty({
+            ...z.toJSONSchema(rule, { target: 'openapi-3.0' }),
+            required: !rule.safeParse(undefined).success,
+        } as ApiPropertyOptions),
+    );
+}
+
+export const validationPipe = new ValidationPipe({
+    transform: true,
+    whitelist: true,
+    exceptionFactory(errors) {
+        const faults = errors.map(
+            ({ property, constraints }) =>
+                [property, constraints?.follows ?? 'The request could not be understood.'] as const,
+        );
+        return new Refusal('invalid', faults[0]![1], Object.fromEntries(faults));
+    },
+});

@@ -1,0 +1,15 @@
+import { Column, Entity, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
+import { UserEntity } from '../../account/interfaces/user.entity';
+
+@Entity('sessions')
+export class SessionEntity {
+    @PrimaryColumn('text')
+    token_hash!: string;
+
+    @Column('uuid')
+    user_id!: string;
+
+    @ManyToOne(() => UserEntity)
+    @JoinColumn({ name: 'user_id' })
+    user!: UserEntity;
+}
