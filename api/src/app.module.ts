@@ -1,0 +1,30 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { ScheduleModule } from '@nestjs/schedule';
+import { AccountModule } from './account/account.module';
+import { AuthModule } from './auth/auth.module';
+import { Settings, StorageSettings } from './config/settings';
+import { DatabaseModule } from './database/database.module';
+import { EntitlementModule } from './entitlement/entitlement.module';
+import { HealthController } from './health/health.controller';
+import { MapModule } from './map/map.module';
+import { PurchaseModule } from './purchase/purchase.module';
+
+@Module({
+    imports: [
+        DatabaseModule,
+        ScheduleModule.forRoot(),
+        AccountModule,
+        AuthModule,
+        EntitlementModule,
+        MapModule,
+        PurchaseModule,
+    ],
+    controllers: [HealthController],
+})
+export class AppModule {
+    static forRoot(settings: Settings): DynamicModule {
+        const tokens = [Settings, StorageSettings];
+        const providers = tokens.map((provide) => ({ provide, useValue: settings }));
+        return { module: AppModule, global: true, providers, exports: tokens };
+    }
+}

@@ -1,0 +1,35 @@
+import type { Entitlement } from '@hachure/core';
+import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { Repository } from 'typeorm';
+import { Refusal } from '../http/Refusal';
+import { CatalogueService } from '../map/catalogue.service';
+import { toEntitlement } from './interfaces/entitlement.dto';
+import { EntitlementEntity, type Holding } from './interfaces/entitlement.entity';
+
+/** Says who owns what. `LedgerService` changes it. */
+@Injectable()
+export class EntitlementService {
+    constructor(
+        @InjectRepository(EntitlementEntity)
+        private readonly entitlements: Repository<EntitlementEntity>,
+        private readonly catalogue: CatalogueService,
+    ) {}
+
+    async list(where: Holding | Pick<Holding, 'user_id'>): Promise<Entitlement[]> {
+        const found = await this.entitlements.find({
+            where,
+            relations: { product: true },
+            order: { granted_at: 'ASC', product_id: 'ASC' },
+        });
+        return found.map(toEntitlement);
+    }
+
+    async require(holding: Holding): Promise<Entitlement> {
+        const [entitlement] = await this.list(holding);
+        if (entitlement) return entitlement;
+        // A map that does not exist is refused as that.
+        await this.catalogue.find(holding.product_id);
+        throw new Refusal('not_owned', 'This map is not on your account');
+    }
+}

@@ -1,0 +1,102 @@
+import { Injectable } from '@nestjs/common';
+import { isUUID } from 'class-validator';
+import { DataSource, type EntityManager } from 'typeorm';
+import { UserEntity } from '../account/interfaces/user.entity';
+import { takeTurn } from '../database/takeTurn';
+import { Refusal } from '../http/Refusal';
+import { EntitlementEntity, type Holding } from './interfaces/entitlement.entity';
+import { PurchaseEntity, type PurchaseKey, type Sale } from './interfaces/purchase.entity';
+
+const revoked = () => new Refusal('receipt_refused', 'This purchase was refunded or revoked.');
+
+/** Dates decide, since a store may keep a transaction's id when it is bought again after a refund. */
+function stands({ purchased_at, revoked_at }: Partial<PurchaseEntity>): boolean {
+    return !revoked_at || (!!purchased_at && purchased_at > revoked_at);
+}
+
+function later(known: Date | null | undefined, heard: Date): Date {
+    return known && known > heard ? known : heard;
+}
+
+/** Every change of ownership. A map is owned while it is a gift or some purchase of it stands. */
+@Injectable()
+export class LedgerService {
+    constructor(private readonly database: DataSource) {}
+
+    /** Harmless to repeat. */
+    async recordSale(user_id: string, sale: Sale): Promise<void> {
+        if (sale.revokedAt) {
+            await this.recordRefund(sale.key, sale.revokedAt);
+            throw revoked();
+        }
+        await this.amend(sale.key, async (known, manager) => {
+            if (!stands({ ...known, purchased_at: sale.purchasedAt })) throw revoked();
+            const holderId = (known && stands(known) && known.user_id) || sale.buyerId;
+            const isAnother = holderId !== user_id && isUUID(holderId);
+            if (isAnother && (await manager.existsBy(UserEntity, { id: holderId }))) {
+                throw new Refusal(
+                    'receipt_held',
+                    'This purchase belongs to another Hachure account. Sign in to that one to use it.',
+                );
+            }
+            const purchased_at = later(known?.purchased_at, sale.purchasedAt);
+            return { user_id, product_id: sale.productId, purchased_at };
+        });
+    }
+
+    recordRefund(key: PurchaseKey, at: Date): Promise<void> {
+        return this.amend(key, async (known) => ({ revoked_at: later(known?.revoked_at, at) }));
+    }
+
+    reverseRefund(key: PurchaseKey): Promise<void> {
+        return this.amend(key, async () => ({ revoked_at: null }));
+    }
+
+    async give(holding: Holding): Promise<void> {
+        await this.inTurn((manager) =>
+            manager.upsert(EntitlementEntity, { ...holding, gift: true }, [
+                'user_id',
+                'product_id',
+            ]),
+        );
+    }
+
+    /** Revokes the purchases too, or Restore would bring it back. Says whether it was owned. */
+    takeAway(holding: Holding): Promise<boolean> {
+        return this.inTurn(async (manager) => {
+            await manager.update(PurchaseEntity, holding, {
+                revoked_at: () => 'greatest(now(), purchased_at)',
+            });
+            return (await manager.delete(EntitlementEntity, holding)).affected === 1;
+        });
+    }
+
+    /** Changes a purchase, and brings its holder's entitlement into line. */
+    private amend(
+        key: PurchaseKey,
+        change: (
+            known: PurchaseEntity | null,
+            manager: EntityManager,
+        ) => Promise<Partial<PurchaseEntity>>,
+    ): Promise<void> {
+        return this.inTurn(async (manager) => {
+            const known = await manager.findOneBy(PurchaseEntity, key);
+            const purchase = { ...known, ...key, ...(await change(known, manager)) };
+            const { user_id, product_id } = await manager.save(PurchaseEntity, purchase);
+            if (!user_id || !product_id) return;
+
+            const holding = { user_id, product_id };
+            const isPaidFor = (await manager.findBy(PurchaseEntity, holding)).some(stands);
+            if (isPaidFor) await manager.save(EntitlementEntity, holding);
+            else await manager.delete(EntitlementEntity, { ...holding, gift: false });
+        });
+    }
+
+    /** One change at a time, so that a refund and a receipt cannot pass each other. Each is brief. */
+    private inTurn<Result>(work: (manager: EntityManager) => Promise<Result>): Promise<Result> {
+        return this.database.transaction(async (manager) => {
+            await takeTurn(manager, 'ledger');
+            return work(manager);
+        });
+    }
+}

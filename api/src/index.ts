@@ -1,0 +1,3 @@
+export type { GooglePlaySettings, Settings } from './config/settings';
+export { type BackOffice, openBackOffice } from './operator/backOffice';
+export { type RunningServer, startServer } from './server';

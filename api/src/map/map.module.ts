@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { CatalogueService } from './catalogue.service';
+import { ProductEntity } from './interfaces/product.entity';
+import { PublisherService } from './publisher.service';
+import { ShelfService } from './shelf.service';
+import { ShopController } from './shop.controller';
+
+@Module({
+    imports: [TypeOrmModule.forFeature([ProductEntity])],
+    controllers: [ShopController],
+    providers: [CatalogueService, PublisherService, ShelfService],
+    exports: [CatalogueService, ShelfService],
+})
+export class MapModule {}

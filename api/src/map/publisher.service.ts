@@ -1,0 +1,47 @@
+import { type MapProduct, type Price, sheetOf } from '@hachure/core';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { takeTurn } from '../database/takeTurn';
+import { toProduct } from './interfaces/product.dto';
+import { ProductEntity } from './interfaces/product.entity';
+import { ShelfService } from './shelf.service';
+
+@Injectable()
+export class PublisherService {
+    constructor(
+        private readonly database: DataSource,
+        private readonly shelf: ShelfService,
+    ) {}
+
+    /** Publishes a sheet or its next edition, which keeps the price unless one is given. */
+    publish(zipPath: string, newPrice?: Price): Promise<MapProduct> {
+        return this.shelf.receive(zipPath, (manifest, shelve) =>
+            this.database.transaction(async (manager) => {
+                const { id, version } = manifest;
+                await takeTurn(manager, `publish ${id}`);
+                const current = await manager.findOneBy(ProductEntity, { id });
+                if (current && current.version >= version) {
+                    throw new Error(
+                        `${id} is already at edition ${current.version}, and this package is ` +
+                            `edition ${version}. A new edition needs a higher number.`,
+                    );
+                }
+                const price = newPrice ?? (current && toProduct(current).price);
+                if (!price) throw new Error(`${id} is new, so it needs a price.`);
+
+                const product = await manager.save(ProductEntity, {
+                    id,
+                    version,
+                    sheet: sheetOf(manifest),
+                    price_minor: price.amount_minor,
+                    currency: price.currency,
+                    for_sale: current?.for_sale ?? true,
+                });
+                await shelve();
+                // The edition being replaced stays, for downloads that have already begun.
+                if (current) await this.shelf.discardBefore(current);
+                return toProduct(product);
+            }),
+        );
+    }
+}

@@ -1,0 +1,4 @@
+import { Accounts1799300000000 } from './1799300000000-Accounts';
+import { Maps1799300001000 } from './1799300001000-Maps';
+
+export const migrations = [Accounts1799300000000, Maps1799300001000];

@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { EntitlementModule } from '../entitlement/entitlement.module';
+import { MapModule } from '../map/map.module';
+import { SessionModule } from '../session/session.module';
+import { PurchaseController } from './purchase.controller';
+import { PurchaseService } from './purchase.service';
+import { AppStoreService } from './stores/appStore.service';
+import { GooglePlayService } from './stores/googlePlay.service';
+
+@Module({
+    imports: [EntitlementModule, MapModule, SessionModule],
+    controllers: [PurchaseController],
+    providers: [AppStoreService, GooglePlayService, PurchaseService],
+})
+export class PurchaseModule {}

@@ -1,0 +1,65 @@
+import type { Receipt } from '@hachure/core';
+import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
+import { Settings } from '../../config/settings';
+import type { Sale } from '../../entitlement/interfaces/purchase.entity';
+import { openAppleSigned } from './appleSignature';
+import { refuseReceipt, storeUnavailable } from './refusals';
+
+const signedTransaction = z.object({
+    bundleId: z.string(),
+    environment: z.string(),
+    productId: z.string(),
+    type: z.string(),
+    originalTransactionId: z.string(),
+    purchaseDate: z.coerce.date(),
+    revocationDate: z.coerce.date().nullish(),
+    appAccountToken: z.string().toLowerCase().optional(),
+});
+
+const signedNotification = z.object({
+    notificationType: z.string(),
+    data: z.object({ signedTransactionInfo: z.string().optional() }).optional(),
+});
+
+/** Reads StoreKit 2 transactions and version 2 notifications. Neither needs a call to Apple. */
+@Injectable()
+export class AppStoreService {
+    constructor(private readonly settings: Settings) {}
+
+    async verify({ proof, product_id }: Receipt): Promise<Sale> {
+        const sale = await this.readTransaction(proof);
+        if (sale.productId !== product_id) throw refuseReceipt('wrong_product');
+        return sale;
+    }
+
+    async readNotification(jws: string): Promise<{ type: string; sale?: Sale }> {
+        const { notificationType: type, data } = await this.open(jws, signedNotification);
+        const signed = data?.signedTransactionInfo;
+        return { type, sale: signed ? await this.readTransaction(signed) : undefined };
+    }
+
+    private async readTransaction(jws: string): Promise<Sale> {
+        const { appStore, acceptTestPurchases } = this.settings;
+        const transaction = await this.open(jws, signedTransaction);
+        const environments = acceptTestPurchases ? ['Production', 'Sandbox'] : ['Production'];
+        if (transaction.bundleId !== appStore?.bundleId) throw refuseReceipt('wrong_app');
+        if (!environments.includes(transaction.environment)) throw refuseReceipt('test_purchase');
+        if (transaction.type !== 'Non-Consumable') throw refuseReceipt('wrong_product');
+        return {
+            key: { store: 'apple', transaction_id: transaction.originalTransactionId },
+            productId: transaction.productId,
+            purchasedAt: transaction.purchaseDate,
+            revokedAt: transaction.revocationDate ?? null,
+            buyerId: transaction.appAccountToken,
+        };
+    }
+
+    private async open<Payload>(jws: string, shape: z.ZodType<Payload>): Promise<Payload> {
+        const { appStore } = this.settings;
+        if (!appStore) throw storeUnavailable('App Store');
+        const payload = shape.safeParse(await openAppleSigned(jws, appStore.rootFingerprint));
+        if (!payload.success) throw refuseReceipt('forged');
+        return payload.data;
+    }
+}

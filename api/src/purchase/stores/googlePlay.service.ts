@@ -1,0 +1,114 @@
+import type { Receipt } from '@hachure/core';
+import { Injectable, Logger } from '@nestjs/common';
+import { hash } from 'node:crypto';
+import { z } from 'zod';
+import { Settings } from '../../config/settings';
+import type { PurchaseKey, Sale } from '../../entitlement/interfaces/purchase.entity';
+import { Refusal } from '../../http/Refusal';
+import { PlayClient, PlayFault } from './PlayClient';
+import { refuseReceipt, storeUnavailable } from './refusals';
+
+const STATE = { bought: 0, cancelled: 1, pending: 2 } as const;
+const TEST_PURCHASE = 0;
+const UNACKNOWLEDGED = 0;
+const TOKEN_PATTERN = /^\w[\w.-]*$/;
+
+/** Only these condemn the receipt. Any other fault may be our own set-up, and must lose no sale. */
+const VERDICTS: Record<string, Parameters<typeof refuseReceipt>[0]> = {
+    invalid: 'forged',
+    purchaseTokenNotFound: 'forged',
+    purchaseTokenNoLongerValid: 'forged',
+    purchaseTokenDoesNotMatchPackageName: 'wrong_app',
+    purchaseTokenDoesNotMatchProductId: 'wrong_product',
+};
+
+const millis = z.coerce.number().pipe(z.coerce.date());
+
+const productPurchase = z.object({
+    purchaseState: z.enum(STATE),
+    purchaseTimeMillis: millis.optional(),
+    purchaseType: z.number().optional(),
+    acknowledgementState: z.number().default(UNACKNOWLEDGED),
+    productId: z.string().optional(),
+    obfuscatedExternalAccountId: z.string().optional(),
+});
+
+const voidedPage = z.object({
+    voidedPurchases: z
+        .array(z.object({ purchaseToken: z.string(), voidedTimeMillis: millis }))
+        .default([]),
+    tokenPagination: z.object({ nextPageToken: z.string().optional() }).optional(),
+});
+
+/** A token has no stated greatest length, and an index does. */
+function keyOf(purchaseToken: string): PurchaseKey {
+    return { store: 'google', transaction_id: hash('sha256', purchaseToken) };
+}
+
+@Injectable()
+export class GooglePlayService {
+    private readonly logger = new Logger(GooglePlayService.name);
+    private readonly client?: PlayClient;
+
+    constructor(private readonly settings: Settings) {
+        this.client = settings.googlePlay && new PlayClient(settings.googlePlay);
+    }
+
+    async verify(receipt: Receipt): Promise<Sale> {
+        if (!this.client) throw storeUnavailable('Google Play');
+        try {
+            return await this.confirm(this.client, receipt);
+        } catch (error) {
+            if (error instanceof Refusal) throw error;
+            const verdict = error instanceof PlayFault && VERDICTS[error.reason];
+            if (verdict) throw refuseReceipt(verdict);
+            this.logger.warn(String(error));
+            throw storeUnavailable('Google Play');
+        }
+    }
+
+    /** Refunds and chargebacks of the last 30 days, which is as far back as Google keeps them. */
+    async *refunds(): AsyncGenerator<{ key: PurchaseKey; at: Date }> {
+        if (!this.client) return;
+        let token: string | undefined;
+        do {
+            const query = new URLSearchParams(token ? { token } : {});
+            const page = voidedPage.parse(
+                await this.client.call('GET', `voidedpurchases?${query}`),
+            );
+            for (const { purchaseToken, voidedTimeMillis } of page.voidedPurchases) {
+                yield { key: keyOf(purchaseToken), at: voidedTimeMillis };
+            }
+            token = page.tokenPagination?.nextPageToken;
+        } while (token);
+    }
+
+    private async confirm(client: PlayClient, { product_id, proof }: Receipt): Promise<Sale> {
+        if (!TOKEN_PATTERN.test(proof)) throw refuseReceipt('forged');
+        const path = `products/${product_id}/tokens/${proof}`;
+        const purchase = productPurchase.parse(await client.call('GET', path));
+        const { purchaseState: state, productId = product_id } = purchase;
+
+        if (productId !== product_id) throw refuseReceipt('wrong_product');
+        if (purchase.purchaseType === TEST_PURCHASE && !this.settings.acceptTestPurchases) {
+            throw refuseReceipt('test_purchase');
+        }
+        if (state === STATE.pending) {
+            throw new Refusal('purchase_pending', 'Google Play is still waiting for the payment.');
+        }
+        // Google refunds whatever is not acknowledged within three days.
+        if (state === STATE.bought && purchase.acknowledgementState === UNACKNOWLEDGED) {
+            await client.call('POST', `${path}:acknowledge`).catch((fault: Error) => {
+                throw new Error(`A purchase could not be acknowledged: ${fault.message}`);
+            });
+        }
+        const purchasedAt = purchase.purchaseTimeMillis ?? new Date(0);
+        return {
+            key: keyOf(proof),
+            productId,
+            purchasedAt,
+            revokedAt: state === STATE.cancelled ? purchasedAt : null,
+            buyerId: purchase.obfuscatedExternalAccountId,
+        };
+    }
+}

@@ -1,0 +1,74 @@
+import { ConsoleLogger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { AddressInfo } from 'node:net';
+import { constants as zlib } from 'node:zlib';
+import { AppModule } from './app.module';
+import type { Settings } from './config/settings';
+import { JsonBodyInterceptor } from './http/jsonBody.interceptor';
+import { serveOpenApi } from './http/openApi';
+import { RefusalFilter } from './http/refusal.filter';
+import { requestLog } from './http/requestLog';
+import { validationPipe } from './http/validation';
+
+/** Longer than proxies keep an idle connection, so that they never reuse one we have closed. */
+const KEEP_ALIVE_MS = 65_000;
+const IDLE_SWEEP_MS = 100;
+
+export interface RunningServer {
+    app: NestExpressApplication;
+    port: number;
+    /** Takes no more requests, and gives those under way this long to finish. */
+    stop(graceMs: number): Promise<void>;
+}
+
+const privateByDefault: RequestHandler = (_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+};
+
+export async function startServer(
+    settings: Settings,
+    ...middleware: RequestHandler[]
+): Promise<RunningServer> {
+    const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(settings), {
+        httpsOptions: settings.tls,
+        bodyParser: false,
+        // A failure to start is the caller's to report.
+        abortOnError: false,
+        logger: false,
+    });
+    app.set('trust proxy', settings.proxyHops).set('etag', false);
+    app.use(requestLog, helmet(), privateByDefault, ...middleware);
+    app.use(compression({ level: zlib.Z_BEST_SPEED }));
+    app.useGlobalInterceptors(new JsonBodyInterceptor());
+    app.useGlobalPipes(validationPipe);
+    app.useGlobalFilters(new RefusalFilter());
+    serveOpenApi(app);
+
+    const server = app.getHttpServer();
+    server.keepAliveTimeout = KEEP_ALIVE_MS;
+    await app.listen(settings.port, settings.host).catch(async (error) => {
+        await app.close();
+        throw error;
+    });
+    app.useLogger(
+        new ConsoleLogger({ logLevels: settings.logLevels, colors: process.stdout.isTTY === true }),
+    );
+
+    return {
+        app,
+        port: (server.address() as AddressInfo).port,
+        async stop(graceMs) {
+            const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
+            const deadline = setTimeout(() => server.closeAllConnections(), graceMs);
+            await new Promise((closed) => server.close(closed));
+            clearInterval(sweep);
+            clearTimeout(deadline);
+            await app.close();
+        },
+    };
+}
