@@ -1,0 +1,68 @@
+import type { BackOffice } from '@hachure/api';
+import express, { type ErrorRequestHandler } from 'express';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { LocalAppStore } from '../../test/stores/appStore';
+import { allowLocalOrigins } from './crossOrigin';
+import { publishNextEdition } from './editions';
+import type { Mailbox } from './mailbox';
+import type { Sample } from './samples';
+import { LOGINS } from './seed/logins';
+
+interface DeskOptions {
+    host: string;
+    port: number;
+    apiUrl: string;
+    office: BackOffice;
+    store: LocalAppStore;
+    mailbox: Mailbox;
+    samples: Sample[];
+}
+
+const explain: ErrorRequestHandler = ({ message }: Error, _request, response, _next) => {
+    response.status(400).json({ message });
+};
+
+/**
+ * Plays everybody but the API for the device panel: the app store, the mailbox, the operator and
+ * the desktop. It is a server of its own so that the API needs no route that production lacks.
+ */
+export async function openDesk({
+    host,
+    port,
+    apiUrl,
+    office,
+    store,
+    mailbox,
+    samples,
+}: DeskOptions) {
+    const desk = express().use(allowLocalOrigins(host), express.json());
+
+    desk.get('/setup', (_request, response) => {
+        response.json({ api_url: apiUrl, logins: LOGINS, samples });
+    });
+    desk.post('/store/receipts', async ({ body }, response) => {
+        response.json(store.sell((await office.catalogue.find(String(body.product_id))).id));
+    });
+    desk.get('/mail', (_request, response) => {
+        response.json(mailbox.newestFirst);
+    });
+    desk.get('/samples/:id', async ({ params }, response) => {
+        const path = office.shelf.pathOf(await office.catalogue.find(params.id), 'package.zip');
+        response.download(path, `${params.id}.zip`, { dotfiles: 'allow' });
+    });
+    desk.post('/editions', async ({ body }, response) => {
+        const { version } = await publishNextEdition(office, String(body.product_id));
+        response.json({ version });
+    });
+
+    const server = desk.use(explain).listen(port, host);
+    await once(server, 'listening');
+    return {
+        url: `http://${host}:${(server.address() as AddressInfo).port}`,
+        async close() {
+            server.close().closeAllConnections();
+            await once(server, 'close');
+        },
+    };
+}

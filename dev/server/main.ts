@@ -1,0 +1,70 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { databaseNameOf, devDatabaseUrl, ensureDatabase } from './database';
+import { LOGINS } from './seed/logins';
+import { type Backend, startBackend } from './startBackend';
+
+const DEV_DIR = join(__dirname, '..');
+const APP_PORT = process.env.DEV_APP_PORT || '8081';
+/** This machine's address on the LAN, for a phone's development build. Otherwise all is loopback. */
+const LAN_HOST = process.env.DEV_HOST || undefined;
+
+function startApp(deskUrl: string) {
+    const reach = LAN_HOST ? '--lan' : '--localhost';
+    const command = [require.resolve('expo/bin/cli'), 'start', '--web', reach, '--port', APP_PORT];
+    return spawn(process.execPath, command, {
+        cwd: DEV_DIR,
+        stdio: ['ignore', 'inherit', 'inherit'],
+        env: {
+            ...process.env,
+            EXPO_PUBLIC_DESK_URL: deskUrl,
+            EXPO_OFFLINE: '1',
+            EXPO_NO_TELEMETRY: '1',
+            EXPO_UNSTABLE_HEADLESS: '1',
+            BROWSER: 'none',
+        },
+    });
+}
+
+function directions({ apiUrl, deskUrl }: Backend): string {
+    const logins = LOGINS.map(
+        ({ email, password, note }) => `  ${email.padEnd(20)} ${password}  ${note}`,
+    );
+    return [
+        `\nOpen Hachure at http://localhost:${APP_PORT}\n`,
+        `  API   ${apiUrl}  (described at /openapi.json)`,
+        `  Desk  ${deskUrl}  (the fake store and the mailbox)\n`,
+        ...logins,
+        '\nCtrl+C stops everything.\n',
+    ].join('\n');
+}
+
+async function main(): Promise<void> {
+    const databaseUrl = devDatabaseUrl();
+    await ensureDatabase(databaseUrl);
+    console.log('Preparing the database, the sample maps and the test logins…');
+    const backend = await startBackend({
+        databaseUrl,
+        dataDir: join(DEV_DIR, '../.data', databaseNameOf(databaseUrl)),
+        samplesDir: join(DEV_DIR, 'maps'),
+        host: LAN_HOST,
+        apiPort: Number(process.env.DEV_API_PORT || 3100),
+        deskPort: Number(process.env.DEV_DESK_PORT || 3101),
+    });
+    console.log(directions(backend));
+
+    const app = startApp(backend.deskUrl);
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => app.kill());
+    const [exitCode] = await once(app, 'exit');
+    await backend.close();
+    process.exitCode = app.killed ? 0 : exitCode;
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+    console.error(`\n${error.message}`);
+    if (error.code === 'EADDRINUSE') {
+        console.error('Stop whatever has that port, or set DEV_API_PORT and DEV_DESK_PORT.');
+    }
+    process.exit(1);
+});

@@ -1,0 +1,43 @@
+import type { BackOffice } from '@hachure/api';
+import type { Price, SheetManifest } from '@hachure/core';
+import { hash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { publishAsEdition, withSheet } from './editions';
+
+export interface Sample {
+    id: string;
+    name: string;
+}
+
+function priceOf({ country, scale }: SheetManifest): Price {
+    if (country === 'FR') return { amount_minor: 249, currency: 'EUR' };
+    return { amount_minor: scale === 50000 ? 299 : 199, currency: 'GBP' };
+}
+
+export function publishAtSamplePrice(office: BackOffice, zipPath: string) {
+    return withSheet(zipPath, (manifest) => office.publisher.publish(zipPath, priceOf(manifest)));
+}
+
+/** Publishes what is new. A sample that was redrawn, or whose copy is gone, becomes a next edition. */
+export async function publishSamples(office: BackOffice, samplesDir: string, dataDir: string) {
+    const files = existsSync(samplesDir) ? await readdir(samplesDir) : [];
+    const published = await office.catalogue.list();
+    const samples: Sample[] = [];
+    for (const file of files.filter((name) => name.endsWith('.zip')).sort()) {
+        const zipPath = join(samplesDir, file);
+        const manifest = await withSheet(zipPath, async (manifest) => manifest);
+        const current = published.find(({ id }) => id === manifest.id);
+        const stamp = hash('sha256', JSON.stringify(manifest));
+        const stampPath = join(dataDir, `${manifest.id}.published`);
+
+        if (!current) await publishAtSamplePrice(office, zipPath);
+        else if (!existsSync(stampPath) || (await readFile(stampPath, 'utf8')) !== stamp) {
+            await publishAsEdition(office, zipPath, current.version + 1);
+        }
+        await writeFile(stampPath, stamp);
+        samples.push({ id: manifest.id, name: manifest.name });
+    }
+    return samples;
+}

@@ -1,0 +1,16 @@
+import type { Settings } from '@hachure/api';
+
+export const LOOPBACK = '127.0.0.1';
+
+/** Plain HTTP, quick hashing, and limits that tests making dozens of accounts will not meet. */
+export const LOCAL_SETTINGS = {
+    host: LOOPBACK,
+    databaseConnections: 8,
+    proxyHops: 0,
+    logLevels: ['warn'],
+    mailFrom: 'Hachure <no-reply@hachure.test>',
+    bcryptCost: 4,
+    triesPerAddress: 100_000,
+    triesPerEmail: 1000,
+    acceptTestPurchases: false,
+} satisfies Partial<Settings>;

@@ -1,0 +1,107 @@
+import { openBackOffice, type RunningServer, type Settings, startServer } from '@hachure/api';
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { allowLocalOrigins } from './crossOrigin';
+import { openDesk } from './desk';
+import { openFakeStore } from './fakeStore';
+import { openMailbox } from './mailbox';
+import { publishAtSamplePrice, publishSamples } from './samples';
+import { seed } from './seed/seed';
+import { LOCAL_SETTINGS, LOOPBACK } from './settings';
+
+export interface BackendOptions {
+    /** Of a database that exists. It is migrated here. */
+    databaseUrl: string;
+    /** Where published maps and the fake store's chain are kept. */
+    dataDir: string;
+    /** A folder of packages to put on sale. None are unless it is given. */
+    samplesDir?: string;
+    host?: string;
+    /** A free port is picked for 0, which is the default. */
+    apiPort?: number;
+    deskPort?: number;
+    settings?: Partial<Settings>;
+}
+
+export type Backend = Awaited<ReturnType<typeof assemble>> & { close(): Promise<void> };
+
+type OnClose = (step: () => Promise<void>) => void;
+
+async function assemble(options: BackendOptions, onClose: OnClose) {
+    const {
+        databaseUrl,
+        dataDir,
+        samplesDir,
+        host = LOOPBACK,
+        apiPort = 0,
+        deskPort = 0,
+    } = options;
+    await mkdir(dataDir, { recursive: true });
+    const store = await openFakeStore(dataDir);
+    const mailbox = await openMailbox();
+    onClose(mailbox.close);
+
+    const settings: Settings = {
+        ...LOCAL_SETTINGS,
+        databaseUrl,
+        mapsDir: join(dataDir, 'maps'),
+        host,
+        port: apiPort,
+        smtp: mailbox.smtp,
+        appStore: store.settings,
+        ...options.settings,
+    };
+    const office = await openBackOffice(settings);
+    onClose(office.close);
+    const samples = samplesDir ? await publishSamples(office, samplesDir, dataDir) : [];
+
+    let api: RunningServer | undefined;
+    async function startApi(): Promise<void> {
+        api ??= await startServer(settings, allowLocalOrigins(host));
+        settings.port = api.port;
+    }
+    /** By default it cuts off whatever is under way, as a lost signal would. */
+    async function stopApi(graceMs = 0): Promise<void> {
+        await api?.stop(graceMs);
+        api = undefined;
+    }
+    await startApi();
+    onClose(stopApi);
+    const apiUrl = `http://${host}:${settings.port}`;
+
+    await seed(office, apiUrl, samples);
+    const desk = await openDesk({ host, port: deskPort, apiUrl, office, store, mailbox, samples });
+    onClose(desk.close);
+
+    return {
+        apiUrl,
+        deskUrl: desk.url,
+        office,
+        store,
+        mailbox,
+        runningApp: () => api!.app,
+        startApi,
+        stopApi,
+        publish: (zipPath: string) => publishAtSamplePrice(office, zipPath),
+        async grant(email: string, productId: string): Promise<void> {
+            await office.ledger.give({
+                user_id: await office.userIdOf(email),
+                product_id: productId,
+            });
+        },
+    };
+}
+
+/** The real API with its stand-ins handed in, the test logins, and the desk beside it. */
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+    const closingSteps: (() => Promise<void>)[] = [];
+    async function close(): Promise<void> {
+        for (const step of closingSteps.splice(0)) await step();
+    }
+    try {
+        return { ...(await assemble(options, (step) => closingSteps.unshift(step))), close };
+    } catch (error) {
+        await close();
+        throw error;
+    }
+}
