@@ -19,10 +19,15 @@ const LABELS_LAST = new RegExp(`^([^A-Z,]+?) ?${LABEL},? ?([^A-Z,]+?) ?${LABEL}$
 const NUMBER = String.raw`(\d{1,3}(?:\.\d+)?|\.\d+)`;
 const ANGLE = new RegExp(`^([-+])? ?${NUMBER}°?(?: ${NUMBER}'?(?: ${NUMBER}"?)?)?$`);
 
+const AMBIGUOUS = [
+    /^[\d ]+$/, // '021 067' may be a grid reference without its letters
+    /^-?\d+,\d+,\d+$/, // '45,6,86' divides in two ways
+    /[\d°'"] - /, // The dash in '45.83 - 6.86' may or may not be a minus
+];
+
 /** Reads tidied text: two angles in degrees, with or without minutes, seconds and compass letters. */
 export function parseLatLon(text: string): Position | null {
-    // '021 067' is a grid reference without its letters, and '45,6,86' could be divided two ways.
-    if (/^[\d ]+$|^-?\d+,\d+,\d+$/.test(text)) return null;
+    if (AMBIGUOUS.some((form) => form.test(text))) return null;
 
     const halves = splitInTwo(withPlainAngles(text));
     if (!halves) return null;
