@@ -1,6 +1,11 @@
 export * from './geo/outline';
 export * from './geo/position';
 export * from './geo/tiles';
+export * from './gpx/contents';
+export * from './gpx/GpxError';
+export { gpxFileName } from './gpx/names';
+export * from './gpx/planImport';
+export * from './gpx/writeGpx';
 export * from './grids/classifyQuery';
 export * from './grids/greatBritain';
 export * from './grids/kilometreGrid';
