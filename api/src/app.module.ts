@@ -8,6 +8,7 @@ import { EntitlementModule } from './entitlement/entitlement.module';
 import { HealthController } from './health/health.controller';
 import { MapModule } from './map/map.module';
 import { PurchaseModule } from './purchase/purchase.module';
+import { SyncModule } from './sync/sync.module';
 
 @Module({
     imports: [
@@ -18,6 +19,7 @@ import { PurchaseModule } from './purchase/purchase.module';
         EntitlementModule,
         MapModule,
         PurchaseModule,
+        SyncModule,
     ],
     controllers: [HealthController],
 })

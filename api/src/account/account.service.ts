@@ -35,7 +35,7 @@ export class AccountService {
     }
 
     /** Everything of a user's goes with the row, except purchases, which are left with no holder. */
-    @Cron(CronExpression.EVERY_HOUR)
+    @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
     async purge(): Promise<void> {
         const due = new Date(Date.now() - PURGE_AFTER_DAYS * DAY_MS);
         await this.users.delete({ deletion_requested_at: LessThan(due) });

@@ -54,7 +54,8 @@ export function Refuses(...codes: ErrorCode[]) {
 
 export function serveOpenApi(app: INestApplication): void {
     const describe = () => {
-        const about = new DocumentBuilder().setTitle('Hachure API').setVersion('1').addBearerAuth();
+        const about = new DocumentBuilder().setTitle('Hachure API').setVersion('1');
+        about.addSecurity('bearer', { type: 'http', scheme: 'bearer' });
         const document = SwaggerModule.createDocument(app, about.build());
         const { schemas } = z.toJSONSchema(components, {
             target: 'openapi-3.0',

@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { SessionModule } from '../session/session.module';
+import { ENTITY_OF } from './interfaces/record.entity';
+import { PullService } from './pull.service';
+import { PushService } from './push.service';
+import { RecordRepository } from './record.repository';
+import { SyncController } from './sync.controller';
+
+@Module({
+    imports: [TypeOrmModule.forFeature(Object.values(ENTITY_OF)), SessionModule],
+    controllers: [SyncController],
+    providers: [PullService, PushService, RecordRepository],
+})
+export class SyncModule {}
