@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { LocalAppStore } from '../../test/stores/appStore';
 import { allowLocalOrigins } from './crossOrigin';
+import { DESKTOP_ACTIONS } from './desktop';
 import { publishNextEdition } from './editions';
 import type { Mailbox } from './mailbox';
 import type { Sample } from './samples';
@@ -54,6 +55,11 @@ export async function openDesk({
     desk.post('/editions', async ({ body }, response) => {
         const { version } = await publishNextEdition(office, String(body.product_id));
         response.json({ version });
+    });
+    desk.post('/desktop/routes', async ({ body }, response) => {
+        const act = DESKTOP_ACTIONS.get(body.action);
+        if (!act) throw new Error('The action is "add" or "edit".');
+        response.json({ name: await act(office, await office.userIdOf(String(body.email))) });
     });
 
     const server = desk.use(explain).listen(port, host);

@@ -1,5 +1,7 @@
 import type { BackOffice } from '@hachure/api';
+import { insertRecord } from '../desktop';
 import type { Sample } from '../samples';
+import { walkerLibrary } from './library';
 import { type Login, LOGINS, WALKER_LOGIN } from './logins';
 
 const WALKER_SHEET = 'gb.25k.ny20';
@@ -22,4 +24,5 @@ export async function seed(office: BackOffice, apiUrl: string, samples: Sample[]
     if (samples.some(({ id }) => id === WALKER_SHEET)) {
         await office.ledger.give({ user_id, product_id: WALKER_SHEET });
     }
+    for (const item of walkerLibrary(Date.now())) await insertRecord(office, user_id, item);
 }
