@@ -3,6 +3,8 @@ const [expoPackages, ...expoRest] = require('jest-expo/jest-preset').transformIg
 // Published only as ES modules, which Jest cannot load untransformed.
 const esModules = [
     'geodesy',
+    'saxen',
+    '@exodus',
     'jose',
     '@mapbox',
     'pbf',
@@ -12,7 +14,15 @@ const esModules = [
     'flatqueue',
     'quick-lru',
 ];
-const appEsModules = ['geodesy', 'immer', 'react-redux', '@reduxjs', '@shopify/flash-list'];
+const appEsModules = [
+    'geodesy',
+    'saxen',
+    '@exodus',
+    'immer',
+    'react-redux',
+    '@reduxjs',
+    '@shopify/flash-list',
+];
 
 const nativeSpecs = ['<rootDir>/app/src/native/**/*.spec.ts', '<rootDir>/app/**/*.spec.tsx'];
 
@@ -36,7 +46,10 @@ module.exports = {
             preset: 'jest-expo',
             testMatch: nativeSpecs,
             resolver: 'react-native-worklets/jest/resolver',
-            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            setupFiles: [
+                'react-native-gesture-handler/jestSetup',
+                '<rootDir>/test/support/nodeTextDecoder.js',
+            ],
             transformIgnorePatterns: [
                 expoPackages.replace('(?!(', `(?!(${appEsModules.join('|')}|`),
                 ...expoRest,

@@ -5,6 +5,7 @@ export * from './gpx/contents';
 export * from './gpx/GpxError';
 export { gpxFileName } from './gpx/names';
 export * from './gpx/planImport';
+export * from './gpx/readGpx';
 export * from './gpx/writeGpx';
 export * from './grids/classifyQuery';
 export * from './grids/greatBritain';
