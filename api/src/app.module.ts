@@ -7,6 +7,7 @@ import { DatabaseModule } from './database/database.module';
 import { EntitlementModule } from './entitlement/entitlement.module';
 import { HealthController } from './health/health.controller';
 import { MapModule } from './map/map.module';
+import { PlaceModule } from './place/place.module';
 import { PurchaseModule } from './purchase/purchase.module';
 import { SyncModule } from './sync/sync.module';
 
@@ -18,6 +19,7 @@ import { SyncModule } from './sync/sync.module';
         AuthModule,
         EntitlementModule,
         MapModule,
+        PlaceModule,
         PurchaseModule,
         SyncModule,
     ],

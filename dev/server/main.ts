@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { databaseNameOf, devDatabaseUrl, ensureDatabase } from './database';
+import { importFoundPlaces } from './places';
 import { LOGINS } from './seed/logins';
 import { type Backend, startBackend } from './startBackend';
 
@@ -43,15 +44,18 @@ function directions({ apiUrl, deskUrl }: Backend): string {
 async function main(): Promise<void> {
     const databaseUrl = devDatabaseUrl();
     await ensureDatabase(databaseUrl);
-    console.log('Preparing the database, the sample maps and the test logins…');
+    console.log('Preparing the database, the sample maps, the gazetteer and the test logins…');
     const backend = await startBackend({
         databaseUrl,
         dataDir: join(DEV_DIR, '../.data', databaseNameOf(databaseUrl)),
         samplesDir: join(DEV_DIR, 'maps'),
+        withPlaces: true,
         host: LAN_HOST,
         apiPort: Number(process.env.DEV_API_PORT || 3100),
         deskPort: Number(process.env.DEV_DESK_PORT || 3101),
     });
+    const openDataDir = process.env.HACHURE_DATA_DIR;
+    if (openDataDir) await importFoundPlaces(backend.office, openDataDir);
     console.log(directions(backend));
 
     const app = startApp(backend.deskUrl);

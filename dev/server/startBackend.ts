@@ -16,6 +16,8 @@ export interface BackendOptions {
     dataDir: string;
     /** A folder of packages to put on sale. None are unless it is given. */
     samplesDir?: string;
+    /** Loads the bundled gazetteer, which takes seconds. Sheets' landmarks are always there. */
+    withPlaces?: boolean;
     host?: string;
     /** A free port is picked for 0, which is the default. */
     apiPort?: number;
@@ -54,6 +56,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
     const office = await openBackOffice(settings);
     onClose(office.close);
     const samples = samplesDir ? await publishSamples(office, samplesDir, dataDir) : [];
+    if (options.withPlaces) await office.gazetteer.loadBundledOnce();
 
     let api: RunningServer | undefined;
     async function startApi(): Promise<void> {

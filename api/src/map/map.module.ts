@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { PlaceModule } from '../place/place.module';
 import { CatalogueService } from './catalogue.service';
 import { ProductEntity } from './interfaces/product.entity';
 import { PublisherService } from './publisher.service';
@@ -7,7 +8,7 @@ import { ShelfService } from './shelf.service';
 import { ShopController } from './shop.controller';
 
 @Module({
-    imports: [TypeOrmModule.forFeature([ProductEntity])],
+    imports: [TypeOrmModule.forFeature([ProductEntity]), PlaceModule],
     controllers: [ShopController],
     providers: [CatalogueService, PublisherService, ShelfService],
     exports: [CatalogueService, ShelfService],

@@ -2,6 +2,8 @@ import { type MapProduct, type Price, sheetOf } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { takeTurn } from '../database/takeTurn';
+import { GazetteerService } from '../place/gazetteer.service';
+import { landmarksOf, landmarkSource } from '../place/sources/landmarks';
 import { toProduct } from './interfaces/product.dto';
 import { ProductEntity } from './interfaces/product.entity';
 import { ShelfService } from './shelf.service';
@@ -11,6 +13,7 @@ export class PublisherService {
     constructor(
         private readonly database: DataSource,
         private readonly shelf: ShelfService,
+        private readonly gazetteer: GazetteerService,
     ) {}
 
     /** Publishes a sheet or its next edition, which keeps the price unless one is given. */
@@ -37,6 +40,8 @@ export class PublisherService {
                     currency: price.currency,
                     for_sale: current?.for_sale ?? true,
                 });
+                await this.gazetteer.clear(manager, landmarkSource(manifest));
+                await this.gazetteer.loadWithin(manager, landmarksOf(manifest));
                 await shelve();
                 // The edition being replaced stays, for downloads that have already begun.
                 if (current) await this.shelf.discardBefore(current);

@@ -13,6 +13,7 @@ import { CatalogueService } from '../map/catalogue.service';
 import { MapModule } from '../map/map.module';
 import { PublisherService } from '../map/publisher.service';
 import { ShelfService } from '../map/shelf.service';
+import { GazetteerService } from '../place/gazetteer.service';
 
 @Module({ imports: [DatabaseModule, AccountModule, EntitlementModule, MapModule] })
 class BackOfficeModule {}
@@ -37,6 +38,7 @@ export async function openBackOffice(settings: StorageSettings) {
         shelf: context.get(ShelfService),
         entitlements: context.get(EntitlementService),
         ledger: context.get(LedgerService),
+        gazetteer: context.get(GazetteerService),
         async userIdOf(email: string): Promise<string> {
             const tidied = emailRule.safeParse(email).data ?? email;
             const user = await context.get(AccountService).findByEmail(tidied);

@@ -1,0 +1,98 @@
+import { distanceM } from '@hachure/core';
+import { importFoundPlaces } from '../../../dev/server/places';
+import { type SpecBackend, startSpecBackend } from '../../../dev/server/specBackend';
+
+const OPEN_DATA_DIR = process.env.HACHURE_DATA_DIR;
+const PIKE = { name: 'Scafell Pike', kind: 'summit', lat: 54.4542, lon: -3.2116 } as const;
+const LAKE = { name: 'Wast Water', kind: 'water', lat: 54.4416, lon: -3.2927 } as const;
+
+let backend: SpecBackend;
+beforeAll(async () => {
+    backend = await startSpecBackend({ withPlaces: true });
+    await backend.publishNoise({ id: 'gb.25k.ny20', landmarks: [PIKE] });
+    await backend.publishNoise({ id: 'gb.50k.ny10', landmarks: [PIKE, LAKE] });
+});
+afterAll(() => backend.close());
+
+const search = async (q: string) =>
+    (await backend.guest.get('/places').query({ q }).expect(200)).body;
+async function expectFirst(q: string, expected: string) {
+    const [{ name, kind, county }] = (await search(q)).places;
+    expect([name, kind, county].join(', ')).toBe(expected);
+}
+
+describe('searching the bundled places', () => {
+    it.each([
+        ['keswick', 'Keswick, town, Cumbria'],
+        ['  KESW ', 'Keswick, town, Cumbria'],
+        ['lon', 'London, city, Greater London'],
+        ['leeds', 'Leeds, city, Leeds'],
+        ['chamonix', 'Chamonix-Mont-Blanc, town, Haute-Savoie'],
+        ['briancon', 'Briançon, town, Hautes-Alpes'],
+        ['St. Etienne', 'Saint-Étienne, city, Loire'],
+        ['bourg st maurice', 'Bourg-Saint-Maurice, town, Savoie'],
+        ['saint albans', 'St Albans, town, Hertfordshire'],
+        ['kings lynn', "King's Lynn, town, Norfolk"],
+        ['King’s Lynn', "King's Lynn, town, Norfolk"],
+        ['newcastle tyne', 'Newcastle upon Tyne, city, Newcastle upon Tyne'],
+        ['newport isle of wight', 'Newport, town, Isle of Wight'],
+        ['Keswick, Lake District', 'Keswick, town, Cumbria'],
+        ['kezwick', 'Keswick, town, Cumbria'],
+        ['fort wiliam', 'Fort William, town, Highland'],
+        ['Yrok', 'York, city, York'],
+        ['edinborough', 'Edinburgh, city, Edinburgh'],
+        ['wastwater', 'Wast Water, water, Cumbria'],
+        ['74400', '74400 Chamonix-Mont-Blanc, postcode, Haute-Savoie'],
+        ['F-74 400 Chamonix', '74400 Chamonix-Mont-Blanc, postcode, Haute-Savoie'],
+    ])('finds for "%s" %s', expectFirst);
+
+    it("places a city's postcode in its own arrondissement", async () => {
+        const { places } = await search('75018');
+        expect(places).toHaveLength(1);
+        expect(distanceM(places[0], { lat: 48.892, lon: 2.345 })).toBeLessThan(1000);
+    });
+
+    it('lists a landmark once, though two sheets have it', async () => {
+        expect(await search('Scafell Pike')).toEqual({
+            places: [{ ...PIKE, county: 'Cumbria' }],
+            caveat: null,
+        });
+    });
+
+    it('forgets a landmark that a new edition drops', async () => {
+        await backend.publishNoise({ id: 'gb.50k.ny10', version: 2 });
+        expect((await search('Wast Water')).places).not.toContainEqual(
+            expect.objectContaining(LAKE),
+        );
+    });
+
+    it('says when it has no British postcodes', async () => {
+        expect(await search('CA12 5JR')).toEqual({ places: [], caveat: 'no_british_postcodes' });
+    });
+
+    it.each(['', '%', '_\\\0', '🥾', 'xqzzyv', '99999'])('finds nothing for %j', async (q) => {
+        expect(await search(q)).toEqual({ places: [], caveat: null });
+    });
+
+    it.each(['', `?q=${'a'.repeat(101)}`, '?q=a&q=b'])(
+        'refuses a bad query (%#)',
+        async (query) => {
+            await backend.guest.get(`/places${query}`).expect(400);
+        },
+    );
+});
+
+(OPEN_DATA_DIR ? describe : describe.skip)(
+    'searching the published files (needs HACHURE_DATA_DIR)',
+    () => {
+        beforeAll(() => importFoundPlaces(backend.office, OPEN_DATA_DIR), 180_000);
+
+        it.each([
+            ['wyddfa', 'Snowdon - Yr Wyddfa, summit, Gwynedd'],
+            ['ben nev', 'Ben Nevis (Beinn Nibheis), summit, Highland'],
+            ['rosthwaite', 'Rosthwaite, village, Cumbria'],
+            ['CA12 5JR', 'CA12, postcode_district, Cumbria'],
+            ['74660', '74660 Vallorcine, postcode, Haute-Savoie'],
+        ])('finds for "%s" %s', expectFirst);
+    },
+);

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { type Entry, postcodeAt, settlementAt, type Site } from '../interfaces/entry';
+import { readPostcode } from '../postcodes';
+import { Districts } from './Districts';
+import { latitude, longitude, readRows, wording } from './table';
+
+const format = {
+    row: z.object({
+        country_code: z
+            .string()
+            .toUpperCase()
+            .regex(/^(GB|FR)$/, 'is neither GB nor FR'),
+        zipcode: z
+            .string()
+            .regex(/^(\d{5}\b|[a-z]{1,2}\d[a-z\d]?(\s*\d[a-z]{2})?$)/i, 'is not a postcode'),
+        place: wording,
+        province: wording,
+        latitude,
+        longitude,
+    }),
+    unheaded: [
+        ...['country_code', 'zipcode', 'place', 'state', 'state_code', 'province', 'province_code'],
+        ...['community', 'community_code', 'latitude', 'longitude', 'accuracy'],
+    ],
+};
+
+/** GeoNames' postal files: French postcodes, British districts or full postcodes, and villages. */
+export async function* readGeoNamesPostal(paths: string[]): AsyncGenerator<Entry> {
+    const districts = new Districts();
+    // Villages that GeoNames cannot place share one guess, which can be miles out. Null marks those.
+    const villagesByPosition = new Map<string, Site | null>();
+
+    for await (const row of readRows(paths, format)) {
+        const { key, district, isWhole } = readPostcode(row.zipcode)!;
+        const site = {
+            source: `postal ${row.country_code} ${isWhole ? 'codes' : 'districts'}`,
+            name: row.place,
+            county: row.province || null,
+            lat: row.latitude,
+            lon: row.longitude,
+        };
+        if (district) districts.add(district, site);
+        if (isWhole)
+            yield postcodeAt(
+                { ...site, name: district ? key.toUpperCase() : `${key} ${site.name}` },
+                key,
+            );
+
+        // A full British postcode or a CEDEX is at a building, not at the middle of its place.
+        if (row.zipcode.length > 5 || (district && isWhole)) continue;
+        const position = `${site.lat} ${site.lon}`;
+        const known = villagesByPosition.get(position);
+        villagesByPosition.set(
+            position,
+            known === undefined || known?.name === site.name ? site : null,
+        );
+    }
+    yield* districts.entries();
+    for (const village of villagesByPosition.values()) if (village) yield settlementAt(village);
+}
