@@ -1,0 +1,63 @@
+import { Argument, Command } from 'commander';
+import { PLACE_READERS } from '../place/sources/imports';
+import type { BackOffice } from './backOffice';
+import { parsePrice } from './price';
+import * as tasks from './tasks';
+
+/** The office is opened only for a command that runs, so asking for help needs no database. */
+export function operatorCommands(
+    openOffice: () => Promise<BackOffice>,
+    print: (text: string) => void,
+): Command {
+    function inOffice<Given extends unknown[]>(
+        task: (office: BackOffice, ...given: Given) => AsyncIterable<string>,
+    ) {
+        return async (...given: Given) => {
+            const office = await openOffice();
+            try {
+                for await (const line of task(office, ...given)) print(line);
+            } finally {
+                await office.close();
+            }
+        };
+    }
+    const operator = new Command('operator').description("Runs Hachure's shop and gazetteer.");
+
+    operator
+        .command('publish <packages...>')
+        .description('verify packages and publish them, as new sheets or new editions')
+        .option('--price <price>', 'such as £1.99; a new sheet needs one', parsePrice)
+        .action(inOffice(tasks.publish));
+    operator
+        .command('price <map>')
+        .argument('<price>', 'such as £1.99 or 2.49EUR', parsePrice)
+        .description('set the price that the shop shows')
+        .action(inOffice(tasks.setPrice));
+    operator
+        .command('withdraw <map>')
+        .description('take a sheet off sale; its owners keep it')
+        .action(inOffice(tasks.withdraw));
+    operator
+        .command('offer <map>')
+        .description('put a withdrawn sheet back on sale')
+        .action(inOffice(tasks.offer));
+    operator
+        .command('list [email]')
+        .description("list every sheet, or one account's")
+        .action(inOffice(tasks.list));
+    operator
+        .command('grant <email> <map>')
+        .description('give an account a sheet')
+        .action(inOffice(tasks.grant));
+    operator
+        .command('revoke <email> <map>')
+        .description('take a sheet from an account, so that its receipt cannot restore it')
+        .action(inOffice(tasks.revoke));
+    operator
+        .command('import-places')
+        .addArgument(new Argument('<format>').choices(Object.keys(PLACE_READERS)))
+        .argument('<files...>', '.csv, .txt, .gz or .zip')
+        .description('import GeoNames postal files, Code-Point Open or the hills list')
+        .action(inOffice(tasks.importPlaces));
+    return operator;
+}
