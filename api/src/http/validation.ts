@@ -1,4 +1,4 @@
-import { applyDecorators, ValidationPipe } from '@nestjs/common';
+import { applyDecorators, type ArgumentMetadata, ValidationPipe } from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import { ValidateBy } from 'class-validator';
@@ -23,7 +23,19 @@ export function Follows(rule: z.ZodType): PropertyDecorator {
     );
 }
 
-export const validationPipe = new ValidationPipe({
+/** Our DTOs are flat, so anything nested is voided: deep enough, it would overflow the stack. */
+class FlatValidationPipe extends ValidationPipe {
+    override async transform(value: object, metadata: ArgumentMetadata) {
+        if (!this.toValidate(metadata)) return value;
+        const fields = Object.entries(value).map(([name, field]) => [
+            name,
+            typeof field === 'object' ? null : field,
+        ]);
+        return super.transform(Object.fromEntries(fields), metadata);
+    }
+}
+
+export const validationPipe = new FlatValidationPipe({
     transform: true,
     whitelist: true,
     exceptionFactory(errors) {
