@@ -38,5 +38,5 @@ export function waterAt(site: Site): Entry {
 }
 
 export function postcodeAt(site: Site, key: string, weight = 0): Entry {
-    return { ...site, key, kind: 'postcode', weight };
+    return { key, kind: 'postcode', weight, ...site };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { type Entry, postcodeAt, settlementAt, type Site } from '../interfaces/entry';
 import { readPostcode } from '../postcodes';
+import { latitude, longitude, placeName, wording } from './cells';
 import { Districts } from './Districts';
-import { latitude, longitude, readRows, wording } from './table';
+import { readRows } from './table';
 
 const format = {
     row: z.object({
@@ -13,7 +14,7 @@ const format = {
         zipcode: z
             .string()
             .regex(/^(\d{5}\b|[a-z]{1,2}\d[a-z\d]?(\s*\d[a-z]{2})?$)/i, 'is not a postcode'),
-        place: wording,
+        place: placeName,
         province: wording,
         latitude,
         longitude,

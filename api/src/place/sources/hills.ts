@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { type Entry, summitAt } from '../interfaces/entry';
 import { searchKey } from '../searchKey';
-import { decimal, latitude, longitude, readRows, wording } from './table';
+import { decimal, latitude, longitude, placeName, wording } from './cells';
+import { readRows } from './table';
 
 const format = {
-    row: z.object({ name: wording, county: wording, metres: decimal, latitude, longitude }),
+    row: z.object({ name: placeName, county: wording, metres: decimal, latitude, longitude }),
 };
 
 /** The Database of British and Irish Hills. "Snowdon - Yr Wyddfa" is filed under both names. */

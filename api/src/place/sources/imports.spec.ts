@@ -92,6 +92,7 @@ describe('importing hills', () => {
         ['plain.csv', HILLS],
         ['packed.csv.gz', gzipSync(HILLS)],
         ['windows.CSV', `\uFEFF${HILLS.replaceAll('\n', '\r\n')},,,,,\r\n\r\n`],
+        ['semicolons.csv', HILLS.replaceAll(',', ';')],
         ['tabbed.txt', HILLS.replaceAll(',', '\t')],
     ])('files a hill from %s under each of its names', async (name, contents) => {
         await load('hills', name, contents);
@@ -101,8 +102,12 @@ describe('importing hills', () => {
     });
 
     it.each([
-        ['a.csv: line 1 should head the columns metres', 'a.csv', HILLS.replace('Metres', 'Feet')],
-        ['with commas between', 'a.csv', HILLS.replaceAll(',', ';')],
+        ['a.csv: line 1 has no heading for metres', 'a.csv', HILLS.replace('Metres', 'Feet')],
+        [
+            '"54,1", which is not a number',
+            'a.csv',
+            HILLS.replaceAll(',', ';').replace('54.1', '54,1'),
+        ],
         ['line 3 has the latitude "", which is not a number', 'a.csv', `${HILLS}2,Low,,1,,-3`],
         [
             'line 3 has the latitude "541", which is not a latitude',

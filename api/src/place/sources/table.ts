@@ -1,23 +1,12 @@
-import { parse } from 'csv-parse';
-import { unzipSync } from 'fflate';
+import { type Info, parse } from 'csv-parse';
+import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { gunzipSync } from 'node:zlib';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 const CHUNK_BYTES = 65_536;
 const TABLE_IN_ZIP = /^(?!.*(readme|(^|\/)doc\/|__macosx)).*\.(csv|txt)$/i;
-const TABBED = /\.(txt|tsv)(\.gz)?$/i;
-
-export const decimal = z
-    .string()
-    .regex(/^-?\d+(\.\d+)?(e-\d+)?$/i, 'is not a number like 54.45')
-    .transform(Number);
-export const latitude = decimal.refine((deg) => Math.abs(deg) <= 90, 'is not a latitude');
-export const longitude = decimal.refine((deg) => Math.abs(deg) <= 180, 'is not a longitude');
-export const wording = z
-    .string()
-    .refine((text) => !text.includes('\uFFFD'), 'is not UTF-8: save the file as UTF-8');
 
 export interface TableFormat<Row> {
     /** Checks the columns that are needed, by their headings in lower case. */
@@ -41,45 +30,48 @@ function* chunksOf(bytes: Uint8Array): Generator<Uint8Array> {
         yield bytes.subarray(at, at + CHUNK_BYTES);
 }
 
-async function* rowsOf<Row>(name: string, bytes: Uint8Array, { row, unheaded }: TableFormat<Row>) {
-    const isTabbed = TABBED.test(name);
-    const records: AsyncIterable<{ record: string[]; info: { lines: number } }> = Readable.from(
-        chunksOf(bytes),
-    ).pipe(
+function recordsOf(bytes: Uint8Array): AsyncIterable<{ record: string[]; info: Info }> {
+    // No format's first column can hold any of these, so the first one met is the separator.
+    const [delimiter] = /[,;\t]/.exec(strFromU8(bytes.subarray(0, CHUNK_BYTES))) ?? [','];
+    return Readable.from(chunksOf(bytes)).pipe(
         parse({
-            ...(isTabbed && { delimiter: '\t', quote: false }),
+            delimiter,
             record_delimiter: ['\r\n', '\n', '\r'],
             bom: true,
             info: true,
+            relax_quotes: true,
             relax_column_count: true,
             skip_records_with_empty_values: true,
         }),
     );
+}
+
+async function* rowsOf<Row>(bytes: Uint8Array, { row, unheaded }: TableFormat<Row>) {
     const needed = Object.keys(row.shape);
-    let columns: string[] | undefined;
-    for await (const { record, info } of records) {
-        const fail = (fault: string) => new Error(`line ${info.lines} ${fault}`);
-        if (!columns) {
+    let columns: string[] = [];
+    for await (const { record, info } of recordsOf(bytes)) {
+        const fault = (words: string) => new Error(`line ${info.lines} ${words}`);
+        if (columns.length === 0) {
             columns = record.map((heading) => heading.trim().toLowerCase());
-            const missing = needed.filter((heading) => !columns!.includes(heading));
-            if (missing.length === 0) continue;
+            const missing = needed.filter((heading) => !columns.includes(heading)).join(', ');
+            if (!missing) continue;
             if (record.length !== unheaded?.length) {
-                throw fail(
-                    `should head the columns ${missing.join(', ')}, with ${isTabbed ? 'tabs' : 'commas'} between`,
-                );
+                const otherwise = unheaded
+                    ? `, and is not a row of ${unheaded.length} columns`
+                    : '';
+                throw fault(`has no heading for ${missing}${otherwise}`);
             }
             columns = unheaded;
         }
-        if (record.length !== columns.length)
-            throw fail(`has ${record.length} columns, not ${columns.length}`);
+        if (record.length !== columns.length) {
+            throw fault(`has ${record.length} columns, not ${columns.length}`);
+        }
 
-        const cells = Object.fromEntries(
-            needed.map((heading) => [heading, record[columns!.indexOf(heading)]!.trim()]),
-        );
-        const { data, error } = row.safeParse(cells, { reportInput: true });
+        const cells = needed.map((heading) => [heading, record[columns.indexOf(heading)]!.trim()]);
+        const { data, error } = row.safeParse(Object.fromEntries(cells), { reportInput: true });
         const issue = error?.issues[0];
         if (issue)
-            throw fail(`has the ${issue.path.join()} "${issue.input}", which ${issue.message}`);
+            throw fault(`has the ${issue.path.join()} "${issue.input}", which ${issue.message}`);
         yield data!;
     }
 }
@@ -94,7 +86,7 @@ export async function* readRows<Row>(
         try {
             for await (const { name, bytes } of tablesIn(path)) {
                 where = name;
-                yield* rowsOf(name, bytes, format);
+                yield* rowsOf(bytes, format);
             }
         } catch (error) {
             throw new Error(`Cannot import ${where}: ${(error as Error).message}.`);
