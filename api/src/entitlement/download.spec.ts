@@ -65,6 +65,16 @@ describe('downloading', () => {
         expect(body.code).toBe('bad_range');
     });
 
+    it('resumes only from the same file', async () => {
+        const { etag } = (await owner.calls.head('/maps/gb.25k.ny20/download').expect(200)).headers;
+        await download()
+            .set({ Range: 'bytes=-100', 'If-Range': etag })
+            .expect(206)
+            .expect('Content-Length', '100');
+        await download().set({ Range: 'bytes=-100', 'If-Range': '"another"' }).expect(200);
+        await download().set('If-None-Match', etag).expect(304);
+    });
+
     it('finishes across new editions, and then tells of them', async () => {
         const begun = await beginDownload('gb.25k.ny10');
         await backend.publishNoise({ id: 'gb.25k.ny10', version: 2 });

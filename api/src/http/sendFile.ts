@@ -1,6 +1,6 @@
 import type { Response } from 'express';
 
-/** Sixteen times Node's usual, which halves the work of sending a large file. */
+/** A part goes in four reads, where Node's usual size would take sixty-four. */
 const READ_BYTES = 1 << 20;
 
 /** Sends a file, with ranges and conditional requests. A client that hangs up is no failure. */
