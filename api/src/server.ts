@@ -41,7 +41,7 @@ export async function startServer(
         abortOnError: false,
         logger: false,
     });
-    app.set('trust proxy', settings.proxyHops).set('etag', false);
+    app.set('trust proxy', settings.proxyHops);
     app.use(requestLog, helmet(), privateByDefault, ...middleware);
     app.use(compression({ level: zlib.Z_BEST_SPEED }));
     app.useGlobalInterceptors(new JsonBodyInterceptor());
