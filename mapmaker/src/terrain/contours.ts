@@ -1,0 +1,41 @@
+import { contours } from 'd3-contour';
+import { type Line, multiples } from '../geometry/plane';
+import type { Field } from './Field';
+
+export interface Contour {
+    heightM: number;
+    /** Closed: where the ground runs off the field, they follow its edge. */
+    rings: Line[];
+}
+
+/** The rings round every post whose value is at least `level`. */
+function ringsAbove(field: Field, level: number, values = field.values): Line[] {
+    const { coordinates } = contours()
+        .size([field.columns, field.rows])
+        .contour(values as unknown as number[], level);
+    // d3 puts each value in the middle of a unit square.
+    return coordinates
+        .flat()
+        .map((ring) => ring.map(([column, row]) => field.pointOf(column! - 0.5, row! - 0.5)));
+}
+
+export function ringsBelow(field: Field, heightM: number): Line[] {
+    return ringsAbove(
+        field,
+        -heightM,
+        field.values.map((value) => -value),
+    );
+}
+
+export function contoursOf(field: Field, intervalM: number): Contour[] {
+    let lowestM = Infinity;
+    let highestM = 0;
+    for (const heightM of field.values) {
+        if (heightM < lowestM) lowestM = heightM;
+        if (heightM > highestM) highestM = heightM;
+    }
+    return multiples(intervalM, Math.max(intervalM, lowestM), highestM).map((heightM) => ({
+        heightM,
+        rings: ringsAbove(field, heightM),
+    }));
+}
