@@ -79,3 +79,8 @@ export function codeOf({ grid, westM, southM }: Extent): string {
     // The first 20 km column begins west of the grid's origin.
     return gridNamed(grid).squareCode([Math.max(0, westM), southM]);
 }
+
+export function productIdOf(extent: Extent, scale: Scale): string {
+    const { country } = gridNamed(extent.grid);
+    return `${country}.${scale / 1000}k.${codeOf(extent).replace(' ', '')}`.toLowerCase();
+}

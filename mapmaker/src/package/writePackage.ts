@@ -19,6 +19,7 @@ import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
+import { addTo } from '../groups';
 
 type Computed = 'format' | 'parts' | 'size_bytes';
 export type PackageDescription = Omit<SheetManifest, Computed> | Omit<BasicManifest, Computed>;
@@ -29,10 +30,7 @@ const ENTRY = { compress: false, mtime: new Date(2000, 0, 1), forceDosTimestamp:
 /** Groups things, by the file name that each will have, into the parts of a package. */
 export function intoParts<Item>(items: Item[], nameOf: (item: Item) => string): Item[][] {
     const parts = new Map<string | null, Item[]>();
-    for (const item of items) {
-        const id = partOf(nameOf(item));
-        if (!parts.get(id)?.push(item)) parts.set(id, [item]);
-    }
+    for (const item of items) addTo(parts, partOf(nameOf(item)), item);
     return [...parts.values()];
 }
 

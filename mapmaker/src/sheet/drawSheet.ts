@@ -1,0 +1,92 @@
+import {
+    bboxOf,
+    HEIGHTS_ZOOM,
+    heightsFile,
+    type Landmark,
+    type Manifest,
+    type PackageFile,
+    type Tile,
+    tileFile,
+} from '@hachure/core';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import type { LonLat } from '../geometry/frame';
+import { multiples } from '../geometry/plane';
+import { codeOf, outlineOf, productIdOf } from '../grid/extent';
+import { gridNamed } from '../grid/Grid';
+import { intoBlocks, tilesUnder } from '../package/coverage';
+import { inOrder } from '../package/inOrder';
+import { intoParts, writePackage } from '../package/writePackage';
+import type { Sheet } from './Draughtsman';
+import { nameFrom } from './landmarks';
+import type { Office } from './office';
+import { ZOOMS } from './style/look';
+
+export interface SheetOrder extends Sheet {
+    landmarks: Landmark[];
+    /** The folder that the package goes in. */
+    out: string;
+    edition: number;
+    attribution: string;
+    heights: boolean;
+    id?: string;
+    name?: string;
+    maxZoom?: number;
+    previewAt?: LonLat;
+}
+
+export type OnProgress = (done: number, total: number) => void;
+
+export function drawSheet(
+    office: Office,
+    order: SheetOrder,
+    onProgress?: OnProgress,
+): Promise<Manifest> {
+    const { extent, scale, landmarks } = order;
+    const { country } = gridNamed(extent.grid);
+    const code = codeOf(extent);
+    const id = order.id ?? productIdOf(extent, scale);
+    const outline = outlineOf(extent);
+    const [minZoom, deepestZoom] = ZOOMS[scale];
+    const maxZoom = order.maxZoom ?? deepestZoom;
+    const focus = order.previewAt ?? (landmarks[0] && [landmarks[0].lon, landmarks[0].lat]);
+
+    const tiles = multiples(1, minZoom, maxZoom).flatMap((zoom) => tilesUnder(outline, zoom));
+    let drawn = 0;
+    const draw = async (block: Tile[]) => {
+        const files = await office.tiles(order, block);
+        onProgress?.((drawn += block.length), tiles.length);
+        return files;
+    };
+    const byBlock =
+        (make: (block: Tile[]) => Promise<PackageFile[]>) => (part: Tile[]) => async () =>
+            (await Promise.all(intoBlocks(part).map(make))).flat();
+    const jobs = [
+        () => office.previews(order, Math.min(maxZoom, deepestZoom - 1), focus),
+        ...intoParts(tiles, tileFile).map(byBlock(draw)),
+        ...intoParts(order.heights ? tilesUnder(outline, HEIGHTS_ZOOM) : [], heightsFile).map(
+            byBlock((block) => office.heights(block)),
+        ),
+    ];
+
+    return writePackage(
+        join(order.out, `${id}.zip`),
+        {
+            kind: 'sheet',
+            id,
+            name: order.name ?? nameFrom(landmarks) ?? code,
+            code,
+            country,
+            scale,
+            version: order.edition,
+            bbox: bboxOf(outline),
+            outline,
+            min_zoom: minZoom,
+            max_zoom: maxZoom,
+            tile_size_px: 512,
+            attribution: order.attribution,
+            landmarks,
+        },
+        inOrder(jobs, 2 * availableParallelism()),
+    );
+}

@@ -1,0 +1,99 @@
+import { polygonContains } from 'd3-polygon';
+import { toPixel, worldBox } from '../../geometry/frame';
+import { boxOf, cornersOf, grown } from '../../geometry/plane';
+import { type Extent, outlineOf, SHEET_SIDE_M, SQUARE_M } from '../../grid/extent';
+import { split } from '../../groups';
+import type { Label } from '../../lettering/label';
+import { Page } from '../../lettering/Page';
+import { outlinePixels } from '../../package/coverage';
+import type { Spot, SpotKind } from '../../sources/features';
+import type { Sources } from '../../sources/Sources';
+import { resample } from '../../terrain/resample';
+import { expansesOf, summitsOf, withSurroundings } from '../importance';
+import { coverTest, inPixels, shapesOf } from '../Scene';
+import { atZoom, type Look } from '../style/look';
+import { terrainStyle } from '../style/terrain';
+import { WATERCOURSES, wayStyle } from '../style/ways';
+import { CONTOUR_FIGURES_ZOOM, numberContours, numberGrid } from './figures';
+import { nameLakes } from './lakes';
+import { isMountain, markFacilities, namePlaces, nameSummits } from './places';
+import { nameWays } from './ways';
+
+/** Room for a label's halo, and for the neighbouring sheet's bleed. */
+const EDGE_MARGIN_PX = 5;
+const GREAT_LAKE_M2 = 500_000;
+const MOST_SUMMITS = { 0: 3, 11: 8, 12: 18, 13: Infinity };
+const SPARED_KINDS: SpotKind[] = ['summit', 'hamlet', 'hut', 'lake', 'station'];
+
+/** The side of the squares that are lettered. Zoomed far out, 10 km is too small for a name. */
+export function letteringSideM({ scale, zoom }: Look): number {
+    return zoom < 11 ? SHEET_SIDE_M[scale] : SQUARE_M;
+}
+
+/**
+ * Sets every name, symbol and figure of one grid square, wholly inside it. Sheets are made of whole
+ * squares, so no label is cut where they join or end, and none depends on which sheet is drawn.
+ */
+export async function letterSquare(sources: Sources, square: Extent, look: Look): Promise<Label[]> {
+    const { zoom } = look;
+    const edge = outlinePixels(outlineOf(square), zoom);
+    const frame = { zoom, box: boxOf(edge) };
+    const page = new Page((box) =>
+        cornersOf(grown(box, EDGE_MARGIN_PX)).every((corner) => polygonContains(edge, corner)),
+    );
+
+    const world = worldBox(frame);
+    const nearby = sources.vectors.featuresIn(withSurroundings(world));
+    const own = <Kind extends Spot>(spots: Kind[]) =>
+        spots
+            .map((spot) => ({ ...spot, at: toPixel(spot.at, zoom) }))
+            .filter(({ at }) => polygonContains(edge, at));
+    const spots = own(nearby.spots);
+    const summits = own(summitsOf(nearby));
+    const lakes = own(expansesOf(nearby, 'lake'));
+    const areas = nearby.areas.filter(({ kind }) => ['lake', 'sea', 'glacier'].includes(kind));
+    const features = inPixels({ ...sources.vectors.featuresIn(world), areas }, zoom);
+    const { ways } = features;
+    const isWet = coverTest(features, 'lake');
+    page.spare(
+        ways
+            .filter(({ kind }) => !WATERCOURSES.includes(kind) && wayStyle(kind, look))
+            .map(({ line }) => line),
+    );
+    page.spare(shapesOf(features, 'lake').flat());
+    const landmarks = spots.filter(({ kind, name }) => name && SPARED_KINDS.includes(kind));
+    page.spareAround(
+        landmarks.map(({ at }) => at),
+        zoom < 12 ? 8 : 40,
+    );
+
+    const [greatLakes, tarns] = split(lakes, ({ areaM2 }) => areaM2 >= GREAT_LAKE_M2);
+    const [mountains, tops] = split(summits.slice(1, atZoom(MOST_SUMMITS, zoom)), isMountain);
+
+    // In order of their claim to the room.
+    namePlaces(page, look, spots, 'city', 'town');
+    nameSummits(page, look, summits.slice(0, 1));
+    markFacilities(page, look, spots, 'station');
+    nameLakes(page, look, greatLakes, isWet);
+    namePlaces(page, look, spots, 'village');
+    nameSummits(page, look, mountains);
+    markFacilities(page, look, spots, 'hut');
+    namePlaces(page, look, spots, 'suburb', 'hamlet');
+    markFacilities(page, look, spots, 'hostel', 'campsite', 'parking', 'pub', 'church');
+    nameSummits(page, look, tops);
+    namePlaces(page, look, own(expansesOf(nearby, 'glacier')), 'glacier');
+    nameLakes(page, look, tarns, isWet);
+    markFacilities(page, look, spots, 'liftStation', 'viewpoint', 'shelter');
+    numberGrid(page, look, square);
+    nameWays(page, look, ways, 'roads');
+    nameWays(page, look, ways, 'rivers');
+    namePlaces(page, look, spots, 'farm', 'locality', 'wood');
+    nameWays(page, look, ways, 'streams');
+    nameWays(page, look, ways, 'paths');
+    if (zoom >= CONTOUR_FIGURES_ZOOM) {
+        const { stepPx, blurM } = terrainStyle(look);
+        const field = await resample(sources.terrain, frame, stepPx * 2, blurM);
+        numberContours(page, look, frame.box, field, features);
+    }
+    return page.labels;
+}

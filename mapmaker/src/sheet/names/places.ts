@@ -1,0 +1,91 @@
+import { alone, beside, nudged, over, type Row, rowsOf } from '../../lettering/atPoint';
+import type { Page } from '../../lettering/Page';
+import type { FacilityKind, Spot } from '../../sources/features';
+import type { Summit } from '../importance';
+import { atZoom, BUILDINGS_ZOOM, type ByZoom, detailZoom, type Look } from '../style/look';
+import { FACES, FACILITIES, type NamedKind, NAMES, SMALLEST_PX } from '../style/names';
+import { dotSymbol, FACILITY_SYMBOLS, summitSymbol } from '../style/symbols';
+
+/** A summit, a farm and a moor often share a name. Once is enough within about a screen. */
+export const NAMESAKES_APART_PX = 600;
+/** Stands for a settlement until its buildings are drawn. */
+const DOT = dotSymbol(10, '#ffffff');
+const MOUNTAIN_ISOLATION_M = 1000;
+const LEAST_ISOLATION_M = { 0: 2400, 11: 1200, 12: 700, 13: 300, 14: 0 };
+/** Lesser names go only where there is room to spare. */
+const MARGINS_PX: Partial<Record<NamedKind, ByZoom<number>>> = {
+    village: { 0: 14, 11: 4 },
+    hamlet: { 0: 14, 12: 7 },
+    farm: { 0: 22, 15: 12 },
+    locality: { 0: 44, 14: 24, 15: 12 },
+    wood: { 0: 24 },
+};
+
+export function namePlaces(page: Page, look: Look, spots: Spot[], ...kinds: NamedKind[]): void {
+    for (const kind of kinds) {
+        const { face, sizesPx } = NAMES[kind];
+        if (!atZoom(sizesPx, detailZoom(look))) continue;
+        const type = { ...face, sizePx: atZoom(sizesPx, look.zoom)! };
+        const marginPx = atZoom(MARGINS_PX[kind] ?? {}, detailZoom(look));
+        for (const { name, at } of spots.filter((spot) => spot.kind === kind)) {
+            if (!name) continue;
+            const settings = (rows: Row[]) =>
+                look.zoom < BUILDINGS_ZOOM ? beside({ symbol: DOT, at }, rows) : over(at, rows);
+            const choices = [rowsOf(name, type), rowsOf(name, type, 8)].flatMap(settings);
+            page.place(choices, { marginPx, key: name, apartPx: NAMESAKES_APART_PX });
+        }
+    }
+}
+
+export function isMountain({ name, isolationM }: Summit): boolean {
+    return name !== undefined && isolationM >= MOUNTAIN_ISOLATION_M;
+}
+
+export function nameSummits(page: Page, look: Look, summits: Summit[]): void {
+    const { zoom } = look;
+    for (const summit of summits) {
+        const { name, heightM, at, isolationM } = summit;
+        if (isolationM < atZoom(LEAST_ISOLATION_M, detailZoom(look))!) continue;
+        if (!name && (!heightM || zoom < 14)) continue;
+        const sizePx = isMountain(summit)
+            ? atZoom({ 0: 21, 12: 23, 13: 26, 14: 29, 15: 33 }, zoom)!
+            : atZoom({ 0: 21, 14: 23, 15: 26 }, zoom)!;
+        // A summit on the very edge of the square steps inside it, rather than be left out.
+        const mark = nudged({ symbol: summitSymbol(sizePx * 0.52), at }).find((choice) =>
+            page.holds(alone(choice).bounds),
+        );
+        if (!mark) continue;
+        const nameRows = name ? rowsOf(name, { ...FACES.summit, sizePx }, 16) : [];
+        const heightType = { ...FACES.height, sizePx: Math.max(SMALLEST_PX, sizePx - 9) };
+        const heightRows = heightM && zoom >= 12 ? rowsOf(String(heightM), heightType) : [];
+        const spacing = { marginPx: zoom < 14 ? 9 : 3, key: name, apartPx: NAMESAKES_APART_PX / 4 };
+        const isNamed = page.place(beside(mark, [...nameRows, ...heightRows]), spacing);
+        if (!isNamed && zoom >= 14) page.place(beside(mark, heightRows));
+    }
+}
+
+export function markFacilities(
+    page: Page,
+    look: Look,
+    spots: Spot[],
+    ...kinds: FacilityKind[]
+): void {
+    const type = { ...FACES.facility, sizePx: SMALLEST_PX + 1 };
+    for (const kind of kinds) {
+        const { fromZoom, namedFromZoom = Infinity } = FACILITIES[kind];
+        if (detailZoom(look) < fromZoom) continue;
+        for (const { name, at } of spots.filter((spot) => spot.kind === kind)) {
+            const mark = { symbol: FACILITY_SYMBOLS[kind], at };
+            const isNamed =
+                name &&
+                detailZoom(look) >= namedFromZoom &&
+                page.place(beside(mark, rowsOf(name, type)), {
+                    key: name,
+                    apartPx: NAMESAKES_APART_PX,
+                });
+            // A town has dozens of car parks and pubs. One of each here and there says as much.
+            if (!isNamed)
+                page.placeFirst(nudged(mark).map(alone), { marginPx: 2, key: kind, apartPx: 130 });
+        }
+    }
+}

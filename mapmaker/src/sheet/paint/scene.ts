@@ -1,0 +1,56 @@
+import { areaOf, boxAround, cornersOf } from '../../geometry/plane';
+import type { WayKind } from '../../sources/features';
+import { type Scene, shapesOf } from '../Scene';
+import { BUILDINGS_ZOOM } from '../style/look';
+import { PALETTES, WATER, WATER_LINE } from '../style/palette';
+import { WATERCOURSES, WAY_ORDER, wayStyle } from '../style/ways';
+import { paintCover } from './cover';
+import { paintRelief } from './relief';
+
+const SMALLEST_POND_PX2 = 5;
+
+function paintWays({ pen, look, ways }: Scene, kinds: WayKind[]): void {
+    for (const pass of ['under', 'over'] as const) {
+        for (const kind of kinds) {
+            const stroke = wayStyle(kind, look)?.[pass];
+            if (!stroke) continue;
+            pen.stroke(
+                ways.filter((way) => way.kind === kind).map(({ line }) => line),
+                stroke,
+            );
+        }
+    }
+}
+
+function paintWater(scene: Scene): void {
+    paintWays(scene, WATERCOURSES);
+    const shapes = shapesOf(scene, 'lake', 'sea').filter(
+        (rings) => areaOf(rings) > SMALLEST_POND_PX2,
+    );
+    const widthPx = scene.look.zoom > 13 ? 1.5 : 0.9;
+    scene.pen.outlined(shapes, WATER, { colour: WATER_LINE, widthPx });
+}
+
+function paintBuildings(scene: Scene): void {
+    const { pen, look } = scene;
+    if (look.zoom < BUILDINGS_ZOOM) return;
+    // A lone barn is a landmark, so it is drawn large enough to see.
+    const smallestPx = look.zoom - BUILDINGS_ZOOM + 1.5;
+    for (const rings of shapesOf(scene, 'building')) {
+        const isSmall = areaOf(rings) < smallestPx ** 2;
+        const shape = isSmall ? [cornersOf(boxAround(rings[0]![0]!, smallestPx))] : rings;
+        pen.fill(shape, PALETTES[look.scale].building);
+    }
+}
+
+/** Everything but the grid and the lettering, from the ground up. */
+export function paintScene(scene: Scene): void {
+    paintCover(scene);
+    paintRelief(scene);
+    paintWater(scene);
+    paintBuildings(scene);
+    paintWays(
+        scene,
+        WAY_ORDER.filter((kind) => !WATERCOURSES.includes(kind)),
+    );
+}
