@@ -1,0 +1,110 @@
+import {
+    bboxOf,
+    type Manifest,
+    type PackageFile,
+    type Tile,
+    tileFile,
+    tilesIn,
+} from '@hachure/core';
+import { join } from 'node:path';
+import { Pen } from '../drawing/Pen';
+import { TILE_PX } from '../geometry/frame';
+import { cornersOf, grown, multiples } from '../geometry/plane';
+import { type Label, paintLabels } from '../lettering/label';
+import { Page } from '../lettering/Page';
+import { frameFor, intoBlocks, tilesUnder } from '../package/coverage';
+import { encodeTile, tileFrom } from '../package/tileImages';
+import { intoParts, writePackage } from '../package/writePackage';
+import type { OnProgress } from '../sheet/drawSheet';
+import type { BasicLayer } from './layers';
+import { letterAtlas } from './names';
+import { paintGround } from './paintGround';
+import { paintRoutes } from './paintRoutes';
+import { placesFiles } from './places';
+import type { Atlas } from './sources/Atlas';
+
+const ATTRIBUTION =
+    '© OpenStreetMap contributors, Natural Earth, GeoNames, NASA SRTM, ' +
+    'The Database of British and Irish Hills';
+
+/** Zoomed out this far, one screen shows the neighbouring countries too. */
+const OVERVIEW_ZOOM = 6;
+
+/** The lettering of one zoom, kept within its tiles so that no name is cut where they end. */
+function labelsOn(tiles: Tile[], atlas: Atlas): Label[] {
+    const { z } = tiles[0]!;
+    const drawn = new Set(tiles.map(tileFile));
+    const page = new Page((box) =>
+        cornersOf(grown(box, 4)).every(([x, y]) =>
+            drawn.has(tileFile({ z, x: Math.floor(x / TILE_PX), y: Math.floor(y / TILE_PX) })),
+        ),
+    );
+    letterAtlas(page, atlas, z);
+    return page.labels;
+}
+
+async function drawBlock(
+    atlas: Atlas,
+    layer: BasicLayer,
+    block: Tile[],
+    labels: Label[],
+): Promise<PackageFile[]> {
+    const pen = new Pen(frameFor(block));
+    await paintGround(pen, atlas, layer.isGround);
+    if (!layer.isGround) paintRoutes(pen, atlas);
+    paintLabels(pen, labels);
+    const picture = pen.picture();
+    return Promise.all(
+        block.map(async (tile) => ({
+            name: tileFile(tile),
+            bytes: await encodeTile(tileFrom(picture, pen.frame, tile), {
+                quality: layer.jpegQuality,
+            }),
+        })),
+    );
+}
+
+export function drawLayer(
+    atlas: Atlas,
+    layer: BasicLayer,
+    { out, edition }: { out: string; edition: number },
+    onProgress?: OnProgress,
+): Promise<Manifest> {
+    const { id, name, outline, zooms } = layer;
+    const tilesByZoom = multiples(1, ...zooms).map((zoom) =>
+        zoom <= OVERVIEW_ZOOM
+            ? tilesIn(grown(bboxOf(outline), 1), zoom)
+            : tilesUnder(outline, zoom),
+    );
+    async function* contents() {
+        let drawn = 0;
+        for (const tiles of tilesByZoom) {
+            const labels = layer.isGround ? [] : labelsOn(tiles, atlas);
+            for (const part of intoParts(tiles, tileFile)) {
+                const blocks = intoBlocks(part).map((block) =>
+                    drawBlock(atlas, layer, block, labels),
+                );
+                yield (await Promise.all(blocks)).flat();
+                onProgress?.((drawn += part.length), tilesByZoom.flat().length);
+            }
+        }
+        if (layer.hasPlaces)
+            yield* intoParts(placesFiles(atlas.towns, outline), (file) => file.name);
+    }
+    return writePackage(
+        join(out, layer.file),
+        {
+            kind: 'basic',
+            id,
+            name,
+            version: edition,
+            bbox: bboxOf(outline),
+            outline,
+            min_zoom: zooms[0],
+            max_zoom: zooms[1],
+            tile_size_px: TILE_PX,
+            attribution: ATTRIBUTION,
+        },
+        contents(),
+    );
+}
