@@ -126,11 +126,11 @@ export function letterAtlas(page: Page, atlas: Atlas, zoom: number): void {
         36,
     );
     if (zoom < 2) nameAreas(page, zoom, regions('Continent'), land, capitals);
+    if (zoom >= 6) nameHills(page, zoom, [...FRENCH_SUMMITS, ...mountains], 5);
     if (zoom >= 4) nameTowns(page, zoom, townsOf(1, Infinity));
     if (zoom >= 2 && zoom <= 5) nameAreas(page, zoom, countries, land, capitals);
     if (zoom < 4) nameTowns(page, zoom, townsOf(1, Infinity));
     nameAreas(page, zoom, atlas.seaNames, sea, inEnglish);
-    if (zoom >= 6) nameHills(page, zoom, [...FRENCH_SUMMITS, ...mountains], 5);
     nameTowns(page, zoom, townsOf(0.1, 1));
     if (zoom >= 3 && zoom <= 7) nameAreas(page, zoom, regions(...RANGES), range, inEnglish);
     nameHills(page, zoom, lesserHills, 26);
