@@ -1,0 +1,72 @@
+// The maps that are committed, checked against what the app expects of them.
+import { PLACES_ZOOM, placesFile, tilesIn } from '@hachure/core';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { scratchFolders } from '../../test/support/scratch';
+import { mapmaker, unpack } from '../test/support';
+import { BASIC_LAYERS } from './basic/layers';
+
+const scratch = scratchFolders();
+const ASSETS = join(__dirname, '../../app/assets/maps');
+const SAMPLES = join(__dirname, '../../dev/maps');
+const zipsIn = (folder) =>
+    readdirSync(folder)
+        .filter((name) => name.endsWith('.zip'))
+        .map((name) => join(folder, name));
+const totalMb = (paths) => paths.reduce((sum, path) => sum + statSync(path).size, 0) / 1e6;
+
+it('keeps the basic map within 25 MB, with every layer in it', () => {
+    expect(totalMb(zipsIn(ASSETS))).toBeLessThanOrEqual(25);
+    for (const {
+        file,
+        id,
+        zooms: [min_zoom, max_zoom],
+    } of BASIC_LAYERS) {
+        expect(unpack(join(ASSETS, file)).manifest).toMatchObject({
+            kind: 'basic',
+            id,
+            min_zoom,
+            max_zoom,
+        });
+    }
+});
+
+it.each([
+    ['Keswick', -3.13, 54.6],
+    ['Lerwick', -1.15, 60.15],
+    ['Chamonix-Mont-Blanc', 6.87, 45.92],
+    ['Ajaccio', 8.74, 41.92],
+])('files %s where the app looks for it', (name, lon, lat) => {
+    const { files } = unpack(join(ASSETS, 'atlas-ground.zip'));
+    const file = files[placesFile(tilesIn([lon, lat, lon, lat], PLACES_ZOOM)[0])];
+    expect(JSON.parse(Buffer.from(file).toString())).toContainEqual([
+        name,
+        expect.closeTo(lon, 1),
+        expect.closeTo(lat, 1),
+        expect.any(Number),
+    ]);
+});
+
+it('keeps the samples within 75 MB, credited, and pictures only', () => {
+    expect(zipsIn(SAMPLES)).toHaveLength(4);
+    expect(totalMb(zipsIn(SAMPLES))).toBeLessThanOrEqual(75);
+    for (const { manifest } of zipsIn(SAMPLES).map(unpack)) {
+        expect(manifest.attribution).toContain('OpenStreetMap contributors');
+        expect(manifest.parts.filter(({ id }) => id.startsWith('heights'))).toEqual([]);
+    }
+});
+
+it('ships the legend that the symbols give today', async () => {
+    const out = scratch();
+    await mapmaker(['legend'], { out });
+    const indexIn = (folder) => JSON.parse(readFileSync(join(folder, 'legend.json'), 'utf8'));
+    const [shipped, fresh] = await Promise.all(
+        [ASSETS, out].map((folder) => sharp(join(folder, 'legend.png')).raw().toBuffer()),
+    );
+    expect(indexIn(ASSETS)).toEqual(indexIn(out));
+    expect(shipped.length).toBe(fresh.length);
+    // Platforms smooth edges slightly differently.
+    const changed = shipped.filter((value, index) => (value - fresh[index]) ** 2 > 40 ** 2);
+    expect(changed.length / shipped.length).toBeLessThan(0.002);
+});
