@@ -36,7 +36,7 @@ const SEA_LEVEL_M = 0.05;
 
 /** Does the separate jobs that make up a sheet. Each worker thread has one. */
 export class Draughtsman {
-    private readonly lettered = new LRUCache<string, Promise<Label[]>>({ max: 8 });
+    private readonly lettered = new LRUCache<string, Promise<Label[]>>({ max: 4 });
 
     constructor(private readonly sources: Sources) {}
 

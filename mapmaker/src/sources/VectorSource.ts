@@ -10,7 +10,7 @@ import { MbTiles } from './MbTiles';
 /** Shallower tiles leave out paths and buildings. */
 const FULL_DETAIL_ZOOM = 14;
 /** In gzipped bytes: a rural sheet and its surroundings. */
-const CACHE_BYTES = 1_500_000;
+const CACHE_BYTES = 800_000;
 const SEA_SEARCH_TILES = 100;
 
 /** OpenMapTiles vector tiles, of any extent, read a window at a time. */
