@@ -1,3 +1,4 @@
+export * from './geo/camera';
 export * from './geo/outline';
 export * from './geo/position';
 export * from './geo/tiles';

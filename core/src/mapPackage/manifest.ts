@@ -14,7 +14,7 @@ const lat = z.number().min(-90).max(90);
 const zoom = z.int().min(0).max(18);
 
 const part = z.object({
-    id: z.string(),
+    id: z.string().regex(/^(preview|(tiles\/\d+|heights|places)\/\d+\/\d+)$/),
     offset_bytes: z.int().min(0),
     length_bytes: z.int().min(1).max(PART_MAX_BYTES),
     sha256: z.string().regex(/^[0-9a-f]{64}$/),
@@ -59,6 +59,7 @@ const basic = anyMap.extend({ kind: z.literal('basic') });
 const manifest = z
     .discriminatedUnion('kind', [sheet, basic])
     .refine((map) => map.min_zoom <= map.max_zoom, 'min_zoom is above max_zoom')
+    .refine((map) => map.parts.every(followsOn), 'the parts do not follow one another')
     .refine((map) => map.size_bytes === totalBytes(map.parts), 'size_bytes is not the sum of parts')
     .refine(
         (map) => new Set(map.parts.map(({ id }) => id)).size === map.parts.length,
@@ -72,6 +73,11 @@ export type BasicManifest = z.infer<typeof basic>;
 export type Manifest = SheetManifest | BasicManifest;
 export type Country = SheetManifest['country'];
 export type Scale = SheetManifest['scale'];
+
+function followsOn({ offset_bytes }: Part, index: number, parts: Part[]): boolean {
+    const before = parts[index - 1];
+    return offset_bytes === (before ? before.offset_bytes + before.length_bytes : 0);
+}
 
 export function totalBytes(parts: { length_bytes: number }[]): number {
     return parts.reduce((sum, { length_bytes }) => sum + length_bytes, 0);
