@@ -1,0 +1,33 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+export const GPS_INTERVAL_MIN_S = 1;
+export const GPS_INTERVAL_MAX_S = 30;
+
+/** Each stored value that is missing or unreadable falls back alone, to its default. */
+export const settingsSchema = z.object({
+    grid: z.enum(['osgb', 'latlon', 'utm']).catch('osgb'),
+    grid_figures: z.literal([6, 8, 10]).catch(10),
+    units: z.enum(['metric', 'imperial']).catch('metric'),
+    hand: z.enum(['left', 'right']).catch('right'),
+    theme: z.enum(['light', 'dark', 'contrast']).catch('light'),
+    wifi_only: z.boolean().catch(true),
+    gps_interval_s: z.int().min(GPS_INTERVAL_MIN_S).max(GPS_INTERVAL_MAX_S).catch(5),
+    true_north: z.boolean().catch(false),
+    keep_awake: z.boolean().catch(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const settingsSlice = createSlice({
+    name: 'settings',
+    initialState: settingsSchema.parse({}),
+    reducers: {
+        settingsChanged: (state, { payload }: PayloadAction<Partial<Settings>>) => ({
+            ...state,
+            ...payload,
+        }),
+    },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

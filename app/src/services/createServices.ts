@@ -1,0 +1,48 @@
+import type { Device } from '../ports/Device';
+import { Database } from '../storage/Database';
+import { PartRecords } from '../storage/PartRecords';
+import { createStore } from '../store/store';
+import { Session } from './account/Session';
+import type { Context } from './Context';
+import { BasicMap } from './maps/BasicMap';
+import { DownloadQueue } from './maps/DownloadQueue';
+import { Inspector } from './maps/Inspector';
+import { Installer } from './maps/Installer';
+import { MyMaps } from './maps/MyMaps';
+import { Shelf } from './maps/Shelf';
+import { SideLoader } from './maps/SideLoader';
+import { Catalogue } from './shop/Catalogue';
+import { Entitlements } from './shop/Entitlements';
+import { Purchases } from './shop/Purchases';
+
+/** Builds all of the app's logic on a device. Nothing runs until `launch`. */
+export function createServices(device: Device) {
+    const context: Context = {
+        device,
+        database: new Database(device.sqlite),
+        store: createStore(),
+    };
+    const session = new Session(context);
+    const entitlements = new Entitlements(context, session);
+
+    const partRecords = new PartRecords(context.database, device.clock);
+    const installer = new Installer(context, partRecords);
+    const inspector = new Inspector(context, partRecords);
+    const shelf = new Shelf(context, partRecords, installer, inspector);
+    const myMaps = new MyMaps(context, shelf);
+
+    return {
+        ...context,
+        session,
+        entitlements,
+        partRecords,
+        myMaps,
+        basicMap: new BasicMap(context, installer, inspector),
+        downloadQueue: new DownloadQueue(context, session, shelf),
+        sideLoader: new SideLoader(context, shelf, installer, entitlements),
+        catalogue: new Catalogue(context),
+        purchases: new Purchases(context, session, entitlements, myMaps),
+    };
+}
+
+export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,121 @@
+import { PackageError } from '@hachure/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { isRefusal } from '../../ports/Api';
+import { noticed } from '../../reducer/notice.reducer';
+import type { InstalledMap, MapProblem } from '../../storage/installedMaps';
+import { watch } from '../../store/store';
+import type { Prompted, Session } from '../account/Session';
+import { type Context, unattended } from '../Context';
+import { cloudSource } from './cloudSource';
+import { holdOn, selectConditions, selectUnderWay, stoppedState } from './mapStatus';
+import type { Shelf } from './Shelf';
+import { hasRoomFor } from './space';
+
+/** The waits between tries that get nowhere. Any progress starts the list again. */
+const RETRY_DELAYS_MS = [500, 2000, 5000, 15_000];
+/** A refusal this soon after a tap is the answer to that tap. */
+const ASKED_WITHIN_MS = 2000;
+
+const selectRunnable = createSelector([selectUnderWay, selectConditions], (maps, conditions) =>
+    maps
+        .filter((map) => map.source === 'cloud' && !holdOn(map, conditions))
+        .map((map) => map.product_id),
+);
+
+/** Downloads queued maps one at a time, whenever the network, the settings and the session allow. */
+export class DownloadQueue {
+    private running: { id: string; stop: AbortController } | null = null;
+
+    constructor(
+        private readonly context: Context,
+        private readonly session: Session,
+        private readonly shelf: Shelf,
+    ) {}
+
+    start(): void {
+        watch(this.context.store, selectRunnable, () => this.advance());
+        this.advance();
+    }
+
+    private advance(): void {
+        const { store } = this.context;
+        const runnable = selectRunnable(store.getState());
+        const id = runnable[0];
+        if (this.running && !runnable.includes(this.running.id)) this.running.stop.abort();
+        if (this.running || !id) return;
+
+        const stop = new AbortController();
+        this.running = { id, stop };
+        const turn = this.shelf.whenFree(id, async (takenOver) => {
+            takenOver.addEventListener('abort', () => stop.abort());
+            if (!takenOver.aborted && !stop.signal.aborted)
+                await this.download(this.shelf.get(id)!, stop.signal);
+        });
+        const next = () => {
+            this.running = null;
+            this.advance();
+        };
+        unattended(store, turn.finally(next));
+    }
+
+    private async download(map: InstalledMap, signal: AbortSignal): Promise<void> {
+        const id = map.product_id;
+        // Only the database fails here, and only on a disk with nothing left.
+        const outcome = await this.persist(map, signal).catch(() => 'no_space' as const);
+        if (outcome === 'done') {
+            const done =
+                map.version === 0
+                    ? 'ready to use offline'
+                    : map.damaged
+                      ? 'repaired'
+                      : 'up to date';
+            this.context.store.dispatch(noticed(`${map.sheet.name} is ${done}.`));
+        } else if (outcome === 'stopped') {
+            await this.shelf.change(id, { state: 'queued' });
+        } else {
+            await this.shelf.change(id, { state: stoppedState(map), problem: outcome });
+        }
+    }
+
+    /** Each try asks for the manifest afresh, so a new edition is picked up part of the way through. */
+    private async persist(
+        map: InstalledMap,
+        signal: AbortSignal,
+    ): Promise<'done' | 'stopped' | MapProblem> {
+        const { device } = this.context;
+        const id = map.product_id;
+        await this.shelf.change(id, { state: 'downloading' });
+        await this.shelf.inspect(id, 'glance');
+
+        for (let fruitless = 0; !signal.aborted; fruitless++) {
+            if (!(await hasRoomFor(this.context, this.shelf.get(id)!))) return 'no_space';
+            const justAsked =
+                !map.damaged && device.clock.nowMs() - map.queued_at_ms < ASKED_WITHIN_MS;
+            const prompted: Prompted = justAsked ? 'asked' : 'unasked';
+            try {
+                const manifest = await this.session.call(prompted, (token) =>
+                    device.api.manifest(token, id, signal),
+                );
+                await this.shelf.install(
+                    cloudSource(device, this.session, manifest),
+                    signal,
+                    () => (fruitless = 0),
+                );
+                return 'done';
+            } catch (error) {
+                if (signal.aborted) break;
+                if (isRefusal(error, 'not_owned', 'not_found')) return 'not_owned';
+                if (error instanceof PackageError && error.fault === 'newer_format')
+                    return 'newer_format';
+                const delayMs = RETRY_DELAYS_MS[fruitless];
+                if (delayMs === undefined)
+                    return isRefusal(error, 'server_error') ? 'server' : 'connection';
+                await new Promise<void>((resume) => {
+                    device.clock.after(delayMs, resume);
+                    signal.addEventListener('abort', () => resume());
+                });
+            }
+        }
+        return 'stopped';
+    }
+}

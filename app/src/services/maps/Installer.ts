@@ -1,0 +1,145 @@
+import { type Manifest, type PackageFile, type Part, totalBytes, verifyPart } from '@hachure/core';
+import type { PartRecord, PartRecords } from '../../storage/PartRecords';
+import { breathe } from '../breathe';
+import type { Context } from '../Context';
+import { mapFolder, STAGING_FOLDER } from './folders';
+import { inUsefulOrder } from './partOrder';
+
+const PARTS_IN_FLIGHT = 4;
+
+export interface PartRequest {
+    /** A folder for the source's own use, which is cleared after it. */
+    scratchFolder: string;
+    signal: AbortSignal;
+    onProgress(receivedBytes: number): void;
+}
+
+/** Where a map's bytes come from: the server, a picked file or the app's own bundle. */
+export interface PartSource {
+    manifest: Manifest;
+    readPart(part: Part, request: PartRequest): Promise<PackageFile[]>;
+}
+
+export interface InstallWatcher {
+    signal?: AbortSignal;
+    /** Counts only the parts that this run has to get. */
+    onProgress?(doneBytes: number, neededBytes: number): void;
+    onPartInstalled?(part: Part): Promise<void> | void;
+}
+
+export class Stopped extends Error {}
+
+/**
+ * Brings a map's folder up to a manifest. Downloading, resuming, updating, repairing, side-loading
+ * and unpacking the basic map are all this, and it may be cut off anywhere and run again.
+ */
+export class Installer {
+    constructor(
+        private readonly context: Context,
+        private readonly records: PartRecords,
+    ) {}
+
+    async partsNeeded(manifest: Manifest): Promise<Part[]> {
+        const held = new Map(
+            (await this.records.of(manifest.id)).map(({ id, sha256 }) => [id, sha256]),
+        );
+        return manifest.parts.filter((part) => held.get(part.id) !== part.sha256);
+    }
+
+    async install(source: PartSource, watcher: InstallWatcher): Promise<void> {
+        const { device, store } = this.context;
+        const { manifest } = source;
+        const { signal = new AbortController().signal } = watcher;
+        const before = new Map(
+            (await this.records.of(manifest.id)).map((record) => [record.id, record]),
+        );
+        const needed = await this.partsNeeded(manifest);
+        const neededBytes = totalBytes(needed);
+        const queue = inUsefulOrder(
+            needed,
+            manifest.max_zoom,
+            () => store.getState().map.memory.restingCamera.centre,
+        );
+        const failures: unknown[] = [];
+        let doneBytes = 0;
+
+        const fetchAndPlace = async (part: Part, scratchFolder: string) => {
+            let countedBytes = 0;
+            const onProgress = (receivedBytes: number) => {
+                doneBytes += receivedBytes - countedBytes;
+                countedBytes = receivedBytes;
+                watcher.onProgress?.(doneBytes, neededBytes);
+            };
+            const contents = await source.readPart(part, { scratchFolder, signal, onProgress });
+            await breathe();
+            await verifyPart(part, contents, device.sha256);
+            await this.place(manifest.id, part, contents, scratchFolder, before.get(part.id));
+            onProgress(part.length_bytes);
+            await watcher.onPartInstalled?.(part);
+        };
+        // After a failure no part is begun, but those in flight finish: their bytes are paid for.
+        const work = async () => {
+            const scratchFolder = `${STAGING_FOLDER}/${device.newId()}`;
+            try {
+                await device.files.makeFolder(scratchFolder);
+                while (failures.length === 0 && !signal.aborted) {
+                    const next = queue.next();
+                    if (next.done) return;
+                    await fetchAndPlace(next.value, scratchFolder);
+                }
+            } catch (error) {
+                failures.push(error);
+            } finally {
+                await device.files.remove(scratchFolder).catch((error) => failures.push(error));
+            }
+        };
+        await Promise.all(needed.slice(0, PARTS_IN_FLIGHT).map(work));
+        if (signal.aborted) throw new Stopped();
+        if (failures.length > 0) throw failures[0];
+
+        for (const part of manifest.parts) before.delete(part.id);
+        for (const obsolete of before.values()) await this.discard(manifest.id, obsolete);
+    }
+
+    /** The record goes last, so that a kill part of the way through orphans nothing. */
+    private async discard(productId: string, { id, names }: PartRecord): Promise<void> {
+        await this.records.save(productId, { id, length_bytes: 0 }, { sha256: null, names });
+        await this.removeFiles(productId, names);
+        await this.records.forget(productId, id);
+    }
+
+    /** Files are written aside and then moved, because Android crashes on a half-written tile. */
+    private async place(
+        productId: string,
+        part: Part,
+        contents: PackageFile[],
+        scratchFolder: string,
+        old?: PartRecord,
+    ) {
+        const { files } = this.context.device;
+        const folder = mapFolder(productId);
+        const names = contents.map(({ name }) => name);
+        const dropped = old?.names.filter((name) => !names.includes(name)) ?? [];
+
+        for (const [index, { bytes }] of contents.entries()) {
+            await breathe();
+            await files.write(`${scratchFolder}/${index}`, bytes);
+        }
+        await this.records.save(productId, part, { sha256: null, names: [...names, ...dropped] });
+        for (const parent of new Set(names.map((name) => name.slice(0, name.lastIndexOf('/'))))) {
+            await files.makeFolder(`${folder}/${parent}`);
+        }
+        await Promise.all(
+            names.map((name, index) =>
+                files.replace(`${scratchFolder}/${index}`, `${folder}/${name}`),
+            ),
+        );
+        await this.removeFiles(productId, dropped);
+        await this.records.save(productId, part, { sha256: part.sha256, names });
+    }
+
+    private async removeFiles(productId: string, names: string[]): Promise<void> {
+        for (const name of names)
+            await this.context.device.files.remove(`${mapFolder(productId)}/${name}`);
+    }
+}

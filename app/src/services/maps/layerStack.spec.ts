@@ -1,0 +1,131 @@
+import { viewBbox } from '@hachure/core';
+import fc from 'fast-check';
+import { BASIC_MAP } from '../../reducer/map.reducer';
+import { gridBetween } from './bareGround';
+import { covers } from './covers';
+import { stackLayers } from './layerStack';
+
+const SCAFELL = { lat: 54.45, lon: -3.21 };
+const WORLD = [-180, -85, 180, 85];
+const ATLAS = [-11, 41, 10, 61];
+
+function mount(id, scale, bbox, min_zoom = 10, max_zoom = 15) {
+    const [west, south, east, north] = bbox;
+    const outline = [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+    ];
+    return {
+        id,
+        scale,
+        bbox,
+        outline,
+        min_zoom,
+        max_zoom,
+        tile_size_px: 512,
+        attribution: `© ${scale ?? 'basic'}`,
+        filling: false,
+        revision: 1,
+    };
+}
+const basic = [
+    mount('basic.world', null, WORLD, 0, 4),
+    mount('basic.world.ground', null, WORLD, 4, 4),
+    mount('basic.atlas', null, ATLAS, 5, 9),
+    mount('basic.atlas.ground', null, ATLAS, 9, 9),
+];
+const west = mount('west', 25000, [-3.36, 54.4, -3.211, 54.5]);
+const east = mount('east', 25000, [-3.211, 54.4, -3.06, 54.5]);
+const wide = mount('wide', 50000, [-3.36, 54.4, -3.06, 54.6], 9, 13);
+
+const viewAt = (zoom, centre = SCAFELL) => ({
+    centre,
+    zoom,
+    bbox: viewBbox({ centre, zoom }, { width: 390, height: 800 }),
+});
+function stack({ sheets = [west, east, wide], zoom = 13, centre = SCAFELL, ...scene } = {}) {
+    const mounts = Object.fromEntries([...sheets, ...basic].map((each) => [each.id, each]));
+    return stackLayers({
+        mounts,
+        chosenLayer: null,
+        view: viewAt(zoom, centre),
+        rootUri: 'file:///',
+        mapboxToken: null,
+        ...scene,
+    });
+}
+const order = (scene?) => stack(scene).layers.map(({ key }) => key.split('/')[0]);
+
+test('the basic map is lowest, then Mapbox, then 1:50,000, then 1:25,000', () => {
+    expect(order({ mapboxToken: 'pk' })).toEqual([
+        'backdrop',
+        'basic.atlas.ground',
+        'mapbox',
+        'wide',
+        'east',
+        'west',
+    ]);
+    expect(JSON.stringify(stack())).not.toContain('mapbox');
+});
+
+test('the chosen sheet wins, and its scale stays on top when it is out of view', () => {
+    expect(order({ chosenLayer: 'east' }).slice(2)).toEqual(['wide', 'west', 'east']);
+    const far = mount('far', 50000, [0, 51, 1, 52]);
+    expect(order({ sheets: [west, east, wide, far], chosenLayer: 'far' }).slice(2)).toEqual([
+        'east',
+        'west',
+        'wide',
+    ]);
+});
+
+test('choosing the basic map shows it alone', () => {
+    expect(order({ chosenLayer: BASIC_MAP })).toEqual(['backdrop', 'basic.atlas.ground']);
+});
+
+test('sheets are drawn to zoom 18, and outlined when too far out or too many', () => {
+    expect(order({ zoom: 18 })).toEqual(['backdrop', 'wide', 'east', 'west']);
+    expect(stack({ zoom: 9.5 }).outlined).toEqual([east, west]);
+    const many = Array.from({ length: 30 }, (_, i) =>
+        mount(`s${i}`, 25000, [-3.22, 54.45 + i / 100, -3.2, 54.46 + i / 100]),
+    );
+    expect(stack({ sheets: many, zoom: 10 }).outlined).toEqual(many.slice(24));
+});
+
+test('a sheet that is still filling has its overview beneath its detail', () => {
+    expect(
+        stack({ sheets: [{ ...east, filling: true }] })
+            .layers.slice(2)
+            .map((layer) => layer.deepestZoom),
+    ).toEqual([13, 15]);
+});
+
+test('anywhere, at any zoom, there is a lettered map or else a grid, and nothing is over-enlarged', () => {
+    const within = (min, max) => fc.double({ min, max, noNaN: true });
+    fc.assert(
+        fc.property(
+            within(-79, 83),
+            within(-179, 179),
+            fc.integer({ min: 0, max: 180 }),
+            (lat, lon, tenths) => {
+                const [zoom, centre] = [tenths / 10, { lat, lon }];
+                const { layers, bare } = stack({ zoom, centre });
+                expect(
+                    bare ? gridBetween([], viewAt(zoom, centre)).length : layers.length - 1,
+                ).toBeGreaterThan(0);
+                for (const { deepestZoom = zoom } of layers)
+                    expect(zoom - deepestZoom).toBeLessThanOrEqual(7);
+            },
+        ),
+        { seed: 3, numRuns: 300 },
+    );
+});
+
+test("the app's grid stops at a sheet's edge", () => {
+    const points = gridBetween([east], viewAt(13)).flatMap((line) => line.points);
+    expect(points.filter((point) => covers(east, point))).toEqual([]);
+    expect(
+        points.filter(({ lon }) => Math.abs(lon - east.bbox[0]) < 0.00003).length,
+    ).toBeGreaterThan(5);
+});

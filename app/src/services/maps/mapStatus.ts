@@ -1,0 +1,84 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectSignedIn } from '../../reducer/account.reducer';
+import type { InstalledMap } from '../../storage/installedMaps';
+import type { State } from '../../store/store';
+
+/** Why a queued download may not run now. */
+export type Hold = 'paused' | 'signed_out' | 'offline' | 'wifi' | 'mobile_data';
+
+export type MapStatus =
+    | Hold
+    | 'not_installed'
+    | 'queued'
+    | 'downloading'
+    | 'importing'
+    | 'updating'
+    | 'repairing'
+    | 'checking'
+    | 'installed'
+    | 'outdated'
+    | 'failed';
+
+export function isUnderWay({ state }: InstalledMap): boolean {
+    return state === 'queued' || state === 'downloading';
+}
+
+/** Where a download that ends unfinished leaves a map. An old edition is still a complete one. */
+export function stoppedState(map: InstalledMap): InstalledMap['state'] {
+    return map.version > 0 && !map.damaged ? 'outdated' : 'failed';
+}
+
+export const selectConditions = createSelector(
+    [
+        selectSignedIn,
+        (state: State) => state.device.connection,
+        (state: State) => state.settings.wifi_only,
+    ],
+    (signedIn, connection, wifiOnly) => ({ signedIn, connection, wifiOnly }),
+);
+
+export function holdOn(
+    map: InstalledMap,
+    conditions: ReturnType<typeof selectConditions>,
+): Hold | null {
+    const { signedIn, connection, wifiOnly } = conditions;
+    if (map.paused) return 'paused';
+    if (!signedIn) return 'signed_out';
+    if (connection === 'wifi') return null;
+    if (connection === 'offline') return 'offline';
+    if (wifiOnly) return 'wifi';
+    return map.mobile_data_agreed ? null : 'mobile_data';
+}
+
+export function selectMapStatus(state: State, productId: string): MapStatus {
+    const map = state.installs.maps[productId];
+    if (!map) return 'not_installed';
+    if (state.installs.checking[productId]) return 'checking';
+    switch (map.state) {
+        case 'queued':
+            return holdOn(map, selectConditions(state)) ?? 'queued';
+        case 'downloading':
+            if (map.source === 'sideload') return 'importing';
+            if (map.version === 0) return 'downloading';
+            return map.damaged ? 'repairing' : 'updating';
+        case 'installed':
+            return (state.shop.owned[productId]?.version ?? 0) > map.version
+                ? 'outdated'
+                : 'installed';
+        default:
+            return map.state;
+    }
+}
+
+/** Whether starting a download now would spend mobile data, which needs the user's say-so. */
+export function selectWouldUseMobileData({ device, settings }: State): boolean {
+    return device.connection === 'mobile' && !settings.wifi_only;
+}
+
+/** The queue, in the order in which it will be worked. */
+export const selectUnderWay = createSelector([(state: State) => state.installs.maps], (maps) => {
+    const place = (map: InstalledMap) => (map.state === 'downloading' ? 0 : 1 + Number(map.paused));
+    return Object.values(maps)
+        .filter(isUnderWay)
+        .sort((a, b) => place(a) - place(b) || a.queued_at_ms - b.queued_at_ms);
+});

@@ -1,0 +1,54 @@
+import { deviceChanged } from '../../reducer/device.reducer';
+import type { InstalledMap } from '../../storage/installedMaps';
+import type { Context } from '../Context';
+import { Refusal } from '../explain';
+import { formatBytes } from '../format/quantities';
+import { isUnderWay } from './mapStatus';
+
+/** Left free for the phone's own needs, and for the parts in flight. */
+const SPARE_BYTES = 200_000_000;
+
+/** An update replaces tiles in place, so only growth counts. */
+export function bytesToCome(sizeBytes: number, map: InstalledMap | undefined): number {
+    return Math.max(0, sizeBytes - (map?.bytes_done ?? 0));
+}
+
+export async function measureFreeBytes({ device, store }: Context): Promise<number> {
+    const space = await device.files.space();
+    store.dispatch(deviceChanged({ space }));
+    return space.freeBytes;
+}
+
+export async function hasRoomFor(context: Context, map: InstalledMap): Promise<boolean> {
+    return (await measureFreeBytes(context)) >= bytesToCome(map.size_bytes, map) + SPARE_BYTES;
+}
+
+/** Refuses, showing the sum, unless these maps fit as well as those already queued. */
+export async function demandRoom(
+    context: Context,
+    wanted: { id: string; size_bytes: number }[],
+): Promise<void> {
+    const freeBytes = await measureFreeBytes(context);
+    const { maps } = context.store.getState().installs;
+    const ids = new Set(wanted.map(({ id }) => id));
+    const wantedBytes = wanted.reduce(
+        (sum, { id, size_bytes }) => sum + bytesToCome(size_bytes, maps[id]),
+        0,
+    );
+    const queuedBytes = Object.values(maps)
+        .filter((map) => isUnderWay(map) && !ids.has(map.product_id))
+        .reduce((sum, map) => sum + bytesToCome(map.size_bytes, map), 0);
+    const neededBytes = wantedBytes + queuedBytes + SPARE_BYTES;
+    if (freeBytes >= neededBytes) return;
+
+    const terms = [
+        `${formatBytes(wantedBytes)} for ${wanted.length === 1 ? 'this map' : 'these maps'}`,
+        ...(queuedBytes > 0 ? [`${formatBytes(queuedBytes)} already queued`] : []),
+        `${formatBytes(SPARE_BYTES)} to spare`,
+    ];
+    throw new Refusal(
+        'Not enough space',
+        `${terms.join(' + ')} = ${formatBytes(neededBytes)}, and ${formatBytes(freeBytes)} is free. ` +
+            `Clear ${formatBytes(neededBytes - freeBytes)} and try again.`,
+    );
+}

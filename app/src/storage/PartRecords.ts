@@ -1,0 +1,101 @@
+import type { Part } from '@hachure/core';
+import type { Clock } from '../ports/Clock';
+import type { Sql } from './Database';
+
+export interface PartRecord {
+    id: string;
+    /** Null while its files are being moved into place. */
+    sha256: string | null;
+    /** Every file of this part that may be on the disk, so that none is ever orphaned. */
+    names: string[];
+    /** Too fresh to be sure that it would outlive a flat battery. */
+    unsettled: boolean;
+}
+
+/** Phones give us no fsync. By this age the system has flushed a file of its own accord. */
+const SETTLE_MS = 120_000;
+
+/** Which parts of each map are on the disk. */
+export class PartRecords {
+    private settling = false;
+
+    constructor(
+        private readonly sql: Sql,
+        private readonly clock: Clock,
+    ) {}
+
+    async of(productId: string): Promise<PartRecord[]> {
+        const rows = await this.sql.all<{
+            id: string;
+            sha256: string | null;
+            names: string;
+            unsettled_since_ms: number | null;
+        }>(
+            'SELECT id, sha256, names, unsettled_since_ms FROM map_parts WHERE product_id = ?',
+            productId,
+        );
+        return rows.map(({ id, sha256, names, unsettled_since_ms }) => ({
+            id,
+            sha256,
+            names: names.split('\n'),
+            unsettled: unsettled_since_ms !== null,
+        }));
+    }
+
+    async heldBytes(productId: string): Promise<number> {
+        const [sum] = await this.sql.all<{ bytes: number }>(
+            'SELECT total(length_bytes) AS bytes FROM map_parts WHERE product_id = ? AND sha256 NOT NULL',
+            productId,
+        );
+        return sum!.bytes;
+    }
+
+    async save(
+        productId: string,
+        part: Pick<Part, 'id' | 'length_bytes'>,
+        { sha256, names }: Pick<PartRecord, 'sha256' | 'names'>,
+    ) {
+        const values = [
+            productId,
+            part.id,
+            sha256,
+            part.length_bytes,
+            this.clock.nowMs(),
+            names.join('\n'),
+        ];
+        await this.sql.run('REPLACE INTO map_parts VALUES (?, ?, ?, ?, ?, ?)', ...values);
+        this.settleLater();
+    }
+
+    async forget(productId: string, partId: string): Promise<void> {
+        await this.sql.run(
+            'DELETE FROM map_parts WHERE product_id = ? AND id = ?',
+            productId,
+            partId,
+        );
+    }
+
+    async unsettledProducts(): Promise<string[]> {
+        const rows = await this.sql.all<{ product_id: string }>(
+            'SELECT product_id FROM map_parts WHERE unsettled_since_ms IS NOT NULL',
+        );
+        return [...new Set(rows.map((row) => row.product_id))];
+    }
+
+    /** Only a running app can vouch that the phone stayed on for long enough after a write. */
+    settleLater(): void {
+        if (this.settling) return;
+        this.settling = true;
+        const writtenByMs = this.clock.nowMs();
+        const settle = async () => {
+            this.settling = false;
+            await this.sql.run(
+                'UPDATE map_parts SET unsettled_since_ms = NULL WHERE unsettled_since_ms <= ?',
+                writtenByMs,
+            );
+            if ((await this.unsettledProducts()).length > 0) this.settleLater();
+        };
+        // A failure only means that the next launch checks more than it need have.
+        this.clock.after(SETTLE_MS, () => void settle().catch(() => undefined));
+    }
+}

@@ -1,0 +1,45 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import type { Cancel } from '../ports/Clock';
+import { accountSlice } from '../reducer/account.reducer';
+import { deviceSlice } from '../reducer/device.reducer';
+import { installsSlice } from '../reducer/installs.reducer';
+import { mapSlice } from '../reducer/map.reducer';
+import { noticeSlice } from '../reducer/notice.reducer';
+import { settingsSlice } from '../reducer/settings.reducer';
+import { shopSlice } from '../reducer/shop.reducer';
+
+const reducer = combineSlices(
+    accountSlice,
+    deviceSlice,
+    installsSlice,
+    mapSlice,
+    noticeSlice,
+    settingsSlice,
+    shopSlice,
+);
+
+export function createStore() {
+    return configureStore({
+        reducer,
+        // Both checks walk the whole state on every action, and the catalogue alone is megabytes.
+        middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    });
+}
+
+export type State = ReturnType<typeof reducer>;
+export type Store = ReturnType<typeof createStore>;
+
+/** Calls back whenever the selected value changes. */
+export function watch<Value>(
+    store: Store,
+    select: (state: State) => Value,
+    listener: (value: Value) => void,
+): Cancel {
+    let last = select(store.getState());
+    return store.subscribe(() => {
+        const value = select(store.getState());
+        if (value === last) return;
+        last = value;
+        listener(value);
+    });
+}

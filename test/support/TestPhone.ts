@@ -1,0 +1,138 @@
+import { openFile, sha256 } from '@hachure/core/node';
+import { randomUUID } from 'node:crypto';
+import { basename, join } from 'node:path';
+import type { Api } from '../../app/src/ports/Api';
+import type { Billing } from '../../app/src/ports/Billing';
+import type { Connection, Device } from '../../app/src/ports/Device';
+import type { Files } from '../../app/src/ports/Files';
+import { noStore } from '../../app/src/native/noStore';
+import { createServices, type Services } from '../../app/src/services/createServices';
+import { launch } from '../../app/src/services/launch';
+import { FakeClock } from '../fakes/FakeClock';
+import { memoryKeyValues, Signal } from '../fakes/memory';
+import { Lifetime } from './Lifetime';
+import { nodeFiles } from './nodeFiles';
+import { nodeSqlite } from './nodeSqlite';
+import { tinyBasicMap } from './tinyBasicMap';
+
+const PATIENCE_MS = 30_000;
+/** Waits between retries pass at once. Longer timers, such as timeouts, wait for `clock.advance`. */
+const SHORT_TIMER_MS = 15_000;
+
+/** The app's real logic, on real SQLite and real files, with no screen. It can be killed. */
+export class TestPhone {
+    app!: Services;
+    life = new Lifetime();
+    billing: Billing = noStore;
+    /** The path that the file picker will give. */
+    picked: string | null = null;
+    openFileCount = 0;
+    awake = false;
+    readonly files: Files;
+    readonly clock = new FakeClock();
+    readonly preferences = memoryKeyValues();
+    readonly secrets = memoryKeyValues();
+    private connection: Connection = 'wifi';
+    private connections = new Signal<Connection>();
+    private foreground = new Signal<boolean>();
+    private sqlite?: ReturnType<typeof nodeSqlite>;
+
+    constructor(
+        readonly folder: string,
+        readonly api: Api,
+        private readonly overrides: Partial<Device> = {},
+    ) {
+        this.files = nodeFiles(join(folder, 'files'));
+    }
+
+    get state() {
+        return this.app.store.getState();
+    }
+
+    /** Builds the app as a background launch does, without starting it. */
+    build(): this {
+        const life = (this.life = new Lifetime());
+        const download: Files['download'] = (request) =>
+            this.files.download({
+                ...request,
+                signal: AbortSignal.any([request.signal, life.signal]),
+            });
+        this.sqlite = nodeSqlite(join(this.folder, 'hachure.db'));
+        this.app = createServices({
+            api: life.guard(this.api),
+            billing: life.guard(this.billing),
+            clock: this.clock,
+            files: life.guard(Object.assign(Object.create(this.files) as Files, { download })),
+            network: { current: async () => this.connection, watch: this.connections.watch },
+            preferences: life.guard(this.preferences),
+            secrets: life.guard(this.secrets),
+            sqlite: life.guard(this.sqlite),
+            sha256,
+            mapboxToken: null,
+            newId: randomUUID,
+            openBundled: tinyBasicMap,
+            pickFile: () => this.openPicked(),
+            keepAwake: (on) => (this.awake = on),
+            watchForeground: this.foreground.watch,
+            ...this.overrides,
+        });
+        return this;
+    }
+
+    async start(): Promise<this> {
+        const { upkeep } = await launch(this.build().app);
+        await upkeep;
+        return this;
+    }
+
+    async kill(): Promise<void> {
+        await this.life.kill();
+        this.clock.dropTimers();
+        this.connections.listeners.clear();
+        this.foreground.listeners.clear();
+        this.sqlite?.database.close();
+    }
+
+    async restart(): Promise<void> {
+        await this.kill();
+        await this.start();
+    }
+
+    async signUp(email = `${randomUUID()}@example.com`) {
+        const credentials = { email, password: randomUUID() };
+        await this.app.session.begin(await this.api.signUp(credentials));
+        return credentials;
+    }
+
+    query(sql: string, ...values: unknown[]): unknown[] {
+        return this.sqlite!.database.prepare(sql).all(values);
+    }
+
+    connect(connection: Connection): void {
+        this.connections.emit((this.connection = connection));
+    }
+
+    setForeground(inForeground: boolean): void {
+        this.foreground.emit(inForeground);
+    }
+
+    async until(isSo: () => unknown): Promise<void> {
+        const deadlineMs = Date.now() + PATIENCE_MS;
+        while (!(await isSo())) {
+            if (Date.now() > deadlineMs) throw new Error(`Gave up waiting for ${String(isSo)}`);
+            this.clock.runTimers(SHORT_TIMER_MS);
+            await new Promise((resume) => setTimeout(resume, 2));
+        }
+    }
+
+    private async openPicked() {
+        if (!this.picked) return null;
+        const file = await openFile(this.picked);
+        this.openFileCount++;
+        return {
+            ...file,
+            name: basename(this.picked),
+            close: () => file.close().then(() => void this.openFileCount--),
+        };
+    }
+}

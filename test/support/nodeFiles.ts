@@ -1,0 +1,60 @@
+import {
+    closeSync,
+    existsSync,
+    mkdirSync,
+    openSync,
+    readdirSync,
+    statfsSync,
+    statSync,
+    writeFileSync,
+    writeSync,
+} from 'node:fs';
+import { readFile, rename, rm } from 'node:fs/promises';
+import { get } from 'node:http';
+import { join } from 'node:path';
+import { type Download, DownloadRefused, type Files } from '../../app/src/ports/Files';
+
+function download({ url, headers, signal, onProgress }: Download, path: string): Promise<void> {
+    return new Promise((resolve, reject) => {
+        const request = get(url, { headers }, (response) => {
+            if (response.statusCode! >= 300)
+                return reject(new DownloadRefused(response.resume().statusCode!));
+            const file = openSync(path, 'w');
+            let receivedBytes = 0;
+            response.on('data', (chunk: Buffer) =>
+                onProgress((receivedBytes += writeSync(file, chunk))),
+            );
+            response
+                .on('error', reject)
+                .on('end', resolve)
+                .on('close', () => closeSync(file));
+        }).on('error', reject);
+        signal.addEventListener('abort', () => {
+            reject(new Error('Cancelled'));
+            request.destroy();
+        });
+    });
+}
+
+/** Files on this computer's disk. Each call blocks, or does not, as its namesake does on a phone. */
+export function nodeFiles(root: string): Files {
+    const at = (path: string) => join(root, path);
+    const isFile = (path: string) =>
+        statSync(at(path), { throwIfNoEntry: false })?.isFile() ?? false;
+    return {
+        rootUri: `file://${root}/`,
+        imageUri: async (path) => (isFile(path) ? `file://${at(path)}` : null),
+        exists: async (path) => isFile(path),
+        read: async (path) => (isFile(path) ? readFile(at(path)) : null),
+        list: async (folder) => (existsSync(at(folder)) ? readdirSync(at(folder)) : []),
+        makeFolder: async (folder) => void mkdirSync(at(folder), { recursive: true }),
+        write: async (path, bytes) => writeFileSync(at(path), bytes),
+        replace: (fromPath, toPath) => rename(at(fromPath), at(toPath)),
+        remove: (path) => rm(at(path), { recursive: true, force: true }),
+        download: (request) => download(request, at(request.toPath)),
+        async space() {
+            const { bavail, blocks, bsize } = statfsSync(join(root, '..'));
+            return { freeBytes: bavail * bsize, totalBytes: blocks * bsize };
+        },
+    };
+}

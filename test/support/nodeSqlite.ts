@@ -1,0 +1,22 @@
+import BetterSqlite from 'better-sqlite3';
+import type { Sqlite } from '../../app/src/ports/Sqlite';
+
+/** The addon's errors come from outside Jest's sandbox, where they are not `instanceof Error`. */
+async function rethrowing<Result>(work: () => Result): Promise<Result> {
+    try {
+        return work();
+    } catch (error) {
+        throw new Error((error as Error).message);
+    }
+}
+
+export function nodeSqlite(path: string): Sqlite & { database: BetterSqlite.Database } {
+    const database = new BetterSqlite(path);
+    return {
+        exec: (script) => rethrowing(() => void database.exec(script)),
+        run: (sql, ...values) => rethrowing(() => database.prepare(sql).run(values)),
+        all: <Row>(sql: string, ...values: unknown[]) =>
+            rethrowing(() => database.prepare(sql).all(values) as Row[]),
+        database,
+    };
+}

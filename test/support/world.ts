@@ -1,0 +1,90 @@
+import axios from 'axios';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { httpApi } from '../../app/src/services/api/httpApi';
+import { selectMapStatus } from '../../app/src/services/maps/mapStatus';
+import { startSpecBackend } from '../../dev/server/specBackend';
+import { FaultyProxy } from './FaultyProxy';
+import { type SheetRecipe, writeNoiseSheet } from './packages';
+import { scratchFolders } from './scratch';
+import { TestPhone } from './TestPhone';
+
+type NoiseSheet = Awaited<ReturnType<typeof writeNoiseSheet>>;
+
+/** Call at the top of a spec, for the real API on a database of its own, and phones to use it. */
+export function realWorld() {
+    const phones: (TestPhone & { proxy: FaultyProxy })[] = [];
+    let sheetCount = 0;
+
+    const world = {
+        backend: undefined! as Awaited<ReturnType<typeof startSpecBackend>>,
+
+        async phone() {
+            const proxy = new FaultyProxy(world.backend.apiUrl);
+            const api = httpApi(axios.create({ baseURL: await proxy.listen(), proxy: false }));
+            phones.push(Object.assign(new TestPhone(scratch(), api), { proxy }));
+            return phones.at(-1)!;
+        },
+        write: (recipe: SheetRecipe = {}) =>
+            writeNoiseSheet(join(scratch(), 'sheet.zip'), {
+                id: `gb.25k.t${++sheetCount}`,
+                ...recipe,
+            }),
+        async publish(recipe: SheetRecipe = {}) {
+            const sheet = await world.write(recipe);
+            await world.backend.publish(sheet.path);
+            return { ...sheet, id: sheet.manifest.id };
+        },
+        /** Publishes a sheet, and puts it on the account that the phone is signed in to. */
+        async give(phone: TestPhone, recipe: SheetRecipe = {}) {
+            const sheet = await world.publish(recipe);
+            await world.backend.grant(phone.state.account.user!.email, sheet.id);
+            await phone.until(() =>
+                phone.app.entitlements
+                    .refresh('asked')
+                    .then(() => phone.state.shop.owned[sheet.id]),
+            );
+            return { ...sheet, product: phone.state.shop.owned[sheet.id]! };
+        },
+        async dropPhones() {
+            for (const phone of phones.splice(0)) {
+                phone.proxy.close();
+                await phone.kill();
+            }
+        },
+    };
+
+    beforeAll(async () => {
+        world.backend = await startSpecBackend();
+    });
+    afterEach(world.dropPhones);
+    afterAll(() => world.backend.close());
+    const scratch = scratchFolders();
+    return world;
+}
+
+export const statusOn = (phone: TestPhone, id: string) => selectMapStatus(phone.state, id);
+
+export const reaches = (phone: TestPhone, id: string, status: string) =>
+    phone.until(() => statusOn(phone, id) === status);
+
+/** Every file on a phone, the basic map's aside, with its contents. */
+export function filesOn(phone: TestPhone): Record<string, string> {
+    const root = join(phone.folder, 'files');
+    const paths = readdirSync(root, { recursive: true, withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map((entry) => relative(root, join(entry.parentPath, entry.name)))
+        .filter((path) => !/^(maps\/basic\.|backdrop)/.test(path));
+    return Object.fromEntries(
+        paths.map((path) => [path, readFileSync(join(root, path), 'base64')]),
+    );
+}
+
+export function filesOf({ names, manifest, file }: NoiseSheet): Record<string, string> {
+    return Object.fromEntries(
+        names.map((name) => [
+            `maps/${manifest.id}/${name}`,
+            Buffer.from(file(name).bytes).toString('base64'),
+        ]),
+    );
+}
