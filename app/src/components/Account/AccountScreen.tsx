@@ -1,0 +1,76 @@
+import type { User } from '@hachure/core';
+import { format } from 'date-fns/format';
+import { View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
+import { useAppSelector, useServices } from '../../providers/services';
+import { Button } from '../Common/Button';
+import { Card } from '../Common/Card';
+import { EmptyState } from '../Common/EmptyState';
+import { Icon } from '../Common/Icon';
+import { Column, Page } from '../Common/Page';
+import { Status } from '../Common/Status';
+import { Text } from '../Common/Text';
+import { usePrompts } from '../Prompts/usePrompts';
+import { useStyles } from './style';
+
+function SignedIn({ user }: { user: User }) {
+    const styles = useStyles();
+    const go = useGo();
+    const { session } = useServices();
+    const { attempt, confirm } = usePrompts();
+    const expired = useAppSelector((state) => state.account.expired);
+
+    async function signOut() {
+        const message = 'Installed maps stay on this device and keep working.';
+        if (await confirm({ title: 'Sign out?', message, yes: 'Sign out' }))
+            await attempt('You are still signed in', () => session.end());
+    }
+    return (
+        <Card>
+            <View style={styles.identity}>
+                <View style={styles.avatar}>
+                    <Icon name="account" tone="mint" size={30} />
+                </View>
+                <View style={styles.fill}>
+                    <Text type="strong">{user.email}</Text>
+                    <Text type="detail" tone="muted">
+                        With Hachure since {format(user.created_at, 'MMMM yyyy')}
+                    </Text>
+                </View>
+            </View>
+            {expired && (
+                <>
+                    <Status
+                        icon="alert-circle"
+                        tone="danger"
+                        text="Your session has ended, so nothing can sync or download."
+                    />
+                    <Button label="Sign in again" onPress={() => go.page('SignIn')} />
+                </>
+            )}
+            <Button look="quiet" label="Sign out" onPress={signOut} />
+        </Card>
+    );
+}
+
+export function AccountScreen() {
+    const go = useGo();
+    const user = useAppSelector((state) => state.account.user);
+    return (
+        <Page title="Account">
+            <Column>
+                {user ? (
+                    <SignedIn user={user} />
+                ) : (
+                    <EmptyState
+                        icon="account-outline"
+                        title="You are not signed in"
+                        message="A free account keeps your maps, routes and tracks on all your devices. Everything else works without one."
+                    >
+                        <Button label="Sign in or sign up" onPress={() => go.page('SignIn')} />
+                    </EmptyState>
+                )}
+            </Column>
+        </Page>
+    );
+}

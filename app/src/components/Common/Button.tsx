@@ -1,0 +1,114 @@
+import { Children, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { useStyles } from './style';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Action {
+    label: string;
+    icon?: IconName;
+    onPress(): unknown;
+    busy?: boolean;
+    disabled?: boolean;
+}
+
+type IconAction = Action & { icon: IconName; tone?: Tone };
+
+const TONES = { main: 'onButton', quiet: 'link', danger: 'onSlate', plain: 'link' } as const;
+
+export function Button({
+    label,
+    icon,
+    onPress,
+    busy,
+    disabled,
+    look = 'main',
+}: Action & { look?: keyof typeof TONES }) {
+    const styles = useStyles();
+    const tone = TONES[look];
+    return (
+        <Touchable
+            aria-label={label}
+            aria-busy={busy}
+            disabled={disabled}
+            onPress={() => busy || onPress()}
+            style={[styles.button, styles[look]]}
+        >
+            {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={20} />}
+            <Text type="strong" tone={tone} style={[styles.shrink, styles.centredText]}>
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+/** Buttons side by side, or one above another where there is no room. */
+export function ButtonRow({ children }: PropsWithChildren) {
+    const styles = useStyles();
+    return (
+        <View style={styles.buttons}>
+            {Children.map(children, (child) => child && <View style={styles.shared}>{child}</View>)}
+        </View>
+    );
+}
+
+/** The slate square of the map's controls and of Back. */
+export function SquareButton({
+    label,
+    icon,
+    onPress,
+    busy,
+    disabled,
+    tone = 'onSlate',
+}: IconAction) {
+    return (
+        <Touchable
+            aria-label={label}
+            aria-busy={busy}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={useStyles().square}
+        >
+            {busy ? <Spinner tone="mint" /> : <Icon name={icon} tone={tone} size={26} />}
+        </Touchable>
+    );
+}
+
+export function IconButton({ label, icon, onPress, disabled, tone }: IconAction) {
+    return (
+        <Touchable
+            aria-label={label}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={useStyles().iconButton}
+        >
+            <Icon name={icon} tone={tone} />
+        </Touchable>
+    );
+}
+
+/** A disc and a few words, for a page's lesser actions. */
+export function LinkButton({ label, icon, onPress, busy }: IconAction) {
+    const styles = useStyles();
+    return (
+        <Touchable
+            aria-label={label}
+            aria-busy={busy}
+            onPress={() => busy || onPress()}
+            style={styles.link}
+        >
+            <View style={styles.linkDisc}>
+                {busy ? (
+                    <Spinner tone="onButton" />
+                ) : (
+                    <Icon name={icon} tone="onButton" size={20} />
+                )}
+            </View>
+            <Text tone="link" style={styles.shrink}>
+                {label}
+            </Text>
+        </Touchable>
+    );
+}

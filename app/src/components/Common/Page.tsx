@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGo } from '../../navigation/useGo';
+import { useFrame } from '../../providers/FrameProvider';
+import { useTheme } from '../../theme/theme';
+import { SquareButton } from './Button';
+import { useStyles } from './style';
+import { Text } from './Text';
+
+interface PageProps extends PropsWithChildren {
+    title: string;
+    /** One of the tab bar's pages, which has no Back. */
+    isTab?: boolean;
+    action?: ReactNode;
+}
+
+export function BackButton() {
+    return <SquareButton label="Back" icon="chevron-left" onPress={useGo().back} />;
+}
+
+export function Page({ title, isTab, action, children }: PageProps) {
+    const styles = useStyles();
+    const { isNarrow, isShort, isTablet } = useFrame();
+    const { top, left, right, bottom } = useSafeAreaInsets();
+    const isDark = useTheme().name === 'dark';
+    const clear = {
+        paddingTop: top,
+        paddingLeft: left,
+        paddingRight: right,
+        paddingBottom: isTab && !isTablet ? 0 : bottom,
+    };
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            {useIsFocused() && <StatusBar style={isDark ? 'light' : 'dark'} />}
+            <View style={[styles.fill, clear]}>
+                <View style={[styles.header, isShort && styles.shortHeader]}>
+                    {!isTab && <BackButton />}
+                    <View style={styles.titleBox}>
+                        <Text role="heading" type={isNarrow || isShort ? 'heading' : 'title'}>
+                            {title}
+                        </Text>
+                    </View>
+                    {action}
+                </View>
+                {children}
+            </View>
+        </KeyboardAvoidingView>
+    );
+}
+
+/** A page's cards, scrolling, at a width that is comfortable to read. */
+export function Column({ children }: PropsWithChildren) {
+    return (
+        <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={useStyles().column}
+        >
+            {children}
+        </ScrollView>
+    );
+}

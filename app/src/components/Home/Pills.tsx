@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
+import { useAppSelector, useServices } from '../../providers/services';
+import { formatBytes, formatPrice, formatScale } from '../../services/format/quantities';
+import { dotted } from '../../services/format/text';
+import { selectUnderWay } from '../../services/maps/mapStatus';
+import { selectOffer } from '../../services/shop/browse';
+import { Icon, type IconName } from '../Common/Icon';
+import { Text } from '../Common/Text';
+import { Touchable } from '../Common/Touchable';
+import { useMapReport } from '../MyMaps/useMapReport';
+import { useDownload } from '../MyMaps/useMapActions';
+import { useStyles } from './style';
+
+interface PillProps {
+    icon: IconName;
+    title: string;
+    detail: string;
+    onPress(): void;
+}
+
+export function Pill({ icon, title, detail, onPress }: PillProps) {
+    const styles = useStyles();
+    return (
+        <Touchable onPress={onPress} style={styles.pill}>
+            <Icon name={icon} tone="good" size={22} />
+            <View style={styles.shrink}>
+                <Text type="tag" numberOfLines={1}>
+                    {title}
+                </Text>
+                <Text type="label" tone="muted">
+                    {detail}
+                </Text>
+            </View>
+        </Touchable>
+    );
+}
+
+/** Shows that the download queue is at work, or what it is waiting for. */
+export function DownloadPill() {
+    const go = useGo();
+    const [first, ...rest] = useAppSelector(selectUnderWay);
+    const { line, share } = useMapReport(first?.product_id ?? '');
+    if (!first) return null;
+    return (
+        <Pill
+            icon={line.icon}
+            title={
+                rest.length > 0 ? `${first.sheet.name} and ${rest.length} more` : first.sheet.name
+            }
+            detail={dotted(line.text, share !== null && `${Math.floor(share * 100)}%`)}
+            onPress={() => go.tab('MyMaps', { screen: 'Bought' })}
+        />
+    );
+}
+
+export function OfferPill() {
+    const go = useGo();
+    const download = useDownload();
+    const { billing } = useServices().device;
+    const product = useAppSelector(selectOffer);
+    const owned = useAppSelector((state) => !!product && product.id in state.shop.owned);
+    if (!product || !(owned || billing.connected)) return null;
+    return (
+        <Pill
+            icon={owned ? 'download' : 'map-plus'}
+            title={`${owned ? 'Download' : 'Buy'} ${product.name}`}
+            detail={dotted(
+                formatScale(product.scale),
+                owned ? formatBytes(product.size_bytes) : formatPrice(product.price),
+            )}
+            onPress={() => (owned ? download([product]) : go.page('Product', { id: product.id }))}
+        />
+    );
+}

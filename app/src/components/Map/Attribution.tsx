@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import { MAPBOX_CREDIT } from '../../services/maps/layerStack';
+import { LinkButton } from '../Common/Button';
+import { Text } from '../Common/Text';
+import { Touchable } from '../Common/Touchable';
+import { BottomSheet } from '../Prompts/Overlays';
+import { useScene } from './scene';
+import { useStyles } from './style';
+
+const LINKS = { 'OpenStreetMap licence': 'https://www.openstreetmap.org/copyright' };
+const MAPBOX_LINKS = {
+    'About Mapbox': 'https://www.mapbox.com/about/maps',
+    'Improve this map': 'https://apps.mapbox.com/feedback',
+};
+
+/** The foremost credit for what is drawn. A tap gives them all. */
+export function Attribution() {
+    const styles = useStyles();
+    const { credits } = useScene();
+    const [open, setOpen] = useState(false);
+    if (credits.length === 0) return null;
+    const [foremost, ...others] = credits.flatMap((credit) => credit.split(', '));
+    const links = { ...LINKS, ...(credits.includes(MAPBOX_CREDIT) && MAPBOX_LINKS) };
+    return (
+        <>
+            <Touchable hitSlop={16} onPress={() => setOpen(true)} style={styles.credit}>
+                <Text type="credit" tone="mapInk" numberOfLines={2}>
+                    {others.length > 0 ? `${foremost} and others` : foremost}
+                </Text>
+            </Touchable>
+            {open && (
+                <BottomSheet title="Map credits" onClose={() => setOpen(false)}>
+                    {credits.map((credit) => (
+                        <Text key={credit} tone="muted">
+                            {credit}
+                        </Text>
+                    ))}
+                    {Object.entries(links).map(([label, url]) => (
+                        <LinkButton
+                            key={url}
+                            label={label}
+                            icon="open-in-new"
+                            onPress={() => Linking.openURL(url)}
+                        />
+                    ))}
+                </BottomSheet>
+            )}
+        </>
+    );
+}

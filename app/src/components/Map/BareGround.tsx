@@ -1,0 +1,35 @@
+import { useCallback, useMemo } from 'react';
+import { useMapView, useServices } from '../../providers/services';
+import { gridBetween, namesBetween } from '../../services/maps/bareGround';
+import { useTheme } from '../../theme/theme';
+import { Text } from '../Common/Text';
+import { useLoaded } from '../Common/useLoaded';
+import { useScene } from './scene';
+import { useStyles } from './style';
+
+/** A grid and crisp names, for walking zooms where there is no sheet. */
+export function BareGround() {
+    const styles = useStyles();
+    const { colors } = useTheme();
+    const { Line, Marker } = useMapView();
+    const { files } = useServices().device;
+    const { view, sheets } = useScene();
+    const lines = useMemo(() => gridBetween(sheets, view), [sheets, view]);
+    const names = useLoaded(
+        useCallback(() => namesBetween(sheets, view, files), [sheets, view, files]),
+    );
+    return (
+        <>
+            {lines.map(({ id, points }) => (
+                <Line key={id} points={points} color={colors.grid} widthPt={1} level={0} />
+            ))}
+            {names?.map(({ name, at }) => (
+                <Marker key={`${name} ${at.lon}`} at={at}>
+                    <Text type="tag" tone="mapInk" numberOfLines={1} style={styles.placeName}>
+                        {name}
+                    </Text>
+                </Marker>
+            ))}
+        </>
+    );
+}

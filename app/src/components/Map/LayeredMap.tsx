@@ -1,0 +1,123 @@
+import {
+    type Camera,
+    cameraToFit,
+    distanceM,
+    metresPerPoint,
+    type Size,
+    viewBbox,
+} from '@hachure/core';
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { MapHandle, SurfaceProps } from '../../ports/MapView';
+import { useAppSelector, useMapView, useServices } from '../../providers/services';
+import type { MapRequest } from '../../reducer/map.reducer';
+import { stackLayers } from '../../services/maps/layerStack';
+import { Measured } from '../Common/Measured';
+import { BareGround } from './BareGround';
+import { SceneContext } from './scene';
+
+const FIT_MARGIN_PT = 32;
+const FIT_MAX_ZOOM = 15;
+/** Layers are chosen for a view this much larger, so they need choosing only now and then. */
+const OVERSCAN = 1.5;
+const RESTACK_ZOOMS = 0.3;
+
+export interface LayeredMapHandle {
+    show(request: MapRequest, durationMs?: number): void;
+}
+
+interface LayeredMapProps extends Partial<Omit<SurfaceProps, 'ref' | 'layers' | 'initialCamera'>> {
+    ref?: Ref<LayeredMapHandle>;
+    opensOn: MapRequest;
+    chosenLayer?: string | null;
+    /** Controls laid over the map. Like its children, they can `useScene`. */
+    overlay?: ReactNode;
+}
+
+function cameraFor(request: MapRequest, size: Size): Camera {
+    if (!('bbox' in request)) return request;
+    const { centre, zoom } = cameraToFit(request.bbox, size, FIT_MARGIN_PT, FIT_MAX_ZOOM);
+    return { centre, zoom: Math.max(zoom, request.minZoom ?? 0) };
+}
+
+function hasStrayed(from: Camera, to: Camera, size: Size): boolean {
+    const slackPt = (Math.min(size.width, size.height) * (OVERSCAN - 1)) / 2;
+    return (
+        Math.abs(from.zoom - to.zoom) > RESTACK_ZOOMS ||
+        distanceM(from.centre, to.centre) > slackPt * metresPerPoint(to)
+    );
+}
+
+function SizedMap({
+    ref,
+    size,
+    opensOn,
+    chosenLayer = null,
+    overlay,
+    onMove,
+    children,
+    ...surface
+}: LayeredMapProps & { size: Size }) {
+    const { Surface } = useMapView();
+    const { files, mapboxToken } = useServices().device;
+    const mounts = useAppSelector((state) => state.installs.mounts);
+    const usableToken = useAppSelector((state) =>
+        state.device.connection === 'offline' ? null : mapboxToken,
+    );
+    const map = useRef<MapHandle>(null);
+    const [camera, setCamera] = useState(() => cameraFor(opensOn, size));
+
+    useImperativeHandle(
+        ref,
+        () => ({
+            show: (request, durationMs) =>
+                map.current?.moveTo(cameraFor(request, size), durationMs),
+        }),
+        [size],
+    );
+
+    const scene = useMemo(() => {
+        const view = {
+            ...camera,
+            bbox: viewBbox(camera, {
+                width: size.width * OVERSCAN,
+                height: size.height * OVERSCAN,
+            }),
+        };
+        return {
+            view,
+            ...stackLayers({
+                mounts,
+                chosenLayer,
+                view,
+                rootUri: files.rootUri,
+                mapboxToken: usableToken,
+            }),
+        };
+    }, [camera, size, mounts, chosenLayer, files, usableToken]);
+
+    function follow(next: Camera, atRest: boolean) {
+        if (atRest || hasStrayed(camera, next, size)) setCamera(next);
+        onMove?.(next, atRest);
+    }
+
+    return (
+        <SceneContext value={scene}>
+            <Surface
+                ref={map}
+                initialCamera={camera}
+                layers={scene.layers}
+                onMove={follow}
+                {...surface}
+            >
+                {scene.bare && <BareGround />}
+                {children}
+            </Surface>
+            {overlay}
+        </SceneContext>
+    );
+}
+
+/** The seamless map: the basic map with every installed sheet merged into it. */
+export function LayeredMap(props: LayeredMapProps) {
+    return <Measured>{(size) => <SizedMap size={size} {...props} />}</Measured>;
+}

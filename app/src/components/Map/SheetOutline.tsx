@@ -1,0 +1,29 @@
+import { cornersOf, type Outline } from '@hachure/core';
+import { useMemo } from 'react';
+import { useMapView } from '../../providers/services';
+import { useTheme } from '../../theme/theme';
+
+export type Standing = 'forSale' | 'bought' | 'installed';
+
+export function SheetOutline({
+    outline,
+    standing,
+    selected,
+}: {
+    outline: Outline;
+    standing: Standing;
+    selected?: boolean;
+}) {
+    const { Area } = useMapView();
+    const { colors } = useTheme();
+    const points = useMemo(() => cornersOf(outline), [outline]);
+    const widthPt = standing === 'forSale' ? 1 : 2;
+    return (
+        <Area
+            points={points}
+            color={colors[standing]}
+            fillColor={colors[`${standing}Tint`]}
+            widthPt={selected ? 4 : widthPt}
+        />
+    );
+}

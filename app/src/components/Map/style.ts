@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { CARD_RADIUS, GUTTER, themedStyles } from '../../theme/theme';
+
+export const useStyles = themedStyles(({ colors, edge }) => ({
+    fill: { flex: 1 },
+    behindTabBar: { marginBottom: -CARD_RADIUS },
+    overlay: StyleSheet.absoluteFill,
+    controls: {
+        flex: 1,
+        padding: GUTTER,
+        paddingBottom: CARD_RADIUS + 8,
+        gap: 8,
+        pointerEvents: 'box-none',
+    },
+    inset: { borderRadius: CARD_RADIUS, overflow: 'hidden', ...edge },
+    insetCredit: { position: 'absolute', left: 6, right: 6, bottom: 6 },
+    placeName: { paddingHorizontal: 4 },
+    credit: {
+        maxWidth: '100%',
+        alignSelf: 'flex-start',
+        paddingHorizontal: 5,
+        paddingVertical: 1,
+        borderRadius: 4,
+        backgroundColor: colors.mapVeil,
+    },
+}));

@@ -1,0 +1,26 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { MyMapsTabs } from '../../navigation/routes';
+import { Page } from '../Common/Page';
+import { TabStrip } from '../Common/TabStrip';
+import { BehindTabBar } from '../Map/MapFrame';
+import { ShopTab } from '../Shop/ShopTab';
+import { BoughtTab } from './BoughtTab';
+
+const Tab = createMaterialTopTabNavigator<MyMapsTabs>();
+
+export function MyMapsScreen() {
+    return (
+        <Page isTab title="My Maps">
+            <BehindTabBar>
+                {/* A swipe in the shop is a pan of its map. */}
+                <Tab.Navigator
+                    tabBar={(props) => <TabStrip {...props} />}
+                    screenOptions={{ lazy: true, swipeEnabled: false }}
+                >
+                    <Tab.Screen name="Bought" component={BoughtTab} />
+                    <Tab.Screen name="Shop" component={ShopTab} />
+                </Tab.Navigator>
+            </BehindTabBar>
+        </Page>
+    );
+}

@@ -1,0 +1,83 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../Common/Button';
+import { Text } from '../Common/Text';
+import { useStyles } from './style';
+
+interface OverlayProps extends PropsWithChildren {
+    title: string;
+    onClose(): void;
+}
+
+export function SheetHeading({ title, onClose }: OverlayProps) {
+    const styles = useStyles();
+    return (
+        <View style={styles.heading}>
+            <Text
+                role="heading"
+                type={title.length > 18 ? 'subheading' : 'heading'}
+                style={styles.title}
+            >
+                {title}
+            </Text>
+            <IconButton label="Close" icon="close" tone="text" onPress={onClose} />
+        </View>
+    );
+}
+
+export function BottomSheet({ title, onClose, children }: OverlayProps) {
+    const styles = useStyles();
+    const paddingBottom = useSafeAreaInsets().bottom;
+    return (
+        <Portal>
+            <Modal
+                visible
+                onDismiss={onClose}
+                overlayAccessibilityLabel="Dismiss"
+                style={styles.atFoot}
+                contentContainerStyle={[styles.sheet, { paddingBottom }]}
+            >
+                <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.body}>
+                    <SheetHeading title={title} onClose={onClose} />
+                    {children}
+                </ScrollView>
+            </Modal>
+        </Portal>
+    );
+}
+
+/** A tap outside does not close it, since it may hold typed text. */
+export function Dialog({ title, onClose, children }: OverlayProps) {
+    const styles = useStyles();
+    return (
+        <Portal>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                <View style={styles.fill}>
+                    <Modal
+                        visible
+                        dismissable={false}
+                        dismissableBackButton
+                        onDismiss={onClose}
+                        overlayAccessibilityLabel="Background"
+                        style={styles.inMiddle}
+                        contentContainerStyle={styles.dialog}
+                    >
+                        <ScrollView
+                            role="alertdialog"
+                            aria-label={title}
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={styles.body}
+                        >
+                            <Text role="heading" type="subheading">
+                                {title}
+                            </Text>
+                            {children}
+                        </ScrollView>
+                    </Modal>
+                </View>
+            </KeyboardAvoidingView>
+        </Portal>
+    );
+}

@@ -1,0 +1,25 @@
+import { CARD_RADIUS, GAP, GUTTER, row, TARGET, themedStyles } from '../../theme/theme';
+
+export const useStyles = themedStyles(({ card }) => ({
+    fill: { flex: 1, pointerEvents: 'box-none' },
+    atFoot: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 40 },
+    inMiddle: { padding: GUTTER },
+    sheet: {
+        ...card,
+        width: '100%',
+        maxWidth: 520,
+        maxHeight: '100%',
+        alignSelf: 'center',
+        borderBottomLeftRadius: 0,
+        borderBottomRightRadius: 0,
+        borderBottomWidth: 0,
+    },
+    dialog: { ...card, width: '100%', maxWidth: 400, maxHeight: '100%', alignSelf: 'center' },
+    body: { padding: 20, gap: GAP },
+    heading: { ...row(8), marginRight: -GAP, marginVertical: -4 },
+    title: { flex: 1 },
+    buttons: { marginTop: 6 },
+    option: { ...row(GUTTER), minHeight: TARGET + 4 },
+    noticeBand: { bottom: 'auto', maxWidth: 480, alignSelf: 'center' },
+    notice: { margin: GUTTER, minHeight: 64, alignItems: 'center', borderRadius: CARD_RADIUS },
+}));

@@ -1,0 +1,75 @@
+import { bboxesMeet, centreOf, type MapProduct, TILE_PT } from '@hachure/core';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { useMapView } from '../../providers/services';
+import { formatPrice } from '../../services/format/quantities';
+import { nearestFirst } from '../../services/shop/browse';
+import { Icon } from '../Common/Icon';
+import { Text } from '../Common/Text';
+import { useScene } from '../Map/scene';
+import { SheetOutline } from '../Map/SheetOutline';
+import { STANDING_NAMES, useStanding } from './standing';
+import { useStyles } from './style';
+
+/** A native map slows down under more shapes than this. */
+export const OUTLINES_MAX = 200;
+const TAGGED_FROM_PT = 96;
+
+export function useProductsInView(products: MapProduct[]): MapProduct[] {
+    const { view } = useScene();
+    return useMemo(
+        () => products.filter(({ bbox }) => bboxesMeet(bbox, view.bbox)),
+        [products, view],
+    );
+}
+
+interface ShopSheetProps {
+    product: MapProduct;
+    selected: boolean;
+    tagged: boolean;
+    onSelect(id: string): void;
+}
+
+const ShopSheet = memo(function ShopSheet({ product, selected, tagged, onSelect }: ShopSheetProps) {
+    const styles = useStyles();
+    const { Marker } = useMapView();
+    const standing = useStanding(product.id);
+    return (
+        <>
+            <SheetOutline outline={product.outline} standing={standing} selected={selected} />
+            {tagged && (
+                <Marker at={centreOf(product.bbox)} level={1} onPress={() => onSelect(product.id)}>
+                    <View style={[styles.tag, standing === 'installed' && styles.installedTag]}>
+                        {standing === 'installed' && <Icon name="check" tone="slate" size={14} />}
+                        <Text type="tag" tone="slate">
+                            {standing === 'forSale'
+                                ? formatPrice(product.price)
+                                : STANDING_NAMES[standing]}
+                        </Text>
+                    </View>
+                </Marker>
+            )}
+        </>
+    );
+});
+
+export function ShopSheets({
+    products,
+    selectedId,
+    onSelect,
+}: { products: MapProduct[]; selectedId?: string } & Pick<ShopSheetProps, 'onSelect'>) {
+    const { view } = useScene();
+    const widthPt = ({ bbox }: MapProduct) =>
+        ((bbox[2] - bbox[0]) / 360) * TILE_PT * 2 ** view.zoom;
+    return nearestFirst(useProductsInView(products), view.centre)
+        .slice(0, OUTLINES_MAX)
+        .map((product) => (
+            <ShopSheet
+                key={product.id}
+                product={product}
+                selected={product.id === selectedId}
+                tagged={widthPt(product) >= TAGGED_FROM_PT}
+                onSelect={onSelect}
+            />
+        ));
+}

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { CONTROL_RADIUS, GAP, GUTTER, READABLE, row, themedStyles } from '../../theme/theme';
+
+export const useStyles = themedStyles(({ colors, edge }) => ({
+    fill: { flex: 1 },
+    picture: StyleSheet.absoluteFill,
+    bar: { ...row(8), justifyContent: 'space-between', pointerEvents: 'box-none' },
+    filters: { flexDirection: 'row', gap: GUTTER },
+    foot: { marginTop: 'auto', gap: 8, width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
+    selection: { padding: GAP },
+    stack: { gap: 8 },
+    centred: { textAlign: 'center' },
+
+    tag: {
+        ...row(4),
+        ...edge,
+        paddingHorizontal: 8,
+        paddingVertical: 3,
+        borderRadius: CONTROL_RADIUS,
+        backgroundColor: colors.mapHalo,
+    },
+    installedTag: { backgroundColor: colors.mint },
+    key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GUTTER },
+    keyEntry: row(6),
+    swatchGround: { backgroundColor: colors.paper },
+    swatch: { width: 14, height: 14 },
+
+    product: { flex: 1, backgroundColor: colors.page },
+    beside: { flexDirection: 'row' },
+    preview: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 8,
+        backgroundColor: colors.paper,
+    },
+    previewTag: { position: 'absolute', right: GUTTER, marginTop: 36 },
+    back: { position: 'absolute', marginLeft: GUTTER, marginTop: 24 },
+    facts: { ...READABLE, padding: GUTTER, gap: GAP },
+    overPreview: { marginTop: -56 },
+    till: { ...READABLE, paddingHorizontal: GUTTER, paddingVertical: GAP },
+    tillBand: {
+        backgroundColor: colors.card,
+        borderTopWidth: edge.borderWidth || 1,
+        borderColor: colors.rule,
+    },
+}));

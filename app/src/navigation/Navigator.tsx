@@ -1,0 +1,97 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo } from 'react';
+import { Portal } from 'react-native-paper';
+import { useDispatch } from 'react-redux';
+import { AccountScreen } from '../components/Account/AccountScreen';
+import { SignInScreen } from '../components/Account/SignInScreen';
+import { MapScreen } from '../components/Home/MapScreen';
+import { MyMapsScreen } from '../components/MyMaps/MyMapsScreen';
+import { Notices } from '../components/Prompts/Notices';
+import { PromptProvider } from '../components/Prompts/PromptProvider';
+import { ProductScreen } from '../components/Shop/ProductScreen';
+import { useFrame } from '../providers/FrameProvider';
+import { useAppSelector } from '../providers/services';
+import { signInWanted } from '../reducer/account.reducer';
+import { navigationTheme } from '../theme/libraryThemes';
+import { useTheme } from '../theme/theme';
+import { DrawerMenu } from './DrawerMenu';
+import type { Pages, Tabs } from './routes';
+import { useStyles } from './style';
+import { TabBar } from './TabBar';
+import { useGo } from './useGo';
+
+const Drawer = createDrawerNavigator();
+const Stack = createNativeStackNavigator<Pages>();
+const Tab = createBottomTabNavigator<Tabs>();
+
+function TabScreens() {
+    const styles = useStyles();
+    const { isTablet } = useFrame();
+    return (
+        <Tab.Navigator
+            tabBar={(props) => !isTablet && <TabBar {...props} />}
+            screenOptions={{ headerShown: false, sceneStyle: !isTablet && styles.underTabBar }}
+        >
+            <Tab.Screen name="Map" component={MapScreen} />
+            <Tab.Screen name="MyMaps" component={MyMapsScreen} />
+        </Tab.Navigator>
+    );
+}
+
+function PageScreens() {
+    const go = useGo();
+    const dispatch = useDispatch();
+    const mustSignIn = useAppSelector((state) => state.account.signInWanted);
+    useEffect(() => {
+        if (!mustSignIn) return;
+        dispatch(signInWanted(false));
+        go.page('SignIn');
+    }, [mustSignIn, dispatch, go]);
+
+    return (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabScreens} />
+            <Stack.Screen name="Product" component={ProductScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+        </Stack.Navigator>
+    );
+}
+
+export function Navigator() {
+    const styles = useStyles();
+    const theme = useTheme();
+    const { isTablet } = useFrame();
+    const hand = useAppSelector((state) => state.settings.hand);
+    return (
+        <NavigationContainer
+            theme={useMemo(() => navigationTheme(theme), [theme])}
+            documentTitle={{ enabled: false }}
+        >
+            <Portal.Host>
+                <PromptProvider>
+                    <Portal.Host>
+                        <Drawer.Navigator
+                            drawerContent={(props) => <DrawerMenu {...props} />}
+                            screenOptions={{
+                                headerShown: false,
+                                drawerPosition: hand,
+                                drawerType: isTablet ? 'permanent' : 'front',
+                                drawerStyle: styles.drawer,
+                                overlayColor: theme.colors.scrim,
+                                // A swipe from the edge is a pan of the map.
+                                swipeEnabled: false,
+                            }}
+                        >
+                            <Drawer.Screen name="Pages" component={PageScreens} />
+                        </Drawer.Navigator>
+                    </Portal.Host>
+                </PromptProvider>
+            </Portal.Host>
+            <Notices />
+        </NavigationContainer>
+    );
+}

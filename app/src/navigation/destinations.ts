@@ -1,0 +1,19 @@
+import type { IconName } from '../components/Common/Icon';
+import type { Pages, Tabs } from './routes';
+
+export interface Destination<Name = string> {
+    name: Name;
+    label: string;
+    /** For the tab bar, where there is less room. */
+    shortLabel?: string;
+    icon: IconName;
+}
+
+export const TAB_DESTINATIONS: Destination<keyof Tabs>[] = [
+    { name: 'Map', label: 'Map', icon: 'map' },
+    { name: 'MyMaps', label: 'My Maps', icon: 'layers-triple' },
+];
+
+export const PAGE_DESTINATIONS: Destination<keyof Pages>[] = [
+    { name: 'Account', label: 'Account', icon: 'account-circle' },
+];

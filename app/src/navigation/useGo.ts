@@ -1,0 +1,24 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+import { type MapRequest, mapRequested } from '../reducer/map.reducer';
+import type { Pages, Tabs } from './routes';
+
+/** Ways to any screen that work alike from a page, the drawer or a prompt. */
+export function useGo() {
+    const navigation = useNavigation();
+    const dispatch = useDispatch();
+    return useMemo(() => {
+        function page<Name extends keyof Pages>(screen: Name, params?: Pages[Name]) {
+            navigation.dispatch(CommonActions.navigate('Pages', { screen, params, pop: true }));
+        }
+        function tab<Name extends keyof Tabs>(screen: Name, params?: Tabs[Name]) {
+            page('Tabs', { screen, params } as Pages['Tabs']);
+        }
+        function map(request: MapRequest) {
+            dispatch(mapRequested(request));
+            tab('Map');
+        }
+        return { page, tab, map, back: () => navigation.goBack() };
+    }, [navigation, dispatch]);
+}
