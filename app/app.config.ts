@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'app.hachure';
+const SLATE = '#264653';
+const WHY_LOCATION = 'Hachure shows where you are on the map and records your walks and rides.';
+const WHY_ALWAYS = 'Hachure keeps recording your track while the screen is off.';
+
+const config: ExpoConfig = {
+    name: 'Hachure',
+    slug: 'hachure',
+    scheme: 'hachure',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'default',
+    icon: './assets/images/icon.png',
+    ios: {
+        bundleIdentifier: APP_ID,
+        supportsTablet: true,
+        config: { usesNonExemptEncryption: false },
+    },
+    android: {
+        package: APP_ID,
+        adaptiveIcon: {
+            foregroundImage: './assets/images/adaptive-icon.png',
+            monochromeImage: './assets/images/adaptive-icon.png',
+            backgroundColor: SLATE,
+        },
+        // expo-task-manager persists its jobs, and crashes on the first fix without this.
+        permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+        blockedPermissions: [
+            'ACTIVITY_RECOGNITION',
+            'READ_EXTERNAL_STORAGE',
+            'WRITE_EXTERNAL_STORAGE',
+            'SYSTEM_ALERT_WINDOW',
+        ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+        [
+            'expo-splash-screen',
+            { image: './assets/images/mark.png', imageWidth: 160, backgroundColor: SLATE },
+        ],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission: WHY_LOCATION,
+                locationAlwaysAndWhenInUsePermission: WHY_ALWAYS,
+                locationAlwaysPermission: WHY_ALWAYS,
+                isIosBackgroundLocationEnabled: true,
+                isAndroidForegroundServiceEnabled: true,
+            },
+        ],
+        ['expo-sensors', { motionPermission: 'Hachure checks whether this device has a compass.' }],
+        // It also limits Android's backups to preferences, which leaves the maps out.
+        ['expo-secure-store', { faceIDPermission: false }],
+        ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+        './plugins/withoutBackup.js',
+    ],
+};
+
+export default config;

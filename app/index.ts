@@ -1,0 +1,15 @@
+import axios from 'axios';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { nativeMapView } from './src/native/map/nativeMapView';
+import { nativeDevice } from './src/native/nativeDevice';
+import { noStore } from './src/native/noStore';
+import { httpApi } from './src/services/api/httpApi';
+import { secureAddress } from './src/services/api/secureAddress';
+import { createServices } from './src/services/createServices';
+
+const api = httpApi(axios.create({ baseURL: secureAddress(process.env.EXPO_PUBLIC_API_URL) }));
+const services = createServices(nativeDevice({ api, billing: noStore }));
+
+registerRootComponent(() => createElement(App, { services, mapView: nativeMapView }));

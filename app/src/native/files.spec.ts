@@ -1,0 +1,89 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { getNetworkStateAsync } from 'expo-network';
+import { Platform } from 'react-native';
+import { nativeFiles } from './files';
+import { network } from './network';
+import { pickFile } from './picker';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-network', () => ({
+    ...jest.requireActual('expo-network'),
+    getNetworkStateAsync: jest.fn(),
+}));
+jest.mock('expo-file-system', () => {
+    function Entry(...pieces) {
+        this.uri = pieces.map((piece) => piece.uri ?? piece).join('/');
+    }
+    Object.assign(Entry.prototype, {
+        move: jest.fn(),
+        delete: jest.fn(),
+        open: jest.fn(() => ({ size: 9, close() {} })),
+    });
+    Entry.createDownloadTask = jest.fn();
+    return {
+        File: Entry,
+        Directory: Entry,
+        FileMode: { ReadOnly: 'r' },
+        Paths: { document: 'file:///Documents' },
+    };
+});
+
+function downloadThat(outcome: Promise<unknown>, signal = new AbortController().signal) {
+    File.createDownloadTask.mockReturnValue({ downloadAsync: () => outcome });
+    return nativeFiles().download({
+        url: 'https://example.com',
+        headers: {},
+        toPath: 'part',
+        signal,
+        onProgress() {},
+    });
+}
+
+beforeEach(jest.clearAllMocks);
+
+test('tiles live in Documents, and are moved over their old selves', async () => {
+    await nativeFiles().replace('staging/0', 'maps/a/tiles/1/2/3');
+    expect(File.prototype.move).toHaveBeenCalledWith(
+        { uri: 'file:///Documents/offline/maps/a/tiles/1/2/3' },
+        { overwrite: true },
+    );
+});
+
+test.each(['Unable to download a file: HTTP 401', 'server returned HTTP 401'])(
+    '"%s" is a refusal with its status',
+    async (message) => {
+        await expect(downloadThat(Promise.reject(new Error(message)))).rejects.toMatchObject({
+            status: 401,
+        });
+    },
+);
+
+test('a cancelled download ends even if Android never answers', async () => {
+    const stop = new AbortController();
+    const download = downloadThat(new Promise(() => undefined), stop.signal);
+    stop.abort();
+    await expect(download).rejects.toThrow('Cancelled');
+});
+
+test.each([
+    ['ios', 1],
+    ['android', 0],
+])('on %s a picked file is opened read-only, and deleted %i times', async (os, deletions) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'picked', name: 'map.zip' }] });
+    await (await pickFile()).close();
+    expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: false });
+    expect(File.prototype.open).toHaveBeenCalledWith('r');
+    expect(File.prototype.delete).toHaveBeenCalledTimes(deletions);
+});
+
+test.each([
+    ['WIFI', 'wifi'],
+    ['CELLULAR', 'mobile'],
+    ['VPN', 'mobile'],
+    ['NONE', 'offline'],
+])('a %s network is %s', async (type, connection) => {
+    getNetworkStateAsync.mockResolvedValue({ type, isConnected: type !== 'NONE' });
+    expect(await network.current()).toBe(connection);
+});

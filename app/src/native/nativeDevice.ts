@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import * as SecureStore from 'expo-secure-store';
+import { BUNDLED } from '../../assets/bundled';
+import { systemClock } from '../ports/Clock';
+import type { Device } from '../ports/Device';
+import { sha256 } from './crypto';
+import { nativeFiles, openForReading } from './files';
+import { watchForeground } from './foreground';
+import { network } from './network';
+import { pickFile } from './picker';
+import { openSqlite } from './sqlite';
+
+/** By default a locked iPhone refuses reads, and a recording can relaunch the app in a pocket. */
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+const AWAKE_TAG = 'hachure';
+
+export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
+    return {
+        ...outside,
+        clock: systemClock,
+        files: nativeFiles(),
+        network,
+        preferences: AsyncStorage,
+        secrets: {
+            getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
+            setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
+            removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
+        },
+        sqlite: openSqlite(),
+        sha256,
+        mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN || null,
+        newId: randomUUID,
+        async openBundled(name) {
+            const { localUri } = await Asset.fromModule(BUNDLED[name]).downloadAsync();
+            return openForReading(new File(localUri!), name);
+        },
+        pickFile,
+        keepAwake(on) {
+            // Android refuses while there is no window, when there is no screen to keep on either.
+            (on ? activateKeepAwakeAsync(AWAKE_TAG) : deactivateKeepAwake(AWAKE_TAG)).catch(
+                () => undefined,
+            );
+        },
+        watchForeground,
+    };
+}

@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import withoutBackup from '../../app/plugins/withoutBackup';
+import { secureAddress } from '../../app/src/services/api/secureAddress';
+import { expo, ROOT } from './expo';
+
+let plist, manifest;
+beforeAll(() => {
+    const config = JSON.parse(
+        expo('app', ['config', '--type', 'introspect', '--json'], {
+            GOOGLE_MAPS_ANDROID_KEY: 'a-key',
+        }),
+    );
+    plist = config._internal.modResults.ios.infoPlist;
+    manifest = config._internal.modResults.android.manifest.manifest;
+});
+
+test('iOS may record in the background, and says why in our own words for all that it asks', () => {
+    expect(plist.UIBackgroundModes).toContain('location');
+    const reasons = Object.entries(plist).filter(
+        ([key]) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork'),
+    );
+    expect(reasons.map(([key]) => key)).toContain('NSLocationWhenInUseUsageDescription');
+    expect(reasons.filter(([, reason]) => !reason.startsWith('Hachure '))).toEqual([]);
+});
+
+test('Android has what recording needs, and neither background location nor activity recognition', () => {
+    const names = manifest['uses-permission']
+        .filter(({ $ }) => $['tools:node'] !== 'remove')
+        .map(({ $ }) => $['android:name'].split('.').pop());
+    expect(names).toEqual(
+        expect.arrayContaining([
+            'ACCESS_FINE_LOCATION',
+            'FOREGROUND_SERVICE_LOCATION',
+            'RECEIVE_BOOT_COMPLETED',
+        ]),
+    );
+    expect(names.filter((name) => /BACKGROUND|ACTIVITY|STORAGE/.test(name))).toEqual([]);
+});
+
+test("Android takes the map view's key from the environment, and backs up no files", () => {
+    const [application] = manifest.application;
+    expect(application['meta-data']).toContainEqual({
+        $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'a-key' },
+    });
+    expect(application.$['android:dataExtractionRules']).toBe(
+        '@xml/secure_store_data_extraction_rules',
+    );
+});
+
+test("the backup plugin marks the maps' folder, once, in Expo's own app delegate", async () => {
+    const contents = execFileSync(
+        'tar',
+        [
+            'xzOf',
+            `${ROOT}/node_modules/expo/template.tgz`,
+            'package/ios/HelloWorld/AppDelegate.swift',
+        ],
+        { encoding: 'utf8' },
+    );
+    const apply = withoutBackup({}).mods.ios.appDelegate;
+    const once = await apply({ modRequest: {}, mods: {}, modResults: { contents } });
+    const swift = (await apply(once)).modResults.contents;
+    const folder = /ROOT_FOLDER = '(\w+)'/.exec(
+        readFileSync(`${ROOT}/app/src/native/files.ts`, 'utf8'),
+    )[1];
+    expect(swift.match(/isExcludedFromBackup = true/g)).toHaveLength(1);
+    expect(swift).toContain(`appendingPathComponent("${folder}"`);
+});
+
+test('a release refuses an API that is not on HTTPS', () => {
+    expect(() => secureAddress('http://api.example.com')).toThrow('EXPO_PUBLIC_API_URL');
+    expect(secureAddress('https://api.example.com')).toBe('https://api.example.com');
+});
