@@ -1,0 +1,28 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '../../app/src/App';
+import { sha256 } from '../../app/src/native/crypto';
+import { watchForeground } from '../../app/src/native/foreground';
+import { openSqlite } from '../../app/src/native/sqlite';
+import { createServices } from '../../app/src/services/createServices';
+import { desk, type Setup } from './desk';
+import { knobs } from './knobs';
+import { browserMapView } from './map/browserMapView';
+import { Workbench } from './panel/Workbench';
+import { browserDevice } from './standIns/browserDevice';
+
+async function main() {
+    const setup = (await desk.get<Setup>('/setup')).data;
+    const services = createServices(
+        await browserDevice(setup.api_url, { sqlite: openSqlite(), sha256, watchForeground }),
+    );
+    // For the console, and for browser tests to turn the panel's knobs.
+    Object.assign(window, { hachure: { services, knobs } });
+    registerRootComponent(() => (
+        <Workbench setup={setup}>
+            <App services={services} mapView={browserMapView} />
+        </Workbench>
+    ));
+}
+
+main().catch((error) => (document.body.textContent = `Is "npm run dev" still running? ${error}`));

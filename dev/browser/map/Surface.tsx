@@ -1,0 +1,133 @@
+import { MAX_ZOOM, type Position } from '@hachure/core';
+import type { Coordinate } from 'ol/coordinate';
+import { defaults as defaultInteractions } from 'ol/interaction/defaults';
+import type Layer from 'ol/layer/Layer';
+import VectorLayer from 'ol/layer/Vector';
+import OlMap from 'ol/Map';
+import { unByKey } from 'ol/Observable';
+import { fromLonLat, toLonLat } from 'ol/proj';
+import VectorSource from 'ol/source/Vector';
+import View from 'ol/View';
+import {
+    createContext,
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useRef,
+    useState,
+} from 'react';
+import type { SurfaceProps } from '../../../app/src/ports/MapView';
+import { useServices } from '../../../app/src/providers/services';
+import { tileLayer } from './tileLayer';
+
+export const toCoordinate = ({ lat, lon }: Position) => fromLonLat([lon, lat]);
+
+export function toPosition(coordinate: Coordinate): Position {
+    const [lon = 0, lat = 0] = toLonLat(coordinate);
+    return { lat, lon };
+}
+
+function createCanvas({ initialCamera, still }: SurfaceProps) {
+    const shapes = new VectorSource();
+    const map = new OlMap({
+        controls: [],
+        interactions: still ? [] : defaultInteractions(),
+        layers: [
+            new VectorLayer({
+                source: shapes,
+                zIndex: 1000,
+                updateWhileInteracting: true,
+                updateWhileAnimating: true,
+            }),
+        ],
+        view: new View({
+            center: toCoordinate(initialCamera.centre),
+            zoom: initialCamera.zoom,
+            maxZoom: MAX_ZOOM,
+            multiWorld: true,
+            enableRotation: false,
+            smoothResolutionConstraint: false,
+        }),
+    });
+    return { map, shapes, tiles: new Map<string, Layer>() };
+}
+
+export const CanvasContext = createContext<ReturnType<typeof createCanvas> | null>(null);
+
+export function Surface(props: SurfaceProps) {
+    const { ref, layers, still, children } = props;
+    const { files } = useServices().device;
+    const [canvas] = useState(() => createCanvas(props));
+    const element = useRef<HTMLDivElement>(null);
+    const latest = useEffectEvent(() => props);
+
+    useEffect(() => {
+        const { map } = canvas;
+        const view = map.getView();
+        const target = element.current!;
+        const report = (atRest: boolean) =>
+            latest().onMove(
+                { centre: toPosition(view.getCenter()!), zoom: view.getZoom()! },
+                atRest,
+            );
+        const keys = [
+            view.on('change:center', () => report(false)),
+            view.on('change:resolution', () => report(false)),
+            map.on('moveend', () => report(true)),
+            map.on('pointerdrag', () => latest().onPan?.()),
+            map.on('click', ({ coordinate }) => latest().onPress?.(toPosition(coordinate))),
+            // Tests and screenshots wait on this.
+            map.on('precompose', () => target.setAttribute('data-drawing', '')),
+            map.on('rendercomplete', () => target.removeAttribute('data-drawing')),
+        ];
+        target.oncontextmenu = (event) => {
+            event.preventDefault();
+            latest().onLongPress?.(toPosition(map.getEventCoordinate(event)));
+        };
+        map.setTarget(target);
+        return () => {
+            unByKey(keys);
+            map.setTarget(undefined);
+        };
+    }, [canvas]);
+
+    useEffect(() => {
+        const { map, tiles } = canvas;
+        for (const [key, drawn] of tiles) {
+            if (layers.some((layer) => layer.key === key)) continue;
+            map.removeLayer(drawn);
+            drawn.dispose();
+            tiles.delete(key);
+        }
+        layers.forEach((layer, index) => {
+            if (!tiles.has(layer.key))
+                map.addLayer(tiles.set(layer.key, tileLayer(layer, files)).get(layer.key)!);
+            tiles.get(layer.key)!.setZIndex(index);
+        });
+    }, [canvas, layers, files]);
+
+    useImperativeHandle(ref, () => ({
+        moveTo({ centre, zoom }, duration = 0) {
+            const view = canvas.map.getView();
+            view.cancelAnimations();
+            view.animate({ center: toCoordinate(centre), zoom, duration });
+        },
+    }));
+
+    return (
+        <>
+            <div
+                ref={element}
+                data-testid="map"
+                data-layers={layers.map(({ key }) => key.split('/')[0]).join(' ')}
+                style={{
+                    position: 'absolute',
+                    inset: 0,
+                    zIndex: 0,
+                    pointerEvents: still ? 'none' : 'auto',
+                }}
+            />
+            <CanvasContext value={canvas}>{children}</CanvasContext>
+        </>
+    );
+}

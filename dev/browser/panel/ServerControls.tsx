@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { desk, type Setup } from '../desk';
+import { Errand } from './Errand';
+
+interface Mail {
+    to: string;
+    subject: string;
+    text: string;
+}
+
+/** Another host name is another origin, and so has files and a database of its own. */
+function secondDeviceUrl(): string {
+    const url = new URL(location.href);
+    url.hostname = url.hostname === 'localhost' ? '127.0.0.1' : 'localhost';
+    return url.href;
+}
+
+async function readLatestMail(): Promise<string> {
+    const [mail] = (await desk.get<Mail[]>('/mail')).data;
+    return mail ? `\n\nTo ${mail.to}: ${mail.subject}\n\n${mail.text}` : 'The mailbox is empty.';
+}
+
+export function ServerControls({ setup }: { setup: Setup }) {
+    const [sampleId, setSampleId] = useState(setup.samples[0]?.id);
+    const publish = async () =>
+        `Edition ${(await desk.post('/editions', { product_id: sampleId })).data.version} is out.`;
+    return (
+        <>
+            <h2>Sample maps</h2>
+            <label>
+                Sheet
+                <select value={sampleId} onChange={({ target }) => setSampleId(target.value)}>
+                    {setup.samples.map(({ id, name }) => (
+                        <option key={id} value={id}>
+                            {name}
+                        </option>
+                    ))}
+                </select>
+            </label>
+            <Errand key={sampleId} label="Publish a next edition" run={publish} />
+            <p>
+                <a href={desk.getUri({ url: `/samples/${sampleId}` })}>
+                    Save its package, to side-load
+                </a>
+            </p>
+
+            <h2>Accounts</h2>
+            {setup.logins.map(({ email, password, note }) => (
+                <p key={email}>
+                    <code>{email}</code>
+                    <br />
+                    <code>{password}</code>
+                    <br />
+                    <small>{note}</small>
+                </p>
+            ))}
+            <Errand label="Read the latest mail" run={readLatestMail} />
+            <p>
+                <a href={secondDeviceUrl()} target="_blank" rel="noreferrer">
+                    Open a second device
+                </a>
+            </p>
+        </>
+    );
+}

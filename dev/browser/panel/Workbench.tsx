@@ -1,0 +1,91 @@
+import { type PropsWithChildren, useState } from 'react';
+import type { Setup } from '../desk';
+import { billing } from '../standIns/browserDevice';
+import { Choice } from './Choice';
+import { Errand } from './Errand';
+import './panel.css';
+import { ServerControls } from './ServerControls';
+
+const ROOM_FOR_PANEL = '(min-width: 800px) and (min-height: 500px)';
+
+function PhoneControls() {
+    return (
+        <>
+            <h2>Network and storage</h2>
+            <Choice
+                label="Connection"
+                knob="connection"
+                options={{ 'Wi-Fi': 'wifi', 'Mobile data': 'mobile', Offline: 'offline' }}
+            />
+            <Choice
+                label="Link speed"
+                knob="linkBytesPerS"
+                options={{ '0.3 MB/s': 300_000, '3 MB/s': 3_000_000, Unlimited: 0 }}
+            />
+            <Choice
+                label="Free space"
+                knob="freeBytes"
+                options={{ '38 GB': 38_200_000_000, '260 MB': 260_000_000, '100 MB': 100_000_000 }}
+            />
+
+            <h2>App store</h2>
+            <Choice
+                label="Next answer"
+                knob="storeAnswer"
+                options={{
+                    Paid: 'paid',
+                    Cancelled: 'cancelled',
+                    Declined: 'declined',
+                    'Awaiting approval': 'awaiting_approval',
+                    'Already owned': 'already_owned',
+                    Unavailable: 'unavailable',
+                }}
+            />
+            <Errand
+                label="Approve waiting payments"
+                run={() => billing.approveAll().then(() => 'Done.')}
+            />
+            <Errand
+                label="Forget its purchases"
+                run={() => billing.forgetAll().then(() => 'Done.')}
+            />
+        </>
+    );
+}
+
+/** The app, with the panel that plays its phone beside it. `?panel=off` leaves the panel out. */
+export function Workbench({ setup, children }: PropsWithChildren<{ setup: Setup }>) {
+    const wanted = new URLSearchParams(location.search).get('panel') !== 'off';
+    const [open, setOpen] = useState(() => wanted && matchMedia(ROOM_FOR_PANEL).matches);
+    const [asPhone, setAsPhone] = useState(true);
+    return (
+        <div className="workbench">
+            <main className="stage">
+                <div className={open && asPhone ? 'handset phone' : 'handset'}>{children}</div>
+            </main>
+            {wanted && !open && (
+                <button className="panel-handle" onClick={() => setOpen(true)}>
+                    Device
+                </button>
+            )}
+            {open && (
+                <aside className="panel">
+                    <header>
+                        <h1>Device</h1>
+                        <button onClick={() => setOpen(false)}>Hide</button>
+                    </header>
+                    <label>
+                        Phone-sized screen
+                        <input
+                            type="checkbox"
+                            checked={asPhone}
+                            onChange={() => setAsPhone(!asPhone)}
+                        />
+                    </label>
+                    <PhoneControls />
+                    <ServerControls setup={setup} />
+                </aside>
+            )}
+        </div>
+    );
+}

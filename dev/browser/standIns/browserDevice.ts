@@ -1,0 +1,53 @@
+import type { Receipt } from '@hachure/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { systemClock } from '../../../app/src/ports/Clock';
+import type { Device } from '../../../app/src/ports/Device';
+import { httpApi } from '../../../app/src/services/api/httpApi';
+import { FakeBilling } from '../../../test/fakes/FakeBilling';
+import { desk } from '../desk';
+import { knobs } from '../knobs';
+import { browserFiles } from './browserFiles';
+import { openBundled, pickFile } from './outsideFiles';
+
+const PAYMENT_SHEET_MS = 700;
+const isOnline = () => knobs.get().connection !== 'offline';
+
+export const billing = new FakeBilling({
+    ledger: AsyncStorage,
+    sign: async (product_id) => (await desk.post<Receipt>('/store/receipts', { product_id })).data,
+    decide: () =>
+        new Promise((resolve) =>
+            setTimeout(() => resolve(knobs.get().storeAnswer), PAYMENT_SHEET_MS),
+        ),
+    isReachable: isOnline,
+});
+
+/** Stand-ins for all that a browser lacks. `shared` is what works there as it does on a phone. */
+export async function browserDevice(
+    apiUrl: string,
+    shared: Pick<Device, 'sqlite' | 'sha256' | 'watchForeground'>,
+): Promise<Device> {
+    const http = axios.create({ baseURL: apiUrl });
+    http.interceptors.request.use((request) =>
+        isOnline() ? request : Promise.reject(new Error('No connection')),
+    );
+    return {
+        ...shared,
+        api: httpApi(http),
+        billing,
+        clock: systemClock,
+        files: await browserFiles(),
+        network: {
+            current: async () => knobs.get().connection,
+            watch: (listener) => knobs.watch(() => listener(knobs.get().connection)),
+        },
+        preferences: AsyncStorage,
+        secrets: AsyncStorage,
+        mapboxToken: knobs.get().mapboxToken,
+        newId: () => crypto.randomUUID(),
+        openBundled,
+        pickFile,
+        keepAwake: (on) => void document.body.toggleAttribute('data-awake', on),
+    };
+}

@@ -1,0 +1,114 @@
+import { type IDBPTransaction, openDB } from 'idb';
+import type { Files } from '../../../app/src/ports/Files';
+import { STAGING_FOLDER } from '../../../app/src/services/maps/folders';
+import { knobs } from '../knobs';
+import { fetchOverLink } from './download';
+
+const TOTAL_BYTES = 64_000_000_000;
+/** What stands for a folder's size. */
+const FOLDER = -1;
+const STORES = ['sizes', 'contents'];
+
+type Change = (transaction: IDBPTransaction<unknown, string[], 'readwrite'>) => void;
+
+const parentOf = (path: string) => path.slice(0, Math.max(0, path.lastIndexOf('/')));
+
+/** Files in IndexedDB, no more forgiving than a phone's: folders must exist, and the disk fills. */
+export async function browserFiles(): Promise<Files> {
+    const disk = await openDB('files', 1, {
+        upgrade: (database) => STORES.forEach((name) => database.createObjectStore(name)),
+    });
+    const sizes = new Map<string, number>(await disk.getAll('sizes'));
+    const imageUris = new Map<string, string>();
+    // The app empties its staging folder at launch, so that need never reach the disk.
+    const staged = new Map<string, Uint8Array>();
+    let usedBytes = [...sizes.values()].reduce((sum, size) => sum + Math.max(0, size), 0);
+    let batch: { changes: Change[]; stored: Promise<void> } | null = null;
+
+    /** Transactions are slow, so changes that are made together share one. */
+    function store(change: Change): Promise<void> {
+        batch ??= {
+            changes: [],
+            stored: Promise.resolve().then(() => {
+                const transaction = disk.transaction(STORES, 'readwrite');
+                batch!.changes.forEach((apply) => apply(transaction));
+                batch = null;
+                return transaction.done;
+            }),
+        };
+        batch.changes.push(change);
+        return batch.stored;
+    }
+
+    async function drop(path: string): Promise<void> {
+        usedBytes -= Math.max(0, sizes.get(path) ?? 0);
+        imageUris.delete(path);
+        staged.delete(path);
+        if (!sizes.delete(path) || path.startsWith(STAGING_FOLDER)) return;
+        await store((transaction) =>
+            STORES.forEach((name) => transaction.objectStore(name).delete(path)),
+        );
+    }
+
+    async function put(path: string, bytes: Uint8Array | null): Promise<void> {
+        if (parentOf(path) && sizes.get(parentOf(path)) !== FOLDER)
+            throw new Error(`There is no folder for ${path}`);
+        void drop(path);
+        sizes.set(path, bytes?.length ?? FOLDER);
+        usedBytes += bytes?.length ?? 0;
+        if (path.startsWith(STAGING_FOLDER)) return void (bytes && staged.set(path, bytes));
+        await store((transaction) => {
+            void transaction.objectStore('sizes').put([path, bytes?.length ?? FOLDER], path);
+            // A copy, or IndexedDB would keep the whole buffer that these bytes are a view of.
+            if (bytes) void transaction.objectStore('contents').put(bytes.slice(), path);
+        });
+    }
+
+    const isFile = (path: string) => (sizes.get(path) ?? FOLDER) !== FOLDER;
+    const files: Files = {
+        rootUri: 'file:///',
+        async imageUri(path) {
+            const bytes = imageUris.has(path) ? null : await files.read(path);
+            if (bytes) imageUris.set(path, URL.createObjectURL(new Blob([bytes.slice()])));
+            return imageUris.get(path) ?? null;
+        },
+        exists: async (path) => isFile(path),
+        read: async (path) =>
+            isFile(path) ? (staged.get(path) ?? (await disk.get('contents', path)) ?? null) : null,
+        list: async (folder) =>
+            [...sizes.keys()]
+                .filter((path) => parentOf(path) === folder)
+                .map((path) => path.slice(folder.length + 1)),
+        async makeFolder(folder) {
+            const paths = folder
+                .split('/')
+                .map((_, depth, names) => names.slice(0, depth + 1).join('/'));
+            await Promise.all(
+                paths.filter((path) => !sizes.has(path)).map((path) => put(path, null)),
+            );
+        },
+        async write(path, bytes) {
+            if (usedBytes + bytes.length > knobs.get().freeBytes)
+                throw new Error('No space left on device');
+            await put(path, bytes);
+        },
+        async replace(fromPath, toPath) {
+            const bytes = await files.read(fromPath);
+            if (!bytes) throw new Error(`There is no ${fromPath}`);
+            await put(toPath, bytes);
+            await drop(fromPath);
+        },
+        remove: async (path) =>
+            void (await Promise.all(
+                [...sizes.keys()]
+                    .filter((each) => each === path || each.startsWith(`${path}/`))
+                    .map(drop),
+            )),
+        download: async (request) => files.write(request.toPath, await fetchOverLink(request)),
+        space: async () => ({
+            freeBytes: Math.max(0, knobs.get().freeBytes - usedBytes),
+            totalBytes: TOTAL_BYTES,
+        }),
+    };
+    return files;
+}

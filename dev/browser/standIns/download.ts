@@ -1,0 +1,32 @@
+import { type Download, DownloadRefused } from '../../../app/src/ports/Files';
+import { knobs } from '../knobs';
+
+const PACKET_BYTES = 64_000;
+let linkFreeAtMs = 0;
+
+/** All downloads share one link of the panel's speed. */
+async function crossLink(bytes: number): Promise<void> {
+    const { connection, linkBytesPerS } = knobs.get();
+    if (connection === 'offline') throw new Error('No connection');
+    if (linkBytesPerS === 0) return;
+    linkFreeAtMs = Math.max(linkFreeAtMs, performance.now()) + (bytes / linkBytesPerS) * 1000;
+    await new Promise((resume) => setTimeout(resume, linkFreeAtMs - performance.now()));
+}
+
+export async function fetchOverLink({
+    url,
+    headers,
+    signal,
+    onProgress,
+}: Download): Promise<Uint8Array> {
+    await crossLink(0);
+    const response = await fetch(url, { headers, signal, cache: 'no-store' });
+    if (!response.ok) throw new DownloadRefused(response.status);
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    for (let sentBytes = 0; sentBytes < bytes.length; sentBytes += PACKET_BYTES) {
+        await crossLink(Math.min(PACKET_BYTES, bytes.length - sentBytes));
+        signal.throwIfAborted();
+        onProgress(Math.min(bytes.length, sentBytes + PACKET_BYTES));
+    }
+    return bytes;
+}
