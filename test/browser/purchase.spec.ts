@@ -1,0 +1,184 @@
+import { parseReference } from '@hachure/core';
+import { expect } from '@playwright/test';
+import { SCAFELL, test, WASDALE } from './support/fixtures';
+import { seeThroughPixels, shareOfMap, stripToSheets } from './support/pixels';
+
+const ON_THE_JOIN = parseReference('NY 20000 07500');
+const ON_THE_OUTER_EDGE = parseReference('NY 20000 10000');
+const isSea = ([red, , blue]) => blue > red + 20;
+
+async function openProduct(phone, name: string) {
+    await phone.visit('My Maps', 'Shop');
+    await expect(phone.button(/^Show as a/)).toBeVisible();
+    if (await phone.button('Show as a list').isVisible()) await phone.tap('Show as a list');
+    await phone.group(name).click();
+}
+
+test('a guest buys two neighbouring sheets, which merge with the basic map and work offline', async ({
+    phone,
+    backend,
+}) => {
+    await test.step('with the API unreachable, the basic map and the readout work', async () => {
+        await backend.stopApi();
+        await phone.open({ linkBytesPerS: 6_000_000 });
+        await expect.poll(() => shareOfMap(phone, isSea)).toBeGreaterThan(0.2);
+        expect(await shareOfMap(phone, isSea)).toBeLessThan(0.8);
+        await phone.centreOn(54.45, -3.21, 9);
+        await expect(phone.readout).toHaveAccessibleName('NY 21640 06741');
+        await phone.tap('Browse walking maps');
+        await expect(phone.text('Needs a connection')).toBeVisible();
+    });
+
+    await test.step('online, they pick a sheet, sign up, land back on it and buy it', async () => {
+        await backend.startApi();
+        await phone.tap('Try again');
+        await openProduct(phone, 'Scafell and Langdale');
+        await phone.tap('Buy for £1.99');
+        await phone.tap('New here? Create an account');
+        await phone.field('E-mail').fill(' Walker@Example.com ');
+        await phone.field('Password').fill('over the hills');
+        await phone.tap('Create account');
+        await expect(
+            phone.page.getByRole('heading', { name: 'Scafell and Langdale' }),
+        ).toBeVisible();
+        await phone.tap('Buy for £1.99');
+        await expect(phone.text(/MB of .* left$/)).toBeVisible();
+        await expect(phone.text('Installed')).toBeVisible();
+    });
+
+    await test.step('Show on map draws it inside the basic map, and its neighbour joins it', async () => {
+        await phone.tap('Show on map');
+        await expect(phone.map).toHaveAttribute(
+            'data-layers',
+            `backdrop basic.atlas.ground ${SCAFELL}`,
+        );
+        await openProduct(phone, 'Wasdale');
+        await expect(phone.text('Joins Scafell and Langdale')).toBeVisible();
+        await phone.tap('Buy for £1.99');
+        await expect(phone.text('Installed')).toBeVisible();
+        await phone.tap('Show on map');
+        await phone.centreOn(54.45, -3.21, 5);
+    });
+
+    await test.step('with the API stopped and the app reopened, both draw with no seam, to zoom 18', async () => {
+        await backend.stopApi();
+        await phone.relaunch();
+        await stripToSheets(phone);
+        for (const zoom of [12.6, 13, 13.37, 14, 14.9, 15, 16.5, 18]) {
+            await phone.centreOn(ON_THE_JOIN.lat - 0.01, ON_THE_JOIN.lon + 0.0003, zoom);
+            await expect(phone.map).toHaveAttribute(
+                'data-layers',
+                `backdrop ${WASDALE} ${SCAFELL}`,
+            );
+            expect(await seeThroughPixels(phone), `at zoom ${zoom}`).toBe(0);
+        }
+        // The same check does see a hole, where there is one.
+        await phone.centreOn(ON_THE_OUTER_EDGE.lat, ON_THE_OUTER_EDGE.lon, 14);
+        expect(await seeThroughPixels(phone)).toBeGreaterThan(10_000);
+    });
+});
+
+test('a forged receipt grants nothing, and a map that is not owned cannot be downloaded', async ({
+    phone,
+    backend,
+    signedIn,
+}) => {
+    const { calls } = await signedIn();
+    const [header, , signature] = (await backend.store.sell(SCAFELL)).proof.split('.');
+    const claims = (await backend.store.sell(WASDALE)).proof.split('.')[1];
+    const json = { store: 'apple', product_id: WASDALE, proof: `${header}.${claims}.${signature}` };
+    await phone.page.route('**/store/receipts', (route) => route.fulfill({ json }));
+
+    await openProduct(phone, 'Wasdale');
+    await phone.tap('Buy for £1.99');
+    await expect(phone.group('Get this map').getByRole('alert')).toContainText('App Store');
+    expect((await calls.get('/maps/entitlements')).body).toEqual({ entitlements: [] });
+    expect((await calls.get(`/maps/${WASDALE}/download`)).status).toBe(403);
+});
+
+test('every answer from the store has its own state, and approval brings the map', async ({
+    phone,
+    signedIn,
+}) => {
+    await signedIn();
+    await openProduct(phone, 'Wasdale');
+    const answers = {
+        cancelled: /^Purchase cancelled/,
+        declined: /^Payment declined/,
+        unavailable: /^The store is unavailable/,
+        awaiting_approval: /^Awaiting approval/,
+    };
+    for (const [storeAnswer, said] of Object.entries(answers)) {
+        await phone.set({ storeAnswer });
+        await phone.tap('Buy for £1.99');
+        await expect(phone.text(said)).toBeVisible();
+    }
+    await phone.page.evaluate(() => window.hachure.services.device.billing.approveAll());
+    await phone.relaunch();
+    await phone.visit('My Maps', 'Bought');
+    await expect(phone.group('Wasdale')).toContainText('Installed');
+});
+
+test('the map offers the sheet for a place that only the basic map covers', async ({
+    phone,
+    signedIn,
+}) => {
+    await signedIn(SCAFELL);
+    await phone.centreOn(54.44, -3.3, 13);
+    await expect(phone.button(/^Buy Wasdale/)).toBeVisible();
+    await phone.centreOn(54.45, -3.21, 13);
+    await phone.tap(/^Download Scafell and Langdale/);
+    await expect(phone.text('Scafell and Langdale is ready to use offline.')).toBeVisible();
+    await expect(phone.button(/^(Buy|Download) /)).toBeHidden();
+});
+
+test('a shop of 8,000 sheets opens offline, nearest first, and is searched and filtered', async ({
+    phone,
+    backend,
+}) => {
+    const { products } = (await backend.guest.get('/maps')).body;
+    const far = Array.from({ length: 8000 }, (_, index) => {
+        const [west, south] = [(index % 90) * 0.07 - 1, Math.floor(index / 90) * 0.07 + 43];
+        const outline = [
+            [west, south],
+            [west + 0.07, south],
+            [west + 0.07, south + 0.07],
+            [west, south + 0.07],
+        ];
+        return {
+            ...products[0],
+            id: `fr.25k.s${index}`,
+            name: `Forêt ${index}`,
+            country: 'FR',
+            scale: 25000,
+            landmarks: [],
+            outline,
+            bbox: [...outline[0], ...outline[2]],
+        };
+    });
+    await phone.page.route('**/maps', (route) =>
+        route.fulfill({ json: { products: [...far, ...products] } }),
+    );
+    await phone.open();
+    await expect
+        .poll(() =>
+            phone.page.evaluate(
+                () => window.hachure.services.store.getState().shop.catalogueStatus,
+            ),
+        )
+        .toBe('fresh');
+    await phone.set({ connection: 'offline' });
+    await phone.relaunch();
+
+    await phone.visit('My Maps', 'Shop');
+    await expect(phone.text(/^Offline/)).toBeVisible();
+    await phone.text('£1.99').first().click();
+    await expect(phone.button('Buy for £1.99')).toBeVisible();
+    await phone.tap('Show as a list');
+    await expect(phone.group('Wasdale')).toBeInViewport();
+    expect(await phone.group(/^Forêt/).count()).toBeLessThan(30);
+    await phone.field('Search maps').fill('foret 7777');
+    await expect(phone.group(/^Forêt/)).toHaveText(/Forêt 7777/);
+    await phone.choose('Britain');
+    await expect(phone.text('No maps match')).toBeVisible();
+});
