@@ -2,6 +2,7 @@ import axios from 'axios';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
+import { defineRecordingTask } from './src/native/gps';
 import { nativeMapView } from './src/native/map/nativeMapView';
 import { nativeDevice } from './src/native/nativeDevice';
 import { noStore } from './src/native/noStore';
@@ -12,4 +13,5 @@ import { createServices } from './src/services/createServices';
 const api = httpApi(axios.create({ baseURL: secureAddress(process.env.EXPO_PUBLIC_API_URL) }));
 const services = createServices(nativeDevice({ api, billing: noStore }));
 
+defineRecordingTask((fixes) => services.recorder.take(fixes));
 registerRootComponent(() => createElement(App, { services, mapView: nativeMapView }));

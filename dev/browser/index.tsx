@@ -10,16 +10,19 @@ import { knobs } from './knobs';
 import { browserMapView } from './map/browserMapView';
 import { Workbench } from './panel/Workbench';
 import { browserDevice } from './standIns/browserDevice';
+import { backgroundFixes } from './standIns/sensors';
+import { walkUpScafellPike } from './walker';
 
 async function main() {
     const setup = (await desk.get<Setup>('/setup')).data;
     const services = createServices(
         await browserDevice(setup.api_url, { sqlite: openSqlite(), sha256, watchForeground }),
     );
+    backgroundFixes.watch((fixes) => void services.recorder.take(fixes));
     // For the console, and for browser tests to turn the panel's knobs.
-    Object.assign(window, { hachure: { services, knobs } });
+    Object.assign(window, { hachure: { services, knobs, walkUpScafellPike } });
     registerRootComponent(() => (
-        <Workbench setup={setup}>
+        <Workbench setup={setup} services={services}>
             <App services={services} mapView={browserMapView} />
         </Workbench>
     ));

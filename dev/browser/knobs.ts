@@ -1,10 +1,10 @@
-import type { Position } from '@hachure/core';
+import { parseReference } from '@hachure/core';
 import { useSyncExternalStore } from 'react';
 import type { StoreAnswer } from '../../app/src/ports/Billing';
 import type { Connection } from '../../app/src/ports/Device';
 
 const STORAGE_KEY = 'device-panel';
-export const WASDALE_HEAD = { lat: 54.46655, lon: -3.25655 };
+const WASDALE_HEAD = parseReference('NY 1866 0863')!;
 
 const DEFAULTS = {
     connection: 'wifi' as Connection,
@@ -13,7 +13,7 @@ const DEFAULTS = {
     /** Before whatever the app has stored. */
     freeBytes: 38_200_000_000,
     storeAnswer: 'paid' as StoreAnswer['status'],
-    position: WASDALE_HEAD as Position,
+    position: WASDALE_HEAD,
     heightM: 78,
     accuracyM: 6,
     hasSignal: true,

@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Alert } from 'react-native';
 import { App } from '../../app/src/App';
+import { defineRecordingTask } from '../../app/src/native/gps';
 import { nativeMapView } from '../../app/src/native/map/nativeMapView';
 import { nativeDevice } from '../../app/src/native/nativeDevice';
 import { httpApi } from '../../app/src/services/api/httpApi';
@@ -38,4 +39,5 @@ const services = createServices(
     nativeDevice({ api: httpApi(axios.create({ baseURL: apiUrl })), billing }),
 );
 
+defineRecordingTask((fixes) => services.recorder.take(fixes));
 registerRootComponent(() => createElement(App, { services, mapView: nativeMapView }));

@@ -20,7 +20,7 @@ test('a guest buys two neighbouring sheets, which merge with the basic map and w
 }) => {
     await test.step('with the API unreachable, the basic map and the readout work', async () => {
         await backend.stopApi();
-        await phone.open({ linkBytesPerS: 6_000_000 });
+        await phone.open({ linkBytesPerS: 4_000_000 });
         await expect.poll(() => shareOfMap(phone, isSea)).toBeGreaterThan(0.2);
         expect(await shareOfMap(phone, isSea)).toBeLessThan(0.8);
         await phone.centreOn(54.45, -3.21, 9);
@@ -42,7 +42,7 @@ test('a guest buys two neighbouring sheets, which merge with the basic map and w
             phone.page.getByRole('heading', { name: 'Scafell and Langdale' }),
         ).toBeVisible();
         await phone.tap('Buy for £1.99');
-        await expect(phone.text(/MB of .* left$/)).toBeVisible();
+        await expect(phone.text(/MB of .*left$/)).toBeVisible();
         await expect(phone.text('Installed')).toBeVisible();
     });
 
@@ -91,7 +91,7 @@ test('a forged receipt grants nothing, and a map that is not owned cannot be dow
 
     await openProduct(phone, 'Wasdale');
     await phone.tap('Buy for £1.99');
-    await expect(phone.group('Get this map').getByRole('alert')).toContainText('App Store');
+    await expect(phone.group('Get this map').getByRole('alert')).toContainText('did not issue');
     expect((await calls.get('/maps/entitlements')).body).toEqual({ entitlements: [] });
     expect((await calls.get(`/maps/${WASDALE}/download`)).status).toBe(403);
 });
@@ -178,7 +178,7 @@ test('a shop of 8,000 sheets opens offline, nearest first, and is searched and f
     await expect(phone.group('Wasdale')).toBeInViewport();
     expect(await phone.group(/^Forêt/).count()).toBeLessThan(30);
     await phone.field('Search maps').fill('foret 7777');
-    await expect(phone.group(/^Forêt/)).toHaveText(/Forêt 7777/);
+    await expect(phone.group(/^Forêt/)).toHaveText([/Forêt 7777/]);
     await phone.choose('Britain');
     await expect(phone.text('No maps match')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { noStore } from '../../app/src/native/noStore';
 import { createServices, type Services } from '../../app/src/services/createServices';
 import { launch } from '../../app/src/services/launch';
 import { FakeClock } from '../fakes/FakeClock';
+import { FakeGps } from '../fakes/FakeGps';
 import { memoryKeyValues, Signal } from '../fakes/memory';
 import { Lifetime } from './Lifetime';
 import { nodeFiles } from './nodeFiles';
@@ -30,6 +31,9 @@ export class TestPhone {
     awake = false;
     readonly files: Files;
     readonly clock = new FakeClock();
+    readonly gps = new FakeGps();
+    /** What was last handed to the clipboard or the share sheet. */
+    handedOver: string[] = [];
     readonly preferences = memoryKeyValues();
     readonly secrets = memoryKeyValues();
     private connection: Connection = 'wifi';
@@ -62,6 +66,10 @@ export class TestPhone {
             api: life.guard(this.api),
             billing: life.guard(this.billing),
             clock: this.clock,
+            compass: { watch: async () => null },
+            gps: this.gps,
+            copyText: async (text) => (this.handedOver = [text]),
+            shareGpx: async (...file) => void (this.handedOver = file),
             files: life.guard(Object.assign(Object.create(this.files) as Files, { download })),
             network: { current: async () => this.connection, watch: this.connections.watch },
             preferences: life.guard(this.preferences),
@@ -90,6 +98,7 @@ export class TestPhone {
         this.clock.dropTimers();
         this.connections.listeners.clear();
         this.foreground.listeners.clear();
+        this.gps.foreground.listeners.clear();
         this.sqlite?.database.close();
     }
 

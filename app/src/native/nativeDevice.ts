@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -7,11 +8,14 @@ import * as SecureStore from 'expo-secure-store';
 import { BUNDLED } from '../../assets/bundled';
 import { systemClock } from '../ports/Clock';
 import type { Device } from '../ports/Device';
+import { compass } from './compass';
 import { sha256 } from './crypto';
 import { nativeFiles, openForReading } from './files';
 import { watchForeground } from './foreground';
+import { gps } from './gps';
 import { network } from './network';
 import { pickFile } from './picker';
+import { shareGpx } from './share';
 import { openSqlite } from './sqlite';
 
 /** By default a locked iPhone refuses reads, and a recording can relaunch the app in a pocket. */
@@ -22,7 +26,9 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
     return {
         ...outside,
         clock: systemClock,
+        compass,
         files: nativeFiles(),
+        gps,
         network,
         preferences: AsyncStorage,
         secrets: {
@@ -39,6 +45,8 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
             return openForReading(new File(localUri!), name);
         },
         pickFile,
+        copyText: setStringAsync,
+        shareGpx,
         keepAwake(on) {
             // Android refuses while there is no window, when there is no screen to keep on either.
             (on ? activateKeepAwakeAsync(AWAKE_TAG) : deactivateKeepAwake(AWAKE_TAG)).catch(

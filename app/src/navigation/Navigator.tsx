@@ -7,6 +7,8 @@ import { Portal } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import { AccountScreen } from '../components/Account/AccountScreen';
 import { SignInScreen } from '../components/Account/SignInScreen';
+import { CompassScreen } from '../components/Compass/CompassScreen';
+import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
 import { MyMapsScreen } from '../components/MyMaps/MyMapsScreen';
 import { Notices } from '../components/Prompts/Notices';
@@ -36,6 +38,7 @@ function TabScreens() {
             screenOptions={{ headerShown: false, sceneStyle: !isTablet && styles.underTabBar }}
         >
             <Tab.Screen name="Map" component={MapScreen} />
+            <Tab.Screen name="Find" component={FindScreen} />
             <Tab.Screen name="MyMaps" component={MyMapsScreen} />
         </Tab.Navigator>
     );
@@ -55,6 +58,7 @@ function PageScreens() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabScreens} />
             <Stack.Screen name="Product" component={ProductScreen} />
+            <Stack.Screen name="Compass" component={CompassScreen} />
             <Stack.Screen name="Account" component={AccountScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Navigator>

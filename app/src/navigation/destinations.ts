@@ -11,9 +11,11 @@ export interface Destination<Name = string> {
 
 export const TAB_DESTINATIONS: Destination<keyof Tabs>[] = [
     { name: 'Map', label: 'Map', icon: 'map' },
+    { name: 'Find', label: 'Find Place', shortLabel: 'Find', icon: 'magnify' },
     { name: 'MyMaps', label: 'My Maps', icon: 'layers-triple' },
 ];
 
 export const PAGE_DESTINATIONS: Destination<keyof Pages>[] = [
+    { name: 'Compass', label: 'Compass & GPS', icon: 'compass' },
     { name: 'Account', label: 'Account', icon: 'account-circle' },
 ];

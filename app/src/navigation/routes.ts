@@ -4,6 +4,7 @@ export type MyMapsTabs = { Bought: undefined; Shop: undefined };
 
 export type Tabs = {
     Map: undefined;
+    Find: undefined;
     MyMaps: NavigatorScreenParams<MyMapsTabs> | undefined;
 };
 
@@ -11,6 +12,7 @@ export type Pages = {
     Tabs: NavigatorScreenParams<Tabs>;
     Product: { id: string };
     Legend: undefined;
+    Compass: undefined;
     Account: undefined;
     /** `reason` says why the user is being asked. */
     SignIn: { reason?: string } | undefined;

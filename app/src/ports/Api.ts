@@ -3,9 +3,15 @@ import type {
     Entitlement,
     ErrorCode,
     MapProduct,
+    PasswordReset,
+    PlaceResults,
+    PullPage,
     Receipt,
     SessionGrant,
     SheetManifest,
+    User,
+    Write,
+    WriteResult,
 } from '@hachure/core';
 
 export class ApiError extends Error {
@@ -37,6 +43,10 @@ export interface AccountApi {
     signUp(credentials: Credentials): Promise<SessionGrant>;
     signIn(credentials: Credentials): Promise<SessionGrant>;
     signOut(token: string): Promise<void>;
+    requestReset(email: string): Promise<void>;
+    confirmReset(reset: PasswordReset): Promise<SessionGrant>;
+    account(token: string): Promise<User>;
+    requestDeletion(token: string): Promise<User>;
 }
 
 export interface MapsApi {
@@ -48,5 +58,14 @@ export interface MapsApi {
     urlOf(edition: Edition, resource: 'download' | 'preview' | 'thumbnail'): string;
 }
 
+export interface PlacesApi {
+    places(query: string, signal?: AbortSignal): Promise<PlaceResults>;
+}
+
+export interface SyncApi {
+    push(token: string, writes: Write[]): Promise<WriteResult[]>;
+    pull(token: string, since: string | null): Promise<PullPage>;
+}
+
 /** Hachure's server. Every call that fails throws an `ApiError`. */
-export type Api = AccountApi & MapsApi;
+export type Api = AccountApi & MapsApi & PlacesApi & SyncApi;

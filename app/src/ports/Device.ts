@@ -3,6 +3,7 @@ import type { Api } from './Api';
 import type { Billing } from './Billing';
 import type { Cancel, Clock } from './Clock';
 import type { Files, OpenFile } from './Files';
+import type { Compass, Gps } from './Sensors';
 import type { Sqlite } from './Sqlite';
 
 export interface KeyValues {
@@ -25,7 +26,9 @@ export interface Device {
     api: Api;
     billing: Billing;
     clock: Clock;
+    compass: Compass;
     files: Files;
+    gps: Gps;
     network: Network;
     preferences: KeyValues;
     secrets: KeyValues;
@@ -36,6 +39,8 @@ export interface Device {
     openBundled(name: BundledFile): Promise<OpenFile>;
     /** Null if the user chooses nothing. */
     pickFile(): Promise<OpenFile | null>;
+    copyText(text: string): Promise<unknown>;
+    shareGpx(fileName: string, xml: string): Promise<void>;
     keepAwake(on: boolean): void;
     watchForeground(listener: (inForeground: boolean) => void): Cancel;
 }

@@ -1,4 +1,4 @@
-import type { Bbox, Camera } from '@hachure/core';
+import type { Bbox, Camera, Position } from '@hachure/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
@@ -12,11 +12,28 @@ export const mapMemorySchema = z.object({
     /** A product's id, `BASIC_MAP`, or null until the user has chosen. */
     chosenLayer: z.string().nullable().catch(null),
     welcomed: z.boolean().catch(false),
+    /** Where "Go to" is leading. */
+    target: z.object({ name: z.string(), at: position }).nullable().catch(null),
+    /** The ids of the current route, and of a saved track that is drawn with it. */
+    shown: z
+        .object({ route: z.string().nullable(), track: z.string().nullable() })
+        .catch({ route: null, track: null }),
 });
 
 type MapMemory = z.infer<typeof mapMemorySchema>;
 
 export type MapRequest = { bbox: Bbox; minZoom?: number } | Camera;
+
+export interface Target {
+    name: string;
+    at: Position;
+}
+
+export interface Pin extends Target {
+    /** Set when the pin is on a saved waypoint. */
+    waypointId?: string;
+    sheetOpen: boolean;
+}
 
 interface MapState {
     memory: MapMemory;
@@ -24,12 +41,17 @@ interface MapState {
     camera: Camera;
     /** Where another screen wants the map to go. */
     request: MapRequest | null;
+    /** The map keeps the walker in its centre. */
+    following: boolean;
+    pin: Pin | null;
 }
 
 const initialState: MapState = {
     memory: mapMemorySchema.parse({}),
     camera: OVER_BRITAIN,
     request: null,
+    following: false,
+    pin: null,
 };
 
 export const mapSlice = createSlice({
@@ -46,6 +68,19 @@ export const mapSlice = createSlice({
         },
         mapRequested(state, { payload }: PayloadAction<MapRequest | null>) {
             state.request = payload;
+            if (payload) state.following = false;
+        },
+        followingChanged(state, { payload }: PayloadAction<boolean>) {
+            state.following = payload;
+        },
+        pinChanged(state, { payload }: PayloadAction<Pin | null>) {
+            state.pin = payload;
+        },
+        targetChosen(state, { payload }: PayloadAction<Target | null>) {
+            state.memory.target = payload;
+        },
+        shownChanged(state, { payload }: PayloadAction<Partial<MapMemory['shown']>>) {
+            Object.assign(state.memory.shown, payload);
         },
         layerChosen(state, { payload }: PayloadAction<string>) {
             state.memory.chosenLayer = payload;
@@ -56,5 +91,14 @@ export const mapSlice = createSlice({
     },
 });
 
-export const { mapRemembered, mapMoved, mapRequested, layerChosen, welcomeDismissed } =
-    mapSlice.actions;
+export const {
+    mapRemembered,
+    mapMoved,
+    mapRequested,
+    followingChanged,
+    pinChanged,
+    targetChosen,
+    shownChanged,
+    layerChosen,
+    welcomeDismissed,
+} = mapSlice.actions;

@@ -4,6 +4,7 @@ import { PartRecords } from '../storage/PartRecords';
 import { createStore } from '../store/store';
 import { Session } from './account/Session';
 import type { Context } from './Context';
+import { Library } from './library/Library';
 import { BasicMap } from './maps/BasicMap';
 import { DownloadQueue } from './maps/DownloadQueue';
 import { Inspector } from './maps/Inspector';
@@ -14,6 +15,8 @@ import { SideLoader } from './maps/SideLoader';
 import { Catalogue } from './shop/Catalogue';
 import { Entitlements } from './shop/Entitlements';
 import { Purchases } from './shop/Purchases';
+import { Recorder } from './walking/Recorder';
+import { Whereabouts } from './walking/Whereabouts';
 
 /** Builds all of the app's logic on a device. Nothing runs until `launch`. */
 export function createServices(device: Device) {
@@ -31,12 +34,17 @@ export function createServices(device: Device) {
     const shelf = new Shelf(context, partRecords, installer, inspector);
     const myMaps = new MyMaps(context, shelf);
 
+    const library = new Library(context, session);
+
     return {
         ...context,
         session,
         entitlements,
         partRecords,
         myMaps,
+        library,
+        whereabouts: new Whereabouts(context),
+        recorder: new Recorder(context, library),
         basicMap: new BasicMap(context, installer, inspector),
         downloadQueue: new DownloadQueue(context, session, shelf),
         sideLoader: new SideLoader(context, shelf, installer, entitlements),

@@ -7,6 +7,7 @@ import { unattended } from './Context';
 import type { Services } from './createServices';
 import { STAGING_FOLDER } from './maps/folders';
 import { measureFreeBytes } from './maps/space';
+import { feedRecorder } from './walking/feedRecorder';
 
 /** iOS soon suspends an app whose screen is off, and its downloads with it. */
 const selectStayAwake = createSelector(
@@ -53,9 +54,14 @@ async function start(services: Services) {
     ]);
     await Promise.all([basicMap.load(unsettled), myMaps.load(unsettled)]);
 
-    const upkeep = Promise.all([myMaps.recover(unsettled), basicMap.unpack()])
+    const mapUpkeep = Promise.all([myMaps.recover(unsettled), basicMap.unpack()])
         .then(() => partRecords.settleLater())
         .then(() => myMaps.reconcile());
+    const upkeep = Promise.all([
+        services.whereabouts.start(),
+        feedRecorder(services, services.recorder),
+        mapUpkeep,
+    ]);
     unattended(store, upkeep);
     services.downloadQueue.start();
     keepInTouch(services);

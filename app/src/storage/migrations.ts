@@ -26,5 +26,44 @@ export const MIGRATIONS = [
         json TEXT NOT NULL,
         PRIMARY KEY (user_id, product_id)
     );
+    CREATE TABLE records (
+        key INTEGER PRIMARY KEY AUTOINCREMENT,
+        id TEXT NOT NULL,
+        user_id TEXT,
+        kind TEXT NOT NULL,
+        deleted INTEGER NOT NULL,
+        dated_ms INTEGER NOT NULL,
+        sync_state TEXT NOT NULL,
+        server_version TEXT,
+        edits INTEGER NOT NULL DEFAULT 0,
+        refusal TEXT,
+        brief TEXT NOT NULL
+    );
+    CREATE UNIQUE INDEX records_by_id ON records (id, ifnull(user_id, ''));
+    CREATE INDEX records_by_date ON records (kind, dated_ms);
+    CREATE INDEX records_unsynced ON records (user_id, sync_state) WHERE sync_state != 'synced';
+    CREATE TABLE record_lines (
+        key INTEGER PRIMARY KEY REFERENCES records ON DELETE CASCADE,
+        json TEXT NOT NULL
+    );
+    CREATE TABLE outbox (
+        key INTEGER PRIMARY KEY REFERENCES records ON DELETE CASCADE,
+        edits INTEGER NOT NULL,
+        json TEXT NOT NULL
+    );
+    CREATE TABLE rivals (
+        key INTEGER PRIMARY KEY REFERENCES records ON DELETE CASCADE,
+        json TEXT NOT NULL
+    );
+    CREATE TABLE recording_points (
+        serial INTEGER PRIMARY KEY,
+        segment INTEGER NOT NULL,
+        t INTEGER NOT NULL,
+        lat REAL NOT NULL,
+        lon REAL NOT NULL,
+        ele REAL,
+        acc_m REAL NOT NULL,
+        speed_ms REAL
+    );
     CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
 ];

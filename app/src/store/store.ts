@@ -3,8 +3,11 @@ import type { Cancel } from '../ports/Clock';
 import { accountSlice } from '../reducer/account.reducer';
 import { deviceSlice } from '../reducer/device.reducer';
 import { installsSlice } from '../reducer/installs.reducer';
+import { librarySlice } from '../reducer/library.reducer';
 import { mapSlice } from '../reducer/map.reducer';
 import { noticeSlice } from '../reducer/notice.reducer';
+import { positionSlice } from '../reducer/position.reducer';
+import { recordingSlice } from '../reducer/recording.reducer';
 import { settingsSlice } from '../reducer/settings.reducer';
 import { shopSlice } from '../reducer/shop.reducer';
 
@@ -12,8 +15,11 @@ const reducer = combineSlices(
     accountSlice,
     deviceSlice,
     installsSlice,
+    librarySlice,
     mapSlice,
     noticeSlice,
+    positionSlice,
+    recordingSlice,
     settingsSlice,
     shopSlice,
 );

@@ -1,10 +1,12 @@
 import { type PropsWithChildren, useState } from 'react';
+import type { Services } from '../../../app/src/services/createServices';
 import type { Setup } from '../desk';
 import { billing } from '../standIns/browserDevice';
 import { Choice } from './Choice';
 import { Errand } from './Errand';
 import './panel.css';
 import { ServerControls } from './ServerControls';
+import { WalkingControls } from './WalkingControls';
 
 const ROOM_FOR_PANEL = '(min-width: 800px) and (min-height: 500px)';
 
@@ -54,7 +56,11 @@ function PhoneControls() {
 }
 
 /** The app, with the panel that plays its phone beside it. `?panel=off` leaves the panel out. */
-export function Workbench({ setup, children }: PropsWithChildren<{ setup: Setup }>) {
+export function Workbench({
+    setup,
+    services,
+    children,
+}: PropsWithChildren<{ setup: Setup; services: Services }>) {
     const wanted = new URLSearchParams(location.search).get('panel') !== 'off';
     const [open, setOpen] = useState(() => wanted && matchMedia(ROOM_FOR_PANEL).matches);
     const [asPhone, setAsPhone] = useState(true);
@@ -82,6 +88,7 @@ export function Workbench({ setup, children }: PropsWithChildren<{ setup: Setup 
                             onChange={() => setAsPhone(!asPhone)}
                         />
                     </label>
+                    <WalkingControls services={services} />
                     <PhoneControls />
                     <ServerControls setup={setup} />
                 </aside>

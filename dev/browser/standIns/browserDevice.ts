@@ -8,7 +8,8 @@ import { FakeBilling } from '../../../test/fakes/FakeBilling';
 import { desk } from '../desk';
 import { knobs } from '../knobs';
 import { browserFiles } from './browserFiles';
-import { openBundled, pickFile } from './outsideFiles';
+import { openBundled, pickFile, shareGpx } from './outsideFiles';
+import { compass, gps, watchSettingsVisits } from './sensors';
 
 const PAYMENT_SHEET_MS = 700;
 const isOnline = () => knobs.get().connection !== 'offline';
@@ -37,7 +38,9 @@ export async function browserDevice(
         api: httpApi(http),
         billing,
         clock: systemClock,
+        compass,
         files: await browserFiles(),
+        gps,
         network: {
             current: async () => knobs.get().connection,
             watch: (listener) => knobs.watch(() => listener(knobs.get().connection)),
@@ -48,6 +51,12 @@ export async function browserDevice(
         newId: () => crypto.randomUUID(),
         openBundled,
         pickFile,
+        copyText: (text) => navigator.clipboard.writeText(text),
+        shareGpx,
+        watchForeground(listener) {
+            const stops = [shared.watchForeground(listener), watchSettingsVisits(listener)];
+            return () => stops.forEach((stop) => stop());
+        },
         keepAwake: (on) => void document.body.toggleAttribute('data-awake', on),
     };
 }

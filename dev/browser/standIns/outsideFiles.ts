@@ -33,3 +33,10 @@ export const pickFile: Device['pickFile'] = () =>
         };
         input.click();
     });
+
+export const shareGpx: Device['shareGpx'] = async (download, xml) => {
+    Object.assign(document.createElement('a'), {
+        download,
+        href: URL.createObjectURL(new Blob([xml])),
+    }).click();
+};

@@ -41,6 +41,7 @@ export const test = base.extend<Fixtures>({
             for (const id of productIds) await backend.grant(user.email, id);
             await phone.open();
             await phone.signIn(user);
+            await phone.tap('Back');
             return user;
         }),
 });

@@ -16,7 +16,13 @@ export interface Action {
 
 type IconAction = Action & { icon: IconName; tone?: Tone };
 
-const TONES = { main: 'onButton', quiet: 'link', danger: 'onSlate', plain: 'link' } as const;
+const TONES = {
+    main: 'onButton',
+    quiet: 'link',
+    danger: 'onSlate',
+    plain: 'link',
+    warning: 'danger',
+} as const;
 
 export function Button({
     label,
@@ -62,14 +68,16 @@ export function SquareButton({
     busy,
     disabled,
     tone = 'onSlate',
-}: IconAction) {
+    hot,
+}: IconAction & { hot?: boolean }) {
+    const styles = useStyles();
     return (
         <Touchable
             aria-label={label}
             aria-busy={busy}
             disabled={disabled}
             onPress={() => onPress()}
-            style={useStyles().square}
+            style={[styles.square, hot && styles.hot]}
         >
             {busy ? <Spinner tone="mint" /> : <Icon name={icon} tone={tone} size={26} />}
         </Touchable>

@@ -1,5 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { View } from 'react-native';
 import { useTheme } from '../../theme/theme';
+import { useStyles } from './style';
 import type { Tone } from './Text';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -20,5 +22,14 @@ export function Icon({
             size={size}
             color={useTheme().colors[tone]}
         />
+    );
+}
+
+/** An icon that stands where a row would otherwise have a picture. */
+export function IconDisc({ name }: { name: IconName }) {
+    return (
+        <View style={useStyles().iconDisc}>
+            <Icon name={name} />
+        </View>
     );
 }

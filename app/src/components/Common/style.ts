@@ -42,6 +42,7 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
     beforeControl: { paddingRight: 0 },
     unpadded: { padding: 0 },
     rowText: { flex: 1, gap: 2 },
+    iconDisc: { ...centredBox(44), ...edge, backgroundColor: colors.well },
     thumbnail: { ...centredBox(THUMBNAIL, 8), overflow: 'hidden', backgroundColor: colors.paper },
 
     button: {
@@ -56,9 +57,11 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
     quiet: { backgroundColor: colors.well, ...edge },
     danger: { backgroundColor: colors.dangerButton },
     plain: {},
+    warning: {},
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     shared: { flexGrow: 1, flexBasis: 110 },
     square: { ...centredBox(SQUARE, CARD_RADIUS), backgroundColor: colors.slate },
+    hot: { backgroundColor: colors.raspberry },
     iconButton: centredBox(TARGET),
     link: { ...row(GAP), minHeight: TARGET, alignSelf: 'flex-start', maxWidth: '100%' },
     linkDisc: { ...centredBox(30), backgroundColor: colors.button },

@@ -1,15 +1,15 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
 import { useTheme } from '../../theme/theme';
-import { SquareButton } from '../Common/Button';
 import { Attribution } from '../Map/Attribution';
 import { MapOverlay } from '../Map/MapFrame';
-import { LayersSheet } from './LayersSheet';
-import { DownloadPill, OfferPill } from './Pills';
+import { RecordingBar } from '../Walking/RecordingBar';
+import { ControlColumn } from './ControlColumn';
+import { DownloadPill, OfferPill, TargetPill } from './Pills';
 import { Readout } from './Readout';
+import { ScaleBar } from './ScaleBar';
 import { useStyles } from './style';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -35,39 +35,30 @@ function Crosshair() {
 
 export function MapControls() {
     const styles = useStyles();
-    const { isTablet, isShort } = useFrame();
+    const { isTablet } = useFrame();
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
-    const [layersOpen, setLayersOpen] = useState(false);
     return (
         <>
             <Crosshair />
             <MapOverlay edges={isTablet ? ['top', 'bottom'] : ['top', 'left', 'right']}>
                 <View style={styles.top}>
                     <Readout />
+                    <TargetPill />
                     <DownloadPill />
                     <OfferPill />
                 </View>
                 <View style={styles.foot}>
                     <View style={[styles.sides, leftHanded && styles.mirrored]}>
                         <View style={[styles.margin, leftHanded && styles.marginMirrored]}>
+                            <ScaleBar />
                             <Attribution />
                         </View>
-                        <View
-                            role="toolbar"
-                            aria-label="Map controls"
-                            style={[styles.controls, isShort && styles.controlsAcross]}
-                        >
-                            <SquareButton
-                                label="Layers"
-                                icon="layers"
-                                onPress={() => setLayersOpen(true)}
-                            />
-                        </View>
+                        <ControlColumn />
                     </View>
                     <WelcomeCard />
+                    <RecordingBar />
                 </View>
             </MapOverlay>
-            {layersOpen && <LayersSheet onClose={() => setLayersOpen(false)} />}
         </>
     );
 }

@@ -1,12 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { fromTilePoint, TILE_PT, toTilePoint } from '@hachure/core';
+import { useState } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
-import { mapMoved, mapRequested } from '../../reducer/map.reducer';
+import { followingChanged, mapMoved, type Pin, pinChanged } from '../../reducer/map.reducer';
 import { BehindTabBar } from '../Map/MapFrame';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { useScene } from '../Map/scene';
 import { SheetOutline } from '../Map/SheetOutline';
+import { DROPPED_PIN, PointSheet } from '../Points/PointSheet';
+import { PointsOnMap } from '../Points/PointsOnMap';
+import { LiveTrack, WalkerOnMap } from '../Walking/WalkerOnMap';
 import { MapControls } from './MapControls';
+import { GLIDE_MS, useMapSteering } from './useMapSteering';
+
+const POINT_CLEARANCE_PT = 130;
 
 function DistantSheets() {
     return useScene().outlined.map(({ id, outline }) => (
@@ -16,16 +22,20 @@ function DistantSheets() {
 
 export function MapScreen() {
     const { store } = useServices();
-    const focused = useIsFocused();
     const [map, setMap] = useState<LayeredMapHandle | null>(null);
     const chosenLayer = useAppSelector((state) => state.map.memory.chosenLayer);
-    const request = useAppSelector((state) => state.map.request);
+    useMapSteering(map);
 
-    useEffect(() => {
-        if (!map || !request || !focused) return;
-        map.show(request);
-        store.dispatch(mapRequested(null));
-    }, [map, request, focused, store]);
+    function openPoint(point: Omit<Pin, 'sheetOpen'>) {
+        store.dispatch(pinChanged({ ...point, sheetOpen: true }));
+        store.dispatch(followingChanged(false));
+        // Slides the map up if the sheet would hide the point.
+        const { centre, zoom } = store.getState().map.camera;
+        const middle = toTilePoint(centre, zoom);
+        const clearY = toTilePoint(point.at, zoom).y + POINT_CLEARANCE_PT / TILE_PT;
+        if (clearY > middle.y)
+            map?.show({ centre: fromTilePoint({ ...middle, y: clearY }, zoom), zoom }, GLIDE_MS);
+    }
 
     return (
         <BehindTabBar>
@@ -34,10 +44,17 @@ export function MapScreen() {
                 opensOn={store.getState().map.camera}
                 chosenLayer={chosenLayer}
                 onMove={(camera, atRest) => store.dispatch(mapMoved({ camera, atRest }))}
+                onPan={() => store.dispatch(followingChanged(false))}
+                onPress={() => store.dispatch(pinChanged(null))}
+                onLongPress={(at) => openPoint({ name: DROPPED_PIN, at })}
                 overlay={<MapControls />}
             >
                 <DistantSheets />
+                <LiveTrack />
+                <PointsOnMap onOpen={openPoint} />
+                <WalkerOnMap />
             </LayeredMap>
+            <PointSheet />
         </BehindTabBar>
     );
 }

@@ -1,15 +1,19 @@
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
+import { type Target, targetChosen } from '../../reducer/map.reducer';
 import { formatBytes, formatPrice, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { selectUnderWay } from '../../services/maps/mapStatus';
 import { selectOffer } from '../../services/shop/browse';
+import { type Action, IconButton } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { useMapReport } from '../MyMaps/useMapReport';
 import { useDownload } from '../MyMaps/useMapActions';
+import { useWayTo } from '../Walking/useWayTo';
 import { useStyles } from './style';
 
 interface PillProps {
@@ -17,22 +21,26 @@ interface PillProps {
     title: string;
     detail: string;
     onPress(): void;
+    close?: Action;
 }
 
-export function Pill({ icon, title, detail, onPress }: PillProps) {
+export function Pill({ icon, title, detail, onPress, close }: PillProps) {
     const styles = useStyles();
     return (
-        <Touchable onPress={onPress} style={styles.pill}>
-            <Icon name={icon} tone="good" size={22} />
-            <View style={styles.shrink}>
-                <Text type="tag" numberOfLines={1}>
-                    {title}
-                </Text>
-                <Text type="label" tone="muted">
-                    {detail}
-                </Text>
-            </View>
-        </Touchable>
+        <View style={styles.pill}>
+            <Touchable onPress={onPress} style={[styles.pillBody, close && styles.beforeClose]}>
+                <Icon name={icon} tone="good" size={22} />
+                <View style={styles.shrink}>
+                    <Text type="tag" numberOfLines={1}>
+                        {title}
+                    </Text>
+                    <Text type="label" tone="muted">
+                        {detail}
+                    </Text>
+                </View>
+            </Touchable>
+            {close && <IconButton {...close} icon="close" tone="muted" />}
+        </View>
     );
 }
 
@@ -72,4 +80,26 @@ export function OfferPill() {
             onPress={() => (owned ? download([product]) : go.page('Product', { id: product.id }))}
         />
     );
+}
+
+function WayPill({ target }: { target: Target }) {
+    const go = useGo();
+    const dispatch = useDispatch();
+    return (
+        <Pill
+            icon="navigation"
+            title={target.name}
+            detail={useWayTo(target.at) ?? 'Waiting for your position'}
+            onPress={() => go.page('Compass')}
+            close={{
+                label: `Stop going to ${target.name}`,
+                onPress: () => dispatch(targetChosen(null)),
+            }}
+        />
+    );
+}
+
+export function TargetPill() {
+    const target = useAppSelector((state) => state.map.memory.target);
+    return target && <WayPill target={target} />;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../providers/services';
 import { formatScale } from '../../services/format/quantities';
@@ -5,12 +6,16 @@ import { bestReference, GRID_NAMES, NO_VALUE } from '../../services/format/refer
 import { dotted } from '../../services/format/text';
 import { covers } from '../../services/maps/covers';
 import { SteadyText } from '../Common/Figures';
+import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
+import { Touchable } from '../Common/Touchable';
 import { useScene } from '../Map/scene';
+import { OwnPositionSheet } from '../Walking/OwnPosition';
+import { useLocationAccess } from '../Walking/useLocationAccess';
 import { useStyles } from './style';
 
 /** The reference under the crosshair. It is the only thing that renders on every frame of a pan. */
-export function Readout() {
+function CentreReference() {
     const styles = useStyles();
     const centre = useAppSelector((state) => state.map.camera.centre);
     const settings = useAppSelector((state) => state.settings);
@@ -18,7 +23,7 @@ export function Readout() {
     const { grid, text } = bestReference(settings, centre);
     const fellBack = grid !== settings.grid;
     return (
-        <View role="group" aria-label="Map centre" style={styles.readout}>
+        <View role="group" aria-label="Map centre" style={styles.centre}>
             <Text type="label" tone="muted">
                 {dotted(
                     'Map centre',
@@ -27,6 +32,28 @@ export function Readout() {
                 )}
             </Text>
             <SteadyText type="row" text={fellBack ? `${NO_VALUE} ${text}` : text} />
+        </View>
+    );
+}
+
+export function Readout() {
+    const styles = useStyles();
+    const withLocation = useLocationAccess();
+    const [ownOpen, setOwnOpen] = useState(false);
+    return (
+        <View style={styles.pill}>
+            <CentreReference />
+            <Touchable
+                aria-label="Show me my own reference"
+                onPress={() => withLocation('give your grid reference', () => setOwnOpen(true))}
+                style={styles.me}
+            >
+                <Icon name="map-marker-account" />
+                <Text type="currentLabel" tone="link">
+                    Me
+                </Text>
+            </Touchable>
+            {ownOpen && <OwnPositionSheet onClose={() => setOwnOpen(false)} />}
         </View>
     );
 }

@@ -16,7 +16,10 @@ export function WelcomeCard() {
     const dispatch = useDispatch();
     const { isNarrow, isShort } = useFrame();
     const isNew = useAppSelector(
-        (state) => !state.map.memory.welcomed && selectMySheets(state).length === 0,
+        (state) =>
+            !state.map.memory.welcomed &&
+            !state.recording.current &&
+            selectMySheets(state).length === 0,
     );
     if (!isNew) return null;
 

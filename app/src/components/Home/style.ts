@@ -15,14 +15,16 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
     cross: { width: CROSS, height: CROSS },
 
     top: { alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
-    readout: { ...card, ...lifted, paddingHorizontal: 14, paddingVertical: 8, maxWidth: '100%' },
-    pill: {
-        ...card,
-        ...lifted,
-        ...row(8),
-        minHeight: TARGET,
-        paddingHorizontal: GAP,
-        maxWidth: '100%',
+    pill: { ...card, ...lifted, flexDirection: 'row', maxWidth: '100%' },
+    pillBody: { ...row(8), flexShrink: 1, minHeight: TARGET, paddingHorizontal: GAP },
+    beforeClose: { paddingRight: 0 },
+    centre: { flexShrink: 1, paddingHorizontal: 14, paddingVertical: 8 },
+    me: {
+        minWidth: 56,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderLeftWidth: 1,
+        borderColor: colors.rule,
     },
 
     foot: { marginTop: 'auto', gap: 8, pointerEvents: 'box-none' },
@@ -32,6 +34,14 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
     marginMirrored: { alignItems: 'flex-end' },
     controls: { gap: 10, pointerEvents: 'box-none' },
     controlsAcross: { flexDirection: 'row' },
+    scaleBar: {
+        alignItems: 'center',
+        borderWidth: 2,
+        borderTopWidth: 0,
+        borderColor: colors.mapInk,
+        backgroundColor: colors.mapVeil,
+        pointerEvents: 'none',
+    },
     panel: { width: '100%', maxWidth: 440 },
     titled: { ...row(8), marginRight: -GAP, marginVertical: -GAP },
 

@@ -23,7 +23,7 @@ export function BareGround() {
             {lines.map(({ id, points }) => (
                 <Line key={id} points={points} color={colors.grid} widthPt={1} level={0} />
             ))}
-            {names?.map(({ name, at }) => (
+            {names?.map(({ name, ...at }) => (
                 <Marker key={`${name} ${at.lon}`} at={at}>
                     <Text type="tag" tone="mapInk" numberOfLines={1} style={styles.placeName}>
                         {name}

@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../providers/services';
-import { formatBytes, formatTimeLeft } from '../../services/format/quantities';
+import { formatBytes, formatDuration } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { isUnderWay, type MapStatus, selectMapStatus } from '../../services/maps/mapStatus';
 import type { MapProblem } from '../../storage/installedMaps';
@@ -66,7 +66,7 @@ export function useMapReport(id: string) {
             progress &&
             dotted(
                 `${formatBytes(progress.doneBytes)} of ${formatBytes(progress.totalBytes)}`,
-                progress.leftS !== null && formatTimeLeft(progress.leftS),
+                progress.leftS !== null && `${formatDuration(Math.max(1, progress.leftS))} left`,
             ),
     };
 }

@@ -27,7 +27,14 @@ export function SheetHeading({ title, onClose }: OverlayProps) {
     );
 }
 
-export function BottomSheet({ title, onClose, children }: OverlayProps) {
+const UNDIMMED = { colors: { backdrop: 'transparent' } };
+
+export function BottomSheet({
+    title,
+    onClose,
+    undimmed,
+    children,
+}: OverlayProps & { undimmed?: boolean }) {
     const styles = useStyles();
     const paddingBottom = useSafeAreaInsets().bottom;
     return (
@@ -36,6 +43,7 @@ export function BottomSheet({ title, onClose, children }: OverlayProps) {
                 visible
                 onDismiss={onClose}
                 overlayAccessibilityLabel="Dismiss"
+                theme={undimmed ? UNDIMMED : undefined}
                 style={styles.atFoot}
                 contentContainerStyle={[styles.sheet, { paddingBottom }]}
             >

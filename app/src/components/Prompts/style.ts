@@ -1,11 +1,12 @@
 import { CARD_RADIUS, GAP, GUTTER, row, TARGET, themedStyles } from '../../theme/theme';
 
-export const useStyles = themedStyles(({ card }) => ({
+export const useStyles = themedStyles(({ card, lifted }) => ({
     fill: { flex: 1, pointerEvents: 'box-none' },
     atFoot: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 40 },
     inMiddle: { padding: GUTTER },
     sheet: {
         ...card,
+        ...lifted,
         width: '100%',
         maxWidth: 520,
         maxHeight: '100%',

@@ -6,6 +6,7 @@ import { type Action, Button, ButtonRow } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
+import { NameDialog, type NameQuestion } from './NameDialog';
 import { BottomSheet, Dialog } from './Overlays';
 import { PromptContext } from './PromptProvider';
 import { useStyles } from './style';
@@ -51,6 +52,10 @@ export function usePrompts() {
             </Dialog>
         ));
 
+    /** Gives null if the user backs out. `save` runs first, so that a failure loses no typing. */
+    const askName = (question: NameQuestion) =>
+        show<string | null>((answer) => <NameDialog {...question} onClose={answer} />);
+
     async function menu(title: string, items: MenuItem[]): Promise<void> {
         const chosen = await show<MenuItem | null>((answer) => (
             <BottomSheet title={title} onClose={() => answer(null)}>
@@ -84,7 +89,7 @@ export function usePrompts() {
         }
     }
 
-    return { tell, confirm, menu, attempt };
+    return { tell, confirm, askName, menu, attempt };
 }
 
 /** An `attempt` for a button to spread: it spins while the work runs. */

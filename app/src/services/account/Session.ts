@@ -15,6 +15,7 @@ export type Prompted = 'asked' | 'unasked';
 /** Who is signed in, and the only holder of their token. */
 export class Session {
     private kept: Kept = null;
+    private loading?: Promise<void>;
 
     constructor(private readonly context: Context) {}
 
@@ -22,7 +23,12 @@ export class Session {
         return this.kept?.user.id ?? null;
     }
 
-    async load(): Promise<void> {
+    /** Safe to call again: a background launch and the screen may both need it first. */
+    load(): Promise<void> {
+        return (this.loading ??= this.read());
+    }
+
+    private async read(): Promise<void> {
         // The keychain can be locked or broken. The map must open regardless.
         const secret = await this.context.device.secrets.getItem(SECRET_KEY).catch(() => null);
         this.show(secret ? (JSON.parse(secret) as Kept) : null);

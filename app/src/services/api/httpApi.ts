@@ -4,6 +4,8 @@ import {
     type ErrorBody,
     PackageError,
     parseManifest,
+    type PlaceResults,
+    type PushResults,
 } from '@hachure/core';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { type Api, ApiError } from '../../ports/Api';
@@ -54,6 +56,18 @@ export function httpApi(http: AxiosInstance): Api {
         signUp: (credentials) => post('/auth/signup', credentials),
         signIn: (credentials) => post('/auth/signin', credentials),
         signOut: (token) => post('/auth/signout', {}, token),
+        requestReset: (email) => post('/auth/reset', { email }),
+        confirmReset: (reset) => post('/auth/reset/confirm', reset),
+        account: (token) => get('/account', token, { timeout: TIMEOUT_MS }),
+        requestDeletion: (token) => post('/account/deletion', {}, token),
+
+        places: async (q, signal) =>
+            (await send<PlaceResults>({ url: '/places', params: { q }, signal })).data,
+
+        push: async (token, writes) =>
+            (await post<PushResults>('/sync/push', { writes }, token, { timeout: LONG_TIMEOUT_MS }))
+                .results,
+        pull: (token, since) => get('/sync/pull', token, { params: { since } }),
 
         async catalogue(etag) {
             const { status, headers, data } = await send<Catalogue>({

@@ -24,13 +24,6 @@ export function formatPrice({ amount_minor, currency }: Price): string {
     return CURRENCY_SIGNS[currency] + (amount_minor / 100).toFixed(2);
 }
 
-export function formatTimeLeft(leftS: number): string {
-    const minutes = Math.round(leftS / 60);
-    if (leftS < 59) return `${Math.max(1, Math.ceil(leftS))}${GLUE}s${GLUE}left`;
-    if (minutes < 60) return `${minutes}${GLUE}min${GLUE}left`;
-    return `${Math.floor(minutes / 60)}${GLUE}h ${minutes % 60}${GLUE}min${GLUE}left`;
-}
-
 export function formatCount(count: number, noun: string): string {
     return `${formatWhole(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
@@ -40,4 +33,20 @@ export function formatList(items: string[]): string {
     return items.length < 2
         ? items.join('')
         : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+
+/** A running clock: 1:42:10. */
+export function formatClock(seconds: number): string {
+    return `${Math.floor(seconds / 3600)}:${twoDigits((seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+}
+
+/** A length of time to read at a glance: 40 s, 12 min, 9 h 12. */
+export function formatDuration(seconds: number): string {
+    const minutes = Math.round(seconds / 60);
+    if (seconds > 0 && seconds < 59) return `${Math.ceil(seconds)}${GLUE}s`;
+    return minutes < 60
+        ? `${minutes}${GLUE}min`
+        : `${formatWhole(Math.floor(minutes / 60))}${GLUE}h${GLUE}${twoDigits(minutes % 60)}`;
 }

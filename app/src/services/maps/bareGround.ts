@@ -11,18 +11,16 @@ import {
     placesFile,
     type Position,
     positionBetween,
-    TILE_PT,
     tilesIn,
-    toTilePoint,
 } from '@hachure/core';
 import type { Files } from '../../ports/Files';
 import { covers, type Ground } from './covers';
 import { BASIC_IDS, mapFolder } from './folders';
+import { spacedOut } from './spacedOut';
 
 /** Further out than this, only every tenth line is drawn. */
 const EVERY_KM_FROM_ZOOM = 12;
-const NAMES_MAX = 30;
-const NAME_ROOM_PT = { across: 120, down: 34 };
+const NAME_ROOM = { acrossPt: 120, downPt: 34, most: 30 };
 /** Enough halvings to find a sheet's edge to a metre along a leg of four kilometres. */
 const EDGE_HALVINGS = 12;
 
@@ -73,21 +71,9 @@ export async function namesBetween(sheets: Ground[], view: View, files: Files) {
         .flatMap((bytes) =>
             bytes ? (JSON.parse(new TextDecoder().decode(bytes)) as PlaceRow[]) : [],
         )
-        .map(([name, lon, lat, population]) => ({ name, at: { lat, lon }, population }))
-        .filter(
-            ({ at }) => bboxContains(view.bbox, at) && !sheets.some((sheet) => covers(sheet, at)),
-        )
+        .map(([name, lon, lat, population]) => ({ name, lat, lon, population }))
+        .filter((at) => bboxContains(view.bbox, at) && !sheets.some((sheet) => covers(sheet, at)))
         .sort((a, b) => b.population - a.population);
 
-    const placed: { name: string; at: Position; x: number; y: number }[] = [];
-    for (const { name, at } of candidates) {
-        const { x, y } = toTilePoint(at, view.zoom);
-        const crowded = placed.some(
-            (other) =>
-                Math.abs(other.x - x) * TILE_PT < NAME_ROOM_PT.across &&
-                Math.abs(other.y - y) * TILE_PT < NAME_ROOM_PT.down,
-        );
-        if (!crowded && placed.push({ name, at, x, y }) === NAMES_MAX) break;
-    }
-    return placed;
+    return spacedOut(candidates, view.zoom, NAME_ROOM);
 }

@@ -19,6 +19,7 @@ import { covers } from '../maps/covers';
 export const COUNTRY_NAMES = { GB: 'Great Britain', FR: 'France' };
 /** Closer in than this, the basic map has nothing more to show. */
 const OFFER_FROM_ZOOM = 11;
+const COUNTRY_ZOOM = 7;
 const NEIGHBOURHOOD_M = 6000;
 
 export function nearestFirst<Item extends Sheet>(sheets: Item[], from: Position): Item[] {
@@ -125,7 +126,8 @@ export function describeNeighbours(sheet: Sheet, mine: Sheet[]): string[] {
     });
 }
 
-/** Where "nearest" is measured from. */
-export function selectShopOrigin({ map }: State): Position {
-    return map.memory.restingCamera.centre;
+/** Where "nearest" is measured from: the place on the map, or the walker if it shows a country. */
+export function selectShopOrigin({ map, position }: State): Position {
+    const { centre, zoom } = map.memory.restingCamera;
+    return zoom < COUNTRY_ZOOM ? (position.fix ?? centre) : centre;
 }

@@ -1,0 +1,177 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import type { Fix } from '../../ports/Sensors';
+import { useAppSelector, useServices } from '../../providers/services';
+import { type Target, targetChosen } from '../../reducer/map.reducer';
+import { settingsChanged } from '../../reducer/settings.reducer';
+import { unattended } from '../../services/Context';
+import { bestReference, NO_VALUE } from '../../services/format/references';
+import { dotted } from '../../services/format/text';
+import { compassPoint, formatBearing, selectNorth } from '../../services/walking/bearings';
+import { Button, IconButton } from '../Common/Button';
+import { Card } from '../Common/Card';
+import { Chips } from '../Common/Chips';
+import { EmptyState } from '../Common/EmptyState';
+import { Figure, Figures, SteadyText } from '../Common/Figures';
+import { Icon } from '../Common/Icon';
+import { Column, Page } from '../Common/Page';
+import { Status } from '../Common/Status';
+import { Text } from '../Common/Text';
+import { useUnits } from '../Common/useUnits';
+import { ReferenceRow } from '../Points/ReferenceRow';
+import { AwaitingFix, HeightAndAccuracy, StaleWarning, useFixAge } from '../Walking/OwnPosition';
+import { useLocationAccess } from '../Walking/useLocationAccess';
+import { useWayTo } from '../Walking/useWayTo';
+import { Rose } from './Rose';
+import { useStyles } from './style';
+
+export const NORTHS = [
+    [false, 'Magnetic north'],
+    [true, 'True north'],
+] as const;
+const CALIBRATE =
+    'Poor compass accuracy. Move away from metal and magnets, then wave the phone in a figure of eight.';
+
+function HeadingCard() {
+    const styles = useStyles();
+    const { headingDeg, name, bearingDeg } = useAppSelector(selectNorth);
+    const { hasCompass, heading, fix } = useAppSelector((state) => state.position);
+    const target = useAppSelector((state) => state.map.memory.target);
+    const doubtful = heading?.reliable === false;
+    const reading = (
+        <View role="group" aria-label="Heading" style={styles.reading}>
+            <SteadyText
+                type="display"
+                tone={doubtful ? 'danger' : 'text'}
+                text={headingDeg === null ? NO_VALUE : formatBearing(headingDeg)}
+            />
+            {headingDeg !== null && (
+                <Text type="detail" tone="muted">
+                    {dotted(compassPoint(headingDeg), name)}
+                </Text>
+            )}
+        </View>
+    );
+    if (!hasCompass) {
+        return (
+            <Card style={styles.noRose}>
+                <Text type="row">Heading from GPS movement</Text>
+                {reading}
+                <Text type="detail" tone="muted" style={styles.centred}>
+                    This device has no compass. Walk a few paces to see which way you are going.
+                </Text>
+            </Card>
+        );
+    }
+    return (
+        <Card>
+            <Rose
+                headingDeg={headingDeg ?? 0}
+                targetDeg={fix && target && bearingDeg(fix, target.at)}
+            >
+                {reading}
+            </Rose>
+            {doubtful && <Status urgent icon="alert-circle" tone="danger" text={CALIBRATE} />}
+        </Card>
+    );
+}
+
+function FixCards({ fix }: { fix: Fix }) {
+    const units = useUnits();
+    const { text } = bestReference(
+        useAppSelector((state) => state.settings),
+        fix,
+    );
+    return (
+        <>
+            <Card>
+                <ReferenceRow
+                    type="figure"
+                    label={dotted('You are at', `${useFixAge(fix)} ago`)}
+                    text={text}
+                />
+                <StaleWarning />
+            </Card>
+            <Card>
+                <Figures>
+                    <Figure
+                        ticking
+                        label={units.speedName}
+                        value={fix.speed_ms === null ? NO_VALUE : units.speedFigure(fix.speed_ms)}
+                    />
+                    <HeightAndAccuracy fix={fix} />
+                </Figures>
+            </Card>
+        </>
+    );
+}
+
+function TargetCard({ target }: { target: Target }) {
+    const styles = useStyles();
+    const dispatch = useDispatch();
+    return (
+        <Card style={styles.target}>
+            <Icon name="navigation" tone="route" />
+            <View style={styles.fill}>
+                <Text type="row">{target.name}</Text>
+                <Text type="detail" tone="muted">
+                    {useWayTo(target.at) ?? 'Waiting for your position'}
+                </Text>
+            </View>
+            <IconButton
+                label={`Stop going to ${target.name}`}
+                icon="close"
+                tone="text"
+                onPress={() => dispatch(targetChosen(null))}
+            />
+        </Card>
+    );
+}
+
+export function CompassScreen() {
+    const { whereabouts, store } = useServices();
+    const withLocation = useLocationAccess();
+    const allowed = useAppSelector((state) => state.position.access === 'granted');
+    const hasCompass = useAppSelector((state) => state.position.hasCompass);
+    const fix = useAppSelector((state) => state.position.fix);
+    const target = useAppSelector((state) => state.map.memory.target);
+    const trueNorth = useAppSelector((state) => state.settings.true_north);
+    useEffect(() => unattended(store, whereabouts.ask()), [store, whereabouts]);
+
+    return (
+        <Page title="Compass & GPS">
+            <Column>
+                {allowed ? (
+                    <>
+                        <HeadingCard />
+                        {target && <TargetCard target={target} />}
+                        {fix ? <FixCards fix={fix} /> : <AwaitingFix />}
+                        {hasCompass && (
+                            <Chips
+                                on="page"
+                                label="North"
+                                options={NORTHS}
+                                value={trueNorth}
+                                onChange={(true_north) =>
+                                    store.dispatch(settingsChanged({ true_north }))
+                                }
+                            />
+                        )}
+                    </>
+                ) : (
+                    <EmptyState
+                        icon="crosshairs-off"
+                        title="Location is off"
+                        message="The compass and the GPS both need Hachure to be allowed your precise location."
+                    >
+                        <Button
+                            label="Turn on location"
+                            onPress={() => withLocation('show your heading and position')}
+                        />
+                    </EmptyState>
+                )}
+            </Column>
+        </Page>
+    );
+}

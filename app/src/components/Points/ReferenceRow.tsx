@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { useServices } from '../../providers/services';
+import { noticed } from '../../reducer/notice.reducer';
+import { unattended } from '../../services/Context';
+import { NO_VALUE } from '../../services/format/references';
+import { IconButton } from '../Common/Button';
+import { SteadyText } from '../Common/Figures';
+import { Text, type TextProps } from '../Common/Text';
+import { useStyles } from './style';
+
+export function ReferenceRow({
+    label,
+    text,
+    type = 'row',
+}: {
+    label: string;
+    text: string | null;
+    type?: TextProps['type'];
+}) {
+    const styles = useStyles();
+    const { device, store } = useServices();
+    const copy = (reference: string) =>
+        unattended(
+            store,
+            device.copyText(reference).then(() => store.dispatch(noticed(`Copied ${reference}`))),
+        );
+    return (
+        <View style={styles.reference}>
+            <View style={styles.fill}>
+                <Text type="label" tone="muted">
+                    {label}
+                </Text>
+                <SteadyText type={type} text={text ?? NO_VALUE} />
+            </View>
+            {text && (
+                <IconButton label={`Copy ${text}`} icon="content-copy" onPress={() => copy(text)} />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,26 @@
+import { useServices } from '../../providers/services';
+import { usePrompts } from '../Prompts/usePrompts';
+
+const OBSTACLES = {
+    refused: ['Location is not allowed', 'Allow it for Hachure in Settings.'],
+    approximate: [
+        'Precise location is off',
+        'A rough one can be kilometres out. Allow precise location in Settings.',
+    ],
+    switched_off: ['Location is switched off', 'Switch it on in Settings.'],
+} as const;
+
+/** Runs something that needs the GPS, or explains what is in the way and links to the settings. */
+export function useLocationAccess() {
+    const { whereabouts, device } = useServices();
+    const { attempt, confirm } = usePrompts();
+    return (purpose: string, work?: () => unknown) =>
+        attempt('That did not work', async () => {
+            const access = await whereabouts.ask();
+            if (access === 'granted') return work?.();
+            const [title, remedy] = OBSTACLES[access === 'unasked' ? 'refused' : access];
+            const message = `Hachure needs your location to ${purpose}. ${remedy} The map works without it.`;
+            if (await confirm({ title, message, yes: 'Open Settings', no: 'Not now' }))
+                await device.gps.openSettings();
+        });
+}

@@ -1,0 +1,98 @@
+import * as Location from 'expo-location';
+import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
+import { DeviceMotion, Magnetometer } from 'expo-sensors';
+import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
+import { compass } from './compass';
+import { defineRecordingTask, gps } from './gps';
+
+jest.mock('expo-location');
+jest.mock('expo-screen-orientation');
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-sensors', () => ({
+    Magnetometer: { isAvailableAsync: jest.fn(async () => true) },
+    DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
+}));
+
+async function fixOn(os: string, coords) {
+    jest.replaceProperty(Platform, 'OS', os);
+    const take = jest.fn();
+    defineRecordingTask(take);
+    await defineTask.mock.lastCall[1]({
+        data: {
+            locations: [
+                {
+                    timestamp: 1,
+                    coords: { latitude: 54.4542, longitude: -3.2116, accuracy: 5, ...coords },
+                },
+            ],
+        },
+    });
+    return take.mock.lastCall[0][0];
+}
+
+async function headingOn(os: string, reading) {
+    jest.replaceProperty(Platform, 'OS', os);
+    const listener = jest.fn();
+    await compass.watch(listener);
+    Location.watchHeadingAsync.mock.lastCall[0](reading);
+    return listener;
+}
+
+test("Android's heights are brought down to sea level, and iOS's are left alone", async () => {
+    expect((await fixOn('android', { altitude: 1030, altitudeAccuracy: 4 })).ele).toBeCloseTo(
+        978,
+        -0.5,
+    );
+    expect((await fixOn('ios', { altitude: 978, altitudeAccuracy: 4 })).ele).toBe(978);
+});
+
+test("each platform's way of saying unknown becomes null", async () => {
+    const unknown = { ele: null, ele_acc_m: null, course_deg: null };
+    expect(
+        await fixOn('ios', { altitude: 7, altitudeAccuracy: -1, speed: -1, heading: -1 }),
+    ).toMatchObject({ ...unknown, speed_ms: null });
+    expect(
+        await fixOn('android', { altitude: 0, altitudeAccuracy: 0, speed: 0, heading: 0 }),
+    ).toMatchObject(unknown);
+});
+
+test('background recording never pauses itself, runs as a service, and reports a refusal', async () => {
+    Location.startLocationUpdatesAsync
+        .mockResolvedValueOnce()
+        .mockRejectedValueOnce(new Error('Denied'));
+    expect([await gps.startBackground(5), await gps.startBackground(5)]).toEqual([true, false]);
+    expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
+        accuracy: Location.Accuracy.Highest,
+        timeInterval: 5000,
+        pausesUpdatesAutomatically: false,
+        foregroundService: { killServiceOnDestroy: false },
+    });
+});
+
+test('a rough location is not taken for a real one', async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+        granted: true,
+        android: { accuracy: 'coarse' },
+    });
+    expect(await gps.access()).toBe('approximate');
+});
+
+test('an iPhone on its side, with its top to the west, faces north', async () => {
+    getOrientationAsync.mockResolvedValue(Orientation.LANDSCAPE_RIGHT);
+    const listener = await headingOn('ios', { magHeading: 270, trueHeading: -1, accuracy: 1 });
+    expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 0, trueDeg: null, reliable: false });
+});
+
+test("Android's negative true heading is a real one, and follows a turn of the screen", async () => {
+    const listener = await headingOn('android', { magHeading: 1, trueHeading: -2, accuracy: 3 });
+    expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 1, trueDeg: 358, reliable: true });
+    DeviceMotion.addListener.mock.lastCall[0]({ orientation: -90 });
+    expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 271, trueDeg: 268, reliable: true });
+});
+
+test('a device with no magnetometer has no compass', async () => {
+    Magnetometer.isAvailableAsync.mockResolvedValueOnce(false);
+    expect(await compass.watch(jest.fn())).toBeNull();
+});

@@ -1,0 +1,168 @@
+import {
+    type Bbox,
+    type Position,
+    type RecordKind,
+    type SyncItem,
+    type TimeSpan,
+} from '@hachure/core';
+import { libraryChanged } from '../../reducer/library.reducer';
+import type { Sql } from '../../storage/Database';
+import {
+    eraseRecord,
+    findSummaries,
+    readItem,
+    type Summary,
+    writeItem,
+} from '../../storage/records';
+import { isInOutbox, keepRival } from '../../storage/syncTables';
+import type { Session } from '../account/Session';
+import type { Context } from '../Context';
+
+type Stamps = 'id' | 'updated_at' | 'deleted';
+type Unstamped<Item> = Item extends SyncItem
+    ? { kind: Item['kind']; record: Omit<Item['record'], Stamps> }
+    : never;
+export type NewItem = Unstamped<SyncItem>;
+
+/** A guest's records show to everyone. A deletion that is in dispute has to show, to be settled. */
+const VISIBLE = `(user_id IS NULL OR user_id = ?) AND (NOT deleted OR sync_state = 'conflict')`;
+
+/** The routes, tracks and waypoints that whoever is using the app may see. */
+export class Library {
+    constructor(
+        private readonly context: Context,
+        private readonly session: Session,
+    ) {}
+
+    newest<Kind extends RecordKind>(kind: Kind, count = -1) {
+        return this.find<Kind>('kind = ? ORDER BY dated_ms DESC LIMIT ?', kind, count);
+    }
+
+    tracksIn({ start, end }: TimeSpan) {
+        return this.find<'track'>(
+            `kind = 'track' AND dated_ms >= ? AND dated_ms < ?`,
+            +start,
+            +end,
+        );
+    }
+
+    routesNear([west, south, east, north]: Bbox) {
+        const edge = (index: number) => `brief ->> '$.sketch.bbox[${index}]'`;
+        const meets = `${edge(0)} <= ? AND ${edge(1)} <= ? AND ${edge(2)} >= ? AND ${edge(3)} >= ?`;
+        return this.find<'route'>(
+            `kind = 'route' AND ${meets} ORDER BY dated_ms DESC LIMIT 50`,
+            east,
+            north,
+            west,
+            south,
+        );
+    }
+
+    open(id: string): Promise<{ summary: Summary; item: SyncItem } | null> {
+        return this.context.database.transaction(async (sql) => {
+            const summary = await this.byId(sql, id);
+            return summary ? { summary, item: await readItem(sql, summary) } : null;
+        });
+    }
+
+    /** Adds them all or none, along with whatever `alongside` does. Gives their ids. */
+    add(items: NewItem[], alongside?: (sql: Sql) => Promise<void>): Promise<string[]> {
+        return this.change(async (sql) => {
+            const ids = items.map(() => this.context.device.newId());
+            for (const [index, item] of items.entries()) await this.write(sql, ids[index]!, item);
+            await alongside?.(sql);
+            return ids;
+        });
+    }
+
+    /** Saves an edit that began from the copy of `basedOn.updated_at`. */
+    replace(
+        basedOn: Pick<Summary, 'id' | 'updated_at'>,
+        item: NewItem,
+        alongside?: (sql: Sql) => Promise<void>,
+    ): Promise<void> {
+        return this.change(async (sql) => {
+            const now = await this.byId(sql, basedOn.id);
+            if (now?.sync_state === 'synced' && now.updated_at !== basedOn.updated_at) {
+                // A sync brought another device's edit while this one was being made.
+                await keepRival(sql, now, {
+                    ...(await readItem(sql, now)),
+                    version: now.server_version!,
+                    write_id: null,
+                });
+            }
+            await this.write(sql, basedOn.id, item);
+            await alongside?.(sql);
+        });
+    }
+
+    rename(id: string, name: string): Promise<void> {
+        return this.change(async (sql) => {
+            const summary = await this.byId(sql, id);
+            if (!summary) return;
+            const { kind, record } = await readItem(sql, summary);
+            await this.write(
+                sql,
+                id,
+                { kind, record: { ...record, name } } as NewItem,
+                record.deleted,
+            );
+        });
+    }
+
+    remove(id: string): Promise<void> {
+        return this.change(async (sql) => {
+            const summary = await this.byId(sql, id);
+            if (!summary) return;
+            const serverMayHaveIt =
+                summary.server_version !== null ||
+                summary.sync_state === 'conflict' ||
+                (await isInOutbox(sql, summary));
+            if (!serverMayHaveIt) return eraseRecord(sql, summary);
+            const item = await readItem(sql, summary);
+            if (item.kind === 'route') item.record.points = [];
+            if (item.kind === 'track') item.record.segments = [];
+            await this.write(sql, id, item, true);
+        });
+    }
+
+    /** Runs a transaction, and then has the screens read the library again. */
+    async change<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+        await this.session.load();
+        const result = await this.context.database.transaction(work);
+        this.context.store.dispatch(libraryChanged());
+        return result;
+    }
+
+    private async write(
+        sql: Sql,
+        id: string,
+        { kind, record }: NewItem,
+        deleted = false,
+    ): Promise<void> {
+        const updated_at = new Date(this.context.device.clock.nowMs()).toISOString();
+        const standing = (await this.byId(sql, id)) ?? {
+            user_id: this.session.userId,
+            sync_state: 'pending' as const,
+            server_version: null,
+        };
+        const sync_state = standing.sync_state === 'synced' ? 'pending' : standing.sync_state;
+        await writeItem(sql, { kind, record: { ...record, id, updated_at, deleted } } as SyncItem, {
+            ...standing,
+            sync_state,
+        });
+    }
+
+    private async byId(sql: Sql, id: string): Promise<Summary | undefined> {
+        return (await findSummaries(sql, `${VISIBLE} AND id = ?`, this.session.userId, id))[0];
+    }
+
+    private find<Kind extends RecordKind>(condition: string, ...values: (string | number)[]) {
+        return findSummaries<Kind>(
+            this.context.database,
+            `${VISIBLE} AND ${condition}`,
+            this.session.userId,
+            ...values,
+        );
+    }
+}

@@ -1,0 +1,81 @@
+import type { Cancel } from '../../ports/Clock';
+import type { Fix, Heading, LocationAccess } from '../../ports/Sensors';
+import { positionChanged } from '../../reducer/position.reducer';
+import { watch } from '../../store/store';
+import { type Context, unattended } from '../Context';
+
+const STALE_AFTER_MS = 30_000;
+
+/** Listens to the GPS and the compass while the app is in view, and not a moment longer. */
+export class Whereabouts {
+    private sensing: Promise<unknown> = Promise.resolve();
+    private stops: Cancel[] = [];
+    private cancelAgeing?: Cancel;
+
+    constructor(private readonly context: Context) {}
+
+    /** Prompts for nothing: permission is asked for when the user first needs it. */
+    async start(): Promise<void> {
+        const { store } = this.context;
+        watch(
+            store,
+            ({ device, position }) => device.inForeground && position.access === 'granted',
+            (wanted) => {
+                const switched = this.sensing.then(() => this.sense(wanted));
+                this.sensing = switched.catch(() => undefined);
+                unattended(store, switched);
+            },
+        );
+        // The user may have been to the system's settings.
+        watch(
+            store,
+            (state) => state.device.inForeground,
+            () => unattended(store, this.checkAccess()),
+        );
+        await this.checkAccess();
+    }
+
+    async ask(): Promise<LocationAccess> {
+        await this.context.device.gps.ask();
+        return this.checkAccess();
+    }
+
+    private async checkAccess(): Promise<LocationAccess> {
+        const access = await this.context.device.gps.access();
+        this.context.store.dispatch(positionChanged({ access }));
+        return access;
+    }
+
+    private async sense(wanted: boolean): Promise<void> {
+        const { device, store } = this.context;
+        for (const stop of this.stops.splice(0)) stop();
+        if (!wanted) return;
+        this.stops.push(await device.gps.watch((fix) => this.takeFix(fix)));
+        const stopCompass = await device.compass.watch((heading) => this.takeHeading(heading));
+        if (stopCompass) this.stops.push(stopCompass);
+        store.dispatch(
+            positionChanged(
+                stopCompass ? { hasCompass: true } : { hasCompass: false, heading: null },
+            ),
+        );
+    }
+
+    private takeFix(fix: Fix): void {
+        const { device, store } = this.context;
+        const freshForMs = fix.t + STALE_AFTER_MS - device.clock.nowMs();
+        store.dispatch(positionChanged({ fix, stale: freshForMs <= 0 }));
+        this.cancelAgeing?.();
+        this.cancelAgeing = device.clock.after(Math.min(freshForMs, STALE_AFTER_MS), () =>
+            store.dispatch(positionChanged({ stale: true })),
+        );
+    }
+
+    private takeHeading(heading: Heading): void {
+        const last = this.context.store.getState().position.heading;
+        const same =
+            last?.reliable === heading.reliable &&
+            Math.round(last.magneticDeg) === Math.round(heading.magneticDeg);
+        if (!same || last.trueDeg === null)
+            this.context.store.dispatch(positionChanged({ heading }));
+    }
+}

@@ -1,0 +1,42 @@
+import { bearingDeg, type Position } from '@hachure/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { State } from '../../store/store';
+
+/** Slower than this, the GPS's direction of travel is noise. */
+const COURSE_FROM_M_PER_S = 0.5;
+const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+export const wrapDeg = (deg: number) => ((deg % 360) + 360) % 360;
+
+/** The turn from one bearing to another, the short way: from -180 to 180. */
+export const turnDeg = (fromDeg: number, toDeg: number) => wrapDeg(toDeg - fromDeg + 180) - 180;
+
+export const formatBearing = (deg: number) =>
+    `${String(wrapDeg(Math.round(deg))).padStart(3, '0')}°`;
+
+export const compassPoint = (deg: number) => POINTS[Math.round(wrapDeg(deg) / 45) % POINTS.length]!;
+
+/** From true north, for the map: by the compass, or failing that by the walker's movement. */
+export function selectTrueHeadingDeg({
+    position: { heading, fix, stale },
+}: Pick<State, 'position'>): number | null {
+    if (heading) return heading.trueDeg ?? heading.magneticDeg;
+    return fix && !stale && (fix.speed_ms ?? 0) > COURSE_FROM_M_PER_S ? fix.course_deg : null;
+}
+
+/** The north that bearings are given from. It is the chosen one whenever the device can tell it. */
+export const selectNorth = createSelector(
+    [(state: State) => state.position, (state: State) => state.settings.true_north],
+    (position, wantsTrue) => {
+        const { heading } = position;
+        const magnetic = heading !== null && (!wantsTrue || heading.trueDeg === null);
+        const declinationDeg =
+            magnetic && heading.trueDeg !== null ? heading.trueDeg - heading.magneticDeg : 0;
+        return {
+            name: magnetic ? 'magnetic' : 'true',
+            headingDeg: magnetic ? heading.magneticDeg : selectTrueHeadingDeg({ position }),
+            bearingDeg: (from: Position, to: Position) =>
+                wrapDeg(bearingDeg(from, to) - declinationDeg),
+        };
+    },
+);

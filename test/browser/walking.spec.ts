@@ -1,0 +1,158 @@
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
+
+const SEARCH = 'Place, postcode or grid reference';
+const picture = (phone, name) =>
+    phone.page.getByRole('img', { name, exact: true }).filter({ visible: true });
+
+async function find(phone, text: string) {
+    await phone.tap('Find');
+    await phone.field(SEARCH).fill(text);
+}
+
+test('acceptance 2, grid readout', async ({ phone }) => {
+    await find(await phone.open({ connection: 'offline' }), '54.4500, −3.2100');
+    await phone.field(SEARCH).press('Enter');
+    await expect(phone.readout).toHaveAccessibleName('NY 21640 06741');
+});
+
+test('acceptance 3, outside Great Britain', async ({ phone }) => {
+    await (await phone.open()).centreOn(48.8566, 2.3522, 9);
+    await expect(phone.readout).toHaveAccessibleName('— 31U 452482 5411717');
+});
+
+test('acceptance 4, grid parsing', async ({ phone }) => {
+    await find(await phone.open({ connection: 'offline' }), 'sd 37142 0747');
+    await expect(phone.text('Not a recognised reference')).toBeVisible();
+    await phone.field(SEARCH).fill('sd 37142 07478');
+    await expect(phone.text('Not a recognised reference')).toBeHidden();
+    await phone.group('SD 37142 07478').click();
+    await expect(phone.readout).toHaveAccessibleName('SD 37142 07478');
+});
+
+test('acceptance 5, offline recording', async ({ phone }) => {
+    const { clock } = phone.page;
+    const walk = async (seconds: number) => {
+        for (let second = 0; second < seconds; second++) await clock.fastForward(1000);
+    };
+    await clock.install();
+    await phone.open({ connection: 'offline' });
+    await phone.tap('Record a track');
+    await expect(phone.button('Pause')).toBeVisible();
+    await phone.page.evaluate(() => window.hachure.walkUpScafellPike(1.3));
+    await phone.tap('Find');
+    await walk(300);
+
+    await phone.relaunch();
+    await expect(phone.group(/^Elapsed: 0:0[5-9]/)).toBeVisible();
+    await phone.tap('Stop');
+    await phone.field('Name').fill('Ridge');
+    await phone.tap('Save');
+    await expect(phone.group('Recording')).toBeHidden();
+    const [track] = await phone.page.evaluate(() =>
+        window.hachure.services.library.newest('track'),
+    );
+    expect(track).toMatchObject({ name: 'Ridge', sync_state: 'pending' });
+    expect(track.distance_m).toBeGreaterThan(300);
+});
+
+test('a place is found online, and needs a connection offline', async ({ phone }) => {
+    await find(await phone.open({ connection: 'offline' }), 'scafel pike');
+    await expect(phone.text('Needs a connection')).toBeVisible();
+    await phone.set({ connection: 'mobile' });
+    await phone.group('Scafell Pike').click();
+    await expect(phone.readout).toHaveAccessibleName(/^NY 215\d\d 072\d\d$/);
+});
+
+test('a long press gives three grids, a waypoint and a way to go', async ({ phone, context }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await (await phone.open()).centreOn(54.4542, -3.2116, 14);
+    await phone.map.click({ button: 'right' });
+    await expect(phone.button(/^Copy/)).toHaveCount(3);
+    await phone.tap(/^Copy 30U/);
+    expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toMatch(
+        /^30U 4862\d\d 60340\d\d$/,
+    );
+    await phone.tap('Add waypoint');
+    await phone.field('Name').fill('Café stop');
+    await phone.tap('Save');
+
+    await find(phone, 'cafe');
+    await phone.group('Café stop').click();
+    await picture(phone, 'Waypoint Café stop').click();
+    await phone.tap('Go to');
+    await phone.tap(/^Café stop\s*3\.2.km away · 113° magnetic/);
+    await phone.choose('True north');
+    await expect(phone.text(/^3\.2.km away · 115° true/).last()).toBeVisible();
+
+    await phone.tap('Back');
+    await picture(phone, 'Waypoint Café stop').click();
+    await phone.tap('Rename');
+    await phone.field('Name').fill('x'.repeat(61));
+    await expect(phone.text(/^Use 60 characters at most/)).toBeVisible();
+    await phone.field('Name').fill('Cairn');
+    await phone.tap('Save');
+    await picture(phone, 'Waypoint Cairn').click();
+    await phone.tap('Delete waypoint');
+    await phone.tap('Delete');
+    await expect(picture(phone, 'Waypoint Cairn')).toBeHidden();
+});
+
+test('the map follows the walker until it is panned, and a lost signal greys the dot', async ({
+    phone,
+}) => {
+    await phone.page.clock.install();
+    await (await phone.open()).tap('Locate me');
+    await expect(phone.readout).toHaveAccessibleName(/^NY 1866\d 0863\d$/);
+    await phone.set({ position: { lat: 54.45, lon: -3.21 } });
+    await expect(phone.readout).toHaveAccessibleName('NY 21640 06741');
+    await phone.map.dragTo(phone.map, {
+        sourcePosition: { x: 100, y: 300 },
+        targetPosition: { x: 200, y: 350 },
+        steps: 5,
+    });
+    await expect(phone.button('Locate me')).toBeVisible();
+
+    await phone.set({ hasSignal: false });
+    await phone.page.clock.fastForward(120_000);
+    await expect(picture(phone, 'Your last known position')).toBeAttached();
+    await phone.tap('Show me my own reference');
+    await expect(picture(phone, 'NY 21640 06741')).toBeVisible();
+    await expect(phone.group(/^Age of fix: 2.min/)).toBeVisible();
+});
+
+test('refused permissions are explained, and the map works on', async ({ phone }) => {
+    await phone.open({ location: 'refused' });
+    for (const button of ['Locate me', 'Record a track']) {
+        await phone.tap(button);
+        await expect(phone.button('Open Settings')).toBeVisible();
+        await phone.tap('Not now');
+    }
+    await phone.set({ location: 'foreground_only' });
+    await phone.tap('Record a track');
+    await expect(phone.text(/recording continues only while the screen is on/)).toBeVisible();
+    await expect
+        .poll(async () => (await phone.state()).recording.line.tail.length)
+        .toBeGreaterThan(0);
+});
+
+test('the rose takes the short way through north, and gives way when it cannot be trusted', async ({
+    phone,
+}) => {
+    await (await phone.open({ headingDeg: 352 })).visit('Compass & GPS');
+    await expect(picture(phone, '350°')).toBeVisible();
+    const leastCosine = phone.page.getByTestId('rose').evaluate(async (rose) => {
+        const cosines = [];
+        window.hachure.knobs.set({ headingDeg: 22 });
+        while (Math.abs(cosines.at(-1) - Math.cos(Math.PI / 9)) > 0.001 || cosines.length === 0) {
+            await new Promise(requestAnimationFrame);
+            cosines.push(new DOMMatrix(getComputedStyle(rose).transform).a);
+        }
+        return Math.min(...cosines);
+    });
+    expect(await leastCosine).toBeGreaterThan(0.9);
+    await phone.set({ compass: 'poor' });
+    await expect(phone.text(/figure of eight/)).toBeVisible();
+    await phone.set({ compass: 'absent' });
+    await expect(phone.text('Heading from GPS movement')).toBeVisible();
+});
