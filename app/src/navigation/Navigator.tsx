@@ -10,10 +10,16 @@ import { SignInScreen } from '../components/Account/SignInScreen';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
+import { DetailScreen } from '../components/Library/DetailScreen';
+import { LibraryScreen } from '../components/Library/LibraryScreen';
 import { MyMapsScreen } from '../components/MyMaps/MyMapsScreen';
 import { Notices } from '../components/Prompts/Notices';
 import { PromptProvider } from '../components/Prompts/PromptProvider';
+import { RouteEditorScreen } from '../components/RouteEditor/RouteEditorScreen';
+import { AboutScreen } from '../components/Settings/AboutScreen';
+import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { ProductScreen } from '../components/Shop/ProductScreen';
+import { StatisticsScreen } from '../components/Statistics/StatisticsScreen';
 import { useFrame } from '../providers/FrameProvider';
 import { useAppSelector } from '../providers/services';
 import { signInWanted } from '../reducer/account.reducer';
@@ -39,6 +45,7 @@ function TabScreens() {
         >
             <Tab.Screen name="Map" component={MapScreen} />
             <Tab.Screen name="Find" component={FindScreen} />
+            <Tab.Screen name="Library" component={LibraryScreen} />
             <Tab.Screen name="MyMaps" component={MyMapsScreen} />
         </Tab.Navigator>
     );
@@ -58,6 +65,11 @@ function PageScreens() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabScreens} />
             <Stack.Screen name="Product" component={ProductScreen} />
+            <Stack.Screen name="Detail" component={DetailScreen} />
+            <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
+            <Stack.Screen name="Statistics" component={StatisticsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Compass" component={CompassScreen} />
             <Stack.Screen name="Account" component={AccountScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -12,10 +12,13 @@ export interface Destination<Name = string> {
 export const TAB_DESTINATIONS: Destination<keyof Tabs>[] = [
     { name: 'Map', label: 'Map', icon: 'map' },
     { name: 'Find', label: 'Find Place', shortLabel: 'Find', icon: 'magnify' },
+    { name: 'Library', label: 'Routes & Tracks', shortLabel: 'Routes', icon: 'hiking' },
     { name: 'MyMaps', label: 'My Maps', icon: 'layers-triple' },
 ];
 
 export const PAGE_DESTINATIONS: Destination<keyof Pages>[] = [
     { name: 'Compass', label: 'Compass & GPS', icon: 'compass' },
+    { name: 'Statistics', label: 'Statistics', icon: 'poll' },
     { name: 'Account', label: 'Account', icon: 'account-circle' },
+    { name: 'Settings', label: 'Settings', icon: 'cog' },
 ];

@@ -2,9 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type MyMapsTabs = { Bought: undefined; Shop: undefined };
 
+export type LibraryTabs = { Routes: undefined; Tracks: undefined };
+
 export type Tabs = {
     Map: undefined;
     Find: undefined;
+    Library: NavigatorScreenParams<LibraryTabs> | undefined;
     MyMaps: NavigatorScreenParams<MyMapsTabs> | undefined;
 };
 
@@ -12,6 +15,11 @@ export type Pages = {
     Tabs: NavigatorScreenParams<Tabs>;
     Product: { id: string };
     Legend: undefined;
+    Detail: { id: string };
+    RouteEditor: undefined;
+    Statistics: undefined;
+    Settings: undefined;
+    About: undefined;
     Compass: undefined;
     Account: undefined;
     /** `reason` says why the user is being asked. */

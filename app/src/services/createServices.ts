@@ -12,6 +12,8 @@ import { Installer } from './maps/Installer';
 import { MyMaps } from './maps/MyMaps';
 import { Shelf } from './maps/Shelf';
 import { SideLoader } from './maps/SideLoader';
+import { Drafts } from './routes/Drafts';
+import { Terrain } from './routes/Terrain';
 import { Catalogue } from './shop/Catalogue';
 import { Entitlements } from './shop/Entitlements';
 import { Purchases } from './shop/Purchases';
@@ -35,6 +37,7 @@ export function createServices(device: Device) {
     const myMaps = new MyMaps(context, shelf);
 
     const library = new Library(context, session);
+    const terrain = new Terrain(context);
 
     return {
         ...context,
@@ -43,6 +46,8 @@ export function createServices(device: Device) {
         partRecords,
         myMaps,
         library,
+        terrain,
+        drafts: new Drafts(context, library, terrain),
         whereabouts: new Whereabouts(context),
         recorder: new Recorder(context, library),
         basicMap: new BasicMap(context, installer, inspector),

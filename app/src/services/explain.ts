@@ -1,4 +1,4 @@
-import { PackageError } from '@hachure/core';
+import { GpxError, PackageError } from '@hachure/core';
 import { ApiError } from '../ports/Api';
 
 /** Something that the app will not do, with the reason in the user's terms. */
@@ -12,7 +12,9 @@ export class Refusal extends Error {
 }
 
 export function explain(error: unknown): string {
-    const worded = [Refusal, ApiError, PackageError].some((kind) => error instanceof kind);
+    const worded = [Refusal, ApiError, PackageError, GpxError].some(
+        (kind) => error instanceof kind,
+    );
     const detail = error instanceof Error ? error.message : String(error);
     return worded
         ? detail

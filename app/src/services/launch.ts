@@ -59,6 +59,7 @@ async function start(services: Services) {
         .then(() => myMaps.reconcile());
     const upkeep = Promise.all([
         services.whereabouts.start(),
+        services.drafts.start(),
         feedRecorder(services, services.recorder),
         mapUpkeep,
     ]);

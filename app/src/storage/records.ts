@@ -2,6 +2,8 @@ import {
     type Bbox,
     bboxOf,
     type Outline,
+    outlineOf,
+    type Position,
     type RecordKind,
     type Route,
     simplifyTo,
@@ -47,22 +49,21 @@ export type Summary<Kind extends RecordKind = RecordKind> = Extract<Brief, { kin
 
 const SKETCH_POINTS = 48;
 
-export function linesOf(item: SyncItem) {
+function linesOf(item: SyncItem) {
     if (item.kind === 'waypoint') return [];
     return item.kind === 'route' ? [item.record.points] : item.record.segments;
 }
 
-export function sketchOf(item: SyncItem): Sketch | null {
-    const lines = linesOf(item).filter((line) => line.length > 0);
+/** A record's lines, sharing about this many points between them. */
+export function simplifiedLines(item: SyncItem, maxPoints: number): Position[][] {
+    const lines: Position[][] = linesOf(item).filter((line) => line.length > 0);
     const count = lines.reduce((sum, line) => sum + line.length, 0);
-    if (count === 0) return null;
-    const simple = lines.map((line): Outline =>
-        simplifyTo(line, Math.ceil((SKETCH_POINTS * line.length) / count)).map(({ lon, lat }) => [
-            lon,
-            lat,
-        ]),
-    );
-    return { bbox: bboxOf(simple.flat()), lines: simple };
+    return lines.map((line) => simplifyTo(line, Math.ceil((maxPoints * line.length) / count)));
+}
+
+export function sketchOf(item: SyncItem): Sketch | null {
+    const lines = simplifiedLines(item, SKETCH_POINTS).map(outlineOf);
+    return lines.length > 0 ? { bbox: bboxOf(lines.flat()), lines } : null;
 }
 
 export async function findSummaries<Kind extends RecordKind>(

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Cancel } from '../ports/Clock';
 import { accountSlice } from '../reducer/account.reducer';
 import { deviceSlice } from '../reducer/device.reducer';
+import { draftSlice } from '../reducer/draft.reducer';
 import { installsSlice } from '../reducer/installs.reducer';
 import { librarySlice } from '../reducer/library.reducer';
 import { mapSlice } from '../reducer/map.reducer';
@@ -14,6 +15,7 @@ import { shopSlice } from '../reducer/shop.reducer';
 const reducer = combineSlices(
     accountSlice,
     deviceSlice,
+    draftSlice,
     installsSlice,
     librarySlice,
     mapSlice,

@@ -57,6 +57,10 @@ export function cornersOf(outline: Outline): Position[] {
     return outline.map(([lon, lat]) => ({ lat, lon }));
 }
 
+export function outlineOf(corners: Position[]): Outline {
+    return corners.map(({ lon, lat }) => [lon, lat]);
+}
+
 export function areaKm2(outline: Outline): number {
     let sum = 0;
     let from = outline[outline.length - 1]!;

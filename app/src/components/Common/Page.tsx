@@ -17,6 +17,12 @@ interface PageProps extends PropsWithChildren {
     action?: ReactNode;
 }
 
+/** A record's name can be long, and has a button on each side. */
+function titleType(title: string, cramped: boolean, flanked: boolean) {
+    if (flanked) return title.length > (cramped ? 10 : 14) ? 'subheading' : 'heading';
+    return cramped ? 'heading' : 'title';
+}
+
 export function BackButton() {
     return <SquareButton label="Back" icon="chevron-left" onPress={useGo().back} />;
 }
@@ -39,7 +45,11 @@ export function Page({ title, isTab, action, children }: PageProps) {
                 <View style={[styles.header, isShort && styles.shortHeader]}>
                     {!isTab && <BackButton />}
                     <View style={styles.titleBox}>
-                        <Text role="heading" type={isNarrow || isShort ? 'heading' : 'title'}>
+                        <Text
+                            role="heading"
+                            type={titleType(title, isNarrow || isShort, !isTab && !!action)}
+                            numberOfLines={3}
+                        >
                             {title}
                         </Text>
                     </View>

@@ -4,14 +4,15 @@ import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector, useServices } from '../../providers/services';
 import { followingChanged } from '../../reducer/map.reducer';
 import { SquareButton } from '../Common/Button';
-import { useLocationAccess } from '../Walking/useLocationAccess';
+import { useLocationAccess, useStartRecording } from '../Walking/useLocationAccess';
 import { LayersSheet } from './LayersSheet';
 import { useStyles } from './style';
 
 export function ControlColumn() {
     const styles = useStyles();
     const { isShort } = useFrame();
-    const { recorder, store } = useServices();
+    const { store } = useServices();
+    const startRecording = useStartRecording();
     const withLocation = useLocationAccess();
     const following = useAppSelector((state) => state.map.following);
     const hasFix = useAppSelector((state) => state.position.fix !== null);
@@ -45,9 +46,7 @@ export function ControlColumn() {
                     hot
                     label="Record a track"
                     icon="record-circle-outline"
-                    onPress={() =>
-                        withLocation('record a track', () => recorder.start().then(follow))
-                    }
+                    onPress={startRecording}
                 />
             )}
             {layersOpen && <LayersSheet onClose={() => setLayersOpen(false)} />}

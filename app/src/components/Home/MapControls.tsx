@@ -10,6 +10,7 @@ import { ControlColumn } from './ControlColumn';
 import { DownloadPill, OfferPill, TargetPill } from './Pills';
 import { Readout } from './Readout';
 import { ScaleBar } from './ScaleBar';
+import { ShownPill } from './Shown';
 import { useStyles } from './style';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -44,6 +45,8 @@ export function MapControls() {
                 <View style={styles.top}>
                     <Readout />
                     <TargetPill />
+                    <ShownPill kind="route" />
+                    <ShownPill kind="track" />
                     <DownloadPill />
                     <OfferPill />
                 </View>

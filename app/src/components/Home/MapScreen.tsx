@@ -10,6 +10,7 @@ import { DROPPED_PIN, PointSheet } from '../Points/PointSheet';
 import { PointsOnMap } from '../Points/PointsOnMap';
 import { LiveTrack, WalkerOnMap } from '../Walking/WalkerOnMap';
 import { MapControls } from './MapControls';
+import { ShownLine } from './Shown';
 import { GLIDE_MS, useMapSteering } from './useMapSteering';
 
 const POINT_CLEARANCE_PT = 130;
@@ -50,6 +51,8 @@ export function MapScreen() {
                 overlay={<MapControls />}
             >
                 <DistantSheets />
+                <ShownLine kind="route" />
+                <ShownLine kind="track" />
                 <LiveTrack />
                 <PointsOnMap onOpen={openPoint} />
                 <WalkerOnMap />

@@ -5,6 +5,7 @@ import { Button, ButtonRow } from '../Common/Button';
 import { Text } from '../Common/Text';
 import { BottomSheet } from '../Prompts/Overlays';
 import { usePrompts } from '../Prompts/usePrompts';
+import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { useLocationAccess } from '../Walking/useLocationAccess';
 import { useWayTo } from '../Walking/useWayTo';
 import { ReferenceRow } from './ReferenceRow';
@@ -19,9 +20,14 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
     const { askName, attempt, confirm } = usePrompts();
     const withLocation = useLocationAccess();
     const grid_figures = useAppSelector((state) => state.settings.grid_figures);
+    const openEditor = useOpenEditor();
     const way = useWayTo(at);
     const close = () => store.dispatch(pinChanged(null));
 
+    function startRoute() {
+        close();
+        void openEditor(at);
+    }
     function goTo() {
         store.dispatch(targetChosen({ name, at }));
         close();
@@ -67,6 +73,7 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
                     text={referenceIn({ grid, grid_figures }, at)}
                 />
             ))}
+            <Button label="Start route here" onPress={startRoute} />
             <ButtonRow>
                 {waypointId ? (
                     <Button look="quiet" label="Rename" onPress={() => rename(waypointId)} />

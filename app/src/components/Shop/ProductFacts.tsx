@@ -12,6 +12,7 @@ import { Text } from '../Common/Text';
 import { useUnits } from '../Common/useUnits';
 import { InsetMap } from '../Map/InsetMap';
 import { SheetOutline } from '../Map/SheetOutline';
+import { RoutesCompleted } from './RoutesCompleted';
 
 /** The sheet and half as much again on each side. */
 function surroundings([west, south, east, north]: Bbox): Bbox {
@@ -47,6 +48,7 @@ export function ProductFacts({ sheet }: { sheet: Sheet }) {
                     {sheet.has_heights && ' Carries heights for the ascent of your routes.'} Yours
                     to keep, on all your devices.
                 </Text>
+                <RoutesCompleted sheet={sheet} />
                 {neighbours.map((line) => (
                     <Status key={line} icon="puzzle-outline" tone="good" text={line} />
                 ))}

@@ -1,4 +1,6 @@
+import { useGo } from '../../navigation/useGo';
 import { useServices } from '../../providers/services';
+import { followingChanged } from '../../reducer/map.reducer';
 import { usePrompts } from '../Prompts/usePrompts';
 
 const OBSTACLES = {
@@ -22,5 +24,17 @@ export function useLocationAccess() {
             const message = `Hachure needs your location to ${purpose}. ${remedy} The map works without it.`;
             if (await confirm({ title, message, yes: 'Open Settings', no: 'Not now' }))
                 await device.gps.openSettings();
+        });
+}
+
+export function useStartRecording() {
+    const go = useGo();
+    const { recorder, store } = useServices();
+    const withLocation = useLocationAccess();
+    return () =>
+        withLocation('record a track', async () => {
+            await recorder.start();
+            store.dispatch(followingChanged(true));
+            go.tab('Map');
         });
 }

@@ -1,10 +1,4 @@
-import {
-    type Bbox,
-    type Position,
-    type RecordKind,
-    type SyncItem,
-    type TimeSpan,
-} from '@hachure/core';
+import { type Bbox, type RecordKind, type SyncItem, type TimeSpan } from '@hachure/core';
 import { libraryChanged } from '../../reducer/library.reducer';
 import type { Sql } from '../../storage/Database';
 import {
@@ -23,6 +17,8 @@ type Unstamped<Item> = Item extends SyncItem
     ? { kind: Item['kind']; record: Omit<Item['record'], Stamps> }
     : never;
 export type NewItem = Unstamped<SyncItem>;
+
+export const LIST_PAGE = 30;
 
 /** A guest's records show to everyone. A deletion that is in dispute has to show, to be settled. */
 const VISIBLE = `(user_id IS NULL OR user_id = ?) AND (NOT deleted OR sync_state = 'conflict')`;
@@ -56,6 +52,10 @@ export class Library {
             west,
             south,
         );
+    }
+
+    summary(id: string): Promise<Summary | undefined> {
+        return this.byId(this.context.database, id);
     }
 
     open(id: string): Promise<{ summary: Summary; item: SyncItem } | null> {

@@ -3,6 +3,7 @@ import {
     bboxContains,
     bboxesMeet,
     bboxOf,
+    outlineOf,
     type Camera,
     type GridLine,
     kilometreGrid,
@@ -51,7 +52,7 @@ export function gridBetween(sheets: Ground[], view: View): GridLine[] {
     return kilometreGrid(view.bbox)
         .filter(({ id }) => view.zoom >= EVERY_KM_FROM_ZOOM || id.endsWith('0'))
         .flatMap(({ id, points }) => {
-            const bbox = bboxOf(points.map(({ lon, lat }) => [lon, lat]));
+            const bbox = bboxOf(outlineOf(points));
             const crossed = sheets.filter((sheet) => bboxesMeet(sheet.bbox, bbox));
             const stretches = stretchesWhere(
                 points,

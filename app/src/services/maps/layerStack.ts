@@ -26,7 +26,8 @@ export interface Scene {
 export interface Stack {
     /** Lowest first. */
     layers: TileLayer[];
-    /** The sheets among them, lowest first. */
+    /** The basic map's packages and the sheets among them, lowest first. */
+    basic: Mount[];
     sheets: Mount[];
     /** Sheets in view that are shown only as outlines. */
     outlined: Mount[];
@@ -112,6 +113,7 @@ export function stackLayers(scene: Scene): Stack {
             ...(online ? [mapbox] : []),
             ...sheets.flatMap(layersOf),
         ],
+        basic,
         sheets,
         outlined,
         bare:

@@ -96,6 +96,12 @@ export function selectProduct(state: State, id: string) {
     return selectProductsById(state).get(id);
 }
 
+/** The order in which to offer sheets for the same ground. */
+export function ownedThenFinest(owned: Record<string, unknown>) {
+    return (a: Sheet, b: Sheet) =>
+        Number(b.id in owned) - Number(a.id in owned) || a.scale - b.scale;
+}
+
 /** The sheet to offer where the user is looking closely at nothing but the basic map. */
 export const selectOffer = createSelector(
     [
@@ -109,7 +115,7 @@ export const selectOffer = createSelector(
             return undefined;
         return products
             .filter((product) => covers(product, centre))
-            .sort((a, b) => Number(b.id in owned) - Number(a.id in owned) || a.scale - b.scale)[0];
+            .sort(ownedThenFinest(owned))[0];
     },
 );
 

@@ -1,0 +1,125 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Pages } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useFrame } from '../../providers/FrameProvider';
+import { useServices } from '../../providers/services';
+import { shownChanged } from '../../reducer/map.reducer';
+import { formatMoment } from '../../services/format/dates';
+import { dotted } from '../../services/format/text';
+import { exportGpx } from '../../services/library/gpxFiles';
+import type { Summary } from '../../storage/records';
+import { Button, ButtonRow, SquareButton } from '../Common/Button';
+import { Card } from '../Common/Card';
+import { EmptyState } from '../Common/EmptyState';
+import { Column, Page } from '../Common/Page';
+import { Text } from '../Common/Text';
+import { useRecord } from '../Common/useLibrary';
+import { useUnits } from '../Common/useUnits';
+import { InsetMap } from '../Map/InsetMap';
+import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
+import { useOpenEditor } from '../RouteEditor/useOpenEditor';
+import { CoverageCard } from './CoverageCard';
+import { ItemOnMap } from './ItemOnMap';
+import { ProfileCard } from './ProfileCard';
+import { type LineItem, RecordFigures } from './RecordFigures';
+import { SyncBadge } from './SyncBadge';
+
+function useHistory(item: LineItem): string {
+    const units = useUnits();
+    if (item.kind === 'route') return `Changed ${formatMoment(item.record.updated_at)}`;
+    const { started_at, distance_m, moving_s, max_speed_ms } = item.record;
+    const speeds =
+        moving_s > 0
+            ? `\n${dotted(`${units.speed(distance_m / moving_s)} when moving`, `${units.speed(max_speed_ms)} at most`)}`
+            : '';
+    return `Started ${formatMoment(started_at)}${speeds}`;
+}
+
+function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
+    const { id, name, sketch } = summary;
+    const go = useGo();
+    const services = useServices();
+    const { library, store } = services;
+    const { height } = useFrame();
+    const { askName, attempt, confirm, menu } = usePrompts();
+    const openEditor = useOpenEditor();
+    const exporting = useTask('It could not be exported', () => exportGpx(services, item));
+
+    async function remove() {
+        const message = summary.server_version
+            ? 'It will go from your other devices too, when they sync.'
+            : 'It cannot be brought back.';
+        if (!(await confirm({ title: `Delete ${name}?`, message, yes: 'Delete', danger: true })))
+            return;
+        await attempt('It could not be deleted', () => library.remove(id).then(go.back));
+    }
+    function showOnMap() {
+        store.dispatch(shownChanged({ [item.kind]: id }));
+        if (sketch) go.map({ bbox: sketch.bbox });
+    }
+    const more: MenuItem[] = [
+        {
+            label: 'Rename',
+            icon: 'form-textbox',
+            onPress: () =>
+                askName({
+                    title: `Rename ${item.kind}`,
+                    suggestion: name,
+                    save: (chosen) => library.rename(id, chosen),
+                }),
+        },
+        { label: 'Delete', icon: 'delete-outline', danger: true, onPress: remove },
+    ];
+
+    return (
+        <Page
+            title={name}
+            action={
+                <SquareButton label="More" icon="dots-vertical" onPress={() => menu(name, more)} />
+            }
+        >
+            <Column>
+                {sketch && (
+                    <InsetMap bbox={sketch.bbox} heightPt={Math.max(180, height * 0.3)}>
+                        <ItemOnMap item={item} />
+                    </InsetMap>
+                )}
+                <Card>
+                    <RecordFigures record={item.record} />
+                    <Text type="detail" tone="muted">
+                        {useHistory(item)}
+                    </Text>
+                    <SyncBadge summary={summary} />
+                    <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
+                    <ButtonRow>
+                        {item.kind === 'route' && (
+                            <Button
+                                look="quiet"
+                                label="Edit"
+                                onPress={() => openEditor(item.record)}
+                            />
+                        )}
+                        <Button look="quiet" label="Export GPX" {...exporting} />
+                    </ButtonRow>
+                </Card>
+                <ProfileCard item={item} />
+                {item.kind === 'route' && <CoverageCard points={item.record.points} />}
+            </Column>
+        </Page>
+    );
+}
+
+export function DetailScreen({ route }: NativeStackScreenProps<Pages, 'Detail'>) {
+    const opened = useRecord(route.params.id);
+    if (opened && opened.item.kind !== 'waypoint')
+        return <Detail summary={opened.summary} item={opened.item} />;
+    return (
+        <Page title="">
+            {opened === null ? (
+                <EmptyState icon="delete-outline" title="This has been deleted" />
+            ) : (
+                <EmptyState icon="busy" title="Opening" />
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,120 @@
+import {
+    bboxContains,
+    bearingDeg,
+    distanceM,
+    metresPerPoint,
+    type Position,
+    positionBetween,
+    type SyncItem,
+} from '@hachure/core';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useMapView } from '../../providers/services';
+import { spacedOut } from '../../services/maps/spacedOut';
+import { simplifiedLines } from '../../storage/records';
+import { useTheme } from '../../theme/theme';
+import { Icon } from '../Common/Icon';
+import { CasedLine } from '../Map/CasedLine';
+import { useScene } from '../Map/scene';
+import { useStyles } from './style';
+
+const DRAWN_POINTS = 4000;
+const ARROW_ROOM = { acrossPt: 70, downPt: 70, most: 20 };
+const END_PT = 26;
+
+const Arrow = memo(function Arrow({ lat, lon, turnDeg }: Position & { turnDeg: number }) {
+    const { Marker } = useMapView();
+    const { colors } = useTheme();
+    return (
+        <Marker at={{ lat, lon }} level={1}>
+            <Svg viewBox="-11 -11 22 22" width={22} height={22} testID="direction">
+                <Path
+                    d="M0 -8L7 6L0 3L-7 6Z"
+                    transform={`rotate(${turnDeg})`}
+                    fill={colors.routeCasing}
+                    stroke={colors.mapHalo}
+                    strokeWidth={1.5}
+                    strokeLinejoin="round"
+                />
+            </Svg>
+        </Marker>
+    );
+});
+
+function Direction({ points }: { points: Position[] }) {
+    const { view } = useScene();
+    const legs = useMemo(
+        () =>
+            points
+                .slice(1)
+                .map((to, index) => ({ ...positionBetween(points[index]!, to, 0.5), index })),
+        [points],
+    );
+    return spacedOut(
+        legs.filter((leg) => bboxContains(view.bbox, leg)),
+        view.zoom,
+        ARROW_ROOM,
+    ).map(({ lat, lon, index }) => (
+        <Arrow
+            key={index}
+            lat={lat}
+            lon={lon}
+            turnDeg={bearingDeg(points[index]!, points[index + 1]!)}
+        />
+    ));
+}
+
+function Ends({ start, finish }: { start: Position; finish: Position }) {
+    const styles = useStyles();
+    const { Marker } = useMapView();
+    const together = distanceM(start, finish) < END_PT * metresPerPoint(useScene().view);
+    const play = <Icon name="play" tone="onSlate" size={16} />;
+    const flag = <Icon name="flag-checkered" tone="onSlate" size={15} />;
+    return (
+        <>
+            {!together && (
+                <Marker at={finish} level={2}>
+                    <View role="img" aria-label="Finish" style={styles.end}>
+                        {flag}
+                    </View>
+                </Marker>
+            )}
+            <Marker at={start} level={2}>
+                <View
+                    role="img"
+                    aria-label={together ? 'Start and finish' : 'Start'}
+                    style={[styles.end, styles.start, together && styles.bothEnds]}
+                >
+                    {play}
+                    {together && flag}
+                </View>
+            </Marker>
+        </>
+    );
+}
+
+/** A route or a track, with its start and finish, and a route's direction. */
+export function ItemOnMap({ item }: { item: SyncItem }) {
+    const styles = useStyles();
+    const { Marker } = useMapView();
+    const lines = useMemo(() => simplifiedLines(item, DRAWN_POINTS), [item]);
+    if (item.kind === 'waypoint') {
+        return (
+            <Marker at={item.record}>
+                <View style={styles.end}>
+                    <Icon name="flag-variant" tone="mint" size={15} />
+                </View>
+            </Marker>
+        );
+    }
+    return (
+        <>
+            {lines.map((points, index) => (
+                <CasedLine key={index} kind={item.kind} points={points} />
+            ))}
+            {item.kind === 'route' && <Direction points={item.record.points} />}
+            {lines[0] && <Ends start={lines[0][0]!} finish={lines.at(-1)!.at(-1)!} />}
+        </>
+    );
+}

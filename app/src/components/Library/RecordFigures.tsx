@@ -1,0 +1,25 @@
+import type { Route, SyncItem, TrackFigures } from '@hachure/core';
+import { formatDuration, formatWhole } from '../../services/format/quantities';
+import { NO_VALUE } from '../../services/format/references';
+import { Figure, Figures } from '../Common/Figures';
+import { useUnits } from '../Common/useUnits';
+
+export type LineItem = Exclude<SyncItem, { kind: 'waypoint' }>;
+
+type Figured = Pick<Route, 'distance_m' | 'ascent_m' | 'points'> | TrackFigures;
+
+export function RecordFigures({ record }: { record: Figured }) {
+    const units = useUnits();
+    const { distance_m, ascent_m } = record;
+    return (
+        <Figures>
+            <Figure label="Distance" value={units.distance(distance_m)} />
+            <Figure label="Ascent" value={ascent_m === null ? NO_VALUE : units.height(ascent_m)} />
+            {'points' in record ? (
+                <Figure label="Points" value={formatWhole(record.points.length)} />
+            ) : (
+                <Figure label="Moving time" value={formatDuration(record.moving_s)} />
+            )}
+        </Figures>
+    );
+}

@@ -1,0 +1,116 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
+import { useAppSelector, useServices } from '../../providers/services';
+import { selectUnsavedDraft } from '../../reducer/draft.reducer';
+import type { Services } from '../../services/createServices';
+import { formatDay } from '../../services/format/dates';
+import { formatCount } from '../../services/format/quantities';
+import { dotted } from '../../services/format/text';
+import { importGpx } from '../../services/library/gpxFiles';
+import { LIST_PAGE } from '../../services/library/Library';
+import type { Summary } from '../../storage/records';
+import { LinkButton } from '../Common/Button';
+import { RowCard } from '../Common/Card';
+import { EmptyState } from '../Common/EmptyState';
+import { IconDisc } from '../Common/Icon';
+import { List } from '../Common/List';
+import { useLibrary } from '../Common/useLibrary';
+import { useUnits } from '../Common/useUnits';
+import type { LineKind } from '../Map/CasedLine';
+import { usePrompts, useTask } from '../Prompts/usePrompts';
+import { useOpenEditor } from '../RouteEditor/useOpenEditor';
+import { useStartRecording } from '../Walking/useLocationAccess';
+import { SketchThumbnail } from './SketchThumbnail';
+import { useStyles } from './style';
+import { SyncBadge } from './SyncBadge';
+
+const EMPTY = {
+    route: {
+        icon: 'map-marker-path',
+        title: 'No routes yet',
+        message:
+            'Draw one on the map, import a GPX file, or sync to bring them from your other devices.',
+    },
+    track: {
+        icon: 'shoe-print',
+        title: 'No tracks yet',
+        message: 'Record a walk or a ride, and it is kept here. It needs no signal.',
+    },
+} as const;
+
+function dateOf(summary: Summary<LineKind>): string {
+    return summary.kind === 'track' ? summary.started_at : summary.updated_at;
+}
+
+function RecordRow({ summary }: { summary: Summary<LineKind> }) {
+    const { id, kind, name, sketch, distance_m } = summary;
+    const go = useGo();
+    const units = useUnits();
+    return (
+        <RowCard
+            picture={<SketchThumbnail kind={kind} sketch={sketch} />}
+            title={name}
+            detail={dotted(formatDay(dateOf(summary)), units.distance(distance_m))}
+            onPress={() => go.page('Detail', { id })}
+        >
+            <SyncBadge summary={summary} />
+        </RowCard>
+    );
+}
+
+function DraftRow() {
+    const go = useGo();
+    const draft = useAppSelector(selectUnsavedDraft);
+    if (!draft) return null;
+    return (
+        <RowCard
+            picture={<IconDisc name="pencil" />}
+            title={draft.basedOn?.name ?? 'New route'}
+            detail={dotted('Not saved yet', formatCount(draft.points.length, 'point'))}
+            onPress={() => go.page('RouteEditor')}
+        />
+    );
+}
+
+export function RecordList({ kind }: { kind: LineKind }) {
+    const styles = useStyles();
+    const go = useGo();
+    const services = useServices();
+    const { tell } = usePrompts();
+    const openEditor = useOpenEditor();
+    const startRecording = useStartRecording();
+    const [count, setCount] = useState(LIST_PAGE);
+    const summaries = useLibrary(
+        useCallback(({ library }: Services) => library.newest(kind, count), [kind, count]),
+    );
+    const importing = useTask('Nothing was imported', async () => {
+        const imported = await importGpx(services);
+        if (!imported) return;
+        go.tab('Library', { screen: imported.onlyTracks ? 'Tracks' : 'Routes' });
+        void tell('Imported', imported.report);
+    });
+
+    const header = (
+        <>
+            {kind === 'route' && <DraftRow />}
+            <View style={styles.links}>
+                {kind === 'route' ? (
+                    <LinkButton icon="plus" label="New route" onPress={() => openEditor()} />
+                ) : (
+                    <LinkButton icon="record" label="Record" onPress={startRecording} />
+                )}
+                <LinkButton icon="file-import-outline" label="Import GPX" {...importing} />
+            </View>
+        </>
+    );
+    return (
+        <List
+            items={summaries ?? []}
+            renderRow={(summary) => <RecordRow summary={summary} />}
+            header={header}
+            empty={summaries && <EmptyState {...EMPTY[kind]} />}
+            onEndReached={() => summaries?.length === count && setCount(count * 2)}
+        />
+    );
+}

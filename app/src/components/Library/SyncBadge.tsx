@@ -1,0 +1,23 @@
+import { dotted } from '../../services/format/text';
+import type { Summary, SyncState } from '../../storage/records';
+import { Status, type StatusProps } from '../Common/Status';
+
+const BADGES: Record<SyncState, StatusProps> = {
+    local: { icon: 'cellphone', text: 'On this device only' },
+    pending: { icon: 'cloud-upload-outline', text: 'Pending' },
+    synced: { icon: 'cloud-check', text: 'Synced', tone: 'good' },
+    conflict: { icon: 'alert-circle', text: 'Conflict · choose a version', tone: 'danger' },
+};
+
+export function SyncBadge({ summary }: { summary: Summary }) {
+    const badge = BADGES[summary.sync_state];
+    if (summary.refusal)
+        return (
+            <Status icon="cloud-alert" tone="danger" text={dotted(badge.text, summary.refusal)} />
+        );
+    const fromDesktop =
+        summary.kind === 'route' &&
+        summary.origin === 'desktop' &&
+        summary.sync_state !== 'conflict';
+    return <Status {...badge} text={dotted(badge.text, fromDesktop && 'from desktop')} />;
+}

@@ -1,0 +1,39 @@
+import type { Position, Route } from '@hachure/core';
+import { useGo } from '../../navigation/useGo';
+import { useServices } from '../../providers/services';
+import { draftOpened, pointAdded, selectUnsavedDraft } from '../../reducer/draft.reducer';
+import { usePrompts } from '../Prompts/usePrompts';
+
+const UNFINISHED = {
+    title: 'You have an unsaved route',
+    message: 'Carry on with that one, or discard it to start this.',
+    yes: 'Discard it',
+    no: 'Carry on',
+    danger: true,
+};
+
+/** Opens the editor on a saved route, on a new one from some position, or on an empty one. */
+export function useOpenEditor() {
+    const go = useGo();
+    const { store } = useServices();
+    const { confirm } = usePrompts();
+    return async (from?: Route | Position) => {
+        const unsaved = selectUnsavedDraft(store.getState());
+        if (!unsaved || (await confirm(UNFINISHED))) {
+            if (from && 'points' in from) {
+                const { id, name, updated_at, origin, points } = from;
+                store.dispatch(
+                    draftOpened({
+                        points,
+                        basedOn: { id, name, updated_at, origin },
+                        changed: false,
+                    }),
+                );
+            } else {
+                store.dispatch(draftOpened({ points: [], basedOn: null, changed: false }));
+                if (from) store.dispatch(pointAdded(from));
+            }
+        }
+        go.page('RouteEditor');
+    };
+}

@@ -1,0 +1,51 @@
+import { Image, View } from 'react-native';
+import mark from '../../../assets/images/mark.png';
+import { version } from '../../../package.json';
+import { useAppSelector } from '../../providers/services';
+import { Card } from '../Common/Card';
+import { Column, Page } from '../Common/Page';
+import { Text } from '../Common/Text';
+import { useStyles } from './style';
+
+const LOCATION_DATA = [
+    'Your position is used on this device, to show where you are and to record tracks. It is read only while Hachure is open or recording.',
+    'Routes, tracks and waypoints leave it only when you sync or export them. They travel encrypted, and only your account can read them.',
+    'Searching for a place sends what you typed to our server. Grid references are worked out here.',
+    'To have your data removed from our server, choose Request data deletion in Account.',
+];
+
+const SEARCH_CREDITS = [
+    'Places and postcodes: GeoNames (CC BY 4.0); Etalab (Licence Ouverte); Code-Point Open, which contains OS and Royal Mail data © Crown copyright and database right, and National Statistics data.',
+    'Hills: The Database of British and Irish Hills (CC BY 4.0).',
+];
+
+export function AboutScreen() {
+    const styles = useStyles();
+    const mounts = useAppSelector((state) => state.installs.mounts);
+    const mapCredits = new Set(
+        Object.values(mounts).map(
+            ({ scale, attribution }) => `${scale ? 'Walking maps' : 'Basic map'}: ${attribution}`,
+        ),
+    );
+    const paragraphs = (texts: string[]) =>
+        texts.map((text) => (
+            <Text key={text} tone="muted">
+                {text}
+            </Text>
+        ));
+    return (
+        <Page title="About">
+            <Column>
+                <Card style={styles.identity}>
+                    <Image aria-hidden source={mark} style={styles.mark} />
+                    <View>
+                        <Text type="figure">Hachure</Text>
+                        <Text tone="muted">Version {version}</Text>
+                    </View>
+                </Card>
+                <Card title="Your location data">{paragraphs(LOCATION_DATA)}</Card>
+                <Card title="Data credits">{paragraphs([...mapCredits, ...SEARCH_CREDITS])}</Card>
+            </Column>
+        </Page>
+    );
+}

@@ -1,0 +1,131 @@
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useGo } from '../../navigation/useGo';
+import { useAppSelector } from '../../providers/services';
+import {
+    GPS_INTERVAL_MAX_S,
+    GPS_INTERVAL_MIN_S,
+    type Settings,
+    settingsChanged,
+} from '../../reducer/settings.reducer';
+import { IconButton } from '../Common/Button';
+import { Card, RowCard } from '../Common/Card';
+import { Chips } from '../Common/Chips';
+import { IconDisc } from '../Common/Icon';
+import { Column, Page } from '../Common/Page';
+import { Text } from '../Common/Text';
+import { Toggle } from '../Common/Toggle';
+import { WifiOnlyToggle } from '../MyMaps/StorageCard';
+import { useStyles } from './style';
+
+const GRIDS = [
+    ['osgb', 'National Grid'],
+    ['latlon', 'Lat, long'],
+    ['utm', 'UTM'],
+] as const;
+const FIGURES = [
+    [6, '6 (100 m)'],
+    [8, '8 (10 m)'],
+    [10, '10 (1 m)'],
+] as const;
+const UNITS = [
+    ['metric', 'km and metres'],
+    ['imperial', 'Miles and feet'],
+] as const;
+const THEMES = [
+    ['light', 'Light'],
+    ['dark', 'Dark'],
+    ['contrast', 'High contrast'],
+] as const;
+const HANDS = [
+    ['left', 'Left-handed'],
+    ['right', 'Right-handed'],
+] as const;
+
+export function SettingsScreen() {
+    const styles = useStyles();
+    const go = useGo();
+    const dispatch = useDispatch();
+    const settings = useAppSelector((state) => state.settings);
+    const intervalS = settings.gps_interval_s;
+    const setter =
+        <Key extends keyof Settings>(key: Key) =>
+        (value: Settings[Key]) =>
+            dispatch(settingsChanged({ [key]: value }));
+    const setIntervalS = setter('gps_interval_s');
+
+    const choice = <Key extends keyof Settings>(
+        label: string,
+        key: Key,
+        options: readonly (readonly [Settings[Key], string])[],
+    ) => (
+        <View style={styles.choice}>
+            <Text type="detail" tone="muted">
+                {label}
+            </Text>
+            <Chips label={label} options={options} value={settings[key]} onChange={setter(key)} />
+        </View>
+    );
+
+    return (
+        <Page title="Settings">
+            <Column>
+                <Card title="Grid and units">
+                    {choice('Grid', 'grid', GRIDS)}
+                    {choice('National Grid figures', 'grid_figures', FIGURES)}
+                    {choice('Units', 'units', UNITS)}
+                </Card>
+                <Card title="Screen">
+                    {choice('Theme', 'theme', THEMES)}
+                    {choice('Controls', 'hand', HANDS)}
+                    <Toggle
+                        label="Keep screen on"
+                        hint="Uses much more battery"
+                        value={settings.keep_awake}
+                        onChange={setter('keep_awake')}
+                    />
+                </Card>
+                <Card title="GPS and compass">
+                    <View style={styles.stepper}>
+                        <View style={styles.fill}>
+                            <Text>GPS interval</Text>
+                            <Text type="detail" tone="muted">
+                                Between track points
+                            </Text>
+                        </View>
+                        <IconButton
+                            label="Shorter interval"
+                            icon="minus-circle-outline"
+                            disabled={intervalS <= GPS_INTERVAL_MIN_S}
+                            onPress={() => setIntervalS(intervalS - 1)}
+                        />
+                        <Text type="strong" aria-live="polite" style={styles.value}>
+                            {intervalS} s
+                        </Text>
+                        <IconButton
+                            label="Longer interval"
+                            icon="plus-circle-outline"
+                            disabled={intervalS >= GPS_INTERVAL_MAX_S}
+                            onPress={() => setIntervalS(intervalS + 1)}
+                        />
+                    </View>
+                    <Toggle
+                        label="True north"
+                        hint="Otherwise bearings are magnetic"
+                        value={settings.true_north}
+                        onChange={setter('true_north')}
+                    />
+                </Card>
+                <Card title="Downloads">
+                    <WifiOnlyToggle />
+                </Card>
+                <RowCard
+                    picture={<IconDisc name="information-outline" />}
+                    title="About"
+                    detail="Version, credits and your data"
+                    onPress={() => go.page('About')}
+                />
+            </Column>
+        </Page>
+    );
+}

@@ -1,0 +1,79 @@
+import { format } from 'date-fns/format';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { formatWhole } from '../../services/format/quantities';
+import type { Totals } from '../../services/library/statistics';
+import { useTheme } from '../../theme/theme';
+import { FONTS } from '../../theme/typography';
+import { Card } from '../Common/Card';
+import { Measured } from '../Common/Measured';
+import type { Measure } from './measures';
+import { CHART_HEIGHT, useStyles } from './style';
+
+const AXES = {
+    week: { tick: 'EEE', spoken: 'EEEE' },
+    month: { tick: 'd', spoken: 'd MMMM' },
+    year: { tick: 'MMMMM', spoken: 'MMMM' },
+};
+
+const brief = (value: number) =>
+    value >= 100 ? formatWhole(value) : String(Number(value.toFixed(1)));
+
+export function ChartCard({
+    kind,
+    bars,
+    measure,
+}: {
+    kind: keyof typeof AXES;
+    bars: (Totals & { start: Date })[];
+    measure: Measure;
+}) {
+    const styles = useStyles();
+    const { colors } = useTheme();
+    const { key, label, unit } = measure;
+    const title = unit ? `${label}, ${unit.name}` : label;
+    // A week has room for a figure on each bar. Longer periods get an axis instead.
+    const figured = kind === 'week';
+    const data = bars.map((bar) => ({
+        start: bar.start.toISOString(),
+        value: bar[key] / (unit?.size ?? 1),
+    }));
+    const spoken = bars
+        .filter((bar) => bar[key] > 0)
+        .map((bar) => `${format(bar.start, AXES[kind].spoken)}, ${measure.format(bar[key])}`);
+    const isLabelled = (value: number) =>
+        figured ? value > 0 : unit !== null || Number.isInteger(value);
+    return (
+        <Card title={title}>
+            <Measured style={styles.chart}>
+                {({ width }) => (
+                    <BarChart
+                        data={data}
+                        xKey="start"
+                        yKey="value"
+                        width={width}
+                        height={CHART_HEIGHT}
+                        accessibilityLabel={`${label}. ${spoken.join('. ')}`}
+                        barRadius={kind === 'month' ? 2 : 5}
+                        legend={false}
+                        showValuesOnTopOfBars={figured}
+                        showYAxisLabels={!figured}
+                        showHorizontalGridLines={!figured}
+                        labelStrategy={kind === 'month' ? 'auto' : 'show'}
+                        formatXLabel={(start) => format(start, AXES[kind].tick)}
+                        formatYLabel={(value) => (isLabelled(value) ? brief(value) : '')}
+                        theme={{
+                            background: colors.card,
+                            plotBackground: colors.card,
+                            grid: colors.rule,
+                            axis: colors.rule,
+                            text: colors.text,
+                            mutedText: colors.muted,
+                            series: [colors.teal],
+                            typography: { fontFamily: FONTS.medium, axisLabelSize: 12 },
+                        }}
+                    />
+                )}
+            </Measured>
+        </Card>
+    );
+}

@@ -1,0 +1,63 @@
+import { ascentM, lineDistanceM } from '@hachure/core';
+import { selectUserId } from '../../reducer/account.reducer';
+import { type Draft, draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
+import { shownChanged } from '../../reducer/map.reducer';
+import type { Sql } from '../../storage/Database';
+import { Document } from '../../storage/Document';
+import { watch } from '../../store/store';
+import { type Context, unattended } from '../Context';
+import type { Library } from '../library/Library';
+import type { Terrain } from './Terrain';
+
+/** Keeps the route being drawn through a kill, one for each account, and saves it when it is done. */
+export class Drafts {
+    private stopKeeping?: () => void;
+
+    constructor(
+        private readonly context: Context,
+        private readonly library: Library,
+        private readonly terrain: Terrain,
+    ) {}
+
+    async start(): Promise<void> {
+        const { store } = this.context;
+        watch(store, selectUserId, () => unattended(store, this.load()));
+        await this.load();
+    }
+
+    /** The saved route becomes the current one. */
+    async save(name: string): Promise<void> {
+        const { store } = this.context;
+        const { points, basedOn } = store.getState().draft.current!;
+        const heights = await this.terrain.heightsAlong(points);
+        const figures = {
+            distance_m: lineDistanceM(points),
+            ascent_m: heights && ascentM(heights.map(({ ele }) => ele)),
+        };
+        const item = {
+            kind: 'route',
+            record: { name, points, ...figures, origin: basedOn?.origin ?? 'phone' },
+        } as const;
+        const forget = (sql: Sql) => this.saved(sql).write(null);
+        const [id] = basedOn
+            ? await this.library.replace(basedOn, item, forget).then(() => [basedOn.id])
+            : await this.library.add([item], forget);
+        store.dispatch(shownChanged({ route: id }));
+        store.dispatch(draftOpened(null));
+    }
+
+    private async load(): Promise<void> {
+        const { store, database } = this.context;
+        const saved = this.saved(database);
+        const draft = await saved.read();
+        this.stopKeeping?.();
+        store.dispatch(draftOpened(draft));
+        this.stopKeeping = watch(store, selectUnsavedDraft, (unsaved) =>
+            unattended(store, saved.write(unsaved)),
+        );
+    }
+
+    private saved(sql: Sql) {
+        return new Document<Draft>(sql, `draft/${selectUserId(this.context.store.getState())}`);
+    }
+}

@@ -1,0 +1,95 @@
+import {
+    bboxesMeet,
+    bboxOf,
+    outlineOf,
+    distanceM,
+    lineDistanceM,
+    type MapProduct,
+    pointsAlong,
+    type Position,
+    positionBetween,
+    type Sheet,
+} from '@hachure/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { State } from '../../store/store';
+import type { Library } from '../library/Library';
+import { covers, type Ground } from '../maps/covers';
+import { ownedThenFinest } from '../shop/browse';
+
+const STEP_M = 50;
+const SAMPLES_MAX = 2000;
+const ROUTES_NAMED = 5;
+
+/** A short length of a line, by its middle. */
+export interface Stretch extends Position {
+    lengthM: number;
+}
+
+export const totalM = (stretches: Stretch[]) =>
+    stretches.reduce((sum, { lengthM }) => sum + lengthM, 0);
+
+/** Sheets that can be relied on in full. The list keeps its identity while a download progresses. */
+export const selectCompleteSheets = createSelector(
+    [(state: State) => state.installs.maps],
+    (maps) =>
+        Object.values(maps)
+            .filter((map) => map.version > 0 && !map.damaged)
+            .map((map) => map.sheet),
+    {
+        memoizeOptions: {
+            resultEqualityCheck: (a: Sheet[], b: Sheet[]) =>
+                a.length === b.length && a.every((sheet, index) => sheet === b[index]),
+        },
+    },
+);
+
+export function sheetsNear<Item extends Ground>(points: Position[], sheets: Item[]): Item[] {
+    const bbox = bboxOf(outlineOf(points));
+    return sheets.filter((sheet) => bboxesMeet(sheet.bbox, bbox));
+}
+
+export function uncovered(points: Position[], sheets: Ground[]): Stretch[] {
+    const near = sheetsNear(points, sheets);
+    const along = pointsAlong(points, Math.max(STEP_M, lineDistanceM(points) / SAMPLES_MAX));
+    return along
+        .slice(1)
+        .map((to, index) => ({
+            ...positionBetween(along[index]!, to, 0.5),
+            lengthM: distanceM(along[index]!, to),
+        }))
+        .filter((stretch) => !near.some((sheet) => covers(sheet, stretch)));
+}
+
+/** Sheets that would fill the gaps, in walking order. */
+export function sheetsToFill(
+    gaps: Stretch[],
+    products: MapProduct[],
+    owned: Record<string, unknown>,
+) {
+    const candidates = sheetsNear(gaps, products).sort(ownedThenFinest(owned));
+    const coveredM = new Map<MapProduct | undefined, number>();
+    for (const gap of gaps) {
+        const product = candidates.find((candidate) => covers(candidate, gap));
+        coveredM.set(product, (coveredM.get(product) ?? 0) + gap.lengthM);
+    }
+    return {
+        offers: [...coveredM].flatMap(([product, lengthM]) =>
+            product ? [{ product, lengthM }] : [],
+        ),
+        unsoldM: coveredM.get(undefined) ?? 0,
+    };
+}
+
+/** The few routes that a sheet would do most for, those that it would complete first. */
+export async function routesServedBy(sheet: Sheet, installed: Sheet[], library: Library) {
+    const served = [];
+    for (const { id, name } of await library.routesNear(sheet.bbox)) {
+        const item = (await library.open(id))?.item;
+        const gaps = item?.kind === 'route' ? uncovered(item.record.points, installed) : [];
+        const coveredM = totalM(gaps.filter((gap) => covers(sheet, gap)));
+        if (coveredM > 0) served.push({ id, name, coveredM, missingM: totalM(gaps) });
+    }
+    return served
+        .sort((a, b) => b.coveredM / b.missingM - a.coveredM / a.missingM)
+        .slice(0, ROUTES_NAMED);
+}
