@@ -68,7 +68,7 @@ test('a guest buys two neighbouring sheets, which merge with the basic map and w
             await phone.centreOn(ON_THE_JOIN.lat - 0.01, ON_THE_JOIN.lon + 0.0003, zoom);
             await expect(phone.map).toHaveAttribute(
                 'data-layers',
-                `backdrop ${WASDALE} ${SCAFELL}`,
+                `backdrop ${SCAFELL} ${WASDALE}`,
             );
             expect(await seeThroughPixels(phone), `at zoom ${zoom}`).toBe(0);
         }

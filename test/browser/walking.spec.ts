@@ -2,8 +2,6 @@ import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 
 const SEARCH = 'Place, postcode or grid reference';
-const picture = (phone, name) =>
-    phone.page.getByRole('img', { name, exact: true }).filter({ visible: true });
 
 async function find(phone, text: string) {
     await phone.tap('Find');
@@ -79,23 +77,23 @@ test('a long press gives three grids, a waypoint and a way to go', async ({ phon
 
     await find(phone, 'cafe');
     await phone.group('Café stop').click();
-    await picture(phone, 'Waypoint Café stop').click();
+    await phone.picture('Waypoint Café stop').click();
     await phone.tap('Go to');
     await phone.tap(/^Café stop\s*3\.2.km away · 113° magnetic/);
     await phone.choose('True north');
     await expect(phone.text(/^3\.2.km away · 115° true/).last()).toBeVisible();
 
     await phone.tap('Back');
-    await picture(phone, 'Waypoint Café stop').click();
+    await phone.picture('Waypoint Café stop').click();
     await phone.tap('Rename');
     await phone.field('Name').fill('x'.repeat(61));
     await expect(phone.text(/^Use 60 characters at most/)).toBeVisible();
     await phone.field('Name').fill('Cairn');
     await phone.tap('Save');
-    await picture(phone, 'Waypoint Cairn').click();
+    await phone.picture('Waypoint Cairn').click();
     await phone.tap('Delete waypoint');
     await phone.tap('Delete');
-    await expect(picture(phone, 'Waypoint Cairn')).toBeHidden();
+    await expect(phone.picture('Waypoint Cairn')).toBeHidden();
 });
 
 test('the map follows the walker until it is panned, and a lost signal greys the dot', async ({
@@ -115,9 +113,9 @@ test('the map follows the walker until it is panned, and a lost signal greys the
 
     await phone.set({ hasSignal: false });
     await phone.page.clock.fastForward(120_000);
-    await expect(picture(phone, 'Your last known position')).toBeAttached();
+    await expect(phone.picture('Your last known position')).toBeAttached();
     await phone.tap('Show me my own reference');
-    await expect(picture(phone, 'NY 21640 06741')).toBeVisible();
+    await expect(phone.picture('NY 21640 06741')).toBeVisible();
     await expect(phone.group(/^Age of fix: 2.min/)).toBeVisible();
 });
 
@@ -140,7 +138,7 @@ test('the rose takes the short way through north, and gives way when it cannot b
     phone,
 }) => {
     await (await phone.open({ headingDeg: 352 })).visit('Compass & GPS');
-    await expect(picture(phone, '350°')).toBeVisible();
+    await expect(phone.picture('350°')).toBeVisible();
     const leastCosine = phone.page.getByTestId('rose').evaluate(async (rose) => {
         const cosines = [];
         window.hachure.knobs.set({ headingDeg: 22 });

@@ -24,6 +24,8 @@ export class Phone {
     field = (name: string) => this.page.getByLabel(name, { exact: true }).filter({ visible: true });
     group = (name: string | RegExp) =>
         this.page.getByRole('group', { name, exact: true }).filter({ visible: true });
+    picture = (name: string | RegExp) =>
+        this.page.getByRole('img', { name, exact: true }).filter({ visible: true });
     tap = (name: string | RegExp) => this.button(name).last().click();
     choose = (name: string | RegExp) => this.page.getByRole('radio', { name, exact: true }).click();
     toggle = (name: string) => this.page.getByRole('switch', { name }).click();
@@ -51,6 +53,8 @@ export class Phone {
 
     /** As good as killing the app and opening it again. */
     async relaunch(): Promise<void> {
+        // No thumb is quick enough to kill the app before the write of its last tap.
+        await this.page.evaluate(() => window.hachure.services.database.all('SELECT 1'));
         await this.page.reload();
         await expect(this.readout).toBeVisible();
     }
