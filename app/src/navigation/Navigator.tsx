@@ -2,11 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
-import { useDispatch } from 'react-redux';
 import { AccountScreen } from '../components/Account/AccountScreen';
+import { DeletionScreen } from '../components/Account/DeletionScreen';
 import { SignInScreen } from '../components/Account/SignInScreen';
+import { useAccountArrival } from '../components/Account/useAccountArrival';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
@@ -20,16 +21,15 @@ import { AboutScreen } from '../components/Settings/AboutScreen';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { ProductScreen } from '../components/Shop/ProductScreen';
 import { StatisticsScreen } from '../components/Statistics/StatisticsScreen';
+import { ConflictScreen } from '../components/Sync/ConflictScreen';
 import { useFrame } from '../providers/FrameProvider';
 import { useAppSelector } from '../providers/services';
-import { signInWanted } from '../reducer/account.reducer';
 import { navigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
 import { DrawerMenu } from './DrawerMenu';
 import type { Pages, Tabs } from './routes';
 import { useStyles } from './style';
 import { TabBar } from './TabBar';
-import { useGo } from './useGo';
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator<Pages>();
@@ -52,14 +52,7 @@ function TabScreens() {
 }
 
 function PageScreens() {
-    const go = useGo();
-    const dispatch = useDispatch();
-    const mustSignIn = useAppSelector((state) => state.account.signInWanted);
-    useEffect(() => {
-        if (!mustSignIn) return;
-        dispatch(signInWanted(false));
-        go.page('SignIn');
-    }, [mustSignIn, dispatch, go]);
+    useAccountArrival();
 
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -72,6 +65,8 @@ function PageScreens() {
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Compass" component={CompassScreen} />
             <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="Conflict" component={ConflictScreen} />
+            <Stack.Screen name="Deletion" component={DeletionScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Navigator>
     );

@@ -21,6 +21,8 @@ export type Pages = {
     Settings: undefined;
     About: undefined;
     Compass: undefined;
+    Conflict: { id: string };
+    Deletion: undefined;
     Account: undefined;
     /** `reason` says why the user is being asked. */
     SignIn: { reason?: string } | undefined;

@@ -2,6 +2,7 @@ import type { Device } from '../ports/Device';
 import { Database } from '../storage/Database';
 import { PartRecords } from '../storage/PartRecords';
 import { createStore } from '../store/store';
+import { Account } from './account/Account';
 import { Session } from './account/Session';
 import type { Context } from './Context';
 import { Library } from './library/Library';
@@ -17,6 +18,7 @@ import { Terrain } from './routes/Terrain';
 import { Catalogue } from './shop/Catalogue';
 import { Entitlements } from './shop/Entitlements';
 import { Purchases } from './shop/Purchases';
+import { RouteSync } from './sync/RouteSync';
 import { Recorder } from './walking/Recorder';
 import { Whereabouts } from './walking/Whereabouts';
 
@@ -37,6 +39,7 @@ export function createServices(device: Device) {
     const myMaps = new MyMaps(context, shelf);
 
     const library = new Library(context, session);
+    const account = new Account(context, session, library);
     const terrain = new Terrain(context);
 
     return {
@@ -47,6 +50,8 @@ export function createServices(device: Device) {
         myMaps,
         library,
         terrain,
+        account,
+        routeSync: new RouteSync(context, session, library, account),
         drafts: new Drafts(context, library, terrain),
         whereabouts: new Whereabouts(context),
         recorder: new Recorder(context, library),

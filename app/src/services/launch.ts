@@ -24,10 +24,11 @@ async function followDevice({ device, store }: Services): Promise<void> {
 
 /** Catches up with the server now, and whenever there is a new chance of reaching it. */
 function keepInTouch(services: Services): void {
-    const { store, catalogue, entitlements, purchases, myMaps } = services;
+    const { store, account, catalogue, entitlements, purchases, myMaps } = services;
     const catchUp = () => {
         if (!store.getState().device.inForeground) return;
         const errands = [
+            account.refresh(),
             catalogue.refresh(),
             entitlements.refresh('unasked'),
             purchases.resume(),
@@ -60,6 +61,7 @@ async function start(services: Services) {
     const upkeep = Promise.all([
         services.whereabouts.start(),
         services.drafts.start(),
+        services.routeSync.start(),
         feedRecorder(services, services.recorder),
         mapUpkeep,
     ]);

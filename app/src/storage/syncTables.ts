@@ -1,6 +1,6 @@
 import type { ServerCopy, Write } from '@hachure/core';
 import type { Sql } from './Database';
-import type { Summary } from './records';
+import type { Summary, SyncState } from './records';
 
 type Keyed = Pick<Summary, 'key'>;
 
@@ -58,4 +58,20 @@ export async function readRival(sql: Sql, { key }: Keyed): Promise<ServerCopy | 
 
 export async function dropRival(sql: Sql, { key }: Keyed): Promise<void> {
     await sql.run('DELETE FROM rivals WHERE key = ?', key);
+}
+
+/** Takes a user and a state. The first term lets SQLite use its index of unsynced records. */
+export const UNSYNCED = `sync_state != 'synced' AND user_id IS ? AND sync_state = ?`;
+
+export async function countUnsynced(
+    sql: Sql,
+    userId: string | null,
+    state: Exclude<SyncState, 'synced'>,
+): Promise<number> {
+    const [row] = await sql.all<{ count: number }>(
+        `SELECT count(*) AS count FROM records WHERE ${UNSYNCED}`,
+        userId,
+        state,
+    );
+    return row!.count;
 }

@@ -11,6 +11,7 @@ import { positionSlice } from '../reducer/position.reducer';
 import { recordingSlice } from '../reducer/recording.reducer';
 import { settingsSlice } from '../reducer/settings.reducer';
 import { shopSlice } from '../reducer/shop.reducer';
+import { syncSlice } from '../reducer/sync.reducer';
 
 const reducer = combineSlices(
     accountSlice,
@@ -24,6 +25,7 @@ const reducer = combineSlices(
     recordingSlice,
     settingsSlice,
     shopSlice,
+    syncSlice,
 );
 
 export function createStore() {

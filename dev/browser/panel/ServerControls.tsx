@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { Services } from '../../../app/src/services/createServices';
 import { desk, type Setup } from '../desk';
 import { Errand } from './Errand';
 
@@ -20,10 +21,16 @@ async function readLatestMail(): Promise<string> {
     return mail ? `\n\nTo ${mail.to}: ${mail.subject}\n\n${mail.text}` : 'The mailbox is empty.';
 }
 
-export function ServerControls({ setup }: { setup: Setup }) {
+export function ServerControls({ setup, services }: { setup: Setup; services: Services }) {
     const [sampleId, setSampleId] = useState(setup.samples[0]?.id);
     const publish = async () =>
         `Edition ${(await desk.post('/editions', { product_id: sampleId })).data.version} is out.`;
+    async function onDesktop(action: 'add' | 'edit'): Promise<string> {
+        const email = services.store.getState().account.user?.email;
+        return email
+            ? (await desk.post('/desktop/routes', { email, action })).data.name
+            : 'Sign in first.';
+    }
     return (
         <>
             <h2>Sample maps</h2>
@@ -54,6 +61,8 @@ export function ServerControls({ setup }: { setup: Setup }) {
                     <small>{note}</small>
                 </p>
             ))}
+            <Errand label="Add a route on the desktop" run={() => onDesktop('add')} />
+            <Errand label="Edit a route on the desktop" run={() => onDesktop('edit')} />
             <Errand label="Read the latest mail" run={readLatestMail} />
             <p>
                 <a href={secondDeviceUrl()} target="_blank" rel="noreferrer">

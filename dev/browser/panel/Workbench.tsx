@@ -90,7 +90,7 @@ export function Workbench({
                     </label>
                     <WalkingControls services={services} />
                     <PhoneControls />
-                    <ServerControls setup={setup} />
+                    <ServerControls setup={setup} services={services} />
                 </aside>
             )}
         </div>

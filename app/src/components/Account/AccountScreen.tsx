@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
+import { formatCount } from '../../services/format/quantities';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
@@ -11,45 +12,68 @@ import { Column, Page } from '../Common/Page';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
 import { usePrompts } from '../Prompts/usePrompts';
+import { SyncReport } from '../Sync/SyncReport';
+import { useSync } from '../Sync/useSync';
 import { useStyles } from './style';
 
 function SignedIn({ user }: { user: User }) {
     const styles = useStyles();
     const go = useGo();
-    const { session } = useServices();
+    const { account, session } = useServices();
     const { attempt, confirm } = usePrompts();
+    const sync = useSync();
     const expired = useAppSelector((state) => state.account.expired);
 
     async function signOut() {
-        const message = 'Installed maps stay on this device and keep working.';
-        if (await confirm({ title: 'Sign out?', message, yes: 'Sign out' }))
-            await attempt('You are still signed in', () => session.end());
+        const unsynced = await account.unsyncedCount();
+        const warning =
+            unsynced > 0
+                ? `${formatCount(unsynced, 'change')} will stay unsynced, on this device only. `
+                : '';
+        const message = `${warning}Your routes, tracks and waypoints are hidden until you sign in again. Installed maps keep working.`;
+        if (await confirm({ title: 'Sign out?', message, yes: 'Sign out', danger: unsynced > 0 }))
+            await session.end();
     }
     return (
-        <Card>
-            <View style={styles.identity}>
-                <View style={styles.avatar}>
-                    <Icon name="account" tone="mint" size={30} />
+        <>
+            <Card>
+                <View style={styles.identity}>
+                    <View style={styles.avatar}>
+                        <Icon name="account" tone="mint" size={30} />
+                    </View>
+                    <View style={styles.fill}>
+                        <Text type="strong">{user.email}</Text>
+                        <Text type="detail" tone="muted">
+                            With Hachure since {format(user.created_at, 'MMMM yyyy')}
+                        </Text>
+                    </View>
                 </View>
-                <View style={styles.fill}>
-                    <Text type="strong">{user.email}</Text>
-                    <Text type="detail" tone="muted">
-                        With Hachure since {format(user.created_at, 'MMMM yyyy')}
-                    </Text>
-                </View>
-            </View>
-            {expired && (
-                <>
-                    <Status
-                        icon="alert-circle"
-                        tone="danger"
-                        text="Your session has ended, so nothing can sync or download."
-                    />
-                    <Button label="Sign in again" onPress={() => go.page('SignIn')} />
-                </>
-            )}
-            <Button look="quiet" label="Sign out" onPress={signOut} />
-        </Card>
+                {expired && (
+                    <>
+                        <Status
+                            icon="alert-circle"
+                            tone="danger"
+                            text="Your session has ended, so nothing can sync or download."
+                        />
+                        <Button label="Sign in again" onPress={() => go.page('SignIn')} />
+                    </>
+                )}
+                <Button
+                    look="quiet"
+                    label="Sign out"
+                    onPress={() => attempt('You are still signed in', signOut)}
+                />
+            </Card>
+            <Card title="Route Sync">
+                <SyncReport />
+                <Button {...sync} label="Sync now" />
+            </Card>
+            <Button
+                look="warning"
+                label="Request data deletion"
+                onPress={() => go.page('Deletion')}
+            />
+        </>
     );
 }
 

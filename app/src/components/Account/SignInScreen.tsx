@@ -1,4 +1,4 @@
-import { emailRule, newPasswordRule, PASSWORD_MIN_CHARS, passwordRule } from '@hachure/core';
+import { emailRule, newPasswordRule, passwordRule } from '@hachure/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
@@ -9,16 +9,9 @@ import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
 import { Text } from '../Common/Text';
+import { ResetPassword } from './ResetPassword';
 import { useStyles } from './style';
-import { EMAIL_INPUT, useAccountForm } from './useAccountForm';
-
-export const NEW_PASSWORD_INPUT = {
-    secureTextEntry: true,
-    autoComplete: 'new-password',
-    textContentType: 'newPassword',
-    passwordRules: `minlength: ${PASSWORD_MIN_CHARS};`,
-    hint: `At least ${PASSWORD_MIN_CHARS} characters`,
-} as const;
+import { EMAIL_INPUT, NEW_PASSWORD_INPUT, useAccountForm } from './useAccountForm';
 
 const MODES = {
     signIn: {
@@ -44,15 +37,16 @@ const MODES = {
 /** Signing in and signing up share a screen, so that what is typed survives a change of mind. */
 export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages, 'SignIn'>) {
     const styles = useStyles();
-    const { session, device } = useServices();
+    const { account, device } = useServices();
     const { user, expired } = useAppSelector((state) => state.account);
     const signedIn = useAppSelector(selectSignedIn);
     const [mode, setMode] = useState<keyof typeof MODES>('signIn');
+    const [resetting, setResetting] = useState(false);
     const { title, submit, other, schema, password } = MODES[mode];
     const form = useAccountForm(
         schema,
         { email: user?.email ?? '', password: '' },
-        async (credentials) => session.begin(await device.api[mode](credentials)),
+        async (credentials) => account.enter(await device.api[mode](credentials)),
     );
 
     useEffect(() => {
@@ -62,6 +56,20 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
     function switchMode() {
         form.clearErrors();
         setMode(mode === 'signIn' ? 'signUp' : 'signIn');
+    }
+    if (resetting) {
+        return (
+            <Page title="Reset password">
+                <Column>
+                    <ResetPassword typedEmail={form.values('email')} />
+                    <Button
+                        look="plain"
+                        label="Back to signing in"
+                        onPress={() => setResetting(false)}
+                    />
+                </Column>
+            </Page>
+        );
     }
     const reason = expired
         ? 'Your session has ended. Your maps and walks are still on this device.'
@@ -77,6 +85,13 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
                     {form.field('email', EMAIL_INPUT)}
                     {form.field('password', { label: 'Password', ...password })}
                     {form.submitButton(submit)}
+                    {mode === 'signIn' && (
+                        <Button
+                            look="quiet"
+                            label="Reset password"
+                            onPress={() => setResetting(true)}
+                        />
+                    )}
                 </Card>
                 <Button look="plain" label={other} onPress={switchMode} />
             </Column>

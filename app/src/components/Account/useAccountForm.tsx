@@ -1,3 +1,4 @@
+import { PASSWORD_MIN_CHARS } from '@hachure/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, type DefaultValues, type Path, useForm } from 'react-hook-form';
@@ -20,6 +21,14 @@ export const EMAIL_INPUT = {
     inputMode: 'email',
     autoComplete: 'username',
     textContentType: 'username',
+} as const;
+
+export const NEW_PASSWORD_INPUT = {
+    secureTextEntry: true,
+    autoComplete: 'new-password',
+    textContentType: 'newPassword',
+    passwordRules: `minlength: ${PASSWORD_MIN_CHARS};`,
+    hint: `At least ${PASSWORD_MIN_CHARS} characters`,
 } as const;
 
 /** A form of text fields that is checked here, sent, and shows the server's answer in place. */

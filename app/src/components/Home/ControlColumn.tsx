@@ -4,6 +4,7 @@ import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector, useServices } from '../../providers/services';
 import { followingChanged } from '../../reducer/map.reducer';
 import { SquareButton } from '../Common/Button';
+import { useSync } from '../Sync/useSync';
 import { useLocationAccess, useStartRecording } from '../Walking/useLocationAccess';
 import { LayersSheet } from './LayersSheet';
 import { useStyles } from './style';
@@ -14,6 +15,7 @@ export function ControlColumn() {
     const { store } = useServices();
     const startRecording = useStartRecording();
     const withLocation = useLocationAccess();
+    const sync = useSync();
     const following = useAppSelector((state) => state.map.following);
     const hasFix = useAppSelector((state) => state.position.fix !== null);
     const recording = useAppSelector((state) => state.recording.current !== null);
@@ -25,6 +27,7 @@ export function ControlColumn() {
             aria-label="Map controls"
             style={[styles.controls, isShort && styles.controlsAcross]}
         >
+            <SquareButton {...sync} />
             <SquareButton label="Layers" icon="layers" onPress={() => setLayersOpen(true)} />
             {following ? (
                 <SquareButton

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../providers/services';
 import { useTheme } from '../../theme/theme';
 import { Attribution } from '../Map/Attribution';
 import { MapOverlay } from '../Map/MapFrame';
+import { SyncPill } from '../Sync/SyncReport';
 import { RecordingBar } from '../Walking/RecordingBar';
 import { ControlColumn } from './ControlColumn';
 import { DownloadPill, OfferPill, TargetPill } from './Pills';
@@ -47,6 +48,7 @@ export function MapControls() {
                     <TargetPill />
                     <ShownPill kind="route" />
                     <ShownPill kind="track" />
+                    <SyncPill />
                     <DownloadPill />
                     <OfferPill />
                 </View>

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Pages } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
-import { useServices } from '../../providers/services';
+import { useAppSelector, useServices } from '../../providers/services';
 import { shownChanged } from '../../reducer/map.reducer';
 import { formatMoment } from '../../services/format/dates';
 import { dotted } from '../../services/format/text';
@@ -39,7 +39,8 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const { id, name, sketch } = summary;
     const go = useGo();
     const services = useServices();
-    const { library, store } = services;
+    const { account, library, store } = services;
+    const hasAccount = useAppSelector((state) => state.account.user !== null);
     const { height } = useFrame();
     const { askName, attempt, confirm, menu } = usePrompts();
     const openEditor = useOpenEditor();
@@ -57,7 +58,13 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
         store.dispatch(shownChanged({ [item.kind]: id }));
         if (sketch) go.map({ bbox: sketch.bbox });
     }
+    const attach: MenuItem = {
+        label: 'Attach to my account',
+        icon: 'cloud-upload-outline',
+        onPress: () => attempt('It could not be attached', () => account.attach(summary.key)),
+    };
     const more: MenuItem[] = [
+        ...(hasAccount && summary.user_id === null ? [attach] : []),
         {
             label: 'Rename',
             icon: 'form-textbox',

@@ -20,6 +20,7 @@ import { useUnits } from '../Common/useUnits';
 import type { LineKind } from '../Map/CasedLine';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
+import { SyncReport } from '../Sync/SyncReport';
 import { useStartRecording } from '../Walking/useLocationAccess';
 import { SketchThumbnail } from './SketchThumbnail';
 import { useStyles } from './style';
@@ -52,7 +53,9 @@ function RecordRow({ summary }: { summary: Summary<LineKind> }) {
             picture={<SketchThumbnail kind={kind} sketch={sketch} />}
             title={name}
             detail={dotted(formatDay(dateOf(summary)), units.distance(distance_m))}
-            onPress={() => go.page('Detail', { id })}
+            onPress={() =>
+                go.page(summary.sync_state === 'conflict' ? 'Conflict' : 'Detail', { id })
+            }
         >
             <SyncBadge summary={summary} />
         </RowCard>
@@ -93,6 +96,7 @@ export function RecordList({ kind }: { kind: LineKind }) {
 
     const header = (
         <>
+            <SyncReport />
             {kind === 'route' && <DraftRow />}
             <View style={styles.links}>
                 {kind === 'route' ? (

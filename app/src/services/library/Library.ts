@@ -8,7 +8,7 @@ import {
     type Summary,
     writeItem,
 } from '../../storage/records';
-import { isInOutbox, keepRival } from '../../storage/syncTables';
+import { isInOutbox, keepRival, UNSYNCED } from '../../storage/syncTables';
 import type { Session } from '../account/Session';
 import type { Context } from '../Context';
 
@@ -32,6 +32,10 @@ export class Library {
 
     newest<Kind extends RecordKind>(kind: Kind, count = -1) {
         return this.find<Kind>('kind = ? ORDER BY dated_ms DESC LIMIT ?', kind, count);
+    }
+
+    conflicts() {
+        return findSummaries(this.context.database, UNSYNCED, this.session.userId, 'conflict');
     }
 
     tracksIn({ start, end }: TimeSpan) {

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
+import { useAppSelector } from '../../providers/services';
+import { formatCount } from '../../services/format/quantities';
+import { dotted } from '../../services/format/text';
+import { Button } from '../Common/Button';
+import { Status } from '../Common/Status';
+import { Pill } from '../Home/Pills';
+import { useStyles } from './style';
+import { describeCounts, describeLastRun, describeProgress } from './syncWords';
+import { useConflicts } from './useSync';
+
+/** Route Sync's progress, its result and when it last ran. */
+export function SyncReport() {
+    const styles = useStyles();
+    const go = useGo();
+    const sync = useAppSelector((state) => state.sync);
+    const hasAccount = useAppSelector((state) => state.account.user !== null);
+    const [first, ...rest] = useConflicts();
+    if (!hasAccount) return null;
+    return (
+        <View style={styles.report}>
+            {sync.failure && <Status icon="cloud-alert" tone="danger" text={sync.failure} />}
+            <Status
+                icon="sync"
+                text={
+                    sync.phase === 'idle'
+                        ? dotted(describeLastRun(sync), describeCounts(sync))
+                        : describeProgress(sync)
+                }
+            />
+            {first && (
+                <Button
+                    icon="call-split"
+                    label={`Settle ${formatCount(rest.length + 1, 'conflict')}`}
+                    onPress={() => go.page('Conflict', { id: first.id })}
+                />
+            )}
+        </View>
+    );
+}
+
+/** The same in brief, on the map, while there is something to say. */
+export function SyncPill() {
+    const go = useGo();
+    const sync = useAppSelector((state) => state.sync);
+    const [first] = useConflicts();
+    if (sync.phase !== 'idle')
+        return (
+            <Pill
+                icon="sync"
+                title={describeProgress(sync)}
+                detail={describeLastRun(sync)}
+                onPress={() => go.tab('Library')}
+            />
+        );
+    return (
+        first && (
+            <Pill
+                icon="call-split"
+                title={first.name}
+                detail="Conflict · choose a version"
+                onPress={() => go.page('Conflict', { id: first.id })}
+            />
+        )
+    );
+}

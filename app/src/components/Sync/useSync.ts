@@ -1,0 +1,40 @@
+import { useGo } from '../../navigation/useGo';
+import { useAppSelector, useServices } from '../../providers/services';
+import { selectSignedIn } from '../../reducer/account.reducer';
+import { noticed } from '../../reducer/notice.reducer';
+import type { Services } from '../../services/createServices';
+import { useLibrary } from '../Common/useLibrary';
+import { describeCounts } from './syncWords';
+
+const readConflicts = ({ library }: Services) => library.conflicts();
+
+export const useConflicts = () => useLibrary(readConflicts) ?? [];
+
+/** Route Sync, for a button to spread. */
+export function useSync() {
+    const go = useGo();
+    const { routeSync, library, store } = useServices();
+    const busy = useAppSelector((state) => state.sync.phase !== 'idle');
+
+    async function onPress() {
+        if (busy) return;
+        if (!selectSignedIn(store.getState()))
+            return go.page('SignIn', {
+                reason: 'Sign in to sync your routes, tracks and waypoints.',
+            });
+        await routeSync.run('asked');
+        const state = store.getState();
+        // Otherwise the sign-in screen, or the news of a deletion, is already saying what happened.
+        if (!selectSignedIn(state)) return;
+        const outcome =
+            (await library.conflicts()).length > 0
+                ? 'choose between versions to finish'
+                : describeCounts(state.sync) || 'everything is up to date';
+        store.dispatch(
+            noticed(
+                state.sync.failure ? `Not synced. ${state.sync.failure}` : `Synced: ${outcome}.`,
+            ),
+        );
+    }
+    return { label: 'Route Sync', icon: 'sync', busy, onPress } as const;
+}

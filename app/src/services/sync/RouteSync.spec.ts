@@ -1,0 +1,146 @@
+import { fakePhones } from '../../../../test/support/fakePhones';
+import { newRoute, newTrack, newWaypoint } from '../../../../test/support/walks';
+import { ApiError } from '../../ports/Api';
+
+const { api, newPhone } = fakePhones();
+let phone, credentials;
+
+const sync = (which = phone) => which.app.routeSync.run('asked');
+async function visible(which = phone) {
+    const lists = await Promise.all(
+        ['route', 'track', 'waypoint'].map((kind) => which.app.library.newest(kind)),
+    );
+    return lists
+        .flat()
+        .map(({ name, sync_state }) => `${name} ${sync_state}`)
+        .sort();
+}
+async function secondDevice() {
+    const other = await newPhone();
+    await other.app.account.enter(await api.signIn(credentials));
+    await sync(other);
+    return other;
+}
+
+beforeEach(async () => {
+    phone = await newPhone();
+    credentials = await phone.signUp();
+    await phone.app.library.add([newRoute('Corridor'), newTrack('Gable', 5), newWaypoint('Cairn')]);
+});
+const all = (state) => ['Cairn', 'Corridor', 'Gable'].map((name) => `${name} ${state}`);
+
+test('a new device gets everything, points and all, and a second sync moves nothing', async () => {
+    await phone.app.recorder.start();
+    await sync();
+    const other = await secondDevice();
+    const [{ id }] = await other.app.library.newest('track');
+    expect((await other.app.library.open(id)).item).toEqual(
+        (await phone.app.library.open(id)).item,
+    );
+    await sync(other);
+    expect([await visible(other), other.state.sync.counts]).toEqual([
+        all('synced'),
+        { toSend: 0, sent: 0, received: 0, refused: 0 },
+    ]);
+});
+
+test.each(['timeout', 401, 507])(
+    'after a %s, records stay pending and the failure is shown',
+    async (fault) => {
+        api.faultFor = (call) => (call === 'push' ? fault : undefined);
+        await sync();
+        expect(await visible()).toEqual(all('pending'));
+        expect(phone.state.sync).toMatchObject({
+            phase: 'idle',
+            failure: expect.any(String),
+            lastSyncedAtMs: null,
+        });
+        expect(phone.state.account.signInWanted).toBe(fault === 401);
+    },
+);
+
+test('a phone whose reply was lost does not conflict with itself', async () => {
+    api.faultFor = jest.fn().mockReturnValueOnce('lost_reply');
+    await sync();
+    const [{ id }] = await phone.app.library.newest('route');
+    await phone.app.library.rename(id, 'Corridor again');
+    await sync();
+    expect(await visible(await secondDevice())).toContain('Corridor again synced');
+});
+
+test('a record that the server refuses, even by refusing its whole batch, holds up no other', async () => {
+    await phone.app.library.add([newRoute(''), newTrack('Huge', 5)]);
+    const { push } = api;
+    jest.spyOn(api, 'push').mockImplementation((token, writes) =>
+        writes.some(({ record }) => record.name === 'Huge')
+            ? Promise.reject(new ApiError('too_large'))
+            : push(token, writes),
+    );
+    await sync();
+    jest.restoreAllMocks();
+    expect([await visible(), phone.state.sync.counts.refused]).toEqual([
+        [' pending', ...all('synced'), 'Huge pending'],
+        2,
+    ]);
+});
+
+test("saving from the editor does not overwrite another device's edit that arrived meanwhile", async () => {
+    await sync();
+    const [opened] = await phone.app.library.newest('route');
+    const other = await secondDevice();
+    await other.app.library.rename(opened.id, 'Theirs');
+    await sync(other).then(() => sync());
+    await phone.app.library.replace(opened, newRoute('Mine'));
+    await sync().then(() => sync(other));
+    expect([(await visible()).at(-1), (await visible(other)).at(-1)]).toEqual([
+        'Mine conflict',
+        'Theirs synced',
+    ]);
+});
+
+test("a second account, even one that signs in mid-sync, neither sees nor uploads the first's", async () => {
+    await phone.app.library.add(
+        Array.from({ length: 250 }, (_, index) => newWaypoint(`W${index}`)),
+    );
+    const { push } = api;
+    jest.spyOn(api, 'push').mockImplementationOnce((...values) =>
+        phone.signUp().then((second) => ((credentials = second), push(...values))),
+    );
+    await sync();
+    await sync();
+    expect([await visible(), await visible(await secondDevice())]).toEqual([[], []]);
+});
+
+test.each([
+    [true, 'synced', 4],
+    [false, 'local', 3],
+])("a guest's record, attached: %s, ends %s", async (attach, state, uploaded) => {
+    await phone.app.session.end();
+    await phone.app.library.add([newRoute('Wander')]);
+    expect(await visible()).toEqual(['Wander pending']);
+    await phone.app.account.enter(await api.signIn(credentials));
+    await phone.app.account.decideGuestRecords(attach);
+    await sync();
+    expect([(await visible()).at(-1), (await visible(await secondDevice())).length]).toEqual([
+        `Wander ${state}`,
+        uploaded,
+    ]);
+});
+
+test('after a deletion request the records stay on every device, and no later account uploads them', async () => {
+    await sync();
+    const other = await secondDevice();
+    await phone.app.account.requestDeletion();
+    await other.restart();
+    await other.until(() => other.state.account.user === null);
+    await expect(phone.app.account.enter(await api.signIn(credentials))).rejects.toThrow(
+        'being deleted',
+    );
+    credentials = await phone.signUp();
+    await sync();
+    expect([await visible(), await visible(other), await visible(await secondDevice())]).toEqual([
+        all('local'),
+        all('local'),
+        [],
+    ]);
+});

@@ -1,0 +1,200 @@
+import { PUSH_MAX_WRITES, type WriteResult } from '@hachure/core';
+import { isRefusal } from '../../ports/Api';
+import { selectUserId, signInWanted } from '../../reducer/account.reducer';
+import { NO_COUNTS, syncChanged, type SyncCounts } from '../../reducer/sync.reducer';
+import type { Sql } from '../../storage/Database';
+import { findSummaries, readItem } from '../../storage/records';
+import {
+    countUnsynced,
+    putInOutbox,
+    readOutbox,
+    type Unanswered,
+    UNSYNCED,
+} from '../../storage/syncTables';
+import { watch } from '../../store/store';
+import type { Account } from '../account/Account';
+import type { Prompted, Session } from '../account/Session';
+import { breathe } from '../breathe';
+import { type Context, unattended } from '../Context';
+import { explain } from '../explain';
+import type { Library } from '../library/Library';
+import { takeAnswer, takeCopy } from './merge';
+
+/** Small enough to get through on a weak signal. A larger record travels last in its batch. */
+const BATCH_CHARS = 500_000;
+
+interface Run {
+    userId: string;
+    prompted: Prompted;
+}
+
+interface Bookmark {
+    last_pulled_at: string | null;
+    synced_at_ms: number | null;
+}
+
+class UserChanged extends Error {}
+
+/** Pushes what is pending, then pulls what is new. It may be cut off anywhere and run again. */
+export class RouteSync {
+    private lastRun: Promise<void> = Promise.resolve();
+
+    constructor(
+        private readonly context: Context,
+        private readonly session: Session,
+        private readonly library: Library,
+        private readonly account: Account,
+    ) {}
+
+    async start(): Promise<void> {
+        const { store } = this.context;
+        const showLastRun = async () => {
+            const lastSyncedAtMs = (await this.readBookmark(this.session.userId)).synced_at_ms;
+            store.dispatch(syncChanged({ lastSyncedAtMs }));
+        };
+        watch(store, selectUserId, () => {
+            store.dispatch(syncChanged({ counts: NO_COUNTS, failure: null }));
+            unattended(store, showLastRun());
+        });
+        await showLastRun();
+    }
+
+    /** Never throws: how it went is in the store. */
+    run(prompted: Prompted): Promise<void> {
+        return (this.lastRun = this.lastRun.then(() => this.runNow(prompted)));
+    }
+
+    private async runNow(prompted: Prompted): Promise<void> {
+        const { store } = this.context;
+        const { userId } = this.session;
+        if (!userId) return void store.dispatch(signInWanted(prompted === 'asked'));
+        const run = { userId, prompted };
+        let failure: unknown = null;
+        store.dispatch(syncChanged({ phase: 'pushing', counts: NO_COUNTS, failure: null }));
+        try {
+            // A server that cannot take changes can still give them.
+            await this.push(run).catch((error) =>
+                isRefusal(error, 'storage_full') ? (failure = error) : Promise.reject(error),
+            );
+            store.dispatch(syncChanged({ phase: 'pulling' }));
+            await this.pull(run, failure === null);
+        } catch (error) {
+            if (isRefusal(error, 'deletion_requested'))
+                unattended(store, this.account.leaveDeleted(userId));
+            if (!(error instanceof UserChanged)) failure = error;
+        }
+        store.dispatch(syncChanged({ phase: 'idle', failure: failure ? explain(failure) : null }));
+    }
+
+    private async push(run: Run): Promise<void> {
+        const { database } = this.context;
+        await database.run(
+            `UPDATE records SET refusal = NULL WHERE ${UNSYNCED} AND refusal NOT NULL`,
+            run.userId,
+            'pending',
+        );
+        this.count('toSend', await countUnsynced(database, run.userId, 'pending'));
+        for (;;) {
+            const batch = await database.transaction((sql) => this.nextBatch(sql, run.userId));
+            if (batch.length === 0) return;
+            await this.send(run, batch);
+        }
+    }
+
+    /** A write that had no answer goes again, unchanged, before any later edit of its record. */
+    private async nextBatch(sql: Sql, userId: string): Promise<Unanswered[]> {
+        const batch: Unanswered[] = [];
+        let sizeChars = 0;
+        for (const summary of await findSummaries(
+            sql,
+            `${UNSYNCED} AND refusal IS NULL LIMIT ?`,
+            userId,
+            'pending',
+            PUSH_MAX_WRITES,
+        )) {
+            const stamp = {
+                write_id: this.context.device.newId(),
+                base_version: summary.server_version,
+            };
+            const next =
+                (await readOutbox(sql, summary)) ??
+                (await putInOutbox(sql, summary, { ...(await readItem(sql, summary)), ...stamp }));
+            batch.push(next);
+            if ((sizeChars += next.sizeChars) > BATCH_CHARS) break;
+        }
+        return batch;
+    }
+
+    private async send(run: Run, batch: Unanswered[]): Promise<void> {
+        const writes = batch.map(({ write }) => write);
+        let results: WriteResult[];
+        try {
+            results = await this.call(run, (token) => this.context.device.api.push(token, writes));
+        } catch (error) {
+            if (!isRefusal(error, 'too_large', 'invalid')) throw error;
+            // One bad record must not hold up the rest, so halve the batch until it stands alone.
+            const half = batch.length >> 1;
+            if (half > 0)
+                return this.send(run, batch.slice(0, half)).then(() =>
+                    this.send(run, batch.slice(half)),
+                );
+            results = writes.map(({ write_id }) => ({
+                write_id,
+                status: 'refused',
+                message: error.message,
+            }));
+        }
+        await this.library.change(async (sql) => {
+            for (const [index, sent] of batch.entries())
+                await takeAnswer(sql, sent, results[index]!);
+        });
+        this.count('sent', results.filter(({ status }) => status === 'stored').length);
+        this.count('refused', results.filter(({ status }) => status === 'refused').length);
+    }
+
+    private async pull(run: Run, pushedAll: boolean): Promise<void> {
+        const { device, store } = this.context;
+        const bookmark = await this.readBookmark(run.userId);
+        for (let more = true; more;) {
+            const page = await this.call(run, (token) =>
+                device.api.pull(token, bookmark.last_pulled_at),
+            );
+            let news = 0;
+            const takePage = async (sql: Sql) => {
+                for (const copy of page.changes)
+                    news += Number(await breathe().then(() => takeCopy(sql, run.userId, copy)));
+            };
+            if (page.changes.length > 0) await this.library.change(takePage);
+            this.count('received', news);
+            more = page.more;
+            // Saved after the page is committed, so that a kill repeats a page and never skips one.
+            bookmark.last_pulled_at = page.cursor;
+            if (!more && pushedAll) bookmark.synced_at_ms = device.clock.nowMs();
+            await device.preferences.setItem(`sync/${run.userId}`, JSON.stringify(bookmark));
+        }
+        store.dispatch(syncChanged({ lastSyncedAtMs: bookmark.synced_at_ms }));
+    }
+
+    /** One account's records must never travel under the token of the next to sign in. */
+    private async call<Result>(
+        { userId, prompted }: Run,
+        request: (token: string) => Promise<Result>,
+    ): Promise<Result> {
+        const result =
+            userId === this.session.userId && (await this.session.call(prompted, request));
+        if (result === false || userId !== this.session.userId) throw new UserChanged();
+        return result;
+    }
+
+    private async readBookmark(userId: string | null): Promise<Bookmark> {
+        const json = await this.context.device.preferences.getItem(`sync/${userId}`);
+        return json ? (JSON.parse(json) as Bookmark) : { last_pulled_at: null, synced_at_ms: null };
+    }
+
+    private count(what: keyof SyncCounts, more: number): void {
+        const { counts } = this.context.store.getState().sync;
+        this.context.store.dispatch(
+            syncChanged({ counts: { ...counts, [what]: counts[what] + more } }),
+        );
+    }
+}
