@@ -11,6 +11,7 @@ import { useAccountArrival } from '../components/Account/useAccountArrival';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
+import { LegendScreen } from '../components/Legend/LegendScreen';
 import { DetailScreen } from '../components/Library/DetailScreen';
 import { LibraryScreen } from '../components/Library/LibraryScreen';
 import { MyMapsScreen } from '../components/MyMaps/MyMapsScreen';
@@ -58,6 +59,7 @@ function PageScreens() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabScreens} />
             <Stack.Screen name="Product" component={ProductScreen} />
+            <Stack.Screen name="Legend" component={LegendScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
             <Stack.Screen name="Statistics" component={StatisticsScreen} />

@@ -19,6 +19,7 @@ export const TAB_DESTINATIONS: Destination<keyof Tabs>[] = [
 export const PAGE_DESTINATIONS: Destination<keyof Pages>[] = [
     { name: 'Compass', label: 'Compass & GPS', icon: 'compass' },
     { name: 'Statistics', label: 'Statistics', icon: 'poll' },
+    { name: 'Legend', label: 'Legend', icon: 'map-legend' },
     { name: 'Account', label: 'Account', icon: 'account-circle' },
     { name: 'Settings', label: 'Settings', icon: 'cog' },
 ];

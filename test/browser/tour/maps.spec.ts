@@ -71,4 +71,6 @@ test('screens: owning maps', async ({ phone, signedIn }) => {
     await capture(phone, 'map-join');
     await phone.tap('Layers');
     await capture(phone, 'layers');
+    await phone.tap('Legend');
+    await capture(phone, 'legend');
 });
