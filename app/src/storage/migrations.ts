@@ -37,10 +37,14 @@ export const MIGRATIONS = [
         server_version TEXT,
         edits INTEGER NOT NULL DEFAULT 0,
         refusal TEXT,
-        brief TEXT NOT NULL
+        brief TEXT NOT NULL,
+        distance_m REAL AS (brief ->> 'distance_m') STORED,
+        moving_s REAL AS (brief ->> 'moving_s') STORED,
+        ascent_m REAL AS (brief ->> 'ascent_m') STORED
     );
     CREATE UNIQUE INDEX records_by_id ON records (id, ifnull(user_id, ''));
-    CREATE INDEX records_by_date ON records (kind, dated_ms);
+    CREATE INDEX records_by_date ON records
+        (kind, dated_ms, user_id, deleted, distance_m, moving_s, ascent_m);
     CREATE INDEX records_unsynced ON records (user_id, sync_state) WHERE sync_state != 'synced';
     CREATE TABLE record_lines (
         key INTEGER PRIMARY KEY REFERENCES records ON DELETE CASCADE,

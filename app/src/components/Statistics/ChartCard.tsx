@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { BarChart } from 'react-native-chart-kit/v2';
+import { Rect } from 'react-native-svg';
 import { formatWhole } from '../../services/format/quantities';
 import type { Totals } from '../../services/library/statistics';
 import { useTheme } from '../../theme/theme';
@@ -14,6 +15,9 @@ const AXES = {
     month: { tick: 'd', spoken: 'd MMMM' },
     year: { tick: 'MMMMM', spoken: 'MMMM' },
 };
+
+/** An empty day still shows, so that the week keeps its shape. */
+const STUB_PT = 3;
 
 const brief = (value: number) =>
     value >= 100 ? formatWhole(value) : String(Number(value.toFixed(1)));
@@ -44,7 +48,7 @@ export function ChartCard({
         figured ? value > 0 : unit !== null || Number.isInteger(value);
     return (
         <Card title={title}>
-            <Measured style={styles.chart}>
+            <Measured style={[styles.chart, figured && styles.withoutAxis]}>
                 {({ width }) => (
                     <BarChart
                         data={data}
@@ -53,7 +57,19 @@ export function ChartCard({
                         width={width}
                         height={CHART_HEIGHT}
                         accessibilityLabel={`${label}. ${spoken.join('. ')}`}
-                        barRadius={kind === 'month' ? 2 : 5}
+                        renderBar={({
+                            bar: { key: barKey, x, width: barWidth, height, baselineY, value },
+                        }) => (
+                            <Rect
+                                key={barKey}
+                                x={x}
+                                y={baselineY - Math.max(height, STUB_PT)}
+                                width={barWidth}
+                                height={Math.max(height, STUB_PT)}
+                                rx={value > 0 ? barWidth / 5 : STUB_PT / 2}
+                                fill={value > 0 ? colors.teal : colors.rule}
+                            />
+                        )}
                         legend={false}
                         showValuesOnTopOfBars={figured}
                         showYAxisLabels={!figured}

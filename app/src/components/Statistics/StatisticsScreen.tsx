@@ -33,7 +33,7 @@ function PeriodTab({ kind }: { kind: PeriodKind }) {
         [kind, periodsBack, clock],
     );
     const statistics = useLibrary(
-        useCallback(({ library }: Services) => statisticsFor(library, period), [period]),
+        useCallback((services: Services) => statisticsFor(services, period), [period]),
     );
     if (!statistics) return null;
     return (

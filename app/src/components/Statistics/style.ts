@@ -17,5 +17,6 @@ export const useStyles = themedStyles(({ colors, card, edge }) => ({
     },
     charted: { borderColor: colors.teal },
     icons: { flexDirection: 'row', justifyContent: 'space-between' },
+    withoutAxis: { marginLeft: -24 },
     chart: { height: CHART_HEIGHT, marginHorizontal: -8 },
 }));

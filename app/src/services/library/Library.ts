@@ -1,4 +1,4 @@
-import { type Bbox, type RecordKind, type SyncItem, type TimeSpan } from '@hachure/core';
+import { type Bbox, type RecordKind, type SyncItem } from '@hachure/core';
 import { libraryChanged } from '../../reducer/library.reducer';
 import type { Sql } from '../../storage/Database';
 import {
@@ -36,14 +36,6 @@ export class Library {
 
     conflicts() {
         return findSummaries(this.context.database, UNSYNCED, this.session.userId, 'conflict');
-    }
-
-    tracksIn({ start, end }: TimeSpan) {
-        return this.find<'track'>(
-            `kind = 'track' AND dated_ms >= ? AND dated_ms < ?`,
-            +start,
-            +end,
-        );
     }
 
     routesNear([west, south, east, north]: Bbox) {
