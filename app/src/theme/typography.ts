@@ -12,6 +12,7 @@ const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({
 
 export const TYPE = {
     display: face(FONTS.bold, 44, 52),
+    reference: face(FONTS.bold, 35, 44),
     title: face(FONTS.bold, 32, 40),
     heading: face(FONTS.bold, 28, 34),
     figure: face(FONTS.bold, 24, 30),

@@ -19,7 +19,7 @@ import { useStyles } from './style';
 function SignedIn({ user }: { user: User }) {
     const styles = useStyles();
     const go = useGo();
-    const { account, session } = useServices();
+    const { account } = useServices();
     const { attempt, confirm } = usePrompts();
     const sync = useSync();
     const expired = useAppSelector((state) => state.account.expired);
@@ -32,7 +32,7 @@ function SignedIn({ user }: { user: User }) {
                 : '';
         const message = `${warning}Your routes, tracks and waypoints are hidden until you sign in again. Installed maps keep working.`;
         if (await confirm({ title: 'Sign out?', message, yes: 'Sign out', danger: unsynced > 0 }))
-            await session.end();
+            await account.signOut();
     }
     return (
         <>

@@ -6,6 +6,7 @@ import { useStyles } from './style';
 import { maxGrowth, Text, type TextProps } from './Text';
 
 const DIGIT_EM = 0.63;
+const SPACE_EM = 0.38;
 
 /** Text that holds still as it ticks. DM Sans has no tabular figures, so each digit gets a cell. */
 export function SteadyText({
@@ -22,12 +23,17 @@ export function SteadyText({
         textAlign: 'center',
     } as const;
     return (
-        <View accessible role="img" aria-label={text} style={styles.words}>
-            {text.split(/(?<= )/).map((word, wordIndex) => (
+        <View
+            accessible
+            role="img"
+            aria-label={text}
+            style={[styles.words, { columnGap: em * SPACE_EM }]}
+        >
+            {text.split(' ').map((word, wordIndex) => (
                 <View key={wordIndex} style={styles.across}>
                     {word.match(/\d|\D+/g)?.map((piece, index) => (
                         <Text key={index} type={type} tone={tone} style={/\d/.test(piece) && cell}>
-                            {piece.replace(' ', '\u00a0')}
+                            {piece}
                         </Text>
                     ))}
                 </View>

@@ -26,7 +26,7 @@ import { useWayTo } from '../Walking/useWayTo';
 import { Rose } from './Rose';
 import { useStyles } from './style';
 
-export const NORTHS = [
+const NORTHS = [
     [false, 'Magnetic north'],
     [true, 'True north'],
 ] as const;
@@ -148,15 +148,16 @@ export function CompassScreen() {
                         {target && <TargetCard target={target} />}
                         {fix ? <FixCards fix={fix} /> : <AwaitingFix />}
                         {hasCompass && (
-                            <Chips
-                                on="page"
-                                label="North"
-                                options={NORTHS}
-                                value={trueNorth}
-                                onChange={(true_north) =>
-                                    store.dispatch(settingsChanged({ true_north }))
-                                }
-                            />
+                            <Card>
+                                <Chips
+                                    label="North"
+                                    options={NORTHS}
+                                    value={trueNorth}
+                                    onChange={(true_north) =>
+                                        store.dispatch(settingsChanged({ true_north }))
+                                    }
+                                />
+                            </Card>
                         )}
                     </>
                 ) : (

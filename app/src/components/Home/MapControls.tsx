@@ -20,6 +20,8 @@ const CROSS_PATH = 'M15 2v9M15 19v9M2 15h9M19 15h9';
 function Crosshair() {
     const styles = useStyles();
     const { colors } = useTheme();
+    // The walker's own dot marks the centre then.
+    if (useAppSelector(({ map, position }) => map.following && position.fix !== null)) return null;
     return (
         <View style={styles.middle}>
             <Svg viewBox="0 0 30 30" style={styles.cross}>

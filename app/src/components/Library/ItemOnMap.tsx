@@ -32,9 +32,9 @@ const Arrow = memo(function Arrow({ lat, lon, turnDeg }: Position & { turnDeg: n
                 <Path
                     d="M0 -8L7 6L0 3L-7 6Z"
                     transform={`rotate(${turnDeg})`}
-                    fill={colors.routeCasing}
-                    stroke={colors.mapHalo}
-                    strokeWidth={1.5}
+                    fill={colors.mapHalo}
+                    stroke={colors.routeCasing}
+                    strokeWidth={2}
                     strokeLinejoin="round"
                 />
             </Svg>

@@ -1,7 +1,5 @@
 import { CARD_RADIUS, GAP, GUTTER, row, themedStyles } from '../../theme/theme';
 
-export const SWATCH = { width: 84, height: 48 };
-
 export const useStyles = themedStyles(({ colors }) => ({
     fill: { flex: 1 },
     choice: { gap: 6 },
@@ -9,6 +7,4 @@ export const useStyles = themedStyles(({ colors }) => ({
     value: { minWidth: 40, textAlign: 'center' },
     identity: row(GUTTER),
     mark: { width: 64, height: 64, borderRadius: CARD_RADIUS, backgroundColor: colors.slate },
-    entry: row(GUTTER),
-    swatch: { ...SWATCH, borderRadius: 6, overflow: 'hidden' },
 }));

@@ -64,7 +64,7 @@ function Reading({ fix }: { fix: Fix }) {
     return (
         <>
             <StaleWarning />
-            <ReferenceRow type="display" label={GRID_NAMES[grid]} text={text} />
+            <ReferenceRow type="reference" label={GRID_NAMES[grid]} text={text} />
             <Figures>
                 <HeightAndAccuracy fix={fix} />
                 <Figure ticking label="Age of fix" value={useFixAge(fix)} />

@@ -1,6 +1,7 @@
 import type { SessionGrant } from '@hachure/core';
 import { ApiError } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
+import { targetChosen } from '../../reducer/map.reducer';
 import { noticed } from '../../reducer/notice.reducer';
 import { findSummaries } from '../../storage/records';
 import { countUnsynced, dropRival, takeFromOutbox, UNSYNCED } from '../../storage/syncTables';
@@ -29,7 +30,14 @@ export class Account {
         // The same address with a new id: the old account was purged before this device heard.
         if (before?.email === grant.user.email && before.id !== grant.user.id)
             await this.release(before.id);
+        if (before && before.id !== grant.user.id) await this.signOut();
         await this.session.begin(grant);
+    }
+
+    async signOut(): Promise<void> {
+        await this.session.end();
+        // It may name one of the account's waypoints.
+        this.context.store.dispatch(targetChosen(null));
     }
 
     /** What was saved as a guest, and has yet to be attached to an account or kept off it. */

@@ -103,8 +103,9 @@ export class MyMaps {
     }
 
     private async mendIfDamaged(id: string, inspection: Inspection): Promise<boolean> {
-        if (!(await this.shelf.inspect(id, inspection))) return false;
-        const map = this.shelf.get(id)!;
+        await this.shelf.inspect(id, inspection);
+        const map = this.shelf.get(id);
+        if (!map?.damaged) return false;
         if (isUnderWay(map)) return true;
         await this.queue(map.sheet, false);
         this.context.store.dispatch(

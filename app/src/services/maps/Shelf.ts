@@ -137,18 +137,17 @@ export class Shelf {
         await measureFreeBytes(this.context);
     }
 
-    /** Returns whether a map that was complete has turned out not to be. */
-    async inspect(id: string, inspection: Inspection): Promise<boolean> {
+    /** Marks a map as damaged if it was complete and turns out not to be. */
+    async inspect(id: string, inspection: Inspection): Promise<void> {
         const show = (checking: boolean) => {
             if (inspection !== 'glance')
                 this.context.store.dispatch(checkingChanged({ id, checking }));
         };
         show(true);
         try {
-            if (!(await this.inspector.findsDamage(id, inspection))) return false;
+            if (!(await this.inspector.findsDamage(id, inspection))) return;
             const damaged = (this.get(id)?.version ?? 0) > 0;
             await this.change(id, { damaged, bytes_done: await this.records.heldBytes(id) });
-            return damaged;
         } finally {
             show(false);
         }

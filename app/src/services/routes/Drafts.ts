@@ -49,12 +49,13 @@ export class Drafts {
     private async load(): Promise<void> {
         const { store, database } = this.context;
         const saved = this.saved(database);
-        const draft = await saved.read();
         this.stopKeeping?.();
-        store.dispatch(draftOpened(draft));
+        store.dispatch(draftOpened(null));
         this.stopKeeping = watch(store, selectUnsavedDraft, (unsaved) =>
             unattended(store, saved.write(unsaved)),
         );
+        const draft = await saved.read();
+        if (!store.getState().draft.current) store.dispatch(draftOpened(draft));
     }
 
     private saved(sql: Sql) {
