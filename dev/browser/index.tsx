@@ -5,6 +5,7 @@ import { sha256 } from '../../app/src/native/crypto';
 import { watchForeground } from '../../app/src/native/foreground';
 import { openSqlite } from '../../app/src/native/sqlite';
 import { createServices } from '../../app/src/services/createServices';
+import { launch } from '../../app/src/services/launch';
 import { desk, type Setup } from './desk';
 import { knobs } from './knobs';
 import { browserMapView } from './map/browserMapView';
@@ -20,7 +21,8 @@ async function main() {
     );
     backgroundFixes.watch((fixes) => void services.recorder.take(fixes));
     // For the console, and for browser tests to turn the panel's knobs.
-    Object.assign(window, { hachure: { services, knobs, walkUpScafellPike } });
+    const upkeep = async () => void (await (await launch(services)).upkeep);
+    Object.assign(window, { hachure: { services, knobs, upkeep, walkUpScafellPike } });
     registerRootComponent(() => (
         <Workbench setup={setup} services={services}>
             <App services={services} mapView={browserMapView} />

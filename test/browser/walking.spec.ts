@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { pan } from './support/renders';
 
 const SEARCH = 'Place, postcode or grid reference';
 
@@ -104,11 +105,7 @@ test('the map follows the walker until it is panned, and a lost signal greys the
     await expect(phone.readout).toHaveAccessibleName(/^NY 1866\d 0863\d$/);
     await phone.set({ position: { lat: 54.45, lon: -3.21 } });
     await expect(phone.readout).toHaveAccessibleName('NY 21640 06741');
-    await phone.map.dragTo(phone.map, {
-        sourcePosition: { x: 100, y: 300 },
-        targetPosition: { x: 200, y: 350 },
-        steps: 5,
-    });
+    await pan(phone);
     await expect(phone.button('Locate me')).toBeVisible();
 
     await phone.set({ hasSignal: false });

@@ -143,7 +143,7 @@ export class FakeApi implements Api {
             return {
                 places: found.map(({ name, kind, lat, lon }) => ({
                     name,
-                    kind,
+                    kind: kind === 'settlement' ? ('village' as const) : kind,
                     lat,
                     lon,
                     county: null,

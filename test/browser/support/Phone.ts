@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import type { NewItem } from '../../../app/src/services/library/Library';
 import type { Knobs } from '../../../dev/browser/knobs';
 
 /** The app in a browser, driven as its user would drive it, and the panel's knobs beside it. */
@@ -47,7 +48,7 @@ export class Phone {
             JSON.stringify({ linkBytesPerS: 0, ...knobs }),
         );
         await this.page.goto(`${process.env.APP_URL}/?panel=off&desk=${this.deskUrl}`);
-        await expect(this.readout).toBeVisible();
+        await this.readout.waitFor();
         return this;
     }
 
@@ -56,11 +57,20 @@ export class Phone {
         // No thumb is quick enough to kill the app before the write of its last tap.
         await this.page.evaluate(() => window.hachure.services.database.all('SELECT 1'));
         await this.page.reload();
-        await expect(this.readout).toBeVisible();
+        await this.readout.waitFor();
     }
 
     set(knobs: Partial<Knobs>): Promise<void> {
         return this.page.evaluate((changes) => window.hachure.knobs.set(changes), knobs);
+    }
+
+    basicMapUnpacked(): Promise<unknown> {
+        return this.page.evaluate(() => window.hachure.upkeep());
+    }
+
+    /** Saves records without going through the screens that make them. */
+    add(...items: NewItem[]): Promise<string[]> {
+        return this.page.evaluate((records) => window.hachure.services.library.add(records), items);
     }
 
     state() {
@@ -76,6 +86,8 @@ export class Phone {
                 .click();
         await menu.getByRole('button', { name: screen, exact: true }).click();
         if (tab) await this.page.getByRole('tab', { name: tab }).click();
+        // Playwright would scroll a page that is still sliding in, and leave it askew.
+        if (tab) await this.page.waitForTimeout(500);
     }
 
     async signIn(
@@ -89,7 +101,7 @@ export class Phone {
         await this.field('E-mail').fill(email);
         await this.field('Password').fill(password);
         await this.tap('Sign in');
-        await expect(this.field('Password')).toBeHidden();
+        await this.field('Password').waitFor({ state: 'hidden' });
     }
 
     async centreOn(lat: number, lon: number, zoom: number): Promise<void> {

@@ -35,6 +35,7 @@ export async function capture(phone: Phone, name: string): Promise<void> {
                     payload: null,
                 }),
         );
+    await phone.basicMapUnpacked();
     // For sheets and the drawer to finish sliding.
     await page.waitForTimeout(400);
     for (const size in SIZES) {

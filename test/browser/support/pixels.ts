@@ -26,8 +26,8 @@ export async function shareOfMap(
 /** Takes away the basic map and the backdrop, so that whatever the sheets leave bare is a hole. */
 export function stripToSheets(phone: Phone): Promise<void> {
     return phone.page.evaluate(async () => {
-        const { store, device, basicMap } = window.hachure.services;
-        await basicMap.unpack();
+        const { store, device } = window.hachure.services;
+        await window.hachure.upkeep();
         await device.files.remove('backdrop.png');
         const basic = Object.keys(store.getState().installs.mounts).filter((id) =>
             id.startsWith('basic'),

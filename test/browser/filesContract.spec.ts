@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import type { Files } from '../../app/src/ports/Files';
+import { nodeFiles } from '../support/nodeFiles';
+import { test } from './support/fixtures';
+
+/** What the installer relies on. It is sent to the browser as text, so it refers to nothing outside. */
+async function exercise(files: Files, apiUrl: string) {
+    const outcome = (call) =>
+        call.then(
+            () => 'done',
+            (error) => error.status ?? 'refused',
+        );
+    const download = (path, toPath) =>
+        outcome(
+            files.download({
+                url: apiUrl + path,
+                headers: {},
+                toPath,
+                signal: new AbortController().signal,
+                onProgress() {},
+            }),
+        );
+    await files.makeFolder('a/b');
+    await files.write('a/one', new Uint8Array([0, 1, 2, 3]).subarray(1, 3));
+    await files.write('a/b/two', new Uint8Array([9]));
+    return {
+        writeWithoutFolder: await outcome(files.write('none/x', new Uint8Array(1))),
+        moveWithoutFolder: await outcome(files.replace('a/one', 'none/x')),
+        moveOverAnother: await files
+            .replace('a/one', 'a/b/two')
+            .then(async () => [...(await files.read('a/b/two'))]),
+        afterMove: [
+            await files.exists('a/one'),
+            await files.read('a/one'),
+            await files.imageUri('a/one'),
+        ],
+        folderIsNoFile: await files.exists('a/b'),
+        downloads: [await download('/health', 'a/health'), await download('/account', 'a/account')],
+        listed: (await files.list('a')).sort(),
+        removedTwice: await files
+            .remove('a')
+            .then(() => files.remove('a'))
+            .then(() => files.list('a/b')),
+    };
+}
+
+const PROMISED = {
+    writeWithoutFolder: 'refused',
+    moveWithoutFolder: 'refused',
+    moveOverAnother: [1, 2],
+    afterMove: [false, null, null],
+    folderIsNoFile: false,
+    downloads: ['done', 401],
+    listed: ['b', 'health'],
+    removedTwice: [],
+};
+
+test("the browser's files keep the same promises as a real disk", async ({ phone, backend }, {
+    outputDir,
+}) => {
+    await phone.open();
+    expect(await exercise(nodeFiles(outputDir), backend.apiUrl)).toEqual(PROMISED);
+    expect(
+        await phone.page.evaluate(
+            `(${exercise})(hachure.services.device.files, '${backend.apiUrl}')`,
+        ),
+    ).toEqual(PROMISED);
+});
