@@ -16,8 +16,11 @@ import { walkUpScafellPike } from './walker';
 
 async function main() {
     const setup = (await desk.get<Setup>('/setup')).data;
+    const sqlite = openSqlite();
+    // A browser's flush to disk is slow, and a tab has no battery to go flat.
+    await sqlite.exec('PRAGMA synchronous = OFF');
     const services = createServices(
-        await browserDevice(setup.api_url, { sqlite: openSqlite(), sha256, watchForeground }),
+        await browserDevice(setup.api_url, { sqlite, sha256, watchForeground }),
     );
     backgroundFixes.watch((fixes) => void services.recorder.take(fixes));
     // For the console, and for browser tests to turn the panel's knobs.
@@ -30,4 +33,7 @@ async function main() {
     ));
 }
 
-main().catch((error) => (document.body.textContent = `Is "npm run dev" still running? ${error}`));
+main().catch(
+    (error) =>
+        (document.body.textContent = `Is "npm run dev" running, and is this its only tab? ${error}`),
+);

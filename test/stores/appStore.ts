@@ -4,7 +4,7 @@ import type { Receipt } from '@hachure/core';
 import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
 import { KeyObject, randomInt, sign, X509Certificate } from 'node:crypto';
 
-export const BUNDLE_ID = 'app.hachure.dev';
+const BUNDLE_ID = 'app.hachure.dev';
 
 const ECDSA = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const DER_NULL = new Uint8Array([5, 0]);

@@ -9,7 +9,7 @@ export const CONTROL_RADIUS = 6;
 /** The least that anything tappable measures, for cold hands. */
 export const TARGET = 48;
 export const SQUARE = 50;
-export const READABLE_WIDTH = 680;
+const READABLE_WIDTH = 680;
 
 function buildTheme(name: keyof typeof PALETTES) {
     const colors = PALETTES[name];

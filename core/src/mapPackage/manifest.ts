@@ -5,7 +5,7 @@ export const PACKAGE_FORMAT = 1;
 export const MANIFEST_FILE = 'manifest.json';
 export const MANIFEST_MAX_BYTES = 16_000_000;
 /** A phone holds a part in memory while it checks it. */
-export const PART_MAX_BYTES = 64_000_000;
+const PART_MAX_BYTES = 64_000_000;
 /** Lower case, digits and dots, which both app stores accept. */
 export const PRODUCT_ID_PATTERN = /^[a-z0-9]+(\.[a-z0-9]+)*$/;
 

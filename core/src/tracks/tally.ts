@@ -2,7 +2,7 @@ import { distanceM } from '../geo/position';
 import type { TrackFigures, TrackPoint } from '../records';
 import { type Climb, climbTo, NO_CLIMB } from './ascent';
 
-export const FIX_MAX_ERROR_M = 50;
+const FIX_MAX_ERROR_M = 50;
 const MOVING_ABOVE_M_PER_S = 0.5;
 
 /** A track's sums so far. It is plain data, so it can be stored as JSON and carried on from. */

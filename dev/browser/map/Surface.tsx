@@ -31,7 +31,8 @@ function createCanvas({ initialCamera, still }: SurfaceProps) {
     const shapes = new VectorSource();
     const map = new OlMap({
         controls: [],
-        interactions: still ? [] : defaultInteractions(),
+        // OpenLayers takes any two quick clicks for a double one, however far apart they are.
+        interactions: still ? [] : defaultInteractions({ doubleClickZoom: false }),
         layers: [
             new VectorLayer({
                 source: shapes,

@@ -42,6 +42,9 @@ export const test = base.extend<Fixtures>({
             await phone.open();
             await phone.signIn(user);
             await phone.tap('Back');
+            await phone.page.waitForFunction(
+                'hachure.services.store.getState().sync.lastSyncedAtMs',
+            );
             return user;
         }),
 });

@@ -11,7 +11,7 @@ interface OverlayProps extends PropsWithChildren {
     onClose(): void;
 }
 
-export function SheetHeading({ title, onClose }: OverlayProps) {
+function SheetHeading({ title, onClose }: OverlayProps) {
     const styles = useStyles();
     return (
         <View style={styles.heading}>

@@ -20,7 +20,7 @@ const COUNTRIES = [
     ['FR', 'France'],
 ] as const;
 
-export function PriceOrStanding({ product }: { product: MapProduct }) {
+function PriceOrStanding({ product }: { product: MapProduct }) {
     const standing = useStanding(product.id);
     if (standing === 'forSale')
         return (

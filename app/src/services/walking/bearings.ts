@@ -6,7 +6,7 @@ import type { State } from '../../store/store';
 const COURSE_FROM_M_PER_S = 0.5;
 const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-export const wrapDeg = (deg: number) => ((deg % 360) + 360) % 360;
+const wrapDeg = (deg: number) => ((deg % 360) + 360) % 360;
 
 /** The turn from one bearing to another, the short way: from -180 to 180. */
 export const turnDeg = (fromDeg: number, toDeg: number) => wrapDeg(toDeg - fromDeg + 180) - 180;
