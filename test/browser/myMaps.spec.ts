@@ -73,11 +73,11 @@ test('on mobile data a size warning comes first; then pause, resume, update and 
     await phone.tap('Download');
     await expect(phone.text(/will use up to \d+.MB of mobile data/)).toBeVisible();
     await phone.tap('Download');
-    await phone.tap('Pause');
+    await phone.button('Pause').click({ delay: 500 });
     const row = phone.group('Wasdale');
     await expect(row).toContainText('Paused');
     await phone.set({ connection: 'wifi', linkBytesPerS: 0 });
-    await phone.tap('Resume');
+    await phone.button('Resume').click({ delay: 500 });
     await expect(row).toContainText('Installed');
 
     await backend.desk.post('/editions').send({ product_id: WASDALE }).expect(200);

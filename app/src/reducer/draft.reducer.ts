@@ -5,7 +5,7 @@ import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/tool
 export interface Draft {
     points: RoutePoint[];
     /** The saved route that it will replace, as that stood when editing began. */
-    basedOn: Pick<Route, 'id' | 'name' | 'updated_at' | 'origin'> | null;
+    basedOn: Route | null;
     changed: boolean;
 }
 

@@ -39,7 +39,8 @@ export function createServices(device: Device) {
     const myMaps = new MyMaps(context, shelf);
 
     const library = new Library(context, session);
-    const account = new Account(context, session, library);
+    const recorder = new Recorder(context, library);
+    const account = new Account(context, session, library, recorder);
     const terrain = new Terrain(context);
 
     return {
@@ -54,12 +55,12 @@ export function createServices(device: Device) {
         routeSync: new RouteSync(context, session, library, account),
         drafts: new Drafts(context, library, terrain),
         whereabouts: new Whereabouts(context),
-        recorder: new Recorder(context, library),
+        recorder,
         basicMap: new BasicMap(context, installer, inspector),
         downloadQueue: new DownloadQueue(context, session, shelf),
         sideLoader: new SideLoader(context, shelf, installer, entitlements),
         catalogue: new Catalogue(context),
-        purchases: new Purchases(context, session, entitlements, myMaps),
+        purchases: new Purchases(context, session, account, entitlements, myMaps),
     };
 }
 

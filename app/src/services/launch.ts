@@ -41,6 +41,11 @@ function keepInTouch(services: Services): void {
     watch(store, (state) => selectSignedIn(state) && selectUserId(state), catchUp);
     watch(store, (state) => state.device.connection, catchUp);
     watch(store, (state) => state.device.inForeground, catchUp);
+    watch(
+        store,
+        (state) => state.shop.owned,
+        () => unattended(store, myMaps.retryInterrupted()),
+    );
     catchUp();
 }
 
@@ -56,7 +61,7 @@ async function start(services: Services) {
     await Promise.all([basicMap.load(unsettled), myMaps.load(unsettled)]);
 
     const mapUpkeep = Promise.all([myMaps.recover(unsettled), basicMap.unpack()])
-        .then(() => partRecords.settleLater())
+        .then(() => partRecords.settle())
         .then(() => myMaps.reconcile());
     const upkeep = Promise.all([
         services.whereabouts.start(),

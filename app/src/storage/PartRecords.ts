@@ -17,8 +17,6 @@ const SETTLE_MS = 120_000;
 
 /** Which parts of each map are on the disk. */
 export class PartRecords {
-    private settling = false;
-
     constructor(
         private readonly sql: Sql,
         private readonly clock: Clock,
@@ -64,7 +62,6 @@ export class PartRecords {
             names.join('\n'),
         ];
         await this.sql.run('REPLACE INTO map_parts VALUES (?, ?, ?, ?, ?, ?)', ...values);
-        this.settleLater();
     }
 
     async forget(productId: string, partId: string): Promise<void> {
@@ -82,20 +79,12 @@ export class PartRecords {
         return [...new Set(rows.map((row) => row.product_id))];
     }
 
-    /** Only a running app can vouch that the phone stayed on for long enough after a write. */
-    settleLater(): void {
-        if (this.settling) return;
-        this.settling = true;
-        const writtenByMs = this.clock.nowMs();
-        const settle = async () => {
-            this.settling = false;
-            await this.sql.run(
-                'UPDATE map_parts SET unsettled_since_ms = NULL WHERE unsettled_since_ms <= ?',
-                writtenByMs,
-            );
-            if ((await this.unsettledProducts()).length > 0) this.settleLater();
-        };
+    /** Call once an earlier run's unsettled parts have been read back. It then keeps itself going. */
+    async settle(): Promise<void> {
+        const update =
+            'UPDATE map_parts SET unsettled_since_ms = NULL WHERE unsettled_since_ms <= ?';
         // A failure only means that the next launch checks more than it need have.
-        this.clock.after(SETTLE_MS, () => void settle().catch(() => undefined));
+        await this.sql.run(update, this.clock.nowMs() - SETTLE_MS).catch(() => undefined);
+        this.clock.after(SETTLE_MS / 2, () => void this.settle());
     }
 }

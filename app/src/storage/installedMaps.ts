@@ -15,7 +15,8 @@ export interface InstalledMap {
     source: 'cloud' | 'sideload';
     /** What is drawn. During an update it is still the old edition. */
     sheet: Sheet;
-    /** The size of the edition that is wanted. */
+    /** The edition that is wanted, and its size. */
+    wanted_version: number;
     size_bytes: number;
     queued_at_ms: number;
     paused: boolean;

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
+import type { Services } from '../../services/createServices';
 import { formatCount } from '../../services/format/quantities';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
@@ -11,17 +12,23 @@ import { Icon } from '../Common/Icon';
 import { Column, Page } from '../Common/Page';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
+import { useLibrary } from '../Common/useLibrary';
 import { usePrompts } from '../Prompts/usePrompts';
 import { SyncReport } from '../Sync/SyncReport';
 import { useSync } from '../Sync/useSync';
 import { useStyles } from './style';
+import { useOfferAttach } from './useAccountArrival';
+
+const readKeptApart = ({ account }: Services) => account.guestRecords('local');
 
 function SignedIn({ user }: { user: User }) {
     const styles = useStyles();
     const go = useGo();
-    const { account } = useServices();
+    const { account, store } = useServices();
     const { attempt, confirm } = usePrompts();
     const sync = useSync();
+    const keptApart = useLibrary(readKeptApart) ?? [];
+    const offerAttach = useOfferAttach();
     const expired = useAppSelector((state) => state.account.expired);
 
     async function signOut() {
@@ -30,7 +37,10 @@ function SignedIn({ user }: { user: User }) {
             unsynced > 0
                 ? `${formatCount(unsynced, 'change')} will stay unsynced, on this device only. `
                 : '';
-        const message = `${warning}Your routes, tracks and waypoints are hidden until you sign in again. Installed maps keep working.`;
+        const walk = store.getState().recording.current
+            ? 'Your recording will be stopped and saved. '
+            : '';
+        const message = `${walk}${warning}Your routes, tracks and waypoints are hidden until you sign in again. Installed maps keep working.`;
         if (await confirm({ title: 'Sign out?', message, yes: 'Sign out', danger: unsynced > 0 }))
             await account.signOut();
     }
@@ -67,6 +77,15 @@ function SignedIn({ user }: { user: User }) {
             <Card title="Route Sync">
                 <SyncReport />
                 <Button {...sync} label="Sync now" />
+                {keptApart.length > 0 && (
+                    <Button
+                        look="quiet"
+                        label={`Attach ${keptApart.length} kept on this device`}
+                        onPress={() =>
+                            attempt('They were not attached', () => offerAttach('local'))
+                        }
+                    />
+                )}
             </Card>
             <Button
                 look="warning"

@@ -6,11 +6,32 @@ import { unattended } from '../../services/Context';
 import { formatCount, formatList } from '../../services/format/quantities';
 import { usePrompts } from '../Prompts/usePrompts';
 
+export function useOfferAttach() {
+    const { account } = useServices();
+    const { confirm } = usePrompts();
+    return async (state: 'pending' | 'local') => {
+        const records = await account.guestRecords(state);
+        if (records.length === 0) return;
+        const counts = ['route', 'track', 'waypoint'].flatMap((noun) => {
+            const count = records.filter(({ kind }) => kind === noun).length;
+            return count > 0 ? [formatCount(count, noun)] : [];
+        });
+        const message = `This device has ${formatList(counts)} on no account. What you attach is synced. Otherwise it stays here only.`;
+        const attach = await confirm({
+            title: 'Attach to your account?',
+            message,
+            yes: 'Attach',
+            no: 'Keep apart',
+        });
+        if (attach !== null) await account.decideGuestRecords(state, attach);
+    };
+}
+
 /** Opens sign-in when the server calls for it, and afterwards offers the guest's data and syncs. */
 export function useAccountArrival(): void {
     const go = useGo();
-    const { account, routeSync, store } = useServices();
-    const { confirm } = usePrompts();
+    const { routeSync, store } = useServices();
+    const offerAttach = useOfferAttach();
     const mustSignIn = useAppSelector((state) => state.account.signInWanted);
     const signedIn = useAppSelector(selectSignedIn);
     const wasSignedIn = useRef(signedIn);
@@ -23,21 +44,7 @@ export function useAccountArrival(): void {
 
     // At launch too, in case the app was killed before the question was answered.
     const arrive = useEffectEvent(async (justNow: boolean) => {
-        const records = await account.guestRecords();
-        const counts = ['route', 'track', 'waypoint'].flatMap((noun) => {
-            const count = records.filter(({ kind }) => kind === noun).length;
-            return count > 0 ? [formatCount(count, noun)] : [];
-        });
-        const message = `You saved ${formatList(counts)} before signing in. What you attach is synced. Otherwise it stays on this device only.`;
-        if (records.length > 0)
-            await account.decideGuestRecords(
-                await confirm({
-                    title: 'Attach to your account?',
-                    message,
-                    yes: 'Attach',
-                    no: 'Keep apart',
-                }),
-            );
+        await offerAttach('pending');
         if (justNow) await routeSync.run('unasked');
     });
     useEffect(() => {

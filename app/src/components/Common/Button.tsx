@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren, useRef } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -24,6 +24,19 @@ const TONES = {
     warning: 'danger',
 } as const;
 
+const DOUBLE_TAP_MS = 400;
+
+/** Keeps the second half of a double tap on Resume from landing on the Pause that replaced it. */
+function usePress(label: string, onPress: () => unknown) {
+    const last = useRef({ label, atMs: 0 });
+    return () => {
+        const atMs = performance.now();
+        if (label !== last.current.label && atMs - last.current.atMs < DOUBLE_TAP_MS) return;
+        last.current = { label, atMs };
+        onPress();
+    };
+}
+
 export function Button({
     label,
     icon,
@@ -39,7 +52,7 @@ export function Button({
             aria-label={label}
             aria-busy={busy}
             disabled={disabled}
-            onPress={() => busy || onPress()}
+            onPress={usePress(label, () => busy || onPress())}
             style={[styles.button, styles[look]]}
         >
             {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={20} />}
@@ -89,7 +102,7 @@ export function IconButton({ label, icon, onPress, disabled, tone }: IconAction)
         <Touchable
             aria-label={label}
             disabled={disabled}
-            onPress={() => onPress()}
+            onPress={usePress(label, onPress)}
             style={useStyles().iconButton}
         >
             <Icon name={icon} tone={tone} />

@@ -5,7 +5,7 @@ import { useAppSelector, useServices } from '../../providers/services';
 import { type Target, targetChosen } from '../../reducer/map.reducer';
 import { formatBytes, formatPrice, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
-import { selectUnderWay } from '../../services/maps/mapStatus';
+import { selectUnfinished } from '../../services/maps/mapStatus';
 import { selectOffer } from '../../services/shop/browse';
 import { type Action, IconButton } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
@@ -44,10 +44,10 @@ export function Pill({ icon, title, detail, onPress, close }: PillProps) {
     );
 }
 
-/** Shows that the download queue is at work, or what it is waiting for. */
+/** Shows that the download queue is at work, what it is waiting for, or that it failed. */
 export function DownloadPill() {
     const go = useGo();
-    const [first, ...rest] = useAppSelector(selectUnderWay);
+    const [first, ...rest] = useAppSelector(selectUnfinished);
     const { line, share } = useMapReport(first?.product_id ?? '');
     if (!first) return null;
     return (

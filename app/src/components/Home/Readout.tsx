@@ -19,7 +19,7 @@ function CentreReference() {
     const styles = useStyles();
     const centre = useAppSelector((state) => state.map.camera.centre);
     const settings = useAppSelector((state) => state.settings);
-    const scale = useScene().sheets.findLast((sheet) => covers(sheet, centre))?.scale;
+    const sheet = useScene().sheets.findLast((each) => covers(each, centre));
     const { grid, text } = bestReference(settings, centre);
     const fellBack = grid !== settings.grid;
     return (
@@ -27,7 +27,8 @@ function CentreReference() {
             <Text type="label" tone="muted">
                 {dotted(
                     'Map centre',
-                    scale ? formatScale(scale) : 'Basic map',
+                    sheet?.scale ? formatScale(sheet.scale) : 'Basic map',
+                    sheet?.filling && 'incomplete',
                     fellBack && GRID_NAMES[grid],
                 )}
             </Text>

@@ -2,9 +2,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Pages } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useServices } from '../../providers/services';
 import { shownChanged } from '../../reducer/map.reducer';
 import { formatMoment } from '../../services/format/dates';
+import { formatDuration } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { exportGpx } from '../../services/library/gpxFiles';
 import type { Summary } from '../../storage/records';
@@ -27,20 +28,22 @@ import { SyncBadge } from './SyncBadge';
 function useHistory(item: LineItem): string {
     const units = useUnits();
     if (item.kind === 'route') return `Changed ${formatMoment(item.record.updated_at)}`;
-    const { started_at, distance_m, moving_s, max_speed_ms } = item.record;
-    const speeds =
-        moving_s > 0
-            ? `\n${dotted(`${units.speed(distance_m / moving_s)} when moving`, `${units.speed(max_speed_ms)} at most`)}`
-            : '';
-    return `Started ${formatMoment(started_at)}${speeds}`;
+    const { started_at, ended_at, distance_m, max_speed_ms } = item.record;
+    const tookS = (Date.parse(ended_at ?? started_at) - Date.parse(started_at)) / 1000;
+    const pace = dotted(
+        formatDuration(tookS),
+        `${units.speed(distance_m / tookS)} on average`,
+        `${units.speed(max_speed_ms)} at most`,
+    );
+    return `Started ${formatMoment(started_at)}${tookS > 0 ? `\n${pace}` : ''}`;
 }
 
 function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const { id, name, sketch } = summary;
     const go = useGo();
     const services = useServices();
-    const { account, library, store } = services;
-    const hasAccount = useAppSelector((state) => state.account.user !== null);
+    const { library, store } = services;
+
     const { height } = useFrame();
     const { askName, attempt, confirm, menu } = usePrompts();
     const openEditor = useOpenEditor();
@@ -58,13 +61,8 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
         store.dispatch(shownChanged({ [item.kind]: id }));
         if (sketch) go.map({ bbox: sketch.bbox });
     }
-    const attach: MenuItem = {
-        label: 'Attach to my account',
-        icon: 'cloud-upload-outline',
-        onPress: () => attempt('It could not be attached', () => account.attach(summary.key)),
-    };
+
     const more: MenuItem[] = [
-        ...(hasAccount && summary.user_id === null ? [attach] : []),
         {
             label: 'Rename',
             icon: 'form-textbox',
@@ -110,7 +108,9 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                     </ButtonRow>
                 </Card>
                 <ProfileCard item={item} />
-                {item.kind === 'route' && <CoverageCard points={item.record.points} />}
+                {item.kind === 'route' && item.record.points.length > 1 && (
+                    <CoverageCard points={item.record.points} />
+                )}
             </Column>
         </Page>
     );

@@ -35,9 +35,10 @@ export function usePrompts() {
             </Dialog>
         ));
 
+    /** Gives null if it is dismissed with neither answer. */
     const confirm = ({ title, message, yes, no = 'Cancel', danger }: Question) =>
-        show<boolean>((answer) => (
-            <Dialog title={title} onClose={() => answer(false)}>
+        show<boolean | null>((answer) => (
+            <Dialog title={title} onClose={() => answer(null)}>
                 <Text tone="muted">{message}</Text>
                 <View style={styles.buttons}>
                     <ButtonRow>

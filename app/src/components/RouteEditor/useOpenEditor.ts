@@ -21,14 +21,7 @@ export function useOpenEditor() {
         const unsaved = selectUnsavedDraft(store.getState());
         if (!unsaved || (await confirm(UNFINISHED))) {
             if (from && 'points' in from) {
-                const { id, name, updated_at, origin, points } = from;
-                store.dispatch(
-                    draftOpened({
-                        points,
-                        basedOn: { id, name, updated_at, origin },
-                        changed: false,
-                    }),
-                );
+                store.dispatch(draftOpened({ points: from.points, basedOn: from, changed: false }));
             } else {
                 store.dispatch(draftOpened({ points: [], basedOn: null, changed: false }));
                 if (from) store.dispatch(pointAdded(from));

@@ -78,7 +78,7 @@ function Buying({ product }: { product: MapProduct }) {
     const buyButton = (
         <Button
             label={wait ?? `Buy for ${formatPrice(price)}`}
-            busy={!!wait}
+            busy={!!wait || buy.busy}
             onPress={buy.onPress}
         />
     );
@@ -126,10 +126,12 @@ function Owning({ sheet }: { sheet: Sheet }) {
 /** The next step with a sheet, from its price all the way to Show on map. */
 export function Till({ sheet }: { sheet: Sheet }) {
     const product = useAppSelector((state) => selectProduct(state, sheet.id));
-    const isMine = useAppSelector(({ shop, installs }) => {
-        const map = installs.maps[sheet.id];
-        return sheet.id in shop.owned || (map !== undefined && map.problem !== 'not_owned');
-    });
+    // Another account's map on this device can still be bought by this one.
+    const isMine = useAppSelector(
+        (state) =>
+            sheet.id in state.shop.owned ||
+            (!state.account.user && sheet.id in state.installs.maps),
+    );
     return (
         <View role="group" aria-label="Get this map" style={useStyles().stack}>
             {product && !isMine ? <Buying product={product} /> : <Owning sheet={sheet} />}

@@ -3,11 +3,14 @@ import { ApiError } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { targetChosen } from '../../reducer/map.reducer';
 import { noticed } from '../../reducer/notice.reducer';
+import { Document } from '../../storage/Document';
 import { findSummaries } from '../../storage/records';
 import { countUnsynced, dropRival, takeFromOutbox, UNSYNCED } from '../../storage/syncTables';
 import type { Context } from '../Context';
 import { Refusal } from '../explain';
 import type { Library } from '../library/Library';
+import type { Recorder } from '../walking/Recorder';
+import { suggestTrackName } from '../walking/trackName';
 import type { Session } from './Session';
 
 /** Whose the records on this device are, as people sign in, sign out and leave for good. */
@@ -16,6 +19,7 @@ export class Account {
         private readonly context: Context,
         private readonly session: Session,
         private readonly library: Library,
+        private readonly recorder: Recorder,
     ) {}
 
     async enter(grant: SessionGrant): Promise<void> {
@@ -27,40 +31,36 @@ export class Account {
                 'This account is being deleted. Its address can be used again within 30 days.',
             );
         }
-        // The same address with a new id: the old account was purged before this device heard.
-        if (before?.email === grant.user.email && before.id !== grant.user.id)
-            await this.release(before.id);
         if (before && before.id !== grant.user.id) await this.signOut();
+        // The same address with a new id: the old account was purged before this device heard.
+        const knownId = new Document<string>(this.context.database, `user_id/${grant.user.email}`);
+        const oldId = await knownId.read();
+        if (oldId && oldId !== grant.user.id) await this.release(oldId);
+        await knownId.write(grant.user.id);
         await this.session.begin(grant);
     }
 
+    /** A walk in progress is saved first, or it would go to whoever signs in next. */
     async signOut(): Promise<void> {
+        const walk = this.context.store.getState().recording.current;
+        if (walk)
+            await (walk.segment > 0
+                ? this.recorder.save(suggestTrackName(walk.started_at_ms))
+                : this.recorder.discard());
         await this.session.end();
         // It may name one of the account's waypoints.
         this.context.store.dispatch(targetChosen(null));
     }
 
-    /** What was saved as a guest, and has yet to be attached to an account or kept off it. */
-    guestRecords() {
-        return findSummaries(this.context.database, UNSYNCED, null, 'pending');
+    /** What is on no account: `pending` until the user is asked, `local` once kept apart. */
+    guestRecords(state: 'pending' | 'local') {
+        return findSummaries(this.context.database, UNSYNCED, null, state);
     }
 
-    async decideGuestRecords(attach: boolean): Promise<void> {
+    async decideGuestRecords(state: 'pending' | 'local', attach: boolean): Promise<void> {
         const standing = attach ? [this.session.userId, 'pending'] : [null, 'local'];
-        await this.library.change((sql) =>
-            sql.run(
-                `UPDATE records SET user_id = ?, sync_state = ? WHERE ${UNSYNCED}`,
-                ...standing,
-                null,
-                'pending',
-            ),
-        );
-    }
-
-    /** Moves one record that was kept off the account on to it. */
-    async attach(key: number): Promise<void> {
-        const update = `UPDATE records SET user_id = ?, sync_state = 'pending' WHERE key = ? AND user_id IS NULL`;
-        await this.library.change((sql) => sql.run(update, this.session.userId, key));
+        const update = `UPDATE records SET user_id = ?, sync_state = ? WHERE ${UNSYNCED}`;
+        await this.library.change((sql) => sql.run(update, ...standing, null, state));
     }
 
     async unsyncedCount(): Promise<number> {

@@ -2,9 +2,10 @@ import type { SessionGrant, User } from '@hachure/core';
 import { ApiError, isRefusal } from '../../ports/Api';
 import { sessionChanged, signInWanted } from '../../reducer/account.reducer';
 import { noticed } from '../../reducer/notice.reducer';
+import { Document } from '../../storage/Document';
 import type { Context } from '../Context';
 
-const SECRET_KEY = 'session';
+const secretKey = ({ id }: User) => `token.${id}`;
 
 /** The token is null once the server has refused it. */
 type Kept = { user: User; token: string | null } | null;
@@ -16,8 +17,11 @@ export type Prompted = 'asked' | 'unasked';
 export class Session {
     private kept: Kept = null;
     private loading?: Promise<void>;
+    private readonly savedUser: Document<User>;
 
-    constructor(private readonly context: Context) {}
+    constructor(private readonly context: Context) {
+        this.savedUser = new Document(context.database, 'user');
+    }
 
     get userId(): string | null {
         return this.kept?.user.id ?? null;
@@ -25,24 +29,32 @@ export class Session {
 
     /** Safe to call again: a background launch and the screen may both need it first. */
     load(): Promise<void> {
-        return (this.loading ??= this.read());
+        return (this.loading ??= this.read().catch((error) => {
+            this.loading = undefined;
+            throw error;
+        }));
     }
 
     private async read(): Promise<void> {
-        // The keychain can be locked or broken. The map must open regardless.
-        const secret = await this.context.device.secrets.getItem(SECRET_KEY).catch(() => null);
-        this.show(secret ? (JSON.parse(secret) as Kept) : null);
+        const user = await this.savedUser.read();
+        // The keychain can be locked or broken. The user's maps and walks must open regardless.
+        const token =
+            user && (await this.context.device.secrets.getItem(secretKey(user)).catch(() => null));
+        this.show(user && { user, token });
     }
 
     async begin(grant: SessionGrant): Promise<void> {
-        await this.context.device.secrets.setItem(SECRET_KEY, JSON.stringify(grant));
+        await this.context.device.secrets.setItem(secretKey(grant.user), grant.token);
+        await this.savedUser.write(grant.user);
         this.show(grant);
     }
 
     async end(): Promise<void> {
         const { api, secrets } = this.context.device;
-        const token = this.kept?.token;
-        await secrets.removeItem(SECRET_KEY);
+        if (!this.kept) return;
+        const { user, token } = this.kept;
+        await secrets.removeItem(secretKey(user));
+        await this.savedUser.write(null);
         this.show(null);
         // Signing out must work offline; the token is then simply never used again.
         if (token) api.signOut(token).catch(() => undefined);
@@ -70,7 +82,7 @@ export class Session {
         this.show({ user: this.kept.user, token: null });
         if (prompted === 'unasked')
             store.dispatch(noticed('Please sign in again. Your maps and walks are still here.'));
-        await device.secrets.setItem(SECRET_KEY, JSON.stringify(this.kept));
+        await device.secrets.removeItem(secretKey(this.kept.user));
     }
 
     private show(kept: Kept): void {

@@ -14,6 +14,7 @@ const TIMEOUT_MS = 20_000;
 /** For answers that can run to megabytes, on a hillside's signal. */
 const LONG_TIMEOUT_MS = 180_000;
 const NOT_MODIFIED = 304;
+const TOO_LARGE = 413;
 const NO_CONTENT = [202, 204, NOT_MODIFIED];
 
 export function bearer(token: string) {
@@ -29,6 +30,9 @@ export function httpApi(http: AxiosInstance): Api {
         // A campsite's Wi-Fi answers everything with its own log-in page, and a status of 200.
         if (NO_CONTENT.includes(status) || (status < 300 && typeof data === 'object'))
             return response;
+        // A proxy may say this before our server has seen the request.
+        if (status === TOO_LARGE)
+            throw new ApiError('too_large', 'It is too large for the server.');
         const refusal = data as Partial<ErrorBody> | null;
         throw refusal?.code
             ? new ApiError(refusal.code, refusal.message, refusal.fields)

@@ -1,4 +1,4 @@
-import { type Bbox, type RecordKind, type SyncItem } from '@hachure/core';
+import { type Bbox, type RecordKind, type Route, type SyncItem } from '@hachure/core';
 import { libraryChanged } from '../../reducer/library.reducer';
 import type { Sql } from '../../storage/Database';
 import {
@@ -71,24 +71,32 @@ export class Library {
         });
     }
 
-    /** Saves an edit that began from the copy of `basedOn.updated_at`. */
+    /** Saves an edit that began from `basedOn`, never over one that a sync has brought since. */
     replace(
-        basedOn: Pick<Summary, 'id' | 'updated_at'>,
+        basedOn: Route,
         item: NewItem,
         alongside?: (sql: Sql) => Promise<void>,
-    ): Promise<void> {
+    ): Promise<string> {
         return this.change(async (sql) => {
-            const now = await this.byId(sql, basedOn.id);
-            if (now?.sync_state === 'synced' && now.updated_at !== basedOn.updated_at) {
-                // A sync brought another device's edit while this one was being made.
+            let { id } = basedOn;
+            const now = await this.byId(sql, id);
+            const saved = now && (await readItem(sql, now));
+            const redrawn =
+                saved?.kind === 'route' &&
+                JSON.stringify(saved.record.points) !== JSON.stringify(basedOn.points);
+            if (saved && now.sync_state === 'synced' && (redrawn || now.name !== basedOn.name)) {
                 await keepRival(sql, now, {
-                    ...(await readItem(sql, now)),
+                    ...saved,
                     version: now.server_version!,
                     write_id: null,
                 });
+            } else if (redrawn) {
+                // A third version cannot join the dispute, so it becomes a route of its own.
+                id = this.context.device.newId();
             }
-            await this.write(sql, basedOn.id, item);
+            await this.write(sql, id, item);
             await alongside?.(sql);
+            return id;
         });
     }
 

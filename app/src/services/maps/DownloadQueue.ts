@@ -73,7 +73,11 @@ export class DownloadQueue {
         } else if (outcome === 'stopped') {
             await this.shelf.change(id, { state: 'queued' });
         } else {
-            await this.shelf.change(id, { state: stoppedState(map), problem: outcome });
+            this.context.store.dispatch(noticed(`${map.sheet.name} did not finish downloading.`));
+            await this.shelf.change(id, {
+                state: stoppedState(this.shelf.get(id)!),
+                problem: outcome,
+            });
         }
     }
 
@@ -87,7 +91,7 @@ export class DownloadQueue {
         await this.shelf.change(id, { state: 'downloading' });
         await this.shelf.inspect(id, 'glance');
 
-        for (let fruitless = 0; !signal.aborted; fruitless++) {
+        for (let tries = 0, fruitless = 0; !signal.aborted; tries++, fruitless++) {
             if (!(await hasRoomFor(this.context, this.shelf.get(id)!))) return 'no_space';
             const justAsked =
                 !map.damaged && device.clock.nowMs() - map.queued_at_ms < ASKED_WITHIN_MS;
@@ -96,11 +100,11 @@ export class DownloadQueue {
                 const manifest = await this.session.call(prompted, (token) =>
                     device.api.manifest(token, id, signal),
                 );
-                await this.shelf.install(
-                    cloudSource(device, this.session, manifest),
+                await this.shelf.install(cloudSource(device, this.session, manifest), {
                     signal,
-                    () => (fruitless = 0),
-                );
+                    oneAtATime: tries > 0,
+                    onPartInstalled: () => void (fruitless = 0),
+                });
                 return 'done';
             } catch (error) {
                 if (signal.aborted) break;

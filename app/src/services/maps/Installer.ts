@@ -20,8 +20,10 @@ export interface PartSource {
     readPart(part: Part, request: PartRequest): Promise<PackageFile[]>;
 }
 
-export interface InstallWatcher {
+export interface InstallOptions {
     signal?: AbortSignal;
+    /** For a link that keeps dropping, where parts that share it would all die half done. */
+    oneAtATime?: boolean;
     /** Counts only the parts that this run has to get. */
     onProgress?(doneBytes: number, neededBytes: number): void;
     onPartInstalled?(part: Part): Promise<void> | void;
@@ -46,10 +48,10 @@ export class Installer {
         return manifest.parts.filter((part) => held.get(part.id) !== part.sha256);
     }
 
-    async install(source: PartSource, watcher: InstallWatcher): Promise<void> {
+    async install(source: PartSource, options: InstallOptions): Promise<void> {
         const { device, store } = this.context;
         const { manifest } = source;
-        const { signal = new AbortController().signal } = watcher;
+        const { signal = new AbortController().signal } = options;
         const before = new Map(
             (await this.records.of(manifest.id)).map((record) => [record.id, record]),
         );
@@ -68,14 +70,14 @@ export class Installer {
             const onProgress = (receivedBytes: number) => {
                 doneBytes += receivedBytes - countedBytes;
                 countedBytes = receivedBytes;
-                watcher.onProgress?.(doneBytes, neededBytes);
+                options.onProgress?.(doneBytes, neededBytes);
             };
             const contents = await source.readPart(part, { scratchFolder, signal, onProgress });
             await breathe();
             await verifyPart(part, contents, device.sha256);
             await this.place(manifest.id, part, contents, scratchFolder, before.get(part.id));
             onProgress(part.length_bytes);
-            await watcher.onPartInstalled?.(part);
+            await options.onPartInstalled?.(part);
         };
         // After a failure no part is begun, but those in flight finish: their bytes are paid for.
         const work = async () => {
@@ -93,7 +95,7 @@ export class Installer {
                 await device.files.remove(scratchFolder).catch((error) => failures.push(error));
             }
         };
-        await Promise.all(needed.slice(0, PARTS_IN_FLIGHT).map(work));
+        await Promise.all(needed.slice(0, options.oneAtATime ? 1 : PARTS_IN_FLIGHT).map(work));
         if (signal.aborted) throw new Stopped();
         if (failures.length > 0) throw failures[0];
 

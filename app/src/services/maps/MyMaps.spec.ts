@@ -102,6 +102,31 @@ describe('downloading', () => {
         expect(ranges).toHaveLength(sheet.manifest.parts.length - 3);
     });
 
+    test('on a link that drops whenever parts share it, they come one at a time', async () => {
+        const { download: real } = phone.files;
+        let sharing = 0;
+        phone.files.download = async (request) => {
+            sharing++;
+            await new Promise((resume) => setTimeout(resume, 30));
+            const crowded = sharing > 1;
+            setTimeout(() => sharing--, 10);
+            return crowded ? Promise.reject(new Error('Dropped')) : real(request);
+        };
+        await install();
+        expect(filesOn(phone)).toEqual(filesOf(sheet));
+    });
+
+    test('a map that failed under another account carries on when its owner returns', async () => {
+        phone.connect('offline');
+        await download();
+        await phone.signUp();
+        phone.connect('wifi');
+        await reaches(phone, id, 'failed');
+        await phone.app.session.begin(await phone.api.signIn(credentials));
+        await reaches(phone, id, 'installed');
+        expect(held().problem).toBeNull();
+    });
+
     test('an expired session opens sign-in after a tap, and the download follows it', async () => {
         phone.proxy.faultFor = ({ url }) => (url.includes(id) ? 401 : undefined);
         await download();
@@ -162,6 +187,16 @@ describe('space', () => {
         expect(refusal.message.replace(/\s/g, ' ')).toBe(
             '900 MB for this map + 300 MB already queued + 200 MB to spare = 1.4 GB, and 1.3 GB is free. Clear 100 MB and try again.',
         );
+        expect([held(), filesOn(phone)]).toEqual([undefined, {}]);
+    });
+
+    test('a map can be deleted from a disk too full for the database', async () => {
+        await install();
+        const { remove } = phone.files;
+        phone.files.remove = (path) =>
+            remove(path).then(() => phone.app.database.run('PRAGMA query_only = OFF'));
+        await phone.app.database.run('PRAGMA query_only = ON');
+        await phone.app.myMaps.delete(id);
         expect([held(), filesOn(phone)]).toEqual([undefined, {}]);
     });
 

@@ -50,7 +50,7 @@ export class MyMaps {
         ]);
         for (const id of ids) {
             const map = this.shelf.get(id);
-            if (basic.includes(id) || (map && isUnderWay(map))) continue;
+            if (basic.includes(id) || map?.state === 'downloading') continue;
             await this.shelf.whenFree(id, async () => {
                 if (this.shelf.get(id)) await this.mendIfDamaged(id, 'glance');
                 else await device.files.remove(mapFolder(id));
@@ -65,12 +65,12 @@ export class MyMaps {
         await Promise.all(waiting.map((sheet) => this.queue(sheet, mobileDataAgreed)));
     }
 
-    /** Gives downloads that the connection or the server defeated another go. */
+    /** Gives another go to downloads whose obstacle may have gone. */
     async retryInterrupted(): Promise<void> {
-        for (const { product_id, problem } of Object.values(
-            this.context.store.getState().installs.maps,
-        )) {
-            if (problem !== 'connection' && problem !== 'server') continue;
+        const { installs, shop } = this.context.store.getState();
+        for (const { product_id, problem } of Object.values(installs.maps)) {
+            const nowOwned = problem === 'not_owned' && product_id in shop.owned;
+            if (problem !== 'connection' && problem !== 'server' && !nowOwned) continue;
             await this.shelf.change(product_id, { state: 'queued', problem: null });
         }
     }
@@ -106,8 +106,7 @@ export class MyMaps {
         await this.shelf.inspect(id, inspection);
         const map = this.shelf.get(id);
         if (!map?.damaged) return false;
-        if (isUnderWay(map)) return true;
-        await this.queue(map.sheet, false);
+        if (!isUnderWay(map)) await this.queue(map.sheet, false);
         this.context.store.dispatch(
             noticed(
                 `Part of ${map.sheet.name} is missing or damaged. It will be downloaded again.`,

@@ -16,7 +16,7 @@ import type { PartRecords } from '../../storage/PartRecords';
 import type { Context } from '../Context';
 import { mapFolder } from './folders';
 import type { Inspection, Inspector } from './Inspector';
-import type { Installer, PartSource } from './Installer';
+import type { Installer, InstallOptions, PartSource } from './Installer';
 import { mountOf } from './mountOf';
 import { progressMeter } from './progressMeter';
 import { measureFreeBytes } from './space';
@@ -74,6 +74,7 @@ export class Shelf {
         await this.save({
             ...(this.get(sheet.id) ?? fresh),
             ...how,
+            wanted_version: sheet.version,
             size_bytes: sheet.size_bytes,
             queued_at_ms: this.context.device.clock.nowMs(),
             paused: false,
@@ -95,8 +96,7 @@ export class Shelf {
 
     async install(
         source: PartSource & { manifest: SheetManifest },
-        signal: AbortSignal,
-        onPart?: () => void,
+        options: InstallOptions,
     ): Promise<void> {
         const { store, device } = this.context;
         const sheet = sheetOf(source.manifest);
@@ -107,16 +107,16 @@ export class Shelf {
         );
         let drawnAtMs = -Infinity;
 
-        await this.change(id, isFirst ? { size_bytes, sheet } : { size_bytes });
+        await this.change(id, { wanted_version: version, size_bytes, ...(isFirst && { sheet }) });
         await this.installer.install(source, {
-            signal,
+            ...options,
             onProgress(doneBytes, neededBytes) {
                 // A resumed download carries on from where it was. An update counts what changed.
                 if (isFirst) meter(size_bytes - neededBytes + doneBytes, size_bytes);
                 else meter(doneBytes, neededBytes);
             },
-            onPartInstalled: async () => {
-                onPart?.();
+            onPartInstalled: async (part) => {
+                await options.onPartInstalled?.(part);
                 await this.change(id, { bytes_done: await this.records.heldBytes(id) });
                 if (!isFirst || device.clock.nowMs() - drawnAtMs < REDRAW_EVERY_MS) return;
                 drawnAtMs = device.clock.nowMs();
@@ -156,7 +156,9 @@ export class Shelf {
     /** The records go first: a folder that nothing records is swept away at the next launch. */
     async erase(id: string): Promise<void> {
         const { database, device, store } = this.context;
-        await database.transaction((sql) => deleteInstalledMap(sql, id));
+        const unrecord = () => database.transaction((sql) => deleteInstalledMap(sql, id));
+        // Unless the disk is too full even for that, when the files have to make the room.
+        await unrecord().catch(() => device.files.remove(mapFolder(id)).then(unrecord));
         store.dispatch(mapRemoved(id));
         await device.files.remove(mapFolder(id));
         await measureFreeBytes(this.context);

@@ -77,7 +77,7 @@ export class SideLoader {
         });
         try {
             if (before) await this.vet(source, signal);
-            await this.shelf.install(source, signal);
+            await this.shelf.install(source, { signal });
         } catch (error) {
             const { bytes_done, damaged } = this.shelf.get(id)!;
             if (before)

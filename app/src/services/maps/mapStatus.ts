@@ -25,7 +25,8 @@ export function isUnderWay({ state }: InstalledMap): boolean {
 
 /** Where a download that ends unfinished leaves a map. An old edition is still a complete one. */
 export function stoppedState(map: InstalledMap): InstalledMap['state'] {
-    return map.version > 0 && !map.damaged ? 'outdated' : 'failed';
+    if (map.version === 0 || map.damaged) return 'failed';
+    return map.wanted_version > map.version ? 'outdated' : 'installed';
 }
 
 export const selectConditions = createSelector(
@@ -82,3 +83,12 @@ export const selectUnderWay = createSelector([(state: State) => state.installs.m
         .filter(isUnderWay)
         .sort((a, b) => place(a) - place(b) || a.queued_at_ms - b.queued_at_ms);
 });
+
+/** The queue, and then whatever has failed: all that a walker should not yet count on. */
+export const selectUnfinished = createSelector(
+    [selectUnderWay, (state: State) => state.installs.maps],
+    (underWay, maps) => [
+        ...underWay,
+        ...Object.values(maps).filter((map) => map.state === 'failed'),
+    ],
+);

@@ -40,7 +40,7 @@ export class Drafts {
         } as const;
         const forget = (sql: Sql) => this.saved(sql).write(null);
         const [id] = basedOn
-            ? await this.library.replace(basedOn, item, forget).then(() => [basedOn.id])
+            ? [await this.library.replace(basedOn, item, forget)]
             : await this.library.add([item], forget);
         store.dispatch(shownChanged({ route: id }));
         store.dispatch(draftOpened(null));
@@ -54,7 +54,13 @@ export class Drafts {
         this.stopKeeping = watch(store, selectUnsavedDraft, (unsaved) =>
             unattended(store, saved.write(unsaved)),
         );
-        const draft = await saved.read();
+        const draft = await database.transaction(async (sql) => {
+            // A guest who signs in part of the way through a route takes it along.
+            const [own, guests] = [this.saved(sql), new Document<Draft>(sql, 'draft/null')];
+            const carried = (await own.read()) === null && (await guests.read());
+            if (carried) await guests.write(null).then(() => own.write(carried));
+            return own.read();
+        });
         if (!store.getState().draft.current) store.dispatch(draftOpened(draft));
     }
 

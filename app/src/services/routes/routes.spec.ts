@@ -130,3 +130,13 @@ test('coverage finds a gap in the middle of a leg, and offers an owned sheet bef
         { name: 'Traverse', coveredM: totalM(gaps), missingM: totalM(gaps) },
     ]);
 });
+
+test("a guest's draft follows them when they sign in, and is hidden when they sign out", async () => {
+    draw([at(1)], edits.pointAdded(at(2)));
+    await phone.signUp();
+    await phone.until(() => phone.state.draft.current);
+    expect(drawn()).toEqual([1, 2]);
+    await phone.app.account.signOut();
+    await phone.restart();
+    expect(phone.state.draft.current).toBeNull();
+});

@@ -25,16 +25,19 @@ export class Entitlements {
         if (saved && changes === this.changes) store.dispatch(ownedLoaded(saved));
     }
 
-    async refresh(prompted: Prompted): Promise<void> {
+    /** Gives the server's list. Unasked, it gives none in place of a refusal. */
+    async refresh(prompted: Prompted): Promise<MapProduct[]> {
         const { store, device } = this.context;
-        if (prompted === 'unasked' && !selectSignedIn(store.getState())) return;
+        if (prompted === 'unasked' && !selectSignedIn(store.getState())) return [];
         const changes = this.changes;
         try {
             const entitlements = await this.session.call(prompted, device.api.entitlements);
-            if (changes === this.changes)
-                await this.keep(entitlements.map(({ product }) => product));
+            const products = entitlements.map(({ product }) => product);
+            if (changes === this.changes) await this.keep(products);
+            return products;
         } catch (error) {
             if (prompted === 'asked' || !(error instanceof ApiError)) throw error;
+            return [];
         }
     }
 

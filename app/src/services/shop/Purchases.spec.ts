@@ -67,7 +67,7 @@ test('a map that the store says is already owned is granted with no second charg
 
 test('killed at any step after paying, the app comes back owning the map, unasked', async () => {
     let paidRuns = 0;
-    for (let calls = 1; calls <= 9; calls++) {
+    for (let calls = 1; calls <= 13; calls++) {
         ({ id } = await world.publish({ max_zoom: 10 }));
         phone.life.callsLeft = calls;
         void phone.app.purchases.buy(id);
@@ -86,7 +86,7 @@ test('killed at any step after paying, the app comes back owning the map, unaske
 test.each(['drop', 503, 'portal'])(
     'a receipt is kept through a "%s" answer, even if the store goes too',
     async (fault) => {
-        phone.proxy.faultFor = () => fault;
+        phone.proxy.faultFor = ({ method }) => (method === 'POST' ? fault : undefined);
         await phone.app.purchases.buy(id);
         expect(purchase()).toEqual({ step: 'paid_unconfirmed' });
         store.isReachable = () => false;
@@ -125,4 +125,18 @@ test('the catalogue opens offline from its saved copy', async () => {
     await phone.restart();
     await phone.until(() => phone.state.shop.catalogueStatus === 'stale');
     expect(phone.state.shop.catalogue.map((product) => product.id)).toContain(id);
+});
+
+test('nothing is charged for a map bought elsewhere, with the server away, or on a closed account', async () => {
+    await world.backend.grant(credentials.email, id);
+    await phone.app.purchases.buy(id);
+    await reaches(phone, id, 'installed');
+
+    ({ id } = await world.publish());
+    phone.proxy.faultFor = () => 'drop';
+    await expect(phone.app.purchases.buy(id)).rejects.toMatchObject({ code: 'unreachable' });
+    phone.proxy.faultFor = () => undefined;
+    await phone.api.requestDeletion((await phone.api.signIn(credentials)).token);
+    await expect(phone.app.purchases.buy(id)).rejects.toMatchObject({ code: 'signed_out' });
+    expect(store.decide).not.toHaveBeenCalled();
 });

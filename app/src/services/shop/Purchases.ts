@@ -5,6 +5,7 @@ import { selectSignedIn, signInWanted } from '../../reducer/account.reducer';
 import { noticed } from '../../reducer/notice.reducer';
 import { type Purchase, purchaseMoved } from '../../reducer/shop.reducer';
 import { type Intent, PurchaseIntents } from '../../storage/PurchaseIntents';
+import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
 import { type Context, unattended } from '../Context';
 import { Refusal } from '../explain';
@@ -30,6 +31,7 @@ export class Purchases {
     constructor(
         private readonly context: Context,
         private readonly session: Session,
+        private readonly account: Account,
         private readonly entitlements: Entitlements,
         private readonly myMaps: MyMaps,
     ) {
@@ -46,6 +48,7 @@ export class Purchases {
             );
             if (earlier?.receipt) return this.complete(earlier, earlier.receipt, 'asked');
 
+            if (!(await this.mayCharge(intent))) return;
             await this.intents.save(earlier ?? intent);
             this.show(intent, { step: 'paying' });
             // A store that fails part of the way through may have charged, so the intent stays open.
@@ -104,11 +107,25 @@ export class Purchases {
         return { addedCount: added.length, problems: [...problems] };
     }
 
-    private async complete(intent: Intent, receipt: Receipt, prompted: Prompted): Promise<void> {
-        const product = await this.redeem(intent, receipt, prompted);
-        if (product instanceof ApiError || intent.user_id !== this.session.userId) return;
+    /** Another device may have bought the map, or closed the account, since this one last heard. */
+    private async mayCharge(intent: Intent): Promise<boolean> {
+        await this.account.refresh();
+        const owned = (await this.entitlements.refresh('asked')).find(
+            ({ id }) => id === intent.product_id,
+        );
+        if (owned) await this.fetch(owned);
+        return !owned;
+    }
+
+    private async fetch(product: MapProduct): Promise<void> {
         if (!this.context.store.getState().installs.maps[product.id])
             await this.myMaps.download([product]);
+    }
+
+    private async complete(intent: Intent, receipt: Receipt, prompted: Prompted): Promise<void> {
+        const product = await this.redeem(intent, receipt, prompted);
+        if (!(product instanceof ApiError) && intent.user_id === this.session.userId)
+            await this.fetch(product);
     }
 
     /** A receipt is dropped only on a grant, or on a refusal that no later try could change. */
@@ -118,7 +135,8 @@ export class Purchases {
         prompted: Prompted,
     ): Promise<MapProduct | ApiError> {
         const { device, store } = this.context;
-        await this.intents.save({ ...intent, receipt });
+        // On a full disk the open intent and the store's own records still lead back to it.
+        await this.intents.save({ ...intent, receipt }).catch(() => undefined);
         if (intent.user_id !== this.session.userId)
             return new ApiError('signed_out', 'Sign in to carry on.');
         if (prompted === 'asked') this.show(intent, { step: 'confirming' });

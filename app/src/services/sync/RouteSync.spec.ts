@@ -27,6 +27,7 @@ beforeEach(async () => {
     credentials = await phone.signUp();
     await phone.app.library.add([newRoute('Corridor'), newTrack('Gable', 5), newWaypoint('Cairn')]);
 });
+afterEach(jest.restoreAllMocks);
 const all = (state) => ['Cairn', 'Corridor', 'Gable'].map((name) => `${name} ${state}`);
 
 test('a new device gets everything, points and all, and a second sync moves nothing', async () => {
@@ -77,7 +78,6 @@ test('a record that the server refuses, even by refusing its whole batch, holds 
             : push(token, writes),
     );
     await sync();
-    jest.restoreAllMocks();
     expect([await visible(), phone.state.sync.counts.refused]).toEqual([
         [' pending', ...all('synced'), 'Huge pending'],
         2,
@@ -86,7 +86,8 @@ test('a record that the server refuses, even by refusing its whole batch, holds 
 
 test("saving from the editor does not overwrite another device's edit that arrived meanwhile", async () => {
     await sync();
-    const [opened] = await phone.app.library.newest('route');
+    const [{ id }] = await phone.app.library.newest('route');
+    const opened = (await phone.app.library.open(id)).item.record;
     const other = await secondDevice();
     await other.app.library.rename(opened.id, 'Theirs');
     await sync(other).then(() => sync());
@@ -119,7 +120,7 @@ test.each([
     await phone.app.library.add([newRoute('Wander')]);
     expect(await visible()).toEqual(['Wander pending']);
     await phone.app.account.enter(await api.signIn(credentials));
-    await phone.app.account.decideGuestRecords(attach);
+    await phone.app.account.decideGuestRecords('pending', attach);
     await sync();
     expect([(await visible()).at(-1), (await visible(await secondDevice())).length]).toEqual([
         `Wander ${state}`,
@@ -143,4 +144,31 @@ test('after a deletion request the records stay on every device, and no later ac
         all('local'),
         [],
     ]);
+});
+
+test('a long track that cannot get through holds up neither the rest nor the pull', async () => {
+    const other = await secondDevice();
+    await other.app.library.add([newRoute('Tomorrow')]).then(() => sync(other));
+    await phone.app.library.add([newTrack('Huge', 8000), newWaypoint('Later')]);
+    const { push } = api;
+    jest.spyOn(api, 'push').mockImplementation((token, writes) =>
+        JSON.stringify(writes).length > 500_000
+            ? Promise.reject(new ApiError('unreachable'))
+            : push(token, writes),
+    );
+    await sync();
+    expect(await visible()).toEqual([
+        ...all('synced'),
+        'Huge pending',
+        'Later synced',
+        'Tomorrow synced',
+    ]);
+});
+
+test('records of an account that was purged unheard come back when its address signs up again', async () => {
+    const grant = await api.signIn(credentials);
+    await phone.app.account.enter(grant);
+    await phone.app.account.signOut();
+    await phone.app.account.enter({ ...grant, user: { ...grant.user, id: 'another' } });
+    expect(await visible()).toEqual(all('local'));
 });

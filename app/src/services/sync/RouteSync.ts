@@ -20,7 +20,7 @@ import { explain } from '../explain';
 import type { Library } from '../library/Library';
 import { takeAnswer, takeCopy } from './merge';
 
-/** Small enough to get through on a weak signal. A larger record travels last in its batch. */
+/** Small enough to get through on a weak signal. Long tracks go last, and alone. */
 const BATCH_CHARS = 500_000;
 
 interface Run {
@@ -74,7 +74,9 @@ export class RouteSync {
         try {
             // A server that cannot take changes can still give them.
             await this.push(run).catch((error) =>
-                isRefusal(error, 'storage_full') ? (failure = error) : Promise.reject(error),
+                isRefusal(error, 'storage_full', 'server_error', 'unreachable')
+                    ? (failure = error)
+                    : Promise.reject(error),
             );
             store.dispatch(syncChanged({ phase: 'pulling' }));
             await this.pull(run, failure === null);
@@ -107,7 +109,7 @@ export class RouteSync {
         let sizeChars = 0;
         for (const summary of await findSummaries(
             sql,
-            `${UNSYNCED} AND refusal IS NULL LIMIT ?`,
+            `${UNSYNCED} AND refusal IS NULL ORDER BY moving_s LIMIT ?`,
             userId,
             'pending',
             PUSH_MAX_WRITES,
@@ -119,8 +121,9 @@ export class RouteSync {
             const next =
                 (await readOutbox(sql, summary)) ??
                 (await putInOutbox(sql, summary, { ...(await readItem(sql, summary)), ...stamp }));
+            sizeChars += next.sizeChars;
+            if (batch.length > 0 && sizeChars > BATCH_CHARS) break;
             batch.push(next);
-            if ((sizeChars += next.sizeChars) > BATCH_CHARS) break;
         }
         return batch;
     }

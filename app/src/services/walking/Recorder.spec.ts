@@ -128,3 +128,21 @@ test('fixes that the disk refuses are held, and stored once it can', async () =>
     await phone.app.database.run('PRAGMA query_only = OFF');
     expect(lengths(await saved())).toEqual([5]);
 });
+
+test('a clock that is put back, or that runs ahead of the GPS, costs one fix and no more', async () => {
+    for (let fix = 0; fix < 5; fix++) await walk(1, { t: phone.clock.nowMs() - 600_000 });
+    phone.clock.offsetMs -= 3600_000;
+    await walk(10);
+    expect(lengths(await saved())).toEqual([4, 9]);
+});
+
+test('signing out saves the walk to the account that was walking it', async () => {
+    await phone.signUp();
+    const { userId } = phone.app.session;
+    await walk(5);
+    await phone.app.account.signOut();
+    expect([phone.state.recording.current, phone.query('SELECT user_id FROM records')]).toEqual([
+        null,
+        [{ user_id: userId }],
+    ]);
+});

@@ -23,7 +23,8 @@ const cappedDocument = (sql: Sql) => new Document<string>(sql, 'capped_track');
 export class Recorder {
     private lastTurn: Promise<unknown> = Promise.resolve();
     private loaded = false;
-    private gapMs = RESTART_GAP_MS;
+    private hasStored = false;
+    private lastHeard?: Fix;
     private unwritten: Fix[] = [];
 
     constructor(
@@ -49,7 +50,7 @@ export class Recorder {
     pause(): Promise<void> {
         return this.inTurn(async (current, nowMs) => {
             if (current?.state !== 'recording') return;
-            const elapsed_ms = current.elapsed_ms + nowMs - current.changed_at_ms;
+            const elapsed_ms = current.elapsed_ms + Math.max(0, nowMs - current.changed_at_ms);
             await this.keep({
                 ...current,
                 state: 'paused',
@@ -140,9 +141,11 @@ export class Recorder {
         const fixes = [...this.unwritten].sort((a, b) => a.t - b.t);
         let { current, line } = this.state;
         const steps: NonNullable<ReturnType<typeof admit>>[] = [];
-        for (const fix of fixes) {
+        for (const [index, fix] of fixes.entries()) {
+            const gapMs = steps.length > 0 || this.hasStored ? SIGNAL_GAP_MS : RESTART_GAP_MS;
             const step =
-                current && admit(current, fix, steps.length > 0 ? SIGNAL_GAP_MS : this.gapMs);
+                current &&
+                admit(current, fix, { gapMs, previous: fixes[index - 1] ?? this.lastHeard });
             if (!step) continue;
             line = extendLine(line, step.point, step.recording.segment !== current?.segment);
             current = step.recording;
@@ -154,10 +157,10 @@ export class Recorder {
                     await appendPoint(sql, recording.segment, point);
                 await recordingDocument(sql).write(current);
             });
-            this.gapMs = SIGNAL_GAP_MS;
+            this.hasStored = true;
             this.show({ current, line, cannotWrite: false });
         }
-        this.unwritten.splice(0, fixes.length);
+        this.lastHeard = this.unwritten.splice(0, fixes.length).at(-1) ?? this.lastHeard;
     }
 
     private async cap(recording: Recording): Promise<void> {

@@ -3,13 +3,16 @@ import type { Fix, Heading, LocationAccess } from '../../ports/Sensors';
 import { positionChanged } from '../../reducer/position.reducer';
 import { watch } from '../../store/store';
 import { type Context, unattended } from '../Context';
+import { followsOn } from './intake';
 
 const STALE_AFTER_MS = 30_000;
+const LIVE_WITHIN_MS = 3000;
 
 /** Listens to the GPS and the compass while the app is in view, and not a moment longer. */
 export class Whereabouts {
     private sensing: Promise<unknown> = Promise.resolve();
     private stops: Cancel[] = [];
+    private lastHeard?: Fix;
     private cancelAgeing?: Cancel;
 
     constructor(private readonly context: Context) {}
@@ -49,8 +52,12 @@ export class Whereabouts {
     private async sense(wanted: boolean): Promise<void> {
         const { device, store } = this.context;
         for (const stop of this.stops.splice(0)) stop();
+        this.lastHeard = undefined;
         if (!wanted) return;
-        this.stops.push(await device.gps.watch((fix) => this.takeFix(fix)));
+        // No timer runs in a pocket, so the last fix may have gone stale unnoticed.
+        const { fix } = store.getState().position;
+        if (fix) this.showFix(fix);
+        this.stops.push(await device.gps.watch((heard) => this.takeFix(heard)));
         const stopCompass = await device.compass.watch((heading) => this.takeHeading(heading));
         if (stopCompass) this.stops.push(stopCompass);
         store.dispatch(
@@ -60,7 +67,16 @@ export class Whereabouts {
         );
     }
 
-    private takeFix(fix: Fix): void {
+    private takeFix(heard: Fix): void {
+        const { device } = this.context;
+        const fix = followsOn(heard, this.lastHeard, LIVE_WITHIN_MS)
+            ? { ...heard, t: device.clock.nowMs() }
+            : heard;
+        this.lastHeard = heard;
+        this.showFix(fix);
+    }
+
+    private showFix(fix: Fix): void {
         const { device, store } = this.context;
         const freshForMs = fix.t + STALE_AFTER_MS - device.clock.nowMs();
         store.dispatch(positionChanged({ fix, stale: freshForMs <= 0 }));

@@ -8,6 +8,7 @@ const HEIGHT_MAX_ERROR_M = 20;
 export const SIGNAL_GAP_MS = 60_000;
 /** Android may start the app afresh for every fix, so a restart that missed nothing is no gap. */
 export const RESTART_GAP_MS = 5000;
+const CLOCK_CHANGE_MS = 10_000;
 /** Fixes never come exactly on time. */
 const EARLY_MS = 500;
 
@@ -21,22 +22,30 @@ export function endsAtMs(recording: Recording): number {
 
 const rounded = (value: number, places: number) => Math.round(value * 10 ** places) / 10 ** places;
 
+/** Whether a fix is part of a live stream, however wrong its time may be by the device's clock. */
+export function followsOn(fix: Fix, previous: Fix | undefined, withinMs: number): boolean {
+    return previous !== undefined && fix.t > previous.t && fix.t - previous.t <= withinMs;
+}
+
 /** The recording after a fix and the point to store, or null if the fix is not wanted. */
 export function admit(
     recording: Recording,
     fix: Fix,
-    gapMs: number,
+    { gapMs, previous }: { gapMs: number; previous?: Fix },
 ): { recording: Recording; point: TrackPoint } | null {
     const intervalMs = recording.interval_s * 1000;
     const sinceMs = fix.t - (recording.tally.last?.t ?? -Infinity);
-    // The first fix to arrive is often an old one that the system had lying about.
-    const inTime = fix.t >= recording.changed_at_ms && fix.t <= endsAtMs(recording);
+    const behindMs = (recording.tally.last?.t ?? recording.changed_at_ms) - fix.t;
+    // One fix from the past is something the system had lying about. A run of them is a clock's fault.
+    const clockChanged =
+        behindMs > CLOCK_CHANGE_MS && followsOn(fix, previous, 2 * intervalMs + RESTART_GAP_MS);
     // iOS ignores the interval that it is asked for, so it is kept here.
+    const due = clockChanged || (behindMs <= 0 && sinceMs >= intervalMs - EARLY_MS);
     if (
         recording.state !== 'recording' ||
-        !inTime ||
-        !isAccurateFix(fix) ||
-        sinceMs < intervalMs - EARLY_MS
+        !due ||
+        fix.t > endsAtMs(recording) ||
+        !isAccurateFix(fix)
     )
         return null;
 
@@ -49,7 +58,7 @@ export function admit(
         acc_m: rounded(fix.acc_m, 1),
         speed_ms: fix.speed_ms && rounded(fix.speed_ms, 2),
     };
-    const afterGap = sinceMs > intervalMs + gapMs;
+    const afterGap = clockChanged || sinceMs > intervalMs + gapMs;
     const tally = tallyFix(afterGap ? tallyGap(recording.tally) : recording.tally, point);
     return {
         point,
