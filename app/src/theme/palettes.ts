@@ -40,7 +40,7 @@ const light = {
     stale: '#6F8085',
     staleTint: '#6F808529',
     forSale: SLATE,
-    forSaleTint: '#26465312',
+    forSaleTint: '#FFFFFF59',
     bought: '#1C68D1',
     boughtTint: '#1C68D124',
     installed: '#207665',

@@ -54,7 +54,7 @@ function SignedIn({ user }: { user: User }) {
                     <View style={styles.fill}>
                         <Text type="strong">{user.email}</Text>
                         <Text type="detail" tone="muted">
-                            With Hachure since {format(user.created_at, 'MMMM yyyy')}
+                            Joined {format(user.created_at, 'MMMM yyyy')}
                         </Text>
                     </View>
                 </View>

@@ -42,7 +42,7 @@ export function Page({ title, isTab, action, children }: PageProps) {
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
             {useIsFocused() && <StatusBar style={isDark ? 'light' : 'dark'} />}
             <View style={[styles.fill, clear]}>
-                <View style={[styles.header, isShort && styles.shortHeader]}>
+                <View style={[styles.header, (isShort || isNarrow) && styles.shortHeader]}>
                     {!isTab && <BackButton />}
                     <View style={styles.titleBox}>
                         <Text

@@ -30,7 +30,7 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
         paddingTop: 24,
         paddingBottom: GAP,
     },
-    shortHeader: { paddingTop: 8, paddingBottom: 4 },
+    shortHeader: { paddingTop: 10, paddingBottom: 6 },
     titleBox: { flex: 1, minHeight: SQUARE, justifyContent: 'center' },
     column: { ...READABLE, padding: GUTTER, paddingTop: 4, gap: GAP, flexGrow: 1 },
     listItem: { ...READABLE, paddingHorizontal: GUTTER, paddingTop: GAP, gap: GAP },

@@ -2,6 +2,7 @@ import { memo, type PropsWithChildren, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { useFrame } from '../../providers/FrameProvider';
 import { turnDeg } from '../../services/walking/bearings';
 import { useTheme } from '../../theme/theme';
 import { FONTS } from '../../theme/typography';
@@ -75,7 +76,7 @@ export function Rose({
     const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${-shownDeg.get()}deg` }] }));
 
     return (
-        <View style={styles.dial}>
+        <View style={[styles.dial, useFrame().isShort && styles.shortDial]}>
             <Animated.View aria-hidden testID="rose" style={[styles.layer, turning]}>
                 <Card targetDeg={targetDeg && Math.round(targetDeg)} />
             </Animated.View>

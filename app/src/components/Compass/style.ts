@@ -12,6 +12,7 @@ export const useStyles = themedStyles(() => ({
         justifyContent: 'center',
         overflow: 'hidden',
     },
+    shortDial: { maxWidth: 260 },
     layer: StyleSheet.absoluteFill,
     reading: { alignItems: 'center' },
     noRose: { alignItems: 'center', gap: 8, paddingVertical: 28 },

@@ -105,13 +105,13 @@ export function LayersSheet({ onClose }: { onClose(): void }) {
             <ButtonRow>
                 <Button
                     look="quiet"
-                    icon="map-legend"
+
                     label="Legend"
                     onPress={closing(() => go.page('Legend'))}
                 />
                 <Button
                     look="quiet"
-                    icon="map-plus"
+
                     label="More maps"
                     onPress={closing(() => go.tab('MyMaps', { screen: 'Shop' }))}
                 />

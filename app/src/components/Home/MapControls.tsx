@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/theme';
 import { Attribution } from '../Map/Attribution';
 import { MapOverlay } from '../Map/MapFrame';
 import { SyncPill } from '../Sync/SyncReport';
-import { RecordingBar } from '../Walking/RecordingBar';
+import { RecordingBar, useTimeLimitNotice } from '../Walking/RecordingBar';
 import { ControlColumn } from './ControlColumn';
 import { DownloadPill, OfferPill, TargetPill } from './Pills';
 import { Readout } from './Readout';
@@ -39,19 +39,26 @@ function Crosshair() {
 
 export function MapControls() {
     const styles = useStyles();
-    const { isTablet } = useFrame();
+    const { isTablet, isShort, isLandscape } = useFrame();
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
+    useTimeLimitNotice();
+    const panels = (
+        <View style={[styles.panels, isShort && styles.shortPanels]}>
+            <WelcomeCard />
+            <RecordingBar />
+        </View>
+    );
     return (
         <>
             <Crosshair />
             <MapOverlay edges={isTablet ? ['top', 'bottom'] : ['top', 'left', 'right']}>
-                <View style={styles.top}>
+                <View style={[styles.top, isShort && styles.topAcross]}>
                     <Readout />
                     <TargetPill />
+                    <DownloadPill />
+                    <SyncPill />
                     <ShownPill kind="route" />
                     <ShownPill kind="track" />
-                    <SyncPill />
-                    <DownloadPill />
                     <OfferPill />
                 </View>
                 <View style={styles.foot}>
@@ -59,11 +66,11 @@ export function MapControls() {
                         <View style={[styles.margin, leftHanded && styles.marginMirrored]}>
                             <ScaleBar />
                             <Attribution />
+                            {isLandscape && panels}
                         </View>
                         <ControlColumn />
                     </View>
-                    <WelcomeCard />
-                    <RecordingBar />
+                    {!isLandscape && panels}
                 </View>
             </MapOverlay>
         </>

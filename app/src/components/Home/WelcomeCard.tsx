@@ -28,7 +28,7 @@ export function WelcomeCard() {
         go.tab('MyMaps', { screen: 'Shop' });
     }
     return (
-        <Card overMap style={styles.panel}>
+        <Card overMap style={styles.welcome}>
             <View style={styles.titled}>
                 <Text type="row" style={styles.fill}>
                     Heading for the hills?

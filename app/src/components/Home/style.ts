@@ -14,7 +14,19 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
     },
     cross: { width: CROSS, height: CROSS },
 
-    top: { alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
+    // Where there is no room for them all, the last pills wrap out of sight, and never the controls.
+    top: {
+        flexShrink: 1,
+        flexWrap: 'wrap',
+        alignItems: 'flex-start',
+        rowGap: 8,
+        columnGap: 2000,
+        margin: -8,
+        padding: 8,
+        overflow: 'hidden',
+        pointerEvents: 'box-none',
+    },
+    topAcross: { flexDirection: 'row', columnGap: 8 },
     pill: { ...card, ...lifted, flexDirection: 'row', maxWidth: '100%' },
     pillBody: { ...row(8), flexShrink: 1, minHeight: TARGET, paddingHorizontal: GAP },
     beforeClose: { paddingRight: 0 },
@@ -27,14 +39,15 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
         borderColor: colors.rule,
     },
 
-    foot: { marginTop: 'auto', gap: 8, pointerEvents: 'box-none' },
+    foot: { marginTop: 'auto', pointerEvents: 'box-none' },
     sides: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP, pointerEvents: 'box-none' },
     mirrored: { flexDirection: 'row-reverse' },
-    margin: { flex: 1, gap: 6, alignItems: 'flex-start', pointerEvents: 'box-none' },
+    margin: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
     marginMirrored: { alignItems: 'flex-end' },
     controls: { gap: 10, pointerEvents: 'box-none' },
     controlsAcross: { flexDirection: 'row' },
     scaleBar: {
+        marginBottom: 6,
         alignItems: 'center',
         borderWidth: 2,
         borderTopWidth: 0,
@@ -42,7 +55,9 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
         backgroundColor: colors.mapVeil,
         pointerEvents: 'none',
     },
-    panel: { width: '100%', maxWidth: 440 },
+    panels: { width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
+    shortPanels: { maxWidth: 330 },
+    welcome: { marginTop: 8 },
     titled: { ...row(8), marginRight: -GAP, marginVertical: -GAP },
 
     layer: {

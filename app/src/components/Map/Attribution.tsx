@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import { MAPBOX_CREDIT } from '../../services/maps/layerStack';
 import { LinkButton } from '../Common/Button';
+import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { BottomSheet } from '../Prompts/Overlays';
@@ -20,14 +21,20 @@ export function Attribution() {
     const { credits } = useScene();
     const [open, setOpen] = useState(false);
     if (credits.length === 0) return null;
-    const [foremost, ...others] = credits.flatMap((credit) => credit.split(', '));
     const links = { ...LINKS, ...(credits.includes(MAPBOX_CREDIT) && MAPBOX_LINKS) };
     return (
         <>
             <Touchable hitSlop={16} onPress={() => setOpen(true)} style={styles.credit}>
-                <Text type="credit" tone="mapInk" numberOfLines={2}>
-                    {others.length > 0 ? `${foremost} and others` : foremost}
+                <Text
+                    type="credit"
+                    tone="mapInk"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.2}
+                    style={styles.shrink}
+                >
+                    {credits[0]?.split(', ')[0]}
                 </Text>
+                <Icon name="information-outline" tone="mapInk" size={13} />
             </Touchable>
             {open && (
                 <BottomSheet title="Map credits" onClose={() => setOpen(false)}>

@@ -1,3 +1,4 @@
+// What the app draws at walking zooms, where there is no sheet and the basic map has no lettering.
 import { useCallback, useMemo } from 'react';
 import { useMapView, useServices } from '../../providers/services';
 import { gridBetween, namesBetween } from '../../services/maps/bareGround';
@@ -7,29 +8,29 @@ import { useLoaded } from '../Common/useLoaded';
 import { useScene } from './scene';
 import { useStyles } from './style';
 
-/** A grid and crisp names, for walking zooms where there is no sheet. */
-export function BareGround() {
-    const styles = useStyles();
+export function KilometreGrid() {
     const { colors } = useTheme();
-    const { Line, Marker } = useMapView();
-    const { files } = useServices().device;
+    const { Line } = useMapView();
     const { view, sheets } = useScene();
     const lines = useMemo(() => gridBetween(sheets, view), [sheets, view]);
+    return lines.map(({ id, points }) => (
+        <Line key={id} points={points} color={colors.grid} widthPt={1} level={0} />
+    ));
+}
+
+export function PlaceNames() {
+    const styles = useStyles();
+    const { Marker } = useMapView();
+    const { files } = useServices().device;
+    const { view, sheets } = useScene();
     const names = useLoaded(
         useCallback(() => namesBetween(sheets, view, files), [sheets, view, files]),
     );
-    return (
-        <>
-            {lines.map(({ id, points }) => (
-                <Line key={id} points={points} color={colors.grid} widthPt={1} level={0} />
-            ))}
-            {names?.map(({ name, ...at }) => (
-                <Marker key={`${name} ${at.lon}`} at={at}>
-                    <Text type="tag" tone="mapInk" numberOfLines={1} style={styles.placeName}>
-                        {name}
-                    </Text>
-                </Marker>
-            ))}
-        </>
-    );
+    return names?.map(({ name, ...at }) => (
+        <Marker key={`${name} ${at.lon}`} at={at}>
+            <Text type="tag" tone="mapInk" numberOfLines={1} style={styles.placeName}>
+                {name}
+            </Text>
+        </Marker>
+    ));
 }

@@ -12,7 +12,7 @@ import { useAppSelector, useMapView, useServices } from '../../providers/service
 import type { MapRequest } from '../../reducer/map.reducer';
 import { stackLayers } from '../../services/maps/layerStack';
 import { Measured } from '../Common/Measured';
-import { BareGround } from './BareGround';
+import { KilometreGrid, PlaceNames } from './BareGround';
 import { SceneContext } from './scene';
 
 const FIT_MARGIN_PT = 32;
@@ -28,6 +28,8 @@ export interface LayeredMapHandle {
 interface LayeredMapProps extends Partial<Omit<SurfaceProps, 'ref' | 'layers' | 'initialCamera'>> {
     ref?: Ref<LayeredMapHandle>;
     opensOn: MapRequest;
+    /** For the shop, where grid lines would pass for the edges of sheets. */
+    gridless?: boolean;
     chosenLayer?: string | null;
     /** Controls laid over the map. Like its children, they can `useScene`. */
     overlay?: ReactNode;
@@ -51,6 +53,7 @@ function SizedMap({
     ref,
     size,
     opensOn,
+    gridless,
     chosenLayer = null,
     overlay,
     onMove,
@@ -109,7 +112,8 @@ function SizedMap({
                 onMove={follow}
                 {...surface}
             >
-                {scene.bare && <BareGround />}
+                {scene.bare && !gridless && <KilometreGrid />}
+                {scene.bare && <PlaceNames />}
                 {children}
             </Surface>
             {overlay}
@@ -119,5 +123,10 @@ function SizedMap({
 
 /** The seamless map: the basic map with every installed sheet merged into it. */
 export function LayeredMap(props: LayeredMapProps) {
-    return <Measured>{(size) => <SizedMap size={size} {...props} />}</Measured>;
+    // Nobody can move a still map, so it is fitted afresh when its frame changes.
+    return (
+        <Measured>
+            {(size) => <SizedMap key={props.still ? size.width : 0} size={size} {...props} />}
+        </Measured>
+    );
 }

@@ -17,13 +17,12 @@ export function SheetOutline({
     const { Area } = useMapView();
     const { colors } = useTheme();
     const points = useMemo(() => cornersOf(outline), [outline]);
-    const widthPt = standing === 'forSale' ? 1 : 2;
     return (
         <Area
             points={points}
             color={colors[standing]}
             fillColor={colors[`${standing}Tint`]}
-            widthPt={selected ? 4 : widthPt}
+            widthPt={selected ? 5 : 1.5}
         />
     );
 }

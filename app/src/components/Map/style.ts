@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CARD_RADIUS, GUTTER, themedStyles } from '../../theme/theme';
+import { CARD_RADIUS, GUTTER, row, themedStyles } from '../../theme/theme';
 
 export const useStyles = themedStyles(({ colors, edge }) => ({
     fill: { flex: 1 },
@@ -13,11 +13,13 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         pointerEvents: 'box-none',
     },
     inset: { borderRadius: CARD_RADIUS, overflow: 'hidden', ...edge },
-    insetCredit: { position: 'absolute', left: 6, right: 6, bottom: 6 },
+    insetCredit: { alignItems: 'flex-start', position: 'absolute', left: 6, right: 6, bottom: 6 },
     placeName: { paddingHorizontal: 4 },
+    shrink: { flexShrink: 1 },
     credit: {
+        ...row(4),
         maxWidth: '100%',
-        alignSelf: 'flex-start',
+
         paddingHorizontal: 5,
         paddingVertical: 1,
         borderRadius: 4,

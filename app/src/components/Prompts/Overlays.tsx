@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFrame } from '../../providers/FrameProvider';
 import { IconButton } from '../Common/Button';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
@@ -36,7 +37,7 @@ export function BottomSheet({
     children,
 }: OverlayProps & { undimmed?: boolean }) {
     const styles = useStyles();
-    const paddingBottom = useSafeAreaInsets().bottom;
+    const { bottom: paddingBottom, right: marginRight } = useSafeAreaInsets();
     return (
         <Portal>
             <Modal
@@ -45,7 +46,11 @@ export function BottomSheet({
                 overlayAccessibilityLabel="Dismiss"
                 theme={undimmed ? UNDIMMED : undefined}
                 style={styles.atFoot}
-                contentContainerStyle={[styles.sheet, { paddingBottom }]}
+                contentContainerStyle={[
+                    styles.sheet,
+                    useFrame().isShort && styles.aside,
+                    { paddingBottom, marginRight },
+                ]}
             >
                 <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.body}>
                     <SheetHeading title={title} onClose={onClose} />

@@ -15,6 +15,7 @@ export const useStyles = themedStyles(({ card, lifted }) => ({
         borderBottomRightRadius: 0,
         borderBottomWidth: 0,
     },
+    aside: { maxWidth: 390, alignSelf: 'flex-end' },
     dialog: { ...card, width: '100%', maxWidth: 400, maxHeight: '100%', alignSelf: 'center' },
     body: { padding: 20, gap: GAP },
     heading: { ...row(8), marginRight: -GAP, marginVertical: -4 },

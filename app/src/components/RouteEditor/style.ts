@@ -6,7 +6,12 @@ export const useStyles = themedStyles(({ colors, edge, lifted }) => ({
     mirrored: { flexDirection: 'row-reverse' },
     top: { ...row(10), pointerEvents: 'box-none' },
     spacer: { flex: 1, pointerEvents: 'none' },
-    credit: { marginTop: 'auto', marginBottom: -GAP, pointerEvents: 'box-none' },
+    credit: {
+        alignItems: 'flex-start',
+        marginTop: 'auto',
+        marginBottom: -GAP,
+        pointerEvents: 'box-none',
+    },
 
     panel: { ...lifted, ...edge, backgroundColor: colors.card },
     sidePanel: { width: 320 },

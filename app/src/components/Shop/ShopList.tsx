@@ -63,7 +63,7 @@ export function ShopList({ products, origin, notice, onSwitchView }: ShopViewPro
                 <View style={styles.fill}>
                     <SearchBox
                         label="Search maps"
-                        placeholder="Hill, town or grid square"
+                        placeholder="Place or grid square"
                         value={query.text}
                         onChangeText={(text) => setQuery({ ...query, text })}
                     />

@@ -74,7 +74,6 @@ function Guide({
                                 style={[
                                     styles.swatch,
                                     {
-                                        borderWidth: standing === 'forSale' ? 1 : 2,
                                         borderColor: colors[standing],
                                         backgroundColor: colors[`${standing}Tint`],
                                     },
@@ -133,6 +132,7 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
     return (
         <LayeredMap
             ref={map}
+            gridless
             opensOn={opensOn}
             overlay={overlay}
             onPress={(at) => select(atScale.find((product) => covers(product, at))?.id)}

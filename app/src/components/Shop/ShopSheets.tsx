@@ -13,7 +13,7 @@ import { useStyles } from './style';
 
 /** A native map slows down under more shapes than this. */
 export const OUTLINES_MAX = 200;
-const TAGGED_FROM_PT = 96;
+const TAGGED_FROM_PT = 120;
 
 export function useProductsInView(products: MapProduct[]): MapProduct[] {
     const { view } = useScene();
@@ -39,13 +39,31 @@ const ShopSheet = memo(function ShopSheet({ product, selected, tagged, onSelect 
             <SheetOutline outline={product.outline} standing={standing} selected={selected} />
             {tagged && (
                 <Marker at={centreOf(product.bbox)} level={1} onPress={() => onSelect(product.id)}>
-                    <View style={[styles.tag, standing === 'installed' && styles.installedTag]}>
-                        {standing === 'installed' && <Icon name="check" tone="slate" size={14} />}
-                        <Text type="tag" tone="slate">
-                            {standing === 'forSale'
-                                ? formatPrice(product.price)
-                                : STANDING_NAMES[standing]}
+                    <View
+                        style={[
+                            styles.tag,
+                            styles.sheetTag,
+                            standing === 'installed' && styles.installedTag,
+                        ]}
+                    >
+                        <Text
+                            type="credit"
+                            tone="slate"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.2}
+                        >
+                            {product.name}
                         </Text>
+                        <View style={styles.standing}>
+                            {standing === 'installed' && (
+                                <Icon name="check" tone="slate" size={14} />
+                            )}
+                            <Text type="tag" tone="slate">
+                                {standing === 'forSale'
+                                    ? formatPrice(product.price)
+                                    : STANDING_NAMES[standing]}
+                            </Text>
+                        </View>
                     </View>
                 </Marker>
             )}

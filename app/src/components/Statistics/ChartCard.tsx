@@ -78,8 +78,8 @@ export function ChartCard({
                         formatXLabel={(start) => format(start, AXES[kind].tick)}
                         formatYLabel={(value) => (isLabelled(value) ? brief(value) : '')}
                         theme={{
-                            background: colors.card,
-                            plotBackground: colors.card,
+                            background: 'transparent',
+                            plotBackground: 'transparent',
                             grid: colors.rule,
                             axis: colors.rule,
                             text: colors.text,

@@ -103,14 +103,10 @@ function Controls({ recording }: { recording: Recording }) {
     );
 }
 
-export function RecordingBar() {
-    const styles = useStyles();
+export function useTimeLimitNotice(): void {
     const { recorder, store } = useServices();
     const { tell } = usePrompts();
-    const recording = useAppSelector((state) => state.recording.current);
     const cappedTrack = useAppSelector((state) => state.recording.cappedTrack);
-    const warning = useAppSelector(selectWarning);
-
     const announce = useEffectEvent(async (name: string) => {
         await tell(
             'Recording stopped after 24 hours',
@@ -121,7 +117,12 @@ export function RecordingBar() {
     useEffect(() => {
         if (cappedTrack) unattended(store, announce(cappedTrack));
     }, [cappedTrack, store]);
+}
 
+export function RecordingBar() {
+    const styles = useStyles();
+    const recording = useAppSelector((state) => state.recording.current);
+    const warning = useAppSelector(selectWarning);
     if (!recording) return null;
     return (
         <Card overMap role="group" aria-label="Recording" style={styles.bar}>

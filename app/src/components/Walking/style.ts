@@ -15,5 +15,5 @@ export const useStyles = themedStyles(({ colors, lifted }) => ({
     },
     // Hollow as well as grey, so that the difference is not in colour alone.
     staleDot: { borderWidth: 6, borderColor: colors.stale, backgroundColor: colors.mapHalo },
-    bar: { padding: GAP, gap: 10, width: '100%', maxWidth: 440 },
+    bar: { padding: GAP, gap: 10, marginTop: 8 },
 }));

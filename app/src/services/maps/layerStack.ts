@@ -41,20 +41,21 @@ function canEnlarge(mount: Mount, zoom: number): boolean {
 }
 
 function basicMounts({ mounts, view }: Scene): Mount[] {
-    const pairs = [
-        [mounts[BASIC_IDS.world], mounts[BASIC_IDS.worldGround]],
-        [mounts[BASIC_IDS.atlas], mounts[BASIC_IDS.atlasGround]],
-    ];
-    return pairs.flatMap(([lettered, ground]) => {
-        const mount =
-            lettered && view.zoom < lettered.max_zoom + LETTERING_ZOOMS ? lettered : ground;
-        const shows =
-            mount &&
-            view.zoom >= mount.min_zoom &&
-            canEnlarge(mount, view.zoom) &&
-            bboxesMeet(mount.bbox, view.bbox);
-        return shows ? [mount] : [];
-    });
+    const inView = (mount?: Mount) =>
+        mount &&
+        view.zoom >= mount.min_zoom &&
+        canEnlarge(mount, view.zoom) &&
+        bboxesMeet(mount.bbox, view.bbox)
+            ? mount
+            : undefined;
+    const legible = (mount?: Mount) =>
+        mount && view.zoom < mount.max_zoom + LETTERING_ZOOMS ? inView(mount) : undefined;
+    const atlas = legible(mounts[BASIC_IDS.atlas]) ?? inView(mounts[BASIC_IDS.atlasGround]);
+    // The atlas's edge would cut through the world's lettering.
+    const world =
+        (atlas ? undefined : legible(mounts[BASIC_IDS.world])) ??
+        inView(mounts[BASIC_IDS.worldGround]);
+    return [world, atlas].filter((mount) => mount !== undefined);
 }
 
 function sheetsInView({ mounts, chosenLayer, view }: Scene): Pick<Stack, 'sheets' | 'outlined'> {
