@@ -1,11 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { getNetworkStateAsync } from 'expo-network';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { nativeFiles } from './files';
 import { network } from './network';
 import { pickFile } from './picker';
+import { shareGpx } from './share';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'copy' }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-network', () => ({
     ...jest.requireActual('expo-network'),
@@ -16,6 +20,10 @@ jest.mock('expo-file-system', () => {
         this.uri = pieces.map((piece) => piece.uri ?? piece).join('/');
     }
     Object.assign(Entry.prototype, {
+        exists: true,
+        create() {},
+        write() {},
+        copy: jest.fn(),
         move: jest.fn(),
         delete: jest.fn(),
         open: jest.fn(() => ({ size: 9, close() {} })),
@@ -25,7 +33,7 @@ jest.mock('expo-file-system', () => {
         File: Entry,
         Directory: Entry,
         FileMode: { ReadOnly: 'r' },
-        Paths: { document: 'file:///Documents' },
+        Paths: { document: 'file:///Documents', cache: 'file:///Caches' },
     };
 });
 
@@ -66,16 +74,33 @@ test('a cancelled download ends even if Android never answers', async () => {
     await expect(download).rejects.toThrow('Cancelled');
 });
 
-test.each([
-    ['ios', 1],
-    ['android', 0],
-])('on %s a picked file is opened read-only, and deleted %i times', async (os, deletions) => {
+const urisOf = (method) => method.mock.contexts.map(({ uri }) => uri);
+
+function pickOn(os: string) {
     jest.replaceProperty(Platform, 'OS', os);
     getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'picked', name: 'map.zip' }] });
-    await (await pickFile()).close();
+    return pickFile();
+}
+
+test.each([
+    ['ios', 'picked'],
+    ['android', 'file:///Caches/copy'],
+])('on %s only the copy of a picked file, "%s", is read and deleted', async (os, copy) => {
+    expect(await pickOn(os)).toMatchObject({ name: 'map.zip', sizeBytes: 9 });
     expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: false });
     expect(File.prototype.open).toHaveBeenCalledWith('r');
-    expect(File.prototype.delete).toHaveBeenCalledTimes(deletions);
+    expect([File.prototype.open, File.prototype.delete].map(urisOf)).toEqual([[copy], [copy]]);
+});
+
+test('a copy that fills the disk is deleted, and the original is not', async () => {
+    File.prototype.copy.mockRejectedValueOnce(new Error('No space left'));
+    await expect(pickOn('android')).rejects.toThrow('No space left');
+    expect(urisOf(File.prototype.delete)).toEqual(['file:///Caches/copy']);
+});
+
+test("an export's name is escaped in its address", async () => {
+    await shareGpx('Crête [2].gpx', '<gpx/>');
+    expect(shareAsync.mock.lastCall[0]).toBe('file:///Caches/export/Cr%C3%AAte%20%5B2%5D.gpx');
 });
 
 test.each([

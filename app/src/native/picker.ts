@@ -1,20 +1,22 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { OpenFile } from '../ports/Files';
 import { openForReading } from './files';
 
 export async function pickFile(): Promise<OpenFile | null> {
-    // iOS makes a copy whatever it is told, and would make a second. Android gives the original.
+    // iOS makes a copy whatever it is told. Android's picker would make it on the main thread.
     const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
     if (!picked) return null;
-    const file = new File(picked.uri);
-    const deleteCopy = () => Platform.OS === 'ios' && file.delete();
+    const given = new File(picked.uri);
+    // A handle on Android's original lasts only until its descriptor is garbage-collected.
+    const copy = Platform.OS === 'android' ? new File(Paths.cache, randomUUID()) : given;
     try {
-        const opened = openForReading(file, picked.name);
-        return { ...opened, close: () => opened.close().finally(deleteCopy) };
-    } catch (error) {
-        deleteCopy();
-        throw error;
+        if (copy !== given) await given.copy(copy);
+        return openForReading(copy, picked.name);
+    } finally {
+        // An open file outlives its name, and its space comes back even if the app is killed.
+        if (copy.exists) copy.delete();
     }
 }

@@ -6,7 +6,8 @@ export async function shareGpx(fileName: string, xml: string): Promise<void> {
     const folder = new Directory(Paths.cache, 'export');
     if (folder.exists) folder.delete();
     folder.create();
-    const file = new File(folder, fileName);
+    // Joining would leave square brackets as they are, and Android refuses them in a file's address.
+    const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
     file.write(xml);
     await shareAsync(file.uri, { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' });
 }
