@@ -1,4 +1,4 @@
-import { watchHeadingAsync } from 'expo-location';
+import { type LocationHeadingObject, watchHeadingAsync } from 'expo-location';
 import {
     addOrientationChangeListener,
     getOrientationAsync,
@@ -11,6 +11,7 @@ import type { Compass } from '../ports/Sensors';
 /** Of 0 to 3. Below it, iOS admits to 35° or more, and Android calls its sensor unreliable. */
 const RELIABLE_ACCURACY = 2;
 const NO_TRUE_HEADING = -1;
+const RESTART_AFTER_MS = 1000;
 const IOS_TURNS_DEG = {
     [Orientation.UNKNOWN]: 0,
     [Orientation.PORTRAIT_UP]: 0,
@@ -32,6 +33,27 @@ async function watchScreenTurn(listener: (turnDeg: number) => void) {
     );
 }
 
+/** iOS ends a watch for good at its first error, and a magnet near the phone is enough for that. */
+async function keepWatchingHeading(listener: (reading: LocationHeadingObject) => void) {
+    let last: LocationHeadingObject | undefined;
+    let restart: ReturnType<typeof setTimeout> | undefined;
+    const start = () => watchHeadingAsync((reading) => listener((last = reading)), recover);
+    const stop = () => void watching.then((subscription) => subscription?.remove());
+    function recover() {
+        if (last) listener({ ...last, accuracy: 0 });
+        stop();
+        restart = setTimeout(() => (watching = start().catch(() => null)), RESTART_AFTER_MS);
+    }
+    let watching: Promise<{ remove(): void } | null> = start();
+    await watching;
+    return {
+        remove() {
+            clearTimeout(restart);
+            stop();
+        },
+    };
+}
+
 export const compass: Compass = {
     async watch(listener) {
         if (!(await Magnetometer.isAvailableAsync())) return null;
@@ -44,7 +66,7 @@ export const compass: Compass = {
             turnDeg = deg;
             report?.();
         });
-        const sensor = await watchHeadingAsync(({ magHeading, trueHeading, accuracy }) => {
+        const sensor = await keepWatchingHeading(({ magHeading, trueHeading, accuracy }) => {
             // Only -1 means unknown: where north lies to the west, Android gives other negatives.
             report = () =>
                 listener({

@@ -1,5 +1,9 @@
 import * as Location from 'expo-location';
-import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
+import {
+    addOrientationChangeListener,
+    getOrientationAsync,
+    Orientation,
+} from 'expo-screen-orientation';
 import { DeviceMotion, Magnetometer } from 'expo-sensors';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -90,6 +94,33 @@ test("Android's negative true heading is a real one, and follows a turn of the s
     expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 1, trueDeg: 358, reliable: true });
     DeviceMotion.addListener.mock.lastCall[0]({ orientation: -90 });
     expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 271, trueDeg: 268, reliable: true });
+});
+
+test('a compass that iOS stops is marked unreliable and started again, until it is not wanted', async () => {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    getOrientationAsync.mockResolvedValue(Orientation.PORTRAIT_UP);
+    addOrientationChangeListener.mockReturnValue({ remove() {} });
+    const watch = Location.watchHeadingAsync;
+    watch.mockClear();
+    watch.mockResolvedValue({ remove() {} });
+    const listener = jest.fn();
+    const cancel = await compass.watch(listener);
+
+    const [read, fail] = watch.mock.lastCall;
+    read({ magHeading: 40, trueHeading: 41, accuracy: 3 });
+    fail();
+    expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 40, trueDeg: 41, reliable: false });
+    await jest.runAllTimersAsync();
+    const [readAgain, failAgain] = watch.mock.calls[1];
+    readAgain({ magHeading: 90, trueHeading: 91, accuracy: 3 });
+    expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 90, trueDeg: 91, reliable: true });
+
+    failAgain();
+    cancel();
+    await jest.runAllTimersAsync();
+    expect(watch.mock.calls).toHaveLength(2);
+    jest.useRealTimers();
 });
 
 test('a device with no magnetometer has no compass', async () => {
