@@ -1,12 +1,20 @@
 import { viewBbox } from '@hachure/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 import { nativeMapView } from './nativeMapView';
 
 // Stands for the native map: it keeps its overlays in mounting order, as iOS does.
-const mockMap = { overlays: [], props: null, animateToRegion: jest.fn(), animateCamera: jest.fn() };
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+const mockMap = {
+    overlays: [],
+    props: null,
+    focused: true,
+    animateToRegion: jest.fn(),
+    setCamera: jest.fn(),
+    redraw: jest.fn(),
+};
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => mockMap.focused }));
 jest.mock('react-native-maps', () => {
     const { useImperativeHandle, useLayoutEffect, useState } = jest.requireActual('react');
     function Overlay(props) {
@@ -22,20 +30,26 @@ jest.mock('react-native-maps', () => {
         useImperativeHandle(ref, () => Object.assign(mockMap, { props }));
         return props.children;
     }
-    return { __esModule: true, default: NativeMap, UrlTile: Overlay, Polyline: Overlay };
+    function Marker({ ref, children }) {
+        useImperativeHandle(ref, () => mockMap);
+        return children;
+    }
+    return { __esModule: true, default: NativeMap, Marker, UrlTile: Overlay, Polyline: Overlay };
 });
 
-const { Surface, Line } = nativeMapView;
+const { Surface, Line, Marker } = nativeMapView;
 const SIZE = { width: 390, height: 800 };
 const CAMERA = { centre: { lat: 54.45, lon: -3.21 }, zoom: 9.5 };
 const handle = createRef();
 const onMove = jest.fn();
+const onPress = jest.fn();
 
 const mapWith = (...keys: string[]) => (
     <Surface
         ref={handle}
         initialCamera={CAMERA}
         onMove={onMove}
+        onPress={onPress}
         layers={keys.map((key) => ({ key, urlTemplate: key, tileSizePx: 512, deepestZoom: 15 }))}
     >
         <Line points={[]} color="route" widthPt={4} level={1} />
@@ -50,6 +64,8 @@ function open(os: 'ios' | 'android', ...keys: string[]) {
     fireEvent(screen.root, 'layout', { nativeEvent: { layout: SIZE } });
     act(() => mockMap.props.onMapReady());
 }
+
+beforeEach(jest.clearAllMocks);
 
 test('on iOS, adding or reordering a layer remounts only what lies above it', () => {
     open('ios', 'backdrop', 'basic', 'fine');
@@ -84,12 +100,13 @@ test("on Android, Google's map is off, tiles enlarge and lie under shapes, and n
 test("on Android, the camera is the crosshair's and not the middle of the region's latitudes", () => {
     open('android', 'backdrop');
     const [west, south, east, north] = viewBbox(CAMERA, SIZE);
-    mockMap.props.onRegionChangeComplete({
+    const region = {
         latitude: (south + north) / 2,
         longitude: -3.21,
         latitudeDelta: north - south,
         longitudeDelta: east - west,
-    });
+    };
+    act(() => mockMap.props.onRegionChangeComplete(region));
     expect(onMove).toHaveBeenLastCalledWith(
         { centre: { lat: expect.closeTo(54.45, 8), lon: -3.21 }, zoom: expect.closeTo(9.5, 8) },
         true,
@@ -99,9 +116,72 @@ test("on Android, the camera is the crosshair's and not the middle of the region
 test('on iOS, a move is a region that reads back as the same camera', () => {
     open('ios', 'backdrop');
     handle.current.moveTo({ ...CAMERA, zoom: 14.25 });
-    mockMap.props.onRegionChangeComplete(mockMap.animateToRegion.mock.lastCall[0]);
+    act(() => mockMap.props.onRegionChangeComplete(mockMap.animateToRegion.mock.lastCall[0]));
     expect(onMove).toHaveBeenLastCalledWith(
         { centre: CAMERA.centre, zoom: expect.closeTo(14.25, 8) },
         true,
     );
+});
+
+test('on Android, reordering gives every layer a new zIndex, even one that keeps its place', () => {
+    open('android', 'a', 'b', 'c');
+    const [a, b, c] = mockMap.overlays;
+    const before = b.zIndex;
+    screen.rerender(mapWith('c', 'b', 'a'));
+    expect(b.zIndex).not.toBe(before);
+    expect([c.zIndex, a.zIndex]).toEqual([b.zIndex - 1, b.zIndex + 1]);
+});
+
+test('on Android, a map that comes back into view starts afresh, and loses no move', () => {
+    open('android', 'backdrop');
+    const [, route] = mockMap.overlays;
+    const region = { latitude: 57, longitude: -5, latitudeDelta: 0.1, longitudeDelta: 0.1 };
+    act(() => mockMap.props.onRegionChangeComplete(region));
+    for (const focused of [false, true]) {
+        mockMap.focused = focused;
+        screen.rerender(mapWith('backdrop'));
+    }
+    expect(stacking()).toEqual(['backdrop', 'route']);
+    expect(mockMap.overlays).not.toContain(route);
+    expect(mockMap.props.initialCamera.center.longitude).toBe(-5);
+
+    mockMap.setCamera.mockClear();
+    act(() => handle.current.moveTo({ ...CAMERA, zoom: 14 }));
+    expect(mockMap.setCamera).not.toHaveBeenCalled();
+    act(() => mockMap.props.onMapReady());
+    expect(mockMap.setCamera.mock.calls).toMatchObject([
+        [{ center: { latitude: 54.45, longitude: -3.21 }, zoom: 14 }],
+    ]);
+});
+
+test("on iOS, the map's padding cancels its safe area", () => {
+    open('ios', 'backdrop');
+    const insets = { top: 59, right: 1, bottom: 2, left: 3 };
+    fireEvent(screen.UNSAFE_getByType(SafeAreaListener), 'change', { insets });
+    expect(mockMap.props.mapPadding).toEqual({ top: -59, right: -1, bottom: -2, left: -3 });
+});
+
+test("on iOS, a marker's tap is not a tap on the map, but the next one is", () => {
+    jest.useFakeTimers();
+    open('ios', 'backdrop');
+    mockMap.props.onMarkerPress();
+    for (const latitude of [1, 2]) {
+        jest.advanceTimersByTime(400);
+        mockMap.props.onPress({ nativeEvent: { coordinate: { latitude, longitude: 0 } } });
+    }
+    expect(onPress.mock.calls).toEqual([[{ lat: 2, lon: 0 }]]);
+    jest.useRealTimers();
+});
+
+test('a marker is one native view, which is drawn again when its look changes', () => {
+    const markerIn = (backgroundColor: string) => (
+        <Marker at={CAMERA.centre}>
+            <View style={{ backgroundColor }} />
+        </Marker>
+    );
+    render(markerIn('blue'));
+    mockMap.redraw.mockClear();
+    screen.rerender(markerIn('grey'));
+    expect(mockMap.redraw).toHaveBeenCalledTimes(1);
+    expect(screen.root).toHaveProp('collapsable', false);
 });

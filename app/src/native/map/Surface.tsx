@@ -1,78 +1,45 @@
-import { type Camera, MAX_ZOOM, type Size } from '@hachure/core';
+import type { Camera, Size } from '@hachure/core';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import NativeMap, { type MapViewProps, UrlTile } from 'react-native-maps';
-import type { SurfaceProps } from '../../ports/MapView';
-import { NOTHING_MOUNTED, reorder } from './mountOrder';
-import { toCamera, toLatLng, toPosition, toRegion } from './regions';
+import { SafeAreaListener } from 'react-native-safe-area-context';
+import type { MapHandle, SurfaceProps } from '../../ports/MapView';
+import { PlatformMap } from './PlatformMap';
+import { TileLayers } from './TileLayers';
 
-/** Changes when shapes must be remounted to get back on top of the tiles. */
-export const RestackContext = createContext(0);
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-const BARE_NORTH_UP: MapViewProps = {
-    rotateEnabled: false,
-    pitchEnabled: false,
-    showsCompass: false,
-    showsBuildings: false,
-    showsPointsOfInterests: false,
-    showsMyLocationButton: false,
-    toolbarEnabled: false,
-    moveOnMarkerPress: false,
-    // The safe area would otherwise shift the map's centre away from the crosshair.
-    paddingAdjustmentBehavior: 'never',
-};
-
-function platformProps(camera: Camera, size: Size): MapViewProps {
-    // Apple counts zoom on 512-point tiles, so its 17 is everyone else's 18.
-    if (Platform.OS === 'ios')
-        return { initialRegion: toRegion(camera, size), maxZoomLevel: MAX_ZOOM - 1 };
-    const initialCamera = {
-        center: toLatLng(camera.centre),
-        zoom: camera.zoom,
-        heading: 0,
-        pitch: 0,
-    };
-    return { initialCamera, maxZoomLevel: MAX_ZOOM, mapType: 'none' };
+/** How many times the screen has come back into view. */
+function useReturns(): number {
+    const focused = useIsFocused();
+    const [seen, setSeen] = useState({ focused, returns: 0 });
+    if (focused !== seen.focused) setSeen({ focused, returns: seen.returns + Number(focused) });
+    return seen.returns;
 }
 
+/** Measures the map's place, and keeps its camera while there is no native map to hold it. */
 export function Surface({
     ref,
     initialCamera,
     layers,
     still,
     onMove,
-    onPan,
-    onPress,
-    onLongPress,
     children,
+    ...touches
 }: SurfaceProps) {
-    const map = useRef<NativeMap>(null);
-    const focused = useIsFocused();
+    const map = useRef<MapHandle>(null);
+    const returns = useReturns();
     const [size, setSize] = useState<Size | null>(null);
-    const [ready, setReady] = useState(false);
-    const [opening, setOpening] = useState(initialCamera);
-    const [lastOrder, setLastOrder] = useState(NOTHING_MOUNTED);
-    const order = reorder(
-        lastOrder,
-        layers.map(({ key }) => key),
-    );
-    if (order !== lastOrder) setLastOrder(order);
-    const stacksByMounting = Platform.OS === 'ios';
+    const [insets, setInsets] = useState(NO_INSETS);
+    const [camera, setCamera] = useState(initialCamera);
 
+    function follow(next: Camera, atRest: boolean) {
+        if (atRest) setCamera(next);
+        onMove(next, atRest);
+    }
     useImperativeHandle(ref, () => ({
-        moveTo(camera, duration = 0) {
-            if (!ready || !size) {
-                setOpening(camera);
-                onMove(camera, true);
-            } else if (Platform.OS === 'ios')
-                map.current?.animateToRegion(toRegion(camera, size), duration);
-            else
-                map.current?.animateCamera(
-                    { center: toLatLng(camera.centre), zoom: camera.zoom },
-                    { duration: Math.max(1, duration) },
-                );
-        },
+        moveTo: (next, durationMs) =>
+            map.current ? map.current.moveTo(next, durationMs) : follow(next, true),
     }));
 
     return (
@@ -82,44 +49,22 @@ export function Surface({
                 nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)
             }
         >
-            {/* An Android map that is hidden before it is ready never draws its children. */}
-            {size && (ready || focused) && (
-                <NativeMap
-                    key={JSON.stringify(opening)}
+            {Platform.OS === 'ios' && (
+                <SafeAreaListener onChange={(area) => setInsets(area.insets)} />
+            )}
+            {size && (
+                <PlatformMap
+                    // Android would rebuild a hidden map itself, with each line as it was first drawn.
+                    key={Platform.OS === 'android' ? returns : 0}
                     ref={map}
-                    style={StyleSheet.absoluteFill}
-                    {...BARE_NORTH_UP}
-                    {...platformProps(opening, size)}
-                    onMapReady={() => setReady(true)}
-                    onRegionChange={(region) => ready && onMove(toCamera(region, size), false)}
-                    onRegionChangeComplete={(region) =>
-                        ready && onMove(toCamera(region, size), true)
-                    }
-                    onPanDrag={onPan}
-                    onPress={({ nativeEvent }) =>
-                        nativeEvent.action !== 'marker-press' &&
-                        onPress?.(toPosition(nativeEvent.coordinate))
-                    }
-                    onLongPress={({ nativeEvent }) =>
-                        onLongPress?.(toPosition(nativeEvent.coordinate))
-                    }
+                    camera={camera}
+                    size={size}
+                    insets={insets}
+                    onMove={follow}
+                    {...touches}
                 >
-                    {layers.map((layer, index) => (
-                        // Never `minimumZ`: with `maximumNativeZ`, Android crashes below it.
-                        <UrlTile
-                            key={stacksByMounting ? order.serials.get(layer.key) : layer.key}
-                            urlTemplate={layer.urlTemplate}
-                            tileSize={layer.tileSizePx}
-                            maximumNativeZ={layer.deepestZoom}
-                            shouldReplaceMapContent={index === 0}
-                            // Negative, because Android's polygons ignore theirs and stay at 0.
-                            zIndex={stacksByMounting ? undefined : index - 1000}
-                        />
-                    ))}
-                    <RestackContext value={stacksByMounting ? order.latest : 0}>
-                        {children}
-                    </RestackContext>
-                </NativeMap>
+                    <TileLayers layers={layers}>{children}</TileLayers>
+                </PlatformMap>
             )}
         </View>
     );

@@ -1,11 +1,16 @@
-import { memo, use, useEffect, useMemo, useState } from 'react';
-import { Marker as NativeMarker, Polygon, Polyline } from 'react-native-maps';
+import { memo, use, useEffect, useMemo, useRef } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+import { type MapMarker, Marker as NativeMarker, Polygon, Polyline } from 'react-native-maps';
 import type { AreaProps, LineProps, MapView, MarkerProps } from '../../ports/MapView';
 import { toLatLng, toPosition } from './regions';
-import { RestackContext, Surface } from './Surface';
+import { Surface } from './Surface';
+import { RestackContext } from './TileLayers';
 
-/** Android draws a marker from a snapshot. Retaking it on every frame would drain the battery. */
-const SNAPSHOT_FOR_MS = 500;
+function dashPattern(widthPt: number): number[] {
+    // Android takes a line's width in points, but its pattern in pixels.
+    const width = Platform.OS === 'android' ? widthPt * PixelRatio.get() : widthPt;
+    return [width * 2, width * 2.5];
+}
 
 const Line = memo(function Line({ points, color, widthPt, level, dashed }: LineProps) {
     const coordinates = useMemo(() => points.map(toLatLng), [points]);
@@ -15,7 +20,7 @@ const Line = memo(function Line({ points, color, widthPt, level, dashed }: LineP
             coordinates={coordinates}
             strokeColor={color}
             strokeWidth={widthPt}
-            lineDashPattern={dashed ? [widthPt * 2, widthPt * 2.5] : undefined}
+            lineDashPattern={dashed ? dashPattern(widthPt) : undefined}
             lineCap="round"
             lineJoin="round"
             zIndex={level + 1}
@@ -27,7 +32,8 @@ const Area = memo(function Area({ points, color, widthPt, fillColor }: AreaProps
     const coordinates = useMemo(() => points.map(toLatLng), [points]);
     return (
         <Polygon
-            key={use(RestackContext)}
+            // On Android, one that is moved among its siblings goes back to its first look.
+            key={[use(RestackContext), color, widthPt, fillColor].join()}
             coordinates={coordinates}
             strokeColor={color}
             strokeWidth={widthPt}
@@ -38,23 +44,22 @@ const Area = memo(function Area({ points, color, widthPt, fillColor }: AreaProps
 });
 
 function Marker({ at, level, onPress, onDrop, children }: MarkerProps) {
-    const [snapshotOf, setSnapshotOf] = useState<unknown>(null);
-    useEffect(() => {
-        const timer = setTimeout(() => setSnapshotOf(children), SNAPSHOT_FOR_MS);
-        return () => clearTimeout(timer);
-    }, [children]);
+    const marker = useRef<MapMarker>(null);
+    // Android draws a marker from a snapshot, and does not retake it for a change of colour or angle.
+    useEffect(() => marker.current?.redraw(), [children]);
     return (
         <NativeMarker
+            ref={marker}
             coordinate={toLatLng(at)}
             anchor={{ x: 0.5, y: 0.5 }}
             zIndex={level}
-            tracksViewChanges={snapshotOf !== children}
             stopPropagation={!!onPress}
             onPress={onPress}
             draggable={!!onDrop}
             onDragEnd={({ nativeEvent }) => onDrop?.(toPosition(nativeEvent.coordinate))}
         >
-            {children}
+            {/* A marker takes its size from its first native view, so that must span it all. */}
+            <View collapsable={false}>{children}</View>
         </NativeMarker>
     );
 }

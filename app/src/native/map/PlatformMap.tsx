@@ -1,0 +1,103 @@
+import { type Camera, MAX_ZOOM, type Size } from '@hachure/core';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import NativeMap, { type MapPressEvent, type MapViewProps } from 'react-native-maps';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import type { SurfaceProps } from '../../ports/MapView';
+import { toCamera, toLatLng, toPosition, toRegion } from './regions';
+
+interface Framing {
+    /** Where the map last came to rest, or was sent before it was ready. */
+    camera: Camera;
+    size: Size;
+    /** How far the map runs under the status bar, the notch and the home bar. */
+    insets: EdgeInsets;
+}
+
+type PlatformMapProps = Framing & Omit<SurfaceProps, 'initialCamera' | 'layers' | 'still'>;
+
+/** iOS gives a marker's tap to the map as well, once it is sure that no second tap is coming. */
+const TAP_ECHO_MS = 600;
+
+const BARE_NORTH_UP: MapViewProps = {
+    rotateEnabled: false,
+    pitchEnabled: false,
+    showsCompass: false,
+    showsBuildings: false,
+    showsPointsOfInterests: false,
+    showsMyLocationButton: false,
+    toolbarEnabled: false,
+    moveOnMarkerPress: false,
+};
+
+function toGoogleCamera({ centre, zoom }: Camera) {
+    return { center: toLatLng(centre), zoom, heading: 0, pitch: 0 };
+}
+
+function platformProps({ camera, size, insets }: Framing): MapViewProps {
+    if (Platform.OS === 'android')
+        return { initialCamera: toGoogleCamera(camera), maxZoomLevel: MAX_ZOOM, mapType: 'none' };
+    const { top, right, bottom, left } = insets;
+    return {
+        initialRegion: toRegion(camera, size),
+        // Apple counts zoom on 512-point tiles, so its 17 is everyone else's 18.
+        maxZoomLevel: MAX_ZOOM - 1,
+        // It adds the safe area to its padding, which would take its centre off the crosshair.
+        mapPadding: { top: -top, right: -right, bottom: -bottom, left: -left },
+    };
+}
+
+/** One native map view, with its camera and its touches in the app's terms. */
+export function PlatformMap({
+    ref,
+    onMove,
+    onPan,
+    onPress,
+    onLongPress,
+    children,
+    ...framing
+}: PlatformMapProps) {
+    const { camera, size } = framing;
+    const map = useRef<NativeMap>(null);
+    const echoUntilMs = useRef(0);
+    const [ready, setReady] = useState(false);
+
+    function moveTo(next: Camera, durationMs = 0) {
+        if (!ready) onMove(next, true);
+        else if (Platform.OS === 'ios')
+            map.current?.animateToRegion(toRegion(next, size), durationMs);
+        else if (durationMs === 0) map.current?.setCamera(toGoogleCamera(next));
+        else map.current?.animateCamera(toGoogleCamera(next), { duration: durationMs });
+    }
+    useImperativeHandle(ref, () => ({ moveTo }));
+    const catchUp = useEffectEvent(() => moveTo(camera));
+    useEffect(() => {
+        if (ready) catchUp();
+    }, [ready]);
+
+    function expectEcho() {
+        if (Platform.OS === 'ios') echoUntilMs.current = performance.now() + TAP_ECHO_MS;
+    }
+    // A tap on a marker with no use for it comes here too, as a tap on the marker's position.
+    function press({ nativeEvent }: MapPressEvent) {
+        if (performance.now() >= echoUntilMs.current) onPress?.(toPosition(nativeEvent.coordinate));
+    }
+
+    return (
+        <NativeMap
+            ref={map}
+            style={StyleSheet.absoluteFill}
+            {...BARE_NORTH_UP}
+            {...platformProps(framing)}
+            onMapReady={() => setReady(true)}
+            onRegionChange={(region) => ready && onMove(toCamera(region, size), false)}
+            onRegionChangeComplete={(region) => ready && onMove(toCamera(region, size), true)}
+            onPanDrag={onPan}
+            onMarkerPress={expectEcho}
+            onPress={press}
+            onLongPress={({ nativeEvent }) => onLongPress?.(toPosition(nativeEvent.coordinate))}
+        >
+            {children}
+        </NativeMap>
+    );
+}
