@@ -16,6 +16,7 @@ export function FrameProvider({ children }: PropsWithChildren) {
 export function useFrame() {
     const { width, height } = use(FrameContext);
     return {
+        width,
         height,
         isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
         isNarrow: width < NARROW_WIDTH,

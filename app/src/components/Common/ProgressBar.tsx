@@ -12,6 +12,7 @@ export function ProgressBar({ label, share, otherShare = 0 }: ProgressBarProps) 
     const styles = useStyles();
     return (
         <View
+            accessible
             role="progressbar"
             aria-label={label}
             aria-valuemin={0}

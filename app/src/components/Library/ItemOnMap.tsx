@@ -75,13 +75,14 @@ function Ends({ start, finish }: { start: Position; finish: Position }) {
         <>
             {!together && (
                 <Marker at={finish} level={2}>
-                    <View role="img" aria-label="Finish" style={styles.end}>
+                    <View accessible role="img" aria-label="Finish" style={styles.end}>
                         {flag}
                     </View>
                 </Marker>
             )}
             <Marker at={start} level={2}>
                 <View
+                    accessible
                     role="img"
                     aria-label={together ? 'Start and finish' : 'Start'}
                     style={[styles.end, styles.start, together && styles.bothEnds]}

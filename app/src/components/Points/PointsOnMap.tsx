@@ -34,12 +34,18 @@ export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'sheetOpen'>): v
             )}
             {spacedOut(inView, view.zoom, FLAG_ROOM).map(({ id, name, lat, lon }) => (
                 <Marker
-                    key={id}
+                    // iOS never shrinks a marker, so a shorter label needs a new one.
+                    key={view.zoom >= NAMED_FROM_ZOOM ? id + name : id}
                     at={{ lat, lon }}
                     level={3}
                     onPress={() => onOpen({ name, at: { lat, lon }, waypointId: id })}
                 >
-                    <View role="img" aria-label={`Waypoint ${name}`} style={styles.waypoint}>
+                    <View
+                        accessible
+                        role="img"
+                        aria-label={`Waypoint ${name}`}
+                        style={styles.waypoint}
+                    >
                         <View style={styles.flag}>
                             <Icon name="flag-variant" tone="mint" size={16} />
                         </View>
@@ -59,7 +65,7 @@ export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'sheetOpen'>): v
             ))}
             {pin && !pin.waypointId && (
                 <Marker at={pin.at} level={6} onPress={() => onOpen(pin)}>
-                    <View role="img" aria-label={pin.name} style={styles.pin}>
+                    <View accessible role="img" aria-label={pin.name} style={styles.pin}>
                         <Icon name="map-marker" tone="raspberry" size={PIN} />
                     </View>
                 </Marker>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFrame } from '../../providers/FrameProvider';
+import { GUTTER } from '../../theme/theme';
 import { IconButton } from '../Common/Button';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
@@ -28,6 +29,8 @@ function SheetHeading({ title, onClose }: OverlayProps) {
     );
 }
 
+const SHEET_WIDTH = 520;
+const ASIDE_WIDTH = 390;
 const UNDIMMED = { colors: { backdrop: 'transparent' } };
 
 export function BottomSheet({
@@ -37,7 +40,15 @@ export function BottomSheet({
     children,
 }: OverlayProps & { undimmed?: boolean }) {
     const styles = useStyles();
-    const { bottom: paddingBottom, right: marginRight } = useSafeAreaInsets();
+    const { top, right, bottom } = useSafeAreaInsets();
+    const { width, height, isShort } = useFrame();
+    // In points, since on iOS Paper shares a style out between two views and percentages go astray.
+    const frame = {
+        width: Math.min(width, isShort ? ASIDE_WIDTH : SHEET_WIDTH),
+        maxHeight: height - top - GUTTER,
+        marginRight: right,
+        paddingBottom: bottom,
+    };
     return (
         <Portal>
             <Modal
@@ -46,11 +57,7 @@ export function BottomSheet({
                 overlayAccessibilityLabel="Dismiss"
                 theme={undimmed ? UNDIMMED : undefined}
                 style={styles.atFoot}
-                contentContainerStyle={[
-                    styles.sheet,
-                    useFrame().isShort && styles.aside,
-                    { paddingBottom, marginRight },
-                ]}
+                contentContainerStyle={[styles.sheet, isShort && styles.aside, frame]}
             >
                 <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.body}>
                     <SheetHeading title={title} onClose={onClose} />
@@ -75,10 +82,11 @@ export function Dialog({ title, onClose, children }: OverlayProps) {
                         onDismiss={onClose}
                         overlayAccessibilityLabel="Background"
                         style={styles.inMiddle}
-                        contentContainerStyle={styles.dialog}
+                        contentContainerStyle={styles.wholeHeight}
                     >
                         <ScrollView
                             role="alertdialog"
+                            style={styles.dialog}
                             aria-label={title}
                             keyboardShouldPersistTaps="handled"
                             contentContainerStyle={styles.body}

@@ -2,21 +2,27 @@ import { CARD_RADIUS, GAP, GUTTER, row, TARGET, themedStyles } from '../../theme
 
 export const useStyles = themedStyles(({ card, lifted }) => ({
     fill: { flex: 1, pointerEvents: 'box-none' },
-    atFoot: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 40 },
+    atFoot: { justifyContent: 'flex-end', marginBottom: 0 },
     inMiddle: { padding: GUTTER },
     sheet: {
         ...card,
         ...lifted,
-        width: '100%',
-        maxWidth: 520,
-        maxHeight: '100%',
+
         alignSelf: 'center',
         borderBottomLeftRadius: 0,
         borderBottomRightRadius: 0,
         borderBottomWidth: 0,
     },
-    aside: { maxWidth: 390, alignSelf: 'flex-end' },
-    dialog: { ...card, width: '100%', maxWidth: 400, maxHeight: '100%', alignSelf: 'center' },
+    aside: { alignSelf: 'flex-end' },
+    wholeHeight: { height: '100%', shadowOpacity: 0 },
+    dialog: {
+        ...card,
+        flexGrow: 0,
+        width: '100%',
+        maxWidth: 400,
+        maxHeight: '100%',
+        alignSelf: 'center',
+    },
     body: { padding: 20, gap: GAP },
     heading: { ...row(8), marginRight: -GAP, marginVertical: -4 },
     title: { flex: 1 },

@@ -39,6 +39,7 @@ const Handle = memo(function Handle({
             onDrop={(to) => dispatch(pointMoved({ index, at: to }))}
         >
             <View
+                accessible
                 role="img"
                 aria-label={`Point ${index + 1}`}
                 style={[styles.grip, selected && styles.selectedGrip]}
@@ -70,7 +71,12 @@ const InsertHandle = memo(function InsertHandle({ index, ...at }: Placed) {
     const insert = (to: Position) => dispatch(pointInserted({ index, at: to }));
     return (
         <Marker at={at} level={7} onPress={() => insert(at)} onDrop={insert}>
-            <View role="img" aria-label={`Insert after point ${index}`} style={styles.grip}>
+            <View
+                accessible
+                role="img"
+                aria-label={`Insert after point ${index}`}
+                style={styles.grip}
+            >
                 <View style={styles.insertHandle}>
                     <Icon name="plus" tone="routeCasing" size={16} />
                 </View>

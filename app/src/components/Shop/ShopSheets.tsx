@@ -38,7 +38,12 @@ const ShopSheet = memo(function ShopSheet({ product, selected, tagged, onSelect 
         <>
             <SheetOutline outline={product.outline} standing={standing} selected={selected} />
             {tagged && (
-                <Marker at={centreOf(product.bbox)} level={1} onPress={() => onSelect(product.id)}>
+                <Marker
+                    key={standing}
+                    at={centreOf(product.bbox)}
+                    level={1}
+                    onPress={() => onSelect(product.id)}
+                >
                     <View
                         style={[
                             styles.tag,

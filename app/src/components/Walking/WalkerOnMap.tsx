@@ -38,6 +38,7 @@ function GpsDot({ fix }: { fix: Fix }) {
     const dot = useMemo(
         () => (
             <View
+                accessible
                 role="img"
                 aria-label={stale ? 'Your last known position' : 'Your position'}
                 style={styles.here}
