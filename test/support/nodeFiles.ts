@@ -38,7 +38,7 @@ function download({ url, headers, signal, onProgress }: Download, path: string):
 
 /** Files on this computer's disk. Each call blocks, or does not, as its namesake does on a phone. */
 export function nodeFiles(root: string): Files {
-    const at = (path: string) => join(root, path);
+    const at = (path: string) => `${root}/${path}`;
     const isFile = (path: string) =>
         statSync(at(path), { throwIfNoEntry: false })?.isFile() ?? false;
     return {

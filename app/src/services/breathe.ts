@@ -1,6 +1,7 @@
 import type { RandomAccess } from '@hachure/core';
 
-const SLICE_MS = 8;
+/** One frame. */
+const SLICE_MS = 16;
 let sliceBeganMs = 0;
 let pause: Promise<void> | undefined;
 

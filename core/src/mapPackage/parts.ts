@@ -51,12 +51,23 @@ export function byName(a: { name: string }, b: { name: string }): number {
     return a.name < b.name ? -1 : Number(a.name > b.name);
 }
 
+/** Memory to hash in. Whoever checks part after part keeps one, to spare the garbage collector. */
+export interface HashSpace {
+    bytes?: Uint8Array<ArrayBuffer>;
+}
+
 /** Hashes names and contents, not the zip's bytes, so that a copy zipped again still verifies. */
-export function hashPart(files: PackageFile[], sha256: Sha256): Promise<string> {
+export function hashPart(
+    files: PackageFile[],
+    sha256: Sha256,
+    space: HashSpace = {},
+): Promise<string> {
     const pieces = [...files]
         .sort(byName)
         .flatMap(({ name, bytes }) => [strToU8(`${name}\n${bytes.length}\n`), bytes]);
-    const joined = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0));
+    const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
+    if (!space.bytes || space.bytes.length < length) space.bytes = new Uint8Array(length);
+    const joined = space.bytes.subarray(0, length);
     let offset = 0;
     for (const piece of pieces) {
         joined.set(piece, offset);
@@ -66,9 +77,14 @@ export function hashPart(files: PackageFile[], sha256: Sha256): Promise<string> 
 }
 
 /** Throws unless these are exactly the part's files. Names that pass are safe to write. */
-export async function verifyPart(part: Part, files: PackageFile[], sha256: Sha256): Promise<void> {
+export async function verifyPart(
+    part: Part,
+    files: PackageFile[],
+    sha256: Sha256,
+    space?: HashSpace,
+): Promise<void> {
     const belong = files.every(({ name }) => partOf(name) === part.id);
-    if (!belong || (await hashPart(files, sha256)) !== part.sha256) {
+    if (!belong || (await hashPart(files, sha256, space)) !== part.sha256) {
         throw new PackageError('corrupt', `part ${part.id} does not match its hash`);
     }
 }

@@ -1,4 +1,11 @@
-import { type Manifest, type PackageFile, type Part, totalBytes, verifyPart } from '@hachure/core';
+import {
+    type HashSpace,
+    type Manifest,
+    type PackageFile,
+    type Part,
+    totalBytes,
+    verifyPart,
+} from '@hachure/core';
 import type { PartRecord, PartRecords } from '../../storage/PartRecords';
 import { breathe } from '../breathe';
 import type { Context } from '../Context';
@@ -65,7 +72,7 @@ export class Installer {
         const failures: unknown[] = [];
         let doneBytes = 0;
 
-        const fetchAndPlace = async (part: Part, scratchFolder: string) => {
+        const fetchAndPlace = async (part: Part, scratchFolder: string, hashSpace: HashSpace) => {
             let countedBytes = 0;
             const onProgress = (receivedBytes: number) => {
                 doneBytes += receivedBytes - countedBytes;
@@ -74,7 +81,7 @@ export class Installer {
             };
             const contents = await source.readPart(part, { scratchFolder, signal, onProgress });
             await breathe();
-            await verifyPart(part, contents, device.sha256);
+            await verifyPart(part, contents, device.sha256, hashSpace);
             await this.place(manifest.id, part, contents, scratchFolder, before.get(part.id));
             onProgress(part.length_bytes);
             await options.onPartInstalled?.(part);
@@ -82,12 +89,13 @@ export class Installer {
         // After a failure no part is begun, but those in flight finish: their bytes are paid for.
         const work = async () => {
             const scratchFolder = `${STAGING_FOLDER}/${device.newId()}`;
+            const hashSpace = {};
             try {
                 await device.files.makeFolder(scratchFolder);
                 while (failures.length === 0 && !signal.aborted) {
                     const next = queue.next();
                     if (next.done) return;
-                    await fetchAndPlace(next.value, scratchFolder);
+                    await fetchAndPlace(next.value, scratchFolder, hashSpace);
                 }
             } catch (error) {
                 failures.push(error);
