@@ -1,4 +1,4 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { InstalledMap } from '../storage/installedMaps';
 
 export interface Progress {
@@ -31,15 +31,17 @@ interface InstallsState {
 
 const initialState: InstallsState = { maps: {}, progress: {}, checking: {}, mounts: {} };
 
+// The long tables are rebuilt as plain objects: Immer's drafts of 500 sheets would slow the launch.
 export const installsSlice = createSlice({
     name: 'installs',
     initialState,
     reducers: {
         mapsChanged(state, { payload }: PayloadAction<InstalledMap[]>) {
-            for (const map of payload) {
-                state.maps[map.product_id] = freeze(map);
-                if (map.state !== 'downloading') delete state.progress[map.product_id];
-            }
+            const maps = { ...original(state.maps) };
+            for (const map of payload) maps[map.product_id] = map;
+            state.maps = freeze(maps);
+            for (const id in state.progress)
+                if (maps[id]?.state !== 'downloading') delete state.progress[id];
         },
         mapRemoved(state, { payload: id }: PayloadAction<string>) {
             for (const byId of Object.values(state)) delete byId[id];
@@ -54,10 +56,10 @@ export const installsSlice = createSlice({
             state.checking[payload.id] = payload.checking;
         },
         mounted(state, { payload }: PayloadAction<Omit<Mount, 'revision'>[]>) {
-            for (const mount of payload) {
-                const revision = (state.mounts[mount.id]?.revision ?? 0) + 1;
-                state.mounts[mount.id] = freeze({ ...mount, revision });
-            }
+            const mounts = { ...original(state.mounts) };
+            for (const mount of payload)
+                mounts[mount.id] = { ...mount, revision: (mounts[mount.id]?.revision ?? 0) + 1 };
+            state.mounts = freeze(mounts);
         },
     },
 });

@@ -27,8 +27,13 @@ export interface InstalledMap {
 }
 
 export async function loadInstalledMaps(sql: Sql): Promise<InstalledMap[]> {
-    const rows = await sql.all<{ details: string }>('SELECT * FROM installed_maps');
-    return rows.map(({ details, ...columns }) => Object.assign(JSON.parse(details), columns));
+    // As one value, because each row and column that crosses from native code delays the launch.
+    const [all] = await sql.all<{ json: string }>(
+        `SELECT json_group_array(json_insert(details, '$.product_id', product_id, '$.version', version,
+            '$.path', path, '$.state', state, '$.bytes_done', bytes_done, '$.source', source)) AS json
+        FROM installed_maps`,
+    );
+    return JSON.parse(all!.json) as InstalledMap[];
 }
 
 export async function saveInstalledMap(sql: Sql, map: InstalledMap): Promise<void> {
