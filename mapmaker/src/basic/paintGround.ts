@@ -10,7 +10,7 @@ import { addHills, broadRelief } from './relief';
 import type { Atlas } from './sources/Atlas';
 import { linesIn, ringsIn, type Shape, spanOf } from './sources/shapes';
 
-export const FIRST_ATLAS_ZOOM = 5;
+const FIRST_ATLAS_ZOOM = 5;
 
 const LAND = ramp(
     [0, '#d9ecc3'],

@@ -5,11 +5,11 @@ export type Ramp = (value: number) => Rgb;
 
 const STEPS = 1024;
 
-export function rgb(hex: string): Rgb {
+function rgb(hex: string): Rgb {
     return [...Buffer.from(hex.slice(1), 'hex')] as Rgb;
 }
 
-export function mixed(from: Rgb, to: Rgb, share: number): Rgb {
+function mixed(from: Rgb, to: Rgb, share: number): Rgb {
     return from.map((channel, index) => channel + (to[index]! - channel) * share) as Rgb;
 }
 

@@ -37,7 +37,7 @@ export abstract class RecordEntity implements NamedRecord {
 }
 
 @Entity('routes')
-export class RouteEntity extends RecordEntity implements Route {
+class RouteEntity extends RecordEntity implements Route {
     @Column('jsonb', tidyPoints)
     points!: RoutePoint[];
 
@@ -52,7 +52,7 @@ export class RouteEntity extends RecordEntity implements Route {
 }
 
 @Entity('tracks')
-export class TrackEntity extends RecordEntity implements Track {
+class TrackEntity extends RecordEntity implements Track {
     @Column('timestamptz', isoText)
     started_at!: string;
 
@@ -76,7 +76,7 @@ export class TrackEntity extends RecordEntity implements Track {
 }
 
 @Entity('waypoints')
-export class WaypointEntity extends RecordEntity implements Waypoint {
+class WaypointEntity extends RecordEntity implements Waypoint {
     @Column('float8')
     lat!: number;
 

@@ -2,7 +2,9 @@ import {
     bboxContains,
     bearingDeg,
     distanceM,
+    lineDistanceM,
     metresPerPoint,
+    pointsAlong,
     type Position,
     positionBetween,
     type SyncItem,
@@ -20,7 +22,8 @@ import { useScene } from '../Map/scene';
 import { useStyles } from './style';
 
 const DRAWN_POINTS = 4000;
-const ARROW_ROOM = { acrossPt: 70, downPt: 70, most: 20 };
+const ARROW_ROOM = { acrossPt: 80, downPt: 80, most: 30 };
+const ARROW_STEP_M = 100;
 const END_PT = 26;
 
 const Arrow = memo(function Arrow({ lat, lon, turnDeg }: Position & { turnDeg: number }) {
@@ -44,24 +47,21 @@ const Arrow = memo(function Arrow({ lat, lon, turnDeg }: Position & { turnDeg: n
 
 function Direction({ points }: { points: Position[] }) {
     const { view } = useScene();
-    const legs = useMemo(
-        () =>
-            points
-                .slice(1)
-                .map((to, index) => ({ ...positionBetween(points[index]!, to, 0.5), index })),
-        [points],
-    );
-    return spacedOut(
-        legs.filter((leg) => bboxContains(view.bbox, leg)),
-        view.zoom,
-        ARROW_ROOM,
-    ).map(({ lat, lon, index }) => (
-        <Arrow
-            key={index}
-            lat={lat}
-            lon={lon}
-            turnDeg={bearingDeg(points[index]!, points[index + 1]!)}
-        />
+    const arrows = useMemo(() => {
+        // Long legs are divided, so that one is in view however closely the map is zoomed.
+        const along = pointsAlong(
+            points,
+            Math.max(ARROW_STEP_M, lineDistanceM(points) / DRAWN_POINTS),
+        );
+        return along.slice(1).map((to, index) => ({
+            ...positionBetween(along[index]!, to, 0.5),
+            index,
+            turnDeg: bearingDeg(along[index]!, to),
+        }));
+    }, [points]);
+    const inView = arrows.filter((arrow) => bboxContains(view.bbox, arrow));
+    return spacedOut(inView, view.zoom, ARROW_ROOM).map(({ index, ...arrow }) => (
+        <Arrow key={index} {...arrow} />
     ));
 }
 

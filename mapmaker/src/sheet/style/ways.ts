@@ -12,7 +12,7 @@ export interface WayStyle {
 const CASING = '#4a443f';
 const UNDERLAY = '#fffdf5a8';
 
-export const ROAD_COLOURS = { secondary: '#f7a941', primary: '#ee6a5c', motorway: '#4f93dc' };
+const ROAD_COLOURS = { secondary: '#f7a941', primary: '#ee6a5c', motorway: '#4f93dc' };
 
 /** In the order of drawing. */
 const WIDTHS_PX: Record<WayKind, ByZoom<number>> = {

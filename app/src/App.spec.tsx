@@ -1,0 +1,76 @@
+// The browser forgives what a phone does not, such as text outside <Text>. This renders the screens
+// on React Native's own components, with the real logic beneath them.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fakePhones } from '../../test/support/fakePhones';
+import { writeNoiseSheet } from '../../test/support/packages';
+import { newRoute, newTrack, newWaypoint } from '../../test/support/walks';
+import { App } from './App';
+
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+// FlashList draws nothing until it has measured native views.
+jest.mock('@shopify/flash-list', () => ({
+    FlashList: jest.requireActual('react-native').FlatList,
+}));
+
+const { api, newPhone, scratch } = fakePhones();
+const Through = ({ children }) => children;
+const mapView = { Surface: Through, Marker: Through, Line: Through, Area: Through };
+
+function looseText(node): string[] {
+    if (typeof node === 'string') return [node];
+    return node.type === 'Text' ? [] : (node.children ?? []).flatMap(looseText);
+}
+
+async function settle() {
+    for (let pass = 0; pass < 4; pass++) {
+        await act(() => new Promise((resume) => setTimeout(resume, 30)));
+        for (const frame of screen.UNSAFE_root.findAll(({ type }) => type.name === 'Measured')) {
+            fireEvent(frame.children[0], 'layout', {
+                nativeEvent: { layout: { width: 1180, height: 820 } },
+            });
+        }
+    }
+}
+
+test('every screen of the menu, and the pages beneath them, render natively', async () => {
+    api.publish((await writeNoiseSheet(`${scratch()}/sheet.zip`)).manifest);
+    const phone = await newPhone();
+    await phone.signUp();
+    await phone.app.library.add([
+        newRoute('Corridor'),
+        newTrack('Gable', 200, Date.now()),
+        newWaypoint('Cairn'),
+    ]);
+    await phone.app.recorder.start();
+    render(<App services={phone.app} mapView={mapView} />);
+    await settle();
+
+    const walk = [
+        ['Map', 'Elapsed'],
+        ['Find Place', 'Cairn'],
+        ['Routes & Tracks', 'Corridor'],
+        ['Corridor', 'Maps for this route'],
+        ['Edit', 'Save'],
+        ['Routes & Tracks', 'Corridor'],
+        ['Corridor', 'Test Fells'],
+        ['Test Fells', 'Where it lies'],
+        ['My Maps', 'No maps yet'],
+        ['Shop', 'Tap a sheet to choose it'],
+        ['Compass & GPS', 'Heading from GPS movement'],
+        ['Statistics', 'Distance, km'],
+        ['Legend', 'Bridleway'],
+        ['Account', 'Sync now'],
+        ['Settings', 'GPS interval'],
+        ['About', 'Data credits'],
+    ];
+    for (const [tapped, shown] of walk) {
+        fireEvent.press(screen.getAllByRole(/button|tab/, { name: tapped })[0]);
+        await settle();
+        expect(screen.getByText(shown)).toBeOnTheScreen();
+        expect([screen.toJSON()].flat().flatMap(looseText)).toEqual([]);
+    }
+}, 300_000);
