@@ -25,6 +25,11 @@
     box-shadow: 0 0 0 6px #0a1417;
 }
 
+/* Top tabs lie side by side, and a browser would scroll between them to follow the focus. */
+.handset div:has(> [role='tablist']) {
+    overflow: clip;
+}
+
 .panel {
     box-sizing: border-box;
     width: 320px;

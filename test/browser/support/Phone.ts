@@ -86,8 +86,6 @@ export class Phone {
                 .click();
         await menu.getByRole('button', { name: screen, exact: true }).click();
         if (tab) await this.page.getByRole('tab', { name: tab }).click();
-        // Playwright would scroll a page that is still sliding in, and leave it askew.
-        if (tab) await this.page.waitForTimeout(500);
     }
 
     async signIn(

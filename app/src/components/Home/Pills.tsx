@@ -9,7 +9,7 @@ import { selectUnfinished } from '../../services/maps/mapStatus';
 import { selectOffer } from '../../services/shop/browse';
 import { type Action, IconButton } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
-import { Text } from '../Common/Text';
+import { Text, type Tone } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { useMapReport } from '../MyMaps/useMapReport';
 import { useDownload } from '../MyMaps/useMapActions';
@@ -18,18 +18,19 @@ import { useStyles } from './style';
 
 interface PillProps {
     icon: IconName;
+    tone?: Tone;
     title: string;
     detail: string;
     onPress(): void;
     close?: Action;
 }
 
-export function Pill({ icon, title, detail, onPress, close }: PillProps) {
+export function Pill({ icon, tone = 'good', title, detail, onPress, close }: PillProps) {
     const styles = useStyles();
     return (
         <View style={styles.pill}>
             <Touchable onPress={onPress} style={[styles.pillBody, close && styles.beforeClose]}>
-                <Icon name={icon} tone="good" size={22} />
+                <Icon name={icon} tone={tone} size={22} />
                 <View style={styles.shrink}>
                     <Text type="tag" numberOfLines={1}>
                         {title}
@@ -53,6 +54,7 @@ export function DownloadPill() {
     return (
         <Pill
             icon={line.icon}
+            tone={line.tone}
             title={
                 rest.length > 0 ? `${first.sheet.name} and ${rest.length} more` : first.sheet.name
             }

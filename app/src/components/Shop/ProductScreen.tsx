@@ -4,7 +4,7 @@ import { Image, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Pages } from '../../navigation/routes';
 import { useFrame } from '../../providers/FrameProvider';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useServices } from '../../providers/services';
 import { formatBytes } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { selectProduct } from '../../services/shop/browse';
@@ -65,11 +65,14 @@ export function ProductScreen({ route }: NativeStackScreenProps<Pages, 'Product'
     const styles = useStyles();
     const { top, left, right, bottom } = useSafeAreaInsets();
     const { height, isLandscape, isShort } = useFrame();
+    const { billing } = useServices().device;
     const sheet = useAppSelector(
         (state) => selectProduct(state, id) ?? state.installs.maps[id]?.sheet,
     );
     const outlook = useAppSelector((state) =>
-        id in state.installs.maps ? null : selectOutlook(state),
+        id in state.installs.maps || !(billing.connected || id in state.shop.owned)
+            ? null
+            : selectOutlook(state),
     );
     if (!sheet) {
         return (

@@ -75,13 +75,7 @@ function Buying({ product }: { product: MapProduct }) {
             ? ({ icon: 'alert-circle', tone: 'danger', text: purchase.reason } as const)
             : purchase && ANSWERS[purchase.step];
     const wait = purchase && WAITS[purchase.step];
-    const buyButton = (
-        <Button
-            label={wait ?? `Buy for ${formatPrice(price)}`}
-            busy={!!wait || buy.busy}
-            onPress={buy.onPress}
-        />
-    );
+    const awaiting = purchase?.step === 'awaiting_approval';
     return (
         <>
             {answer && <Status urgent {...answer} />}
@@ -89,10 +83,13 @@ function Buying({ product }: { product: MapProduct }) {
                 <Button look="quiet" label="Try again now" {...buy} />
             ) : (
                 <ButtonRow>
-                    {purchase?.step === 'awaiting_approval' && (
-                        <Button look="quiet" label="Check again" {...check} />
-                    )}
-                    {buyButton}
+                    {awaiting && <Button label="Check again" {...check} />}
+                    <Button
+                        look={awaiting ? 'quiet' : 'main'}
+                        label={wait ?? `Buy for ${formatPrice(price)}`}
+                        busy={!!wait || buy.busy}
+                        onPress={buy.onPress}
+                    />
                 </ButtonRow>
             )}
         </>
