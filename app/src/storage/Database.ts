@@ -1,5 +1,6 @@
 import type { Sqlite, SqlValue } from '../ports/Sqlite';
 import { MIGRATIONS } from './migrations';
+import { takingTurns } from './takingTurns';
 
 export type Sql = Pick<Sqlite, 'run' | 'all'>;
 
@@ -8,7 +9,7 @@ export type Sql = Pick<Sqlite, 'run' | 'all'>;
  * another's transaction would join it, and be rolled back with it.
  */
 export class Database implements Sql {
-    private lastTurn: Promise<unknown> = Promise.resolve();
+    private readonly queue = takingTurns();
     private migrated = false;
 
     constructor(private readonly sqlite: Sqlite) {}
@@ -26,12 +27,10 @@ export class Database implements Sql {
     }
 
     private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-        const turn = this.lastTurn.then(async () => {
+        return this.queue(async () => {
             if (!this.migrated) await this.migrate();
             return work();
         });
-        this.lastTurn = turn.catch(() => undefined);
-        return turn;
     }
 
     private async atomically<Result>(work: (sql: Sqlite) => Promise<Result>): Promise<Result> {

@@ -7,7 +7,7 @@ import type { LayeredMapHandle } from '../Map/LayeredMap';
 
 const WALKING_ZOOM = 14;
 /** From further out than this, locating also zooms in. */
-const NEAR_ENOUGH_ZOOM = 10;
+const NEAR_ENOUGH_ZOOM = 12.5;
 export const GLIDE_MS = 300;
 
 /** Moves the main map to where other screens ask, and after the walker while it is following. */

@@ -1,12 +1,6 @@
-import {
-    type HashSpace,
-    type Manifest,
-    type PackageFile,
-    type Part,
-    totalBytes,
-    verifyPart,
-} from '@hachure/core';
+import { type Manifest, type PackageFile, type Part, totalBytes, verifyPart } from '@hachure/core';
 import type { PartRecord, PartRecords } from '../../storage/PartRecords';
+import { takingTurns } from '../../storage/takingTurns';
 import { breathe } from '../breathe';
 import type { Context } from '../Context';
 import { mapFolder, STAGING_FOLDER } from './folders';
@@ -72,7 +66,8 @@ export class Installer {
         const failures: unknown[] = [];
         let doneBytes = 0;
 
-        const fetchAndPlace = async (part: Part, scratchFolder: string, hashSpace: HashSpace) => {
+        const stage = this.stager();
+        const fetchAndPlace = async (part: Part, scratchFolder: string) => {
             let countedBytes = 0;
             const onProgress = (receivedBytes: number) => {
                 doneBytes += receivedBytes - countedBytes;
@@ -80,8 +75,7 @@ export class Installer {
                 options.onProgress?.(doneBytes, neededBytes);
             };
             const contents = await source.readPart(part, { scratchFolder, signal, onProgress });
-            await breathe();
-            await verifyPart(part, contents, device.sha256, hashSpace);
+            await stage(part, contents, scratchFolder);
             await this.place(manifest.id, part, contents, scratchFolder, before.get(part.id));
             onProgress(part.length_bytes);
             await options.onPartInstalled?.(part);
@@ -89,13 +83,12 @@ export class Installer {
         // After a failure no part is begun, but those in flight finish: their bytes are paid for.
         const work = async () => {
             const scratchFolder = `${STAGING_FOLDER}/${device.newId()}`;
-            const hashSpace = {};
             try {
                 await device.files.makeFolder(scratchFolder);
                 while (failures.length === 0 && !signal.aborted) {
                     const next = queue.next();
                     if (next.done) return;
-                    await fetchAndPlace(next.value, scratchFolder, hashSpace);
+                    await fetchAndPlace(next.value, scratchFolder);
                 }
             } catch (error) {
                 failures.push(error);
@@ -118,6 +111,25 @@ export class Installer {
         await this.records.forget(productId, id);
     }
 
+    /**
+     * Checks a part and writes it aside. Parts take turns: side by side they would all finish
+     * together, and the network would stand idle until they had.
+     */
+    private stager() {
+        const { files, sha256 } = this.context.device;
+        const inTurn = takingTurns();
+        const hashSpace = {};
+        return (part: Part, contents: PackageFile[], scratchFolder: string) =>
+            inTurn(async () => {
+                await breathe();
+                await verifyPart(part, contents, sha256, hashSpace);
+                for (const [index, { bytes }] of contents.entries()) {
+                    await breathe();
+                    await files.write(`${scratchFolder}/${index}`, bytes);
+                }
+            });
+    }
+
     /** Files are written aside and then moved, because Android crashes on a half-written tile. */
     private async place(
         productId: string,
@@ -131,10 +143,6 @@ export class Installer {
         const names = contents.map(({ name }) => name);
         const dropped = old?.names.filter((name) => !names.includes(name)) ?? [];
 
-        for (const [index, { bytes }] of contents.entries()) {
-            await breathe();
-            await files.write(`${scratchFolder}/${index}`, bytes);
-        }
         await this.records.save(productId, part, { sha256: null, names: [...names, ...dropped] });
         for (const parent of new Set(names.map((name) => name.slice(0, name.lastIndexOf('/'))))) {
             await files.makeFolder(`${folder}/${parent}`);

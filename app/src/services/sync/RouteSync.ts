@@ -11,6 +11,7 @@ import {
     type Unanswered,
     UNSYNCED,
 } from '../../storage/syncTables';
+import { takingTurns } from '../../storage/takingTurns';
 import { watch } from '../../store/store';
 import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
@@ -37,7 +38,7 @@ class UserChanged extends Error {}
 
 /** Pushes what is pending, then pulls what is new. It may be cut off anywhere and run again. */
 export class RouteSync {
-    private lastRun: Promise<void> = Promise.resolve();
+    private readonly inTurn = takingTurns();
 
     constructor(
         private readonly context: Context,
@@ -61,7 +62,7 @@ export class RouteSync {
 
     /** Never throws: how it went is in the store. */
     run(prompted: Prompted): Promise<void> {
-        return (this.lastRun = this.lastRun.then(() => this.runNow(prompted)));
+        return this.inTurn(() => this.runNow(prompted));
     }
 
     private async runNow(prompted: Prompted): Promise<void> {

@@ -10,6 +10,7 @@ import {
     type Recording,
     recordingDocument,
 } from '../../storage/recording';
+import { takingTurns } from '../../storage/takingTurns';
 import { breathe } from '../breathe';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
@@ -21,7 +22,7 @@ const cappedDocument = (sql: Sql) => new Document<string>(sql, 'capped_track');
 
 /** Records a track. Every fix goes straight to SQLite, and none of it needs a screen. */
 export class Recorder {
-    private lastTurn: Promise<unknown> = Promise.resolve();
+    private readonly queue = takingTurns();
     private loaded = false;
     private hasStored = false;
     private lastHeard?: Fix;
@@ -120,7 +121,7 @@ export class Recorder {
         work: (current: Recording | null, nowMs: number) => Promise<Result>,
     ): Promise<Result> {
         const { database, device } = this.context;
-        const turn = this.lastTurn.then(async () => {
+        return this.queue(async () => {
             if (!this.loaded)
                 this.show({
                     current: await recordingDocument(database).read(),
@@ -133,8 +134,6 @@ export class Recorder {
                 await this.cap(this.state.current);
             return work(this.state.current, nowMs);
         });
-        this.lastTurn = turn.catch(() => undefined);
-        return turn;
     }
 
     private async writeFixes(): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Cancel } from '../../ports/Clock';
 import type { Fix, Heading, LocationAccess } from '../../ports/Sensors';
 import { positionChanged } from '../../reducer/position.reducer';
+import { takingTurns } from '../../storage/takingTurns';
 import { watch } from '../../store/store';
 import { type Context, unattended } from '../Context';
 import { followsOn } from './intake';
@@ -10,7 +11,7 @@ const LIVE_WITHIN_MS = 3000;
 
 /** Listens to the GPS and the compass while the app is in view, and not a moment longer. */
 export class Whereabouts {
-    private sensing: Promise<unknown> = Promise.resolve();
+    private readonly inTurn = takingTurns();
     private stops: Cancel[] = [];
     private lastHeard?: Fix;
     private cancelAgeing?: Cancel;
@@ -23,11 +24,11 @@ export class Whereabouts {
         watch(
             store,
             ({ device, position }) => device.inForeground && position.access === 'granted',
-            (wanted) => {
-                const switched = this.sensing.then(() => this.sense(wanted));
-                this.sensing = switched.catch(() => undefined);
-                unattended(store, switched);
-            },
+            (wanted) =>
+                unattended(
+                    store,
+                    this.inTurn(() => this.sense(wanted)),
+                ),
         );
         // The user may have been to the system's settings.
         watch(

@@ -1,5 +1,6 @@
 import type { Cancel } from '../../ports/Clock';
 import { recordingChanged } from '../../reducer/recording.reducer';
+import { takingTurns } from '../../storage/takingTurns';
 import { type State, watch } from '../../store/store';
 import { type Context, unattended } from '../Context';
 import { endsAtMs } from './intake';
@@ -10,7 +11,7 @@ const selectWantedIntervalS = ({ recording: { current } }: State) =>
 
 /** Keeps the GPS running for as long as there is a recording that wants it. */
 export async function feedRecorder({ device, store }: Context, recorder: Recorder): Promise<void> {
-    let switching: Promise<unknown> = Promise.resolve();
+    const inTurn = takingTurns();
     let cancelLimit: Cancel | undefined;
 
     async function switchGps() {
@@ -30,7 +31,7 @@ export async function feedRecorder({ device, store }: Context, recorder: Recorde
                 recordingChanged({ screenOnOnly: !(await device.gps.startBackground(intervalS)) }),
             );
     }
-    const reconsider = () => unattended(store, (switching = switching.then(switchGps, switchGps)));
+    const reconsider = () => unattended(store, inTurn(switchGps));
 
     await recorder.redraw();
     watch(store, selectWantedIntervalS, reconsider);
