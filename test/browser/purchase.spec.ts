@@ -1,5 +1,6 @@
 import { parseReference } from '@hachure/core';
 import { expect } from '@playwright/test';
+import { bigCatalogue } from '../support/bigCatalogue';
 import { SCAFELL, test, WASDALE } from './support/fixtures';
 import { seeThroughPixels, shareOfMap, stripToSheets } from './support/pixels';
 
@@ -137,25 +138,7 @@ test('a shop of 8,000 sheets opens offline, nearest first, and is searched and f
     backend,
 }) => {
     const { products } = (await backend.guest.get('/maps')).body;
-    const far = Array.from({ length: 8000 }, (_, index) => {
-        const [west, south] = [(index % 90) * 0.07 - 1, Math.floor(index / 90) * 0.07 + 43];
-        const outline = [
-            [west, south],
-            [west + 0.07, south],
-            [west + 0.07, south + 0.07],
-            [west, south + 0.07],
-        ];
-        return {
-            ...products[0],
-            id: `fr.25k.s${index}`,
-            name: `Forêt ${index}`,
-            country: 'FR',
-            scale: 25000,
-            landmarks: [],
-            outline,
-            bbox: [...outline[0], ...outline[2]],
-        };
-    });
+    const far = bigCatalogue(8000);
     await phone.page.route('**/maps', (route) =>
         route.fulfill({ json: { products: [...far, ...products] } }),
     );

@@ -138,6 +138,7 @@ export class TestPhone {
         if (!this.picked) return null;
         const file = await openFile(this.picked);
         this.openFileCount++;
+        this.life.signal.addEventListener('abort', () => void file.close());
         return {
             ...file,
             name: basename(this.picked),

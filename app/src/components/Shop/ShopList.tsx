@@ -1,8 +1,13 @@
 import type { MapProduct, Position } from '@hachure/core';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { formatPrice } from '../../services/format/quantities';
-import { nearestFirst, searchSheets, type SheetQuery } from '../../services/shop/browse';
+import {
+    nearestFirst,
+    prepareSearch,
+    searchSheets,
+    type SheetQuery,
+} from '../../services/shop/browse';
 import { Button, SquareButton } from '../Common/Button';
 import { Chips } from '../Common/Chips';
 import { EmptyState } from '../Common/EmptyState';
@@ -51,6 +56,7 @@ export function ShopList({ products, origin, notice, onSwitchView }: ShopViewPro
     const settledQuery = useDeferredValue(query);
     const sorted = useMemo(() => nearestFirst(products, origin), [products, origin]);
     const found = useMemo(() => searchSheets(sorted, settledQuery), [sorted, settledQuery]);
+    useEffect(() => void prepareSearch(products), [products]);
     // Choosing a filter a second time lifts it.
     const toggle =
         <Key extends 'scale' | 'country'>(key: Key) =>

@@ -2,7 +2,6 @@ import {
     type Bbox,
     bboxesMeet,
     bboxOf,
-    centreOf,
     type Country,
     gapM,
     type Position,
@@ -12,6 +11,7 @@ import {
 } from '@hachure/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
+import { breathe } from '../breathe';
 import { formatList } from '../format/quantities';
 import { foldText } from '../format/text';
 import { covers } from '../maps/covers';
@@ -20,7 +20,7 @@ export const COUNTRY_NAMES = { GB: 'Great Britain', FR: 'France' };
 /** Closer in than this, the basic map has nothing more to show. */
 const OFFER_FROM_ZOOM = 11;
 const COUNTRY_ZOOM = 7;
-const NEIGHBOURHOOD_M = 6000;
+const TOUCHING_DEG = 0.01;
 
 export function nearestFirst<Item extends Sheet>(sheets: Item[], from: Position): Item[] {
     return sheets
@@ -29,14 +29,16 @@ export function nearestFirst<Item extends Sheet>(sheets: Item[], from: Position)
         .map(({ sheet }) => sheet);
 }
 
+/** Those whose boxes meet this sheet's, itself included. */
+function touching(sheet: Sheet, others: Sheet[]): Sheet[] {
+    const around = sheet.bbox.map((deg, side) => deg + (side < 2 ? -TOUCHING_DEG : TOUCHING_DEG));
+    return others.filter(({ bbox }) => bboxesMeet(bbox, around as Bbox));
+}
+
 /** The ground of the nearest sheet and of those round it. There must be one. */
 export function nearestGround(sheets: Sheet[], from: Position): Bbox {
-    const middle = centreOf(nearestFirst(sheets, from)[0]!.bbox);
-    return bboxOf(
-        sheets
-            .filter(({ bbox }) => gapM(bbox, middle) < NEIGHBOURHOOD_M)
-            .flatMap(({ outline }) => outline),
-    );
+    const nearest = nearestFirst(sheets, from)[0]!;
+    return bboxOf(touching(nearest, sheets).flatMap(({ outline }) => outline));
 }
 
 const searchTexts = new WeakMap<Sheet, string>();
@@ -49,6 +51,14 @@ function searchTextOf(sheet: Sheet): string {
             (text = foldText(`${sheet.name} ${sheet.code} ${sheet.landmarks.join(' ')}`)),
         );
     return text;
+}
+
+/** Does in slices, ahead of time, what would otherwise hold up the first letter typed. */
+export async function prepareSearch(sheets: Sheet[]): Promise<void> {
+    for (let index = 0; index < sheets.length; index += 100) {
+        await breathe();
+        sheets.slice(index, index + 100).forEach(searchTextOf);
+    }
 }
 
 export interface SheetQuery {
@@ -121,9 +131,7 @@ export const selectOffer = createSelector(
 
 /** "Joins Wasdale" and "Overlaps Central Fells", as they apply. */
 export function describeNeighbours(sheet: Sheet, mine: Sheet[]): string[] {
-    const [west, south, east, north] = sheet.bbox;
-    const around: Bbox = [west - 0.01, south - 0.01, east + 0.01, north + 0.01];
-    const near = mine.filter((other) => other.id !== sheet.id && bboxesMeet(other.bbox, around));
+    const near = touching(sheet, mine).filter(({ id }) => id !== sheet.id);
     return Object.entries({ joins: 'Joins', overlaps: 'Overlaps' }).flatMap(([relation, verb]) => {
         const names = near
             .filter((other) => relateOutlines(sheet.outline, other.outline) === relation)
