@@ -10,16 +10,15 @@ import {
     type SyncItem,
 } from '@hachure/core';
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useMapView } from '../../providers/services';
 import { spacedOut } from '../../services/maps/spacedOut';
 import { simplifiedLines } from '../../storage/records';
 import { useTheme } from '../../theme/theme';
-import { Icon } from '../Common/Icon';
 import { CasedLine } from '../Map/CasedLine';
+import { EndMark } from '../Map/EndMark';
 import { useScene } from '../Map/scene';
-import { useStyles } from './style';
+import { WaypointFlag } from '../Points/PointsOnMap';
 
 const DRAWN_POINTS = 4000;
 const ARROW_ROOM = { acrossPt: 80, downPt: 80, most: 30 };
@@ -66,30 +65,17 @@ function Direction({ points }: { points: Position[] }) {
 }
 
 function Ends({ start, finish }: { start: Position; finish: Position }) {
-    const styles = useStyles();
     const { Marker } = useMapView();
     const together = distanceM(start, finish) < END_PT * metresPerPoint(useScene().view);
-    const play = <Icon name="play" tone="onSlate" size={16} />;
-    const flag = <Icon name="flag-checkered" tone="onSlate" size={15} />;
     return (
         <>
             {!together && (
                 <Marker at={finish} level={2}>
-                    <View accessible role="img" aria-label="Finish" style={styles.end}>
-                        {flag}
-                    </View>
+                    <EndMark finish />
                 </Marker>
             )}
-            <Marker at={start} level={2}>
-                <View
-                    accessible
-                    role="img"
-                    aria-label={together ? 'Start and finish' : 'Start'}
-                    style={[styles.end, styles.start, together && styles.bothEnds]}
-                >
-                    {play}
-                    {together && flag}
-                </View>
+            <Marker key={String(together)} at={start} level={2}>
+                <EndMark start finish={together} />
             </Marker>
         </>
     );
@@ -97,15 +83,12 @@ function Ends({ start, finish }: { start: Position; finish: Position }) {
 
 /** A route or a track, with its start and finish, and a route's direction. */
 export function ItemOnMap({ item }: { item: SyncItem }) {
-    const styles = useStyles();
     const { Marker } = useMapView();
     const lines = useMemo(() => simplifiedLines(item, DRAWN_POINTS), [item]);
     if (item.kind === 'waypoint') {
         return (
             <Marker at={item.record}>
-                <View style={styles.end}>
-                    <Icon name="flag-variant" tone="mint" size={15} />
-                </View>
+                <WaypointFlag />
             </Marker>
         );
     }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { centredBox, GAP, GUTTER, themedStyles } from '../../theme/theme';
+import { GAP, GUTTER, themedStyles } from '../../theme/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
     links: {
@@ -18,13 +18,4 @@ export const useStyles = themedStyles(({ colors }) => ({
     plot: { flex: 1, gap: 4 },
     distances: { flexDirection: 'row', justifyContent: 'space-between' },
     offer: { gap: 8, paddingTop: GAP, borderTopWidth: 1, borderColor: colors.rule },
-
-    end: {
-        ...centredBox(26),
-        borderWidth: 2,
-        borderColor: colors.mapHalo,
-        backgroundColor: colors.slate,
-    },
-    start: { backgroundColor: colors.installed },
-    bothEnds: { width: 46, flexDirection: 'row' },
 }));

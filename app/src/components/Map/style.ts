@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CARD_RADIUS, GUTTER, row, themedStyles } from '../../theme/theme';
+import { CARD_RADIUS, centredBox, GUTTER, row, themedStyles } from '../../theme/theme';
 
 export const useStyles = themedStyles(({ colors, edge }) => ({
     fill: { flex: 1 },
@@ -14,6 +14,14 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     },
     inset: { borderRadius: CARD_RADIUS, overflow: 'hidden', ...edge },
     insetCredit: { alignItems: 'flex-start', position: 'absolute', left: 6, right: 6, bottom: 6 },
+    end: {
+        ...centredBox(26),
+        borderWidth: 2,
+        borderColor: colors.mapHalo,
+        backgroundColor: colors.slate,
+    },
+    start: { backgroundColor: colors.installed },
+    bothEnds: { width: 46, flexDirection: 'row' },
     placeName: { paddingHorizontal: 4 },
     shrink: { flexShrink: 1 },
     credit: {

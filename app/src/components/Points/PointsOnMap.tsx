@@ -12,6 +12,14 @@ import { PIN, useStyles } from './style';
 const NAMED_FROM_ZOOM = 11;
 const FLAG_ROOM = { acrossPt: 20, downPt: 20, most: 60 };
 
+export function WaypointFlag() {
+    return (
+        <View style={useStyles().flag}>
+            <Icon name="flag-variant" tone="mint" size={16} />
+        </View>
+    );
+}
+
 /** Waypoints, the dropped pin, and the place that "Go to" leads to. */
 export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'sheetOpen'>): void }) {
     const styles = useStyles();
@@ -46,9 +54,7 @@ export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'sheetOpen'>): v
                         aria-label={`Waypoint ${name}`}
                         style={styles.waypoint}
                     >
-                        <View style={styles.flag}>
-                            <Icon name="flag-variant" tone="mint" size={16} />
-                        </View>
+                        <WaypointFlag />
                         {view.zoom >= NAMED_FROM_ZOOM && (
                             <Text
                                 type="tag"

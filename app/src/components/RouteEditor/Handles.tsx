@@ -13,6 +13,7 @@ import { useAppSelector, useMapView } from '../../providers/services';
 import { pointInserted, pointMoved, pointSelected } from '../../reducer/draft.reducer';
 import { spacedOut } from '../../services/maps/spacedOut';
 import { Icon } from '../Common/Icon';
+import { EndMark } from '../Map/EndMark';
 import { useScene } from '../Map/scene';
 import { useStyles } from './style';
 
@@ -44,21 +45,11 @@ const Handle = memo(function Handle({
                 aria-label={`Point ${index + 1}`}
                 style={[styles.grip, selected && styles.selectedGrip]}
             >
-                <View
-                    style={
-                        end
-                            ? [styles.endHandle, end === 'start' && styles.startHandle]
-                            : styles.handle
-                    }
-                >
-                    {end && (
-                        <Icon
-                            name={end === 'start' ? 'play' : 'flag-checkered'}
-                            tone="onSlate"
-                            size={15}
-                        />
-                    )}
-                </View>
+                {end ? (
+                    <EndMark start={end === 'start'} finish={end === 'finish'} />
+                ) : (
+                    <View style={styles.handle} />
+                )}
             </View>
         </Marker>
     );

@@ -28,13 +28,7 @@ export const useStyles = themedStyles(({ colors, edge, lifted }) => ({
         borderColor: colors.routeCasing,
         backgroundColor: colors.mapHalo,
     },
-    endHandle: {
-        ...centredBox(26),
-        borderWidth: 2,
-        borderColor: colors.mapHalo,
-        backgroundColor: colors.slate,
-    },
-    startHandle: { backgroundColor: colors.installed },
+
     selectedGrip: { borderWidth: 3, borderColor: colors.raspberry },
     insertHandle: { ...centredBox(18), backgroundColor: colors.mapVeil },
 }));
