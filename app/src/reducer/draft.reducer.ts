@@ -1,13 +1,6 @@
-import { type Position, type Route, ROUTE_MAX_POINTS, type RoutePoint } from '@hachure/core';
+import { type Position, ROUTE_MAX_POINTS, type RoutePoint } from '@hachure/core';
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
-
-/** A route that is being drawn. */
-export interface Draft {
-    points: RoutePoint[];
-    /** The saved route that it will replace, as that stood when editing began. */
-    basedOn: Route | null;
-    changed: boolean;
-}
+import type { Draft } from '../storage/drafts';
 
 interface DraftState {
     current: Draft | null;

@@ -6,7 +6,6 @@ import { useDispatch } from 'react-redux';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector, useServices } from '../../providers/services';
 import {
-    type Draft,
     draftOpened,
     editUndone,
     pointAdded,
@@ -15,6 +14,7 @@ import {
     selectUnsavedDraft,
 } from '../../reducer/draft.reducer';
 import type { MapRequest } from '../../reducer/map.reducer';
+import type { Draft } from '../../storage/drafts';
 import type { State } from '../../store/store';
 import { SquareButton } from '../Common/Button';
 import { BackButton } from '../Common/Page';

@@ -4,6 +4,7 @@ import { selectSignedIn } from '../../reducer/account.reducer';
 import { targetChosen } from '../../reducer/map.reducer';
 import { noticed } from '../../reducer/notice.reducer';
 import { Document } from '../../storage/Document';
+import { handOverDraft } from '../../storage/drafts';
 import { findSummaries } from '../../storage/records';
 import { countUnsynced, dropRival, takeFromOutbox, UNSYNCED } from '../../storage/syncTables';
 import type { Context } from '../Context';
@@ -96,10 +97,7 @@ export class Account {
     private release(userId: string): Promise<void> {
         return this.library.change(async (sql) => {
             await sql.run('DELETE FROM records WHERE user_id = ? AND deleted', userId);
-            await sql.run(
-                `UPDATE OR REPLACE documents SET key = 'draft/null' WHERE key = ? AND json != 'null'`,
-                `draft/${userId}`,
-            );
+            await handOverDraft(sql, userId, null);
             for (const summary of await findSummaries(sql, 'user_id = ?', userId)) {
                 const id = this.context.device.newId();
                 await takeFromOutbox(sql, summary);

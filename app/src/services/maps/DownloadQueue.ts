@@ -22,6 +22,11 @@ const selectRunnable = createSelector([selectUnderWay, selectConditions], (maps,
         .map((map) => map.product_id),
 );
 
+function achievement(before: InstalledMap): string {
+    if (before.version === 0) return 'ready to use offline';
+    return before.damaged ? 'repaired' : 'up to date';
+}
+
 /** Downloads queued maps one at a time, whenever the network, the settings and the session allow. */
 export class DownloadQueue {
     private running: { id: string; stop: AbortController } | null = null;
@@ -63,13 +68,7 @@ export class DownloadQueue {
         // Only the database fails here, and only on a disk with nothing left.
         const outcome = await this.persist(map, signal).catch(() => 'no_space' as const);
         if (outcome === 'done') {
-            const done =
-                map.version === 0
-                    ? 'ready to use offline'
-                    : map.damaged
-                      ? 'repaired'
-                      : 'up to date';
-            this.context.store.dispatch(noticed(`${map.sheet.name} is ${done}.`));
+            this.context.store.dispatch(noticed(`${map.sheet.name} is ${achievement(map)}.`));
         } else if (outcome === 'stopped') {
             await this.shelf.change(id, { state: 'queued' });
         } else {

@@ -1,9 +1,9 @@
 import { ascentM, lineDistanceM } from '@hachure/core';
 import { selectUserId } from '../../reducer/account.reducer';
-import { type Draft, draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
+import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
 import { shownChanged } from '../../reducer/map.reducer';
 import type { Sql } from '../../storage/Database';
-import { Document } from '../../storage/Document';
+import { draftOf, handOverDraft } from '../../storage/drafts';
 import { watch } from '../../store/store';
 import { type Context, unattended } from '../Context';
 import type { Library } from '../library/Library';
@@ -38,7 +38,7 @@ export class Drafts {
             kind: 'route',
             record: { name, points, ...figures, origin: basedOn?.origin ?? 'phone' },
         } as const;
-        const forget = (sql: Sql) => this.saved(sql).write(null);
+        const forget = (sql: Sql) => draftOf(sql, selectUserId(store.getState())).write(null);
         const [id] = basedOn
             ? [await this.library.replace(basedOn, item, forget)]
             : await this.library.add([item], forget);
@@ -48,7 +48,8 @@ export class Drafts {
 
     private async load(): Promise<void> {
         const { store, database } = this.context;
-        const saved = this.saved(database);
+        const userId = selectUserId(store.getState());
+        const saved = draftOf(database, userId);
         this.stopKeeping?.();
         store.dispatch(draftOpened(null));
         this.stopKeeping = watch(store, selectUnsavedDraft, (unsaved) =>
@@ -56,15 +57,10 @@ export class Drafts {
         );
         const draft = await database.transaction(async (sql) => {
             // A guest who signs in part of the way through a route takes it along.
-            const [own, guests] = [this.saved(sql), new Document<Draft>(sql, 'draft/null')];
-            const carried = (await own.read()) === null && (await guests.read());
-            if (carried) await guests.write(null).then(() => own.write(carried));
+            const own = draftOf(sql, userId);
+            if ((await own.read()) === null) await handOverDraft(sql, null, userId);
             return own.read();
         });
         if (!store.getState().draft.current) store.dispatch(draftOpened(draft));
-    }
-
-    private saved(sql: Sql) {
-        return new Document<Draft>(sql, `draft/${selectUserId(this.context.store.getState())}`);
     }
 }
