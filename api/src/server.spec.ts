@@ -91,7 +91,7 @@ describe('the service', () => {
     });
 
     it('can undo its migrations and apply them again', async () => {
-        const { database } = backend.office;
+        const { database } = backend.operator;
         for (let left = database.migrations.length; left > 0; left--)
             await database.undoLastMigration();
         expect(await database.runMigrations()).toHaveLength(database.migrations.length);

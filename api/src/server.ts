@@ -10,7 +10,7 @@ import { AppModule } from './app.module';
 import type { Settings } from './config/settings';
 import { JsonBodyInterceptor } from './http/jsonBody.interceptor';
 import { serveOpenApi } from './http/openApi';
-import { RefusalFilter } from './http/refusal.filter';
+import { ApiExceptionFilter } from './http/apiException.filter';
 import { requestLog } from './http/requestLog';
 import { validationPipe } from './http/validation';
 
@@ -46,7 +46,7 @@ export async function startServer(
     app.use(compression({ level: zlib.Z_BEST_SPEED }));
     app.useGlobalInterceptors(new JsonBodyInterceptor());
     app.useGlobalPipes(validationPipe);
-    app.useGlobalFilters(new RefusalFilter());
+    app.useGlobalFilters(new ApiExceptionFilter());
     serveOpenApi(app);
 
     const server = app.getHttpServer();

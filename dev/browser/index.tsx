@@ -6,30 +6,30 @@ import { watchForeground } from '../../app/src/native/foreground';
 import { openSqlite } from '../../app/src/native/sqlite';
 import { createServices } from '../../app/src/services/createServices';
 import { launch } from '../../app/src/services/launch';
-import { desk, type Setup } from './desk';
-import { knobs } from './knobs';
+import { controlServer, type Setup } from './controlServer';
+import { simulation } from './simulation';
 import { browserMapView } from './map/browserMapView';
-import { Workbench } from './panel/Workbench';
+import { DevPanel } from './panel/DevPanel';
 import { browserDevice } from './standIns/browserDevice';
 import { backgroundFixes } from './standIns/sensors';
 import { walkUpScafellPike } from './walker';
 
 async function main() {
-    const setup = (await desk.get<Setup>('/setup')).data;
+    const setup = (await controlServer.get<Setup>('/setup')).data;
     const sqlite = openSqlite();
     // A browser's flush to disk is slow, and a tab has no battery to go flat.
     await sqlite.exec('PRAGMA synchronous = OFF');
     const services = createServices(
         await browserDevice(setup.api_url, { sqlite, sha256, watchForeground }),
     );
-    backgroundFixes.watch((fixes) => void services.recorder.take(fixes));
-    // For the console, and for browser tests to turn the panel's knobs.
+    backgroundFixes.watch((fixes) => void services.recorder.addFixes(fixes));
+    // For the console, and for browser tests to change the panel's simulation.
     const upkeep = async () => void (await (await launch(services)).upkeep);
-    Object.assign(window, { hachure: { services, knobs, upkeep, walkUpScafellPike } });
+    Object.assign(window, { hachure: { services, simulation, upkeep, walkUpScafellPike } });
     registerRootComponent(() => (
-        <Workbench setup={setup} services={services}>
+        <DevPanel setup={setup} services={services}>
             <App services={services} mapView={browserMapView} />
-        </Workbench>
+        </DevPanel>
     ));
 }
 

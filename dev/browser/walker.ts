@@ -1,5 +1,5 @@
 import { bearingDeg, distanceM, parseReference, positionBetween } from '@hachure/core';
-import { knobs } from './knobs';
+import { simulation } from './simulation';
 
 /** From Wasdale Head by Brown Tongue and Lingmell Col, with heights in metres. */
 const UP_SCAFELL_PIKE = Object.entries({
@@ -28,7 +28,7 @@ function placeAt(walkedM: number): void {
         walkedM -= distanceM(from.at, to.at);
         if (share > 1) continue;
         const heightM = from.heightM + (to.heightM - from.heightM) * share;
-        return knobs.set({
+        return simulation.set({
             position: positionBetween(from.at, to.at, share),
             heightM,
             headingDeg: Math.round(bearingDeg(from.at, to.at)),

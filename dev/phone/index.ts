@@ -6,7 +6,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Alert } from 'react-native';
 import { App } from '../../app/src/App';
-import { defineRecordingTask } from '../../app/src/native/gps';
+import { defineLocationTask } from '../../app/src/native/gps';
 import { nativeMapView } from '../../app/src/native/map/nativeMapView';
 import { nativeDevice } from '../../app/src/native/nativeDevice';
 import { httpApi } from '../../app/src/services/api/httpApi';
@@ -14,8 +14,8 @@ import { createServices } from '../../app/src/services/createServices';
 import { FakeBilling } from '../../test/fakes/FakeBilling';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const deskUrl = process.env.EXPO_PUBLIC_DESK_URL;
-if (!apiUrl || !deskUrl) {
+const controlUrl = process.env.EXPO_PUBLIC_DESK_URL;
+if (!apiUrl || !controlUrl) {
     throw new Error(
         'Set EXPO_PUBLIC_API_URL and EXPO_PUBLIC_DESK_URL to what "npm run dev" prints.',
     );
@@ -24,7 +24,7 @@ if (!apiUrl || !deskUrl) {
 const billing = new FakeBilling({
     ledger: AsyncStorage,
     sign: async (product_id) =>
-        (await axios.post<Receipt>(`${deskUrl}/store/receipts`, { product_id })).data,
+        (await axios.post<Receipt>(`${controlUrl}/store/receipts`, { product_id })).data,
     decide: (productId) =>
         new Promise((resolve) =>
             Alert.alert('Fake store', `Buy ${productId}?`, [
@@ -39,5 +39,5 @@ const services = createServices(
     nativeDevice({ api: httpApi(axios.create({ baseURL: apiUrl })), billing }),
 );
 
-defineRecordingTask((fixes) => services.recorder.take(fixes));
+defineLocationTask((fixes) => services.recorder.addFixes(fixes));
 registerRootComponent(() => createElement(App, { services, mapView: nativeMapView }));

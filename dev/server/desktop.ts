@@ -1,4 +1,4 @@
-import type { BackOffice } from '@hachure/api';
+import type { OperatorContext } from '@hachure/api';
 import type { Route, SyncItem } from '@hachure/core';
 import { randomUUID } from 'node:crypto';
 import { routeAlong } from './seed/library';
@@ -8,7 +8,7 @@ import { WALKS } from './seed/walks';
 const DETOUR_DEG = 0.003;
 
 /** A plain INSERT of the record's own fields. One that is there already is left as it is. */
-export async function insertRecord({ database }: BackOffice, user_id: string, item: SyncItem) {
+export async function insertRecord({ database }: OperatorContext, user_id: string, item: SyncItem) {
     const row = { ...item.record, user_id };
     const [table, columns] = [`${item.kind}s`, Object.keys(row).join(', ')];
     await database.query(
@@ -18,8 +18,8 @@ export async function insertRecord({ database }: BackOffice, user_id: string, it
     );
 }
 
-async function addRoute(office: BackOffice, userId: string): Promise<string> {
-    const [{ count }] = await office.database.query(
+async function addRoute(operator: OperatorContext, userId: string): Promise<string> {
+    const [{ count }] = await operator.database.query(
         'SELECT count(*)::integer FROM routes WHERE user_id = $1',
         [userId],
     );
@@ -32,12 +32,12 @@ async function addRoute(office: BackOffice, userId: string): Promise<string> {
         deleted: false,
         origin: 'desktop',
     };
-    await insertRecord(office, userId, { kind: 'route', record });
+    await insertRecord(operator, userId, { kind: 'route', record });
     return name;
 }
 
 /** Drags the middle of the latest route northwards. */
-async function editRoute({ database }: BackOffice, userId: string): Promise<string> {
+async function editRoute({ database }: OperatorContext, userId: string): Promise<string> {
     const [route]: Route[] = await database.query(
         'SELECT * FROM routes WHERE user_id = $1 AND NOT deleted ORDER BY updated_at DESC LIMIT 1',
         [userId],

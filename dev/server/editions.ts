@@ -1,4 +1,4 @@
-import type { BackOffice } from '@hachure/api';
+import type { OperatorContext } from '@hachure/api';
 import {
     centreOf,
     type MapProduct,
@@ -37,7 +37,7 @@ export async function withSheet<Result>(
 }
 
 export async function publishAsEdition(
-    office: BackOffice,
+    operator: OperatorContext,
     zipPath: string,
     version: number,
     revise: Revise = async (file) => file,
@@ -52,7 +52,7 @@ export async function publishAsEdition(
             }
             return writePackage(revisedPath, { ...manifest, version }, parts());
         });
-        return await office.publisher.publish(revisedPath);
+        return await operator.publisher.publish(revisedPath);
     } finally {
         await rm(folder, { recursive: true });
     }
@@ -84,8 +84,11 @@ function tintPatch(sheet: MapProduct): Revise {
     };
 }
 
-export async function publishNextEdition(office: BackOffice, id: string): Promise<MapProduct> {
-    const current = await office.catalogue.find(id);
-    const zipPath = office.shelf.pathOf(current, 'package.zip');
-    return publishAsEdition(office, zipPath, current.version + 1, tintPatch(current));
+export async function publishNextEdition(
+    operator: OperatorContext,
+    id: string,
+): Promise<MapProduct> {
+    const current = await operator.catalogue.find(id);
+    const zipPath = operator.packages.pathOf(current, 'package.zip');
+    return publishAsEdition(operator, zipPath, current.version + 1, tintPatch(current));
 }

@@ -11,7 +11,7 @@ const APP_PORT = process.env.DEV_APP_PORT || '8081';
 /** This machine's address on the LAN, for a phone's development build. Otherwise all is loopback. */
 const LAN_HOST = process.env.DEV_HOST || undefined;
 
-function startApp(deskUrl: string) {
+function startApp(controlUrl: string) {
     const reach = LAN_HOST ? '--lan' : '--localhost';
     const command = [require.resolve('expo/bin/cli'), 'start', '--web', reach, '--port', APP_PORT];
     return spawn(process.execPath, command, {
@@ -19,7 +19,7 @@ function startApp(deskUrl: string) {
         stdio: ['ignore', 'inherit', 'inherit'],
         env: {
             ...process.env,
-            EXPO_PUBLIC_DESK_URL: deskUrl,
+            EXPO_PUBLIC_DESK_URL: controlUrl,
             EXPO_OFFLINE: '1',
             EXPO_NO_TELEMETRY: '1',
             EXPO_UNSTABLE_HEADLESS: '1',
@@ -28,14 +28,14 @@ function startApp(deskUrl: string) {
     });
 }
 
-function directions({ apiUrl, deskUrl }: Backend): string {
+function directions({ apiUrl, controlUrl }: Backend): string {
     const logins = LOGINS.map(
         ({ email, password, note }) => `  ${email.padEnd(20)} ${password}  ${note}`,
     );
     return [
         `\nOpen Hachure at http://localhost:${APP_PORT}\n`,
         `  API   ${apiUrl}  (described at /openapi.json)`,
-        `  Desk  ${deskUrl}  (the fake store and the mailbox)\n`,
+        `  Control server  ${controlUrl}  (the fake store and the mailbox)\n`,
         ...logins,
         '\nCtrl+C stops everything.\n',
     ].join('\n');
@@ -55,10 +55,10 @@ async function main(): Promise<void> {
         deskPort: Number(process.env.DEV_DESK_PORT || 3101),
     });
     const openDataDir = process.env.HACHURE_DATA_DIR;
-    if (openDataDir) await importFoundPlaces(backend.office, openDataDir);
+    if (openDataDir) await importFoundPlaces(backend.operator, openDataDir);
     console.log(directions(backend));
 
-    const app = startApp(backend.deskUrl);
+    const app = startApp(backend.controlUrl);
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => app.kill());
     const [exitCode] = await once(app, 'exit');
     await backend.close();

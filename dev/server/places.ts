@@ -1,4 +1,4 @@
-import { type BackOffice, PLACE_READERS, type PlaceFormat } from '@hachure/api';
+import { type OperatorContext, PLACE_READERS, type PlaceFormat } from '@hachure/api';
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -10,7 +10,7 @@ const FILE_NAMES: [PlaceFormat, RegExp][] = [
 ];
 
 /** Imports the gazetteer files under a folder of open data, unless their kind is loaded already. */
-export async function importFoundPlaces({ gazetteer }: BackOffice, openDataDir: string) {
+export async function importFoundPlaces({ gazetteer }: OperatorContext, openDataDir: string) {
     const folder = join(openDataDir, 'geodata/gazetteer');
     const names = existsSync(folder) ? await readdir(folder) : [];
     const loaded = await gazetteer.sources();

@@ -1,4 +1,4 @@
-import type { BackOffice } from '@hachure/api';
+import type { OperatorContext } from '@hachure/api';
 import type { Price, SheetManifest } from '@hachure/core';
 import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
@@ -16,14 +16,18 @@ function priceOf({ country, scale }: SheetManifest): Price {
     return { amount_minor: scale === 50000 ? 299 : 199, currency: 'GBP' };
 }
 
-export function publishAtSamplePrice(office: BackOffice, zipPath: string) {
-    return withSheet(zipPath, (manifest) => office.publisher.publish(zipPath, priceOf(manifest)));
+export function publishAtSamplePrice(operator: OperatorContext, zipPath: string) {
+    return withSheet(zipPath, (manifest) => operator.publisher.publish(zipPath, priceOf(manifest)));
 }
 
 /** Publishes what is new. A sample that was redrawn, or whose copy is gone, becomes a next edition. */
-export async function publishSamples(office: BackOffice, samplesDir: string, dataDir: string) {
+export async function publishSamples(
+    operator: OperatorContext,
+    samplesDir: string,
+    dataDir: string,
+) {
     const files = existsSync(samplesDir) ? await readdir(samplesDir) : [];
-    const published = await office.catalogue.list();
+    const published = await operator.catalogue.list();
     const samples: Sample[] = [];
     for (const file of files.filter((name) => name.endsWith('.zip')).sort()) {
         const zipPath = join(samplesDir, file);
@@ -32,9 +36,9 @@ export async function publishSamples(office: BackOffice, samplesDir: string, dat
         const stamp = hash('sha256', JSON.stringify(manifest));
         const stampPath = join(dataDir, `${manifest.id}.published`);
 
-        if (!current) await publishAtSamplePrice(office, zipPath);
+        if (!current) await publishAtSamplePrice(operator, zipPath);
         else if (!existsSync(stampPath) || (await readFile(stampPath, 'utf8')) !== stamp) {
-            await publishAsEdition(office, zipPath, current.version + 1);
+            await publishAsEdition(operator, zipPath, current.version + 1);
         }
         await writeFile(stampPath, stamp);
         samples.push({ id: manifest.id, name: manifest.name });

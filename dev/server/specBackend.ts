@@ -30,8 +30,8 @@ export async function startSpecBackend(chosen: Partial<BackendOptions> = {}) {
         options,
         guest,
         bearing,
-        desk: supertest(backend.deskUrl),
-        sql: (text: string, ...values: unknown[]) => backend.office.database.query(text, values),
+        control: supertest(backend.controlUrl),
+        sql: (text: string, ...values: unknown[]) => backend.operator.database.query(text, values),
         async signUp() {
             const credentials = { email: `${randomUUID()}@example.com`, password: 'correct horse' };
             const answer = await guest.post('/auth/signup').send(credentials).expect(200);

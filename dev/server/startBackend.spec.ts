@@ -55,7 +55,7 @@ describe('the dev backend', () => {
 
     it('publishes a next edition that changes one part of each zoom', async () => {
         const before = await manifest();
-        await backend.desk
+        await backend.control
             .post('/editions')
             .send({ product_id: SHEET })
             .expect(200, { version: 2 });
@@ -63,13 +63,13 @@ describe('the dev backend', () => {
             ({ sha256 }, n) => sha256 !== before.parts[n].sha256,
         );
         expect(changed.map(({ id }) => id.split('/')[1])).toEqual(['10', '11', '12', '13', '14']);
-        await backend.desk.get(`/samples/${SHEET}`).expect('Content-Disposition', /attachment/);
+        await backend.control.get(`/samples/${SHEET}`).expect('Content-Disposition', /attachment/);
     });
 
     it('adds and edits a route as the desktop would', async () => {
         const user = await backend.signUp();
         const act = (action) =>
-            backend.desk.post('/desktop/routes').send({ email: user.email, action });
+            backend.control.post('/desktop/routes').send({ email: user.email, action });
         await act('edit').expect(400);
         const { name } = (await act('add')).body;
         const added = await pull(user);
@@ -89,7 +89,7 @@ describe('the dev backend', () => {
     });
 
     it('starts again with nothing doubled, and old receipts still good', async () => {
-        const receipt = (await backend.desk.post('/store/receipts').send({ product_id: SHEET }))
+        const receipt = (await backend.control.post('/store/receipts').send({ product_id: SHEET }))
             .body;
         const state = async () => [
             await manifest(),

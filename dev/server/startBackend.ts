@@ -1,8 +1,8 @@
-import { openBackOffice, type RunningServer, type Settings, startServer } from '@hachure/api';
+import { openOperatorContext, type RunningServer, type Settings, startServer } from '@hachure/api';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { allowLocalOrigins } from './crossOrigin';
-import { openDesk } from './desk';
+import { startControlServer } from './controlServer';
 import { openFakeStore } from './fakeStore';
 import { openMailbox } from './mailbox';
 import { publishAtSamplePrice, publishSamples } from './samples';
@@ -53,10 +53,10 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
         appStore: store.settings,
         ...options.settings,
     };
-    const office = await openBackOffice(settings);
-    onClose(office.close);
-    const samples = samplesDir ? await publishSamples(office, samplesDir, dataDir) : [];
-    if (options.withPlaces) await office.gazetteer.loadBundledOnce();
+    const operator = await openOperatorContext(settings);
+    onClose(operator.close);
+    const samples = samplesDir ? await publishSamples(operator, samplesDir, dataDir) : [];
+    if (options.withPlaces) await operator.gazetteer.loadBundledOnce();
 
     let api: RunningServer | undefined;
     async function startApi(): Promise<void> {
@@ -72,30 +72,38 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
     onClose(stopApi);
     const apiUrl = `http://${host}:${settings.port}`;
 
-    await seed(office, apiUrl, samples);
-    const desk = await openDesk({ host, port: deskPort, apiUrl, office, store, mailbox, samples });
-    onClose(desk.close);
+    await seed(operator, apiUrl, samples);
+    const control = await startControlServer({
+        host,
+        port: deskPort,
+        apiUrl,
+        operator,
+        store,
+        mailbox,
+        samples,
+    });
+    onClose(control.close);
 
     return {
         apiUrl,
-        deskUrl: desk.url,
-        office,
+        controlUrl: control.url,
+        operator,
         store,
         mailbox,
         runningApp: () => api!.app,
         startApi,
         stopApi,
-        publish: (zipPath: string) => publishAtSamplePrice(office, zipPath),
+        publish: (zipPath: string) => publishAtSamplePrice(operator, zipPath),
         async grant(email: string, productId: string): Promise<void> {
-            await office.ledger.give({
-                user_id: await office.userIdOf(email),
+            await operator.ledger.grant({
+                user_id: await operator.userIdOf(email),
                 product_id: productId,
             });
         },
     };
 }
 
-/** The real API with its stand-ins handed in, the test logins, and the desk beside it. */
+/** The real API with its stand-ins handed in, the test logins, and the control server beside it. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
     const closingSteps: (() => Promise<void>)[] = [];
     async function close(): Promise<void> {

@@ -80,7 +80,7 @@ test('on mobile data a size warning comes first; then pause, resume, update and 
     await phone.button('Resume').click({ delay: 500 });
     await expect(row).toContainText('Installed');
 
-    await backend.desk.post('/editions').send({ product_id: WASDALE }).expect(200);
+    await backend.control.post('/editions').send({ product_id: WASDALE }).expect(200);
     await phone.visit('Map');
     await phone.visit('My Maps');
     await phone.tap('Update');

@@ -138,7 +138,7 @@ test('the rose takes the short way through north, and gives way when it cannot b
     await expect(phone.picture('350°')).toBeVisible();
     const leastCosine = phone.page.getByTestId('rose').evaluate(async (rose) => {
         const cosines = [];
-        window.hachure.knobs.set({ headingDeg: 22 });
+        window.hachure.simulation.set({ headingDeg: 22 });
         while (Math.abs(cosines.at(-1) - Math.cos(Math.PI / 9)) > 0.001 || cosines.length === 0) {
             await new Promise(requestAnimationFrame);
             cosines.push(new DOMMatrix(getComputedStyle(rose).transform).a);

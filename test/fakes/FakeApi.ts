@@ -66,14 +66,14 @@ export class FakeApi implements Api {
                 cloud: new FakeCloud(),
                 owned: new Map(),
             });
-            return this.admit(this.find(email)!);
+            return this.openSession(this.find(email)!);
         });
 
     signIn = ({ email, password }: Credentials) =>
         this.answer('signIn', () => {
             const account = this.find(email);
             return account?.password === password
-                ? this.admit(account)
+                ? this.openSession(account)
                 : refuse('wrong_credentials');
         });
 
@@ -92,7 +92,7 @@ export class FakeApi implements Api {
             if (account?.resetCode !== code) refuse('bad_reset_code');
             for (const [token, holder] of this.sessions)
                 if (holder === account) this.sessions.delete(token);
-            return this.admit(Object.assign(account, { password, resetCode: null }));
+            return this.openSession(Object.assign(account, { password, resetCode: null }));
         });
 
     account = (token: string) => this.answerFor(token, 'account', ({ user }) => user);
@@ -186,7 +186,7 @@ export class FakeApi implements Api {
         };
     }
 
-    private admit(account: Account) {
+    private openSession(account: Account) {
         const token = randomUUID();
         this.sessions.set(token, account);
         return { token, user: account.user };

@@ -1,5 +1,5 @@
 import type { Receipt } from '@hachure/core';
-import type { Billing, StoreAnswer } from '../../app/src/ports/Billing';
+import type { Billing, PurchaseResult } from '../../app/src/ports/Billing';
 import type { KeyValues } from '../../app/src/ports/Device';
 
 interface Ledger {
@@ -12,7 +12,7 @@ interface FakeStore {
     ledger: KeyValues;
     sign(productId: string): Promise<Receipt>;
     /** Stands for the store's own payment sheet. */
-    decide(productId: string): Promise<StoreAnswer['status']>;
+    decide(productId: string): Promise<PurchaseResult['status']>;
     isReachable(): boolean;
 }
 
@@ -23,7 +23,7 @@ export class FakeBilling implements Billing {
 
     constructor(private readonly store: FakeStore) {}
 
-    async purchase(productId: string): Promise<StoreAnswer> {
+    async purchase(productId: string): Promise<PurchaseResult> {
         if (!this.store.isReachable()) return { status: 'unavailable' };
         const { receipts } = await this.read();
         if (receipts.some((receipt) => receipt.product_id === productId))

@@ -5,7 +5,7 @@ import type { Api } from '../../app/src/ports/Api';
 import type { Billing } from '../../app/src/ports/Billing';
 import type { Connection, Device } from '../../app/src/ports/Device';
 import type { Files } from '../../app/src/ports/Files';
-import { noStore } from '../../app/src/native/noStore';
+import { noBilling } from '../../app/src/native/noBilling';
 import { createServices, type Services } from '../../app/src/services/createServices';
 import { launch } from '../../app/src/services/launch';
 import { FakeClock } from '../fakes/FakeClock';
@@ -24,7 +24,7 @@ const SHORT_TIMER_MS = 15_000;
 export class TestPhone {
     app!: Services;
     life = new Lifetime();
-    billing: Billing = noStore;
+    billing: Billing = noBilling;
     /** The path that the file picker will give. */
     picked: string | null = null;
     openFileCount = 0;

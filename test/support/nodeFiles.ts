@@ -12,13 +12,13 @@ import {
 import { readFile, rename, rm } from 'node:fs/promises';
 import { get } from 'node:http';
 import { join } from 'node:path';
-import { type Download, DownloadRefused, type Files } from '../../app/src/ports/Files';
+import { type Download, DownloadStatusError, type Files } from '../../app/src/ports/Files';
 
 function download({ url, headers, signal, onProgress }: Download, path: string): Promise<void> {
     return new Promise((resolve, reject) => {
         const request = get(url, { headers }, (response) => {
             if (response.statusCode! >= 300)
-                return reject(new DownloadRefused(response.resume().statusCode!));
+                return reject(new DownloadStatusError(response.resume().statusCode!));
             const file = openSync(path, 'w');
             let receivedBytes = 0;
             response.on('data', (chunk: Buffer) =>

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { InjectRepository } from '@nestjs/typeorm';
 import { IsNull, LessThan, Repository } from 'typeorm';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import { UserEntity } from './interfaces/user.entity';
 
 /** Long enough for the account's other devices to hear of it, and safely inside the promised 30. */
@@ -18,7 +18,7 @@ export class AccountService {
         const [user]: UserEntity[] = (await insert.orIgnore().returning('*').execute()).raw;
         if (user) return user;
         const message = 'There is already an account with this e-mail address';
-        throw new Refusal('email_taken', message, { email: message });
+        throw new ApiException('email_taken', message, { email: message });
     }
 
     findByEmail(email: string): Promise<UserEntity | null> {

@@ -59,6 +59,6 @@ export class AuthController {
     @Answers('Set a new password, end all other sessions and sign in', sessionGrantSchema)
     @Refuses('invalid', 'bad_reset_code')
     async confirmReset(@Body() reset: PasswordResetDto): Promise<SessionGrant> {
-        return this.auth.admit(await this.resets.confirm(reset));
+        return this.auth.openSession(await this.resets.confirm(reset));
     }
 }

@@ -3,11 +3,12 @@ import { Injectable } from '@nestjs/common';
 import { AccountService } from '../account/account.service';
 import { toUser } from '../account/interfaces/user.dto';
 import type { UserEntity } from '../account/interfaces/user.entity';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import { SessionService } from '../session/session.service';
 import { SecretHasher } from './secret.hasher';
 
-const wrongCredentials = () => new Refusal('wrong_credentials', 'Wrong e-mail address or password');
+const wrongCredentials = () =>
+    new ApiException('wrong_credentials', 'Wrong e-mail address or password');
 
 @Injectable()
 export class AuthService {
@@ -18,17 +19,19 @@ export class AuthService {
     ) {}
 
     async signUp({ email, password }: Credentials): Promise<SessionGrant> {
-        return this.admit(await this.accounts.create(email, await this.hasher.hash(password)));
+        return this.openSession(
+            await this.accounts.create(email, await this.hasher.hash(password)),
+        );
     }
 
     async signIn({ email, password }: Credentials): Promise<SessionGrant> {
         const user = await this.accounts.findByEmail(email);
         const matches = await this.hasher.matches(password, user?.password_hash);
         if (!user || !matches) throw wrongCredentials();
-        return this.admit(user);
+        return this.openSession(user);
     }
 
-    async admit(user: UserEntity): Promise<SessionGrant> {
+    async openSession(user: UserEntity): Promise<SessionGrant> {
         const token = await this.sessions.open(user);
         if (!token) throw wrongCredentials();
         return { token, user: toUser(user) };

@@ -3,7 +3,7 @@ import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/comm
 import { randomInt } from 'node:crypto';
 import { DataSource } from 'typeorm';
 import { UserEntity } from '../account/interfaces/user.entity';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import { MailService } from '../mail/mail.service';
 import { SessionEntity } from '../session/interfaces/session.entity';
 import { SecretHasher } from './secret.hasher';
@@ -11,7 +11,7 @@ import { SecretHasher } from './secret.hasher';
 const TRIES_PER_CODE = 5;
 
 const badCode = () =>
-    new Refusal(
+    new ApiException(
         'bad_reset_code',
         'That code is wrong or has expired. Check it, or ask for another.',
     );

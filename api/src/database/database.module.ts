@@ -3,14 +3,14 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { DataSource, type DataSourceOptions } from 'typeorm';
 import { StorageSettings } from '../config/settings';
 import { migrations } from '../migrations';
-import { takeTurn } from './takeTurn';
+import { advisoryLock } from './advisoryLock';
 
 async function openMigrated(options?: DataSourceOptions): Promise<DataSource> {
     const database = await new DataSource(options!).initialize().catch((error) => {
         throw new Error(`Cannot open DATABASE_URL: ${error.message || error.code}`);
     });
     await database.transaction(async (manager) => {
-        await takeTurn(manager, 'migrations');
+        await advisoryLock(manager, 'migrations');
         await database.runMigrations();
     });
     return database;

@@ -3,10 +3,10 @@ import { Controller, Get, Param, Query, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { UserEntity } from '../account/interfaces/user.entity';
 import { Answers, Refuses } from '../http/openApi';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import { sendFile } from '../http/sendFile';
 import { EditionQuery, manifestSchema, ProductParams } from '../map/interfaces/product.dto';
-import { ShelfService } from '../map/shelf.service';
+import { PackageStorage } from '../map/package.storage';
 import { Caller, SignedIn } from '../session/session.guard';
 import { EntitlementService } from './entitlement.service';
 import { entitlementsSchema } from './interfaces/entitlement.dto';
@@ -17,7 +17,7 @@ import { entitlementsSchema } from './interfaces/entitlement.dto';
 export class EntitlementController {
     constructor(
         private readonly entitlements: EntitlementService,
-        private readonly shelf: ShelfService,
+        private readonly packages: PackageStorage,
     ) {}
 
     @Get('entitlements')
@@ -35,7 +35,7 @@ export class EntitlementController {
         @Res() response: Response,
     ): Promise<void> {
         const { product } = await this.entitlements.require({ user_id: user.id, product_id: id });
-        await sendFile(response, this.shelf.pathOf(product, 'manifest.json'), 'no-store');
+        await sendFile(response, this.packages.pathOf(product, 'manifest.json'), 'no-store');
     }
 
     @Get(':id/download')
@@ -49,11 +49,14 @@ export class EntitlementController {
     ): Promise<void> {
         const { product } = await this.entitlements.require({ user_id: user.id, product_id: id });
         if (version !== undefined && version !== product.version) {
-            throw new Refusal('stale_edition', `This map is now at edition ${product.version}.`);
+            throw new ApiException(
+                'stale_edition',
+                `This map is now at edition ${product.version}.`,
+            );
         }
         await sendFile(
             response,
-            this.shelf.pathOf(product, 'package.zip'),
+            this.packages.pathOf(product, 'package.zip'),
             'no-store, no-transform',
         );
     }

@@ -2,10 +2,10 @@ import type { Entitlement } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import { CatalogueService } from '../map/catalogue.service';
 import { toEntitlement } from './interfaces/entitlement.dto';
-import { EntitlementEntity, type Holding } from './interfaces/entitlement.entity';
+import { EntitlementEntity, type EntitlementKey } from './interfaces/entitlement.entity';
 
 /** Says who owns what. `LedgerService` changes it. */
 @Injectable()
@@ -16,7 +16,7 @@ export class EntitlementService {
         private readonly catalogue: CatalogueService,
     ) {}
 
-    async list(where: Holding | Pick<Holding, 'user_id'>): Promise<Entitlement[]> {
+    async list(where: EntitlementKey | Pick<EntitlementKey, 'user_id'>): Promise<Entitlement[]> {
         const found = await this.entitlements.find({
             where,
             relations: { product: true },
@@ -25,11 +25,11 @@ export class EntitlementService {
         return found.map(toEntitlement);
     }
 
-    async require(holding: Holding): Promise<Entitlement> {
+    async require(holding: EntitlementKey): Promise<Entitlement> {
         const [entitlement] = await this.list(holding);
         if (entitlement) return entitlement;
         // A map that does not exist is refused as that.
         await this.catalogue.find(holding.product_id);
-        throw new Refusal('not_owned', 'This map is not on your account');
+        throw new ApiException('not_owned', 'This map is not on your account');
     }
 }

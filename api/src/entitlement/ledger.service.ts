@@ -2,12 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { DataSource, type EntityManager } from 'typeorm';
 import { UserEntity } from '../account/interfaces/user.entity';
-import { takeTurn } from '../database/takeTurn';
-import { Refusal } from '../http/Refusal';
-import { EntitlementEntity, type Holding } from './interfaces/entitlement.entity';
+import { advisoryLock } from '../database/advisoryLock';
+import { ApiException } from '../http/ApiException';
+import { EntitlementEntity, type EntitlementKey } from './interfaces/entitlement.entity';
 import { PurchaseEntity, type PurchaseKey, type Sale } from './interfaces/purchase.entity';
 
-const revoked = () => new Refusal('receipt_refused', 'This purchase was refunded or revoked.');
+const revoked = () => new ApiException('receipt_refused', 'This purchase was refunded or revoked.');
 
 /** Dates decide, since a store may keep a transaction's id when it is bought again after a refund. */
 function stands({ purchased_at, revoked_at }: Partial<PurchaseEntity>): boolean {
@@ -34,7 +34,7 @@ export class LedgerService {
             const holderId = (known && stands(known) && known.user_id) || sale.buyerId;
             const isAnother = holderId !== user_id && isUUID(holderId);
             if (isAnother && (await manager.existsBy(UserEntity, { id: holderId }))) {
-                throw new Refusal(
+                throw new ApiException(
                     'receipt_held',
                     'This purchase belongs to another Hachure account. Sign in to that one to use it.',
                 );
@@ -52,8 +52,8 @@ export class LedgerService {
         return this.amend(key, async () => ({ revoked_at: null }));
     }
 
-    async give(holding: Holding): Promise<void> {
-        await this.inTurn((manager) =>
+    async grant(holding: EntitlementKey): Promise<void> {
+        await this.withLock((manager) =>
             manager.upsert(EntitlementEntity, { ...holding, gift: true }, [
                 'user_id',
                 'product_id',
@@ -62,8 +62,8 @@ export class LedgerService {
     }
 
     /** Revokes the purchases too, or Restore would bring it back. Says whether it was owned. */
-    takeAway(holding: Holding): Promise<boolean> {
-        return this.inTurn(async (manager) => {
+    revoke(holding: EntitlementKey): Promise<boolean> {
+        return this.withLock(async (manager) => {
             await manager.update(PurchaseEntity, holding, {
                 revoked_at: () => 'greatest(now(), purchased_at)',
             });
@@ -79,7 +79,7 @@ export class LedgerService {
             manager: EntityManager,
         ) => Promise<Partial<PurchaseEntity>>,
     ): Promise<void> {
-        return this.inTurn(async (manager) => {
+        return this.withLock(async (manager) => {
             const known = await manager.findOneBy(PurchaseEntity, key);
             const purchase = { ...known, ...key, ...(await change(known, manager)) };
             const { user_id, product_id } = await manager.save(PurchaseEntity, purchase);
@@ -93,9 +93,9 @@ export class LedgerService {
     }
 
     /** One change at a time, so that a refund and a receipt cannot pass each other. Each is brief. */
-    private inTurn<Result>(work: (manager: EntityManager) => Promise<Result>): Promise<Result> {
+    private withLock<Result>(work: (manager: EntityManager) => Promise<Result>): Promise<Result> {
         return this.database.transaction(async (manager) => {
-            await takeTurn(manager, 'ledger');
+            await advisoryLock(manager, 'ledger');
             return work(manager);
         });
     }

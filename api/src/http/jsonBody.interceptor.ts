@@ -7,7 +7,7 @@ import {
 import { Reflector } from '@nestjs/core';
 import { json, type Request } from 'express';
 import { promisify } from 'node:util';
-import { Refusal } from './Refusal';
+import { ApiException } from './ApiException';
 
 const USUAL_LIMIT_BYTES = 64_000;
 
@@ -28,6 +28,6 @@ export async function readJsonBody(context: ExecutionContext): Promise<Record<st
     // Express would take in the whole of an oversized body before refusing it.
     if (Number(request.get('Content-Length')) > limit) throw new PayloadTooLargeException();
     await promisify(json({ limit }))(request, request.res!);
-    if (Array.isArray(request.body)) throw new Refusal('invalid', 'Send a JSON object.', {});
+    if (Array.isArray(request.body)) throw new ApiException('invalid', 'Send a JSON object.', {});
     return (request.body ??= {});
 }

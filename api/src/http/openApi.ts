@@ -8,7 +8,7 @@ import {
     SwaggerModule,
 } from '@nestjs/swagger';
 import { z } from 'zod';
-import { STATUS_OF } from './Refusal';
+import { STATUS_OF } from './ApiException';
 
 const components = z.registry<{ id: string }>();
 

@@ -3,7 +3,7 @@ import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import { ValidateBy } from 'class-validator';
 import { z } from 'zod';
-import { Refusal } from './Refusal';
+import { ApiException } from './ApiException';
 
 /** Tidies, checks and documents a DTO's field by one rule, which the app's forms can share. */
 export function Follows(rule: z.ZodType): PropertyDecorator {
@@ -43,6 +43,6 @@ export const validationPipe = new FlatValidationPipe({
             ({ property, constraints }) =>
                 [property, constraints?.follows ?? 'The request could not be understood.'] as const,
         );
-        return new Refusal('invalid', faults[0]![1], Object.fromEntries(faults));
+        return new ApiException('invalid', faults[0]![1], Object.fromEntries(faults));
     },
 });

@@ -5,7 +5,7 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { Repository } from 'typeorm';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import { toProduct } from './interfaces/product.dto';
 import { ProductEntity } from './interfaces/product.entity';
 
@@ -25,7 +25,7 @@ export class CatalogueService {
 
     async find(id: string): Promise<MapProduct> {
         const product = await this.products.findOneBy({ id });
-        if (!product) throw new Refusal('not_found', `There is no map ${id}.`);
+        if (!product) throw new ApiException('not_found', `There is no map ${id}.`);
         return toProduct(product);
     }
 

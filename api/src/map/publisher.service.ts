@@ -1,27 +1,27 @@
 import { type MapProduct, type Price, sheetOf } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { takeTurn } from '../database/takeTurn';
+import { advisoryLock } from '../database/advisoryLock';
 import { GazetteerService } from '../place/gazetteer.service';
 import { landmarksOf, landmarkSource } from '../place/sources/landmarks';
 import { toProduct } from './interfaces/product.dto';
 import { ProductEntity } from './interfaces/product.entity';
-import { ShelfService } from './shelf.service';
+import { PackageStorage } from './package.storage';
 
 @Injectable()
 export class PublisherService {
     constructor(
         private readonly database: DataSource,
-        private readonly shelf: ShelfService,
+        private readonly packages: PackageStorage,
         private readonly gazetteer: GazetteerService,
     ) {}
 
     /** Publishes a sheet or its next edition, which keeps the price unless one is given. */
     publish(zipPath: string, newPrice?: Price): Promise<MapProduct> {
-        return this.shelf.receive(zipPath, (manifest, shelve) =>
+        return this.packages.receive(zipPath, (manifest, shelve) =>
             this.database.transaction(async (manager) => {
                 const { id, version } = manifest;
-                await takeTurn(manager, `publish ${id}`);
+                await advisoryLock(manager, `publish ${id}`);
                 const current = await manager.findOneBy(ProductEntity, { id });
                 if (current && current.version >= version) {
                     throw new Error(
@@ -44,7 +44,7 @@ export class PublisherService {
                 await this.gazetteer.loadWithin(manager, landmarksOf(manifest));
                 await shelve();
                 // The edition being replaced stays, for downloads that have already begun.
-                if (current) await this.shelf.discardBefore(current);
+                if (current) await this.packages.discardBefore(current);
                 return toProduct(product);
             }),
         );

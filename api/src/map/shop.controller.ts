@@ -4,14 +4,14 @@ import { Answers, Refuses } from '../http/openApi';
 import { sendFile } from '../http/sendFile';
 import { CatalogueService } from './catalogue.service';
 import { catalogueSchema, EditionQuery, ProductParams } from './interfaces/product.dto';
-import { type ShelfFile, ShelfService } from './shelf.service';
+import { type StoredFile, PackageStorage } from './package.storage';
 
 /** What anybody may see, signed in or not. */
 @Controller('maps')
 export class ShopController {
     constructor(
         private readonly catalogue: CatalogueService,
-        private readonly shelf: ShelfService,
+        private readonly packages: PackageStorage,
     ) {}
 
     @Get()
@@ -48,10 +48,10 @@ export class ShopController {
     }
 
     /** Any edition may be asked for, since a cached catalogue names old ones. The current one comes. */
-    private async sendPicture(response: Response, file: ShelfFile, id: string, version?: number) {
+    private async sendPicture(response: Response, file: StoredFile, id: string, version?: number) {
         const product = await this.catalogue.find(id);
         const caching = version === product.version ? 'max-age=31536000, immutable' : 'no-cache';
         response.set('Cross-Origin-Resource-Policy', 'cross-origin');
-        await sendFile(response, this.shelf.pathOf(product, file), `public, ${caching}`);
+        await sendFile(response, this.packages.pathOf(product, file), `public, ${caching}`);
     }
 }

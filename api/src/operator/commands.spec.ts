@@ -15,8 +15,8 @@ afterAll(() => backend.close());
 
 async function operator(...words: string[]): Promise<string> {
     const lines = [];
-    const borrowOffice = async () => ({ ...backend.office, close: async () => {} });
-    await operatorCommands(borrowOffice, (line) => lines.push(line)).parseAsync(words, {
+    const sharedContext = async () => ({ ...backend.operator, close: async () => {} });
+    await operatorCommands(sharedContext, (line) => lines.push(line)).parseAsync(words, {
         from: 'user',
     });
     return lines.join('\n');

@@ -1,23 +1,23 @@
 import { Argument, Command } from 'commander';
 import { PLACE_READERS } from '../place/sources/imports';
-import type { BackOffice } from './backOffice';
+import type { OperatorContext } from './context';
 import { parsePrice } from './price';
 import * as tasks from './tasks';
 
-/** The office is opened only for a command that runs, so asking for help needs no database. */
+/** The context is opened only for a command that runs, so asking for help needs no database. */
 export function operatorCommands(
-    openOffice: () => Promise<BackOffice>,
+    openContext: () => Promise<OperatorContext>,
     print: (text: string) => void,
 ): Command {
     function inOffice<Given extends unknown[]>(
-        task: (office: BackOffice, ...given: Given) => AsyncIterable<string>,
+        task: (operator: OperatorContext, ...given: Given) => AsyncIterable<string>,
     ) {
         return async (...given: Given) => {
-            const office = await openOffice();
+            const operator = await openContext();
             try {
-                for await (const line of task(office, ...given)) print(line);
+                for await (const line of task(operator, ...given)) print(line);
             } finally {
-                await office.close();
+                await operator.close();
             }
         };
     }

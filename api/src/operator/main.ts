@@ -1,8 +1,8 @@
 import { readStorageSettings } from '../config/environment';
-import { openBackOffice } from './backOffice';
+import { openOperatorContext } from './context';
 import { operatorCommands } from './commands';
 
-operatorCommands(() => openBackOffice(readStorageSettings(process.env)), console.log)
+operatorCommands(() => openOperatorContext(readStorageSettings(process.env)), console.log)
     .parseAsync()
     .catch((error: Error) => {
         console.error(error.message);

@@ -1,6 +1,6 @@
 import { type MapProduct, PackageError, type Price } from '@hachure/core';
 import { PLACE_READERS, type PlaceFormat } from '../place/sources/imports';
-import type { BackOffice } from './backOffice';
+import type { OperatorContext } from './context';
 import { formatPrice } from './price';
 
 // Each task yields the lines that it has to say, as it goes.
@@ -16,16 +16,20 @@ function describe({ id, version, size_bytes, price, for_sale, name }: MapProduct
     ].join('  ');
 }
 
-async function holdingOf(office: BackOffice, email: string, id: string) {
+async function entitlementKeyOf(operator: OperatorContext, email: string, id: string) {
     return {
-        user_id: await office.userIdOf(email),
-        product_id: (await office.catalogue.find(id)).id,
+        user_id: await operator.userIdOf(email),
+        product_id: (await operator.catalogue.find(id)).id,
     };
 }
 
-export async function* publish(office: BackOffice, paths: string[], { price }: { price?: Price }) {
+export async function* publish(
+    operator: OperatorContext,
+    paths: string[],
+    { price }: { price?: Price },
+) {
     for (const path of paths) {
-        yield office.publisher.publish(path, price).then(describe, (error: Error) => {
+        yield operator.publisher.publish(path, price).then(describe, (error: Error) => {
             const detail =
                 error instanceof PackageError && error.detail ? ` (${error.detail})` : '';
             throw new Error(`${path} was not published. ${error.message}${detail}`);
@@ -33,38 +37,42 @@ export async function* publish(office: BackOffice, paths: string[], { price }: {
     }
 }
 
-export async function* setPrice(office: BackOffice, id: string, price: Price) {
-    yield describe(await office.catalogue.setPrice(id, price));
+export async function* setPrice(operator: OperatorContext, id: string, price: Price) {
+    yield describe(await operator.catalogue.setPrice(id, price));
 }
 
-export async function* withdraw(office: BackOffice, id: string) {
-    yield describe(await office.catalogue.setForSale(id, false));
+export async function* withdraw(operator: OperatorContext, id: string) {
+    yield describe(await operator.catalogue.setForSale(id, false));
 }
 
-export async function* offer(office: BackOffice, id: string) {
-    yield describe(await office.catalogue.setForSale(id, true));
+export async function* offer(operator: OperatorContext, id: string) {
+    yield describe(await operator.catalogue.setForSale(id, true));
 }
 
-export async function* list(office: BackOffice, email?: string) {
+export async function* list(operator: OperatorContext, email?: string) {
     const owned = email
-        ? await office.entitlements.list({ user_id: await office.userIdOf(email) })
+        ? await operator.entitlements.list({ user_id: await operator.userIdOf(email) })
         : null;
-    const products = owned?.map(({ product }) => product) ?? (await office.catalogue.list());
+    const products = owned?.map(({ product }) => product) ?? (await operator.catalogue.list());
     yield products.map(describe).join('\n') || 'No maps.';
 }
 
-export async function* grant(office: BackOffice, email: string, id: string) {
-    await office.ledger.give(await holdingOf(office, email, id));
+export async function* grant(operator: OperatorContext, email: string, id: string) {
+    await operator.ledger.grant(await entitlementKeyOf(operator, email, id));
     yield `${email} owns ${id}.`;
 }
 
-export async function* revoke(office: BackOffice, email: string, id: string) {
-    const wasOwned = await office.ledger.takeAway(await holdingOf(office, email, id));
+export async function* revoke(operator: OperatorContext, email: string, id: string) {
+    const wasOwned = await operator.ledger.revoke(await entitlementKeyOf(operator, email, id));
     yield wasOwned ? `${email} no longer owns ${id}.` : `${email} did not own ${id}.`;
 }
 
-export async function* importPlaces(office: BackOffice, format: PlaceFormat, paths: string[]) {
-    const count = await office.gazetteer.load(PLACE_READERS[format](paths));
+export async function* importPlaces(
+    operator: OperatorContext,
+    format: PlaceFormat,
+    paths: string[],
+) {
+    const count = await operator.gazetteer.load(PLACE_READERS[format](paths));
     if (count === 0) throw new Error(`There are no places in ${paths.join(', ')}.`);
     yield `Imported ${count.toLocaleString('en-GB')} names and postcodes.`;
 }

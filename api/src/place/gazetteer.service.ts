@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { takeTurn } from '../database/takeTurn';
+import { advisoryLock } from '../database/advisoryLock';
 import type { Entry } from './interfaces/entry';
 import { BUNDLED_SOURCE, bundledPlaces } from './sources/bundled';
 
@@ -46,7 +46,7 @@ export class GazetteerService {
     }
 
     async clear(transaction: EntityManager, source: string): Promise<void> {
-        await takeTurn(transaction, `places from ${source}`);
+        await advisoryLock(transaction, `places from ${source}`);
         await transaction.query('DELETE FROM places WHERE source = $1', [source]);
     }
 

@@ -85,7 +85,7 @@ describe('searching the bundled places', () => {
 (OPEN_DATA_DIR ? describe : describe.skip)(
     'searching the published files (needs HACHURE_DATA_DIR)',
     () => {
-        beforeAll(() => importFoundPlaces(backend.office, OPEN_DATA_DIR), 180_000);
+        beforeAll(() => importFoundPlaces(backend.operator, OPEN_DATA_DIR), 180_000);
 
         it.each([
             ['wyddfa', 'Snowdon - Yr Wyddfa, summit, Gwynedd'],

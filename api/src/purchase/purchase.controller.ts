@@ -23,7 +23,7 @@ export class PurchaseController {
     @Post('stores/apple/notifications')
     @Answers('Where the App Store reports refunds')
     @Refuses('invalid', 'receipt_refused', 'store_unavailable')
-    hearFromAppStore(@Body() { signedPayload }: AppStoreNotificationDto): Promise<void> {
-        return this.purchases.hearFromAppStore(signedPayload);
+    handleAppStoreNotification(@Body() { signedPayload }: AppStoreNotificationDto): Promise<void> {
+        return this.purchases.handleAppStoreNotification(signedPayload);
     }
 }

@@ -27,7 +27,7 @@ export class PurchaseService {
     }
 
     /** A receipt signed before a refund still verifies, so this is how we learn of one. */
-    async hearFromAppStore(signedPayload: string): Promise<void> {
+    async handleAppStoreNotification(signedPayload: string): Promise<void> {
         const { type, sale } = await this.appStore.readNotification(signedPayload);
         if (sale && type === 'REFUND_REVERSED') await this.ledger.reverseRefund(sale.key);
         else if (sale?.revokedAt) await this.ledger.recordRefund(sale.key, sale.revokedAt);

@@ -2,7 +2,7 @@ import { applyDecorators, type ExecutionContext, Injectable, UseGuards } from '@
 import { ThrottlerGuard, type ThrottlerLimitDetail } from '@nestjs/throttler';
 import type { Response } from 'express';
 import { Refuses } from '../http/openApi';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 
 @Injectable()
 class RateLimitGuard extends ThrottlerGuard {
@@ -12,7 +12,7 @@ class RateLimitGuard extends ThrottlerGuard {
     ): Promise<void> {
         context.switchToHttp().getResponse<Response>().set('Retry-After', String(waitS));
         const wait = waitS > 60 ? `${Math.ceil(waitS / 60)} minutes` : 'a minute';
-        throw new Refusal('too_many_tries', `Too many tries. Try again in ${wait}.`);
+        throw new ApiException('too_many_tries', `Too many tries. Try again in ${wait}.`);
     }
 }
 

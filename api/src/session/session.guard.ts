@@ -12,7 +12,7 @@ import { Passport } from 'passport';
 import { Strategy as BearerStrategy } from 'passport-http-bearer';
 import { callbackify } from 'node:util';
 import { Refuses } from '../http/openApi';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import type { SessionEntity } from './interfaces/session.entity';
 import { SessionService } from './session.service';
 
@@ -34,7 +34,7 @@ class SessionGuard implements CanActivate {
             const { headers } = response.req;
             this.passport.authenticate('bearer', settle)({ headers }, response, reject);
         });
-        if (!response.locals.session) throw new Refusal('signed_out', 'Sign in to continue.');
+        if (!response.locals.session) throw new ApiException('signed_out', 'Sign in to continue.');
         return true;
     }
 }

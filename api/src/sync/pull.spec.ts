@@ -49,7 +49,7 @@ describe('pulling', () => {
 
     it('misses nothing behind a slow transaction', async () => {
         let pushed, early;
-        await backend.office.database.transaction(async (slow) => {
+        await backend.operator.database.transaction(async (slow) => {
             await slow.query(ADD_WAYPOINTS, [user.id, 1]);
             pushed = push(user, writeOf(aRoute()));
             await setTimeout(100);

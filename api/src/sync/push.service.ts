@@ -1,7 +1,7 @@
 import { PUSH_MAX_WRITES, type Write, type WriteResult } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
-import { Refusal } from '../http/Refusal';
+import { ApiException } from '../http/ApiException';
 import { writeIdRule, writeSchema } from './interfaces/sync.dto';
 import { RecordRepository } from './record.repository';
 
@@ -22,11 +22,11 @@ export class PushService {
     /** Each write is checked and stored by itself, so that a bad one holds up no other. */
     async push(userId: string, writes: unknown): Promise<WriteResult[]> {
         if (Array.isArray(writes) && writes.length > PUSH_MAX_WRITES) {
-            throw new Refusal('too_large', `A push takes at most ${PUSH_MAX_WRITES} writes.`);
+            throw new ApiException('too_large', `A push takes at most ${PUSH_MAX_WRITES} writes.`);
         }
         if (!Array.isArray(writes) || !writes.every(isAnswerable)) {
             const message = 'Send a list of writes, each with a write_id';
-            throw new Refusal('invalid', message, { writes: message });
+            throw new ApiException('invalid', message, { writes: message });
         }
         const results: WriteResult[] = [];
         for (const sent of writes) {

@@ -6,12 +6,12 @@ import { BodyLimitBytes } from '../http/jsonBody.interceptor';
 import { Answers, referTo, Refuses } from '../http/openApi';
 import { Caller, SignedIn } from '../session/session.guard';
 import { pullPageSchema, PullQuery, pushResultsSchema, pushSchema } from './interfaces/sync.dto';
-import { KeptAccountGuard } from './keptAccount.guard';
+import { ActiveAccountGuard } from './activeAccount.guard';
 import { PullService } from './pull.service';
 import { PushService } from './push.service';
 
 @Controller('sync')
-@UseGuards(KeptAccountGuard)
+@UseGuards(ActiveAccountGuard)
 @SignedIn()
 @Refuses('invalid', 'deletion_requested')
 export class SyncController {

@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { deleteAsync, getFreeDiskStorageAsync } from 'expo-file-system/legacy';
-import { type Download, DownloadRefused, type Files, type OpenFile } from '../ports/Files';
+import { type Download, DownloadStatusError, type Files, type OpenFile } from '../ports/Files';
 
 /** In Documents, because the cache can be purged. plugins/withoutBackup names it too. */
 const ROOT_FOLDER = 'offline';
@@ -24,7 +24,7 @@ async function download(
         await Promise.race([task.downloadAsync(), cancelled]);
     } catch (error) {
         const status = /HTTP (\d{3})/.exec(String(error))?.[1];
-        throw status ? new DownloadRefused(Number(status)) : error;
+        throw status ? new DownloadStatusError(Number(status)) : error;
     }
 }
 

@@ -8,7 +8,7 @@ import { DeviceMotion, Magnetometer } from 'expo-sensors';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { compass } from './compass';
-import { defineRecordingTask, gps } from './gps';
+import { defineLocationTask, gps } from './gps';
 
 jest.mock('expo-location');
 jest.mock('expo-screen-orientation');
@@ -21,7 +21,7 @@ jest.mock('expo-sensors', () => ({
 async function fixOn(os: string, coords) {
     jest.replaceProperty(Platform, 'OS', os);
     const take = jest.fn();
-    defineRecordingTask(take);
+    defineLocationTask(take);
     await defineTask.mock.lastCall[1]({
         data: {
             locations: [

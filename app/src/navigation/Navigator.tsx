@@ -7,7 +7,7 @@ import { Portal } from 'react-native-paper';
 import { AccountScreen } from '../components/Account/AccountScreen';
 import { DeletionScreen } from '../components/Account/DeletionScreen';
 import { SignInScreen } from '../components/Account/SignInScreen';
-import { useAccountArrival } from '../components/Account/useAccountArrival';
+import { useSignInFlow } from '../components/Account/useSignInFlow';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
@@ -53,7 +53,7 @@ function TabScreens() {
 }
 
 function PageScreens() {
-    useAccountArrival();
+    useSignInFlow();
 
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -25,7 +25,7 @@ export class ApiError extends Error {
     }
 }
 
-export function isRefusal(error: unknown, ...codes: ApiError['code'][]): error is ApiError {
+export function isApiError(error: unknown, ...codes: ApiError['code'][]): error is ApiError {
     return error instanceof ApiError && codes.includes(error.code);
 }
 

@@ -9,7 +9,7 @@ export interface Download {
 }
 
 /** A native download gives the status of a refusal, and never its body. */
-export class DownloadRefused extends Error {
+export class DownloadStatusError extends Error {
     constructor(readonly status: number) {
         super(`The server answered ${status}`);
     }

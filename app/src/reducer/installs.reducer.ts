@@ -8,14 +8,14 @@ export interface Progress {
 }
 
 /** A folder of tiles that is safe to draw. */
-export interface Mount extends Pick<
+export interface TileSource extends Pick<
     InstalledMap['sheet'],
     'id' | 'bbox' | 'outline' | 'min_zoom' | 'max_zoom' | 'tile_size_px' | 'attribution'
 > {
     /** Null for the basic map. */
     scale: number | null;
     /** Some of its deepest tiles have yet to arrive. */
-    filling: boolean;
+    incomplete: boolean;
     /** A map view remembers missing tiles, so it is given a new layer when this changes. */
     revision: number;
 }
@@ -26,10 +26,10 @@ interface InstallsState {
     /** Maps whose files are being read back and checked. */
     checking: Record<string, boolean>;
     /** Apart from `maps`, so that a download's progress does not redraw the map. */
-    mounts: Record<string, Mount>;
+    tileSources: Record<string, TileSource>;
 }
 
-const initialState: InstallsState = { maps: {}, progress: {}, checking: {}, mounts: {} };
+const initialState: InstallsState = { maps: {}, progress: {}, checking: {}, tileSources: {} };
 
 // The long tables are rebuilt as plain objects: Immer's drafts of 500 sheets would slow the launch.
 export const installsSlice = createSlice({
@@ -55,14 +55,17 @@ export const installsSlice = createSlice({
         checkingChanged(state, { payload }: PayloadAction<{ id: string; checking: boolean }>) {
             state.checking[payload.id] = payload.checking;
         },
-        mounted(state, { payload }: PayloadAction<Omit<Mount, 'revision'>[]>) {
-            const mounts = { ...original(state.mounts) };
-            for (const mount of payload)
-                mounts[mount.id] = { ...mount, revision: (mounts[mount.id]?.revision ?? 0) + 1 };
-            state.mounts = freeze(mounts);
+        tileSourcesChanged(state, { payload }: PayloadAction<Omit<TileSource, 'revision'>[]>) {
+            const tileSources = { ...original(state.tileSources) };
+            for (const source of payload)
+                tileSources[source.id] = {
+                    ...source,
+                    revision: (tileSources[source.id]?.revision ?? 0) + 1,
+                };
+            state.tileSources = freeze(tileSources);
         },
     },
 });
 
-export const { mapsChanged, mapRemoved, progressed, checkingChanged, mounted } =
+export const { mapsChanged, mapRemoved, progressed, checkingChanged, tileSourcesChanged } =
     installsSlice.actions;

@@ -7,7 +7,7 @@ const OVER_BRITAIN: Camera = { centre: { lat: 54.6, lon: -3.3 }, zoom: 5.4 };
 const position = z.object({ lat: z.number(), lon: z.number() });
 
 /** What the main map remembers from one launch to the next. */
-export const mapMemorySchema = z.object({
+export const savedMapSchema = z.object({
     restingCamera: z.object({ centre: position, zoom: z.number() }).catch(OVER_BRITAIN),
     /** A product's id, `BASIC_MAP`, or null until the user has chosen. */
     chosenLayer: z.string().nullable().catch(null),
@@ -20,7 +20,7 @@ export const mapMemorySchema = z.object({
         .catch({ route: null, track: null }),
 });
 
-type MapMemory = z.infer<typeof mapMemorySchema>;
+type SavedMap = z.infer<typeof savedMapSchema>;
 
 export type MapRequest = { bbox: Bbox; minZoom?: number } | Camera;
 
@@ -32,25 +32,25 @@ export interface Target {
 export interface Pin extends Target {
     /** Set when the pin is on a saved waypoint. */
     waypointId?: string;
-    sheetOpen: boolean;
+    panelOpen: boolean;
 }
 
 interface MapState {
-    memory: MapMemory;
+    saved: SavedMap;
     /** Changes on every frame of a pan. */
     camera: Camera;
     /** Where another screen wants the map to go. */
     request: MapRequest | null;
     /** The map keeps the walker in its centre. */
-    following: boolean;
+    centredOnUser: boolean;
     pin: Pin | null;
 }
 
 const initialState: MapState = {
-    memory: mapMemorySchema.parse({}),
+    saved: savedMapSchema.parse({}),
     camera: OVER_BRITAIN,
     request: null,
-    following: false,
+    centredOnUser: false,
     pin: null,
 };
 
@@ -58,44 +58,44 @@ export const mapSlice = createSlice({
     name: 'map',
     initialState,
     reducers: {
-        mapRemembered(state, { payload }: PayloadAction<MapMemory>) {
-            state.memory = payload;
+        savedMapLoaded(state, { payload }: PayloadAction<SavedMap>) {
+            state.saved = payload;
             state.camera = payload.restingCamera;
         },
         mapMoved(state, { payload }: PayloadAction<{ camera: Camera; atRest: boolean }>) {
             state.camera = payload.camera;
-            if (payload.atRest) state.memory.restingCamera = payload.camera;
+            if (payload.atRest) state.saved.restingCamera = payload.camera;
         },
         mapRequested(state, { payload }: PayloadAction<MapRequest | null>) {
             state.request = payload;
-            if (payload) state.following = false;
+            if (payload) state.centredOnUser = false;
         },
-        followingChanged(state, { payload }: PayloadAction<boolean>) {
-            state.following = payload;
+        centredOnUserChanged(state, { payload }: PayloadAction<boolean>) {
+            state.centredOnUser = payload;
         },
         pinChanged(state, { payload }: PayloadAction<Pin | null>) {
             state.pin = payload;
         },
         targetChosen(state, { payload }: PayloadAction<Target | null>) {
-            state.memory.target = payload;
+            state.saved.target = payload;
         },
-        shownChanged(state, { payload }: PayloadAction<Partial<MapMemory['shown']>>) {
-            Object.assign(state.memory.shown, payload);
+        shownChanged(state, { payload }: PayloadAction<Partial<SavedMap['shown']>>) {
+            Object.assign(state.saved.shown, payload);
         },
         layerChosen(state, { payload }: PayloadAction<string>) {
-            state.memory.chosenLayer = payload;
+            state.saved.chosenLayer = payload;
         },
         welcomeDismissed(state) {
-            state.memory.welcomed = true;
+            state.saved.welcomed = true;
         },
     },
 });
 
 export const {
-    mapRemembered,
+    savedMapLoaded,
     mapMoved,
     mapRequested,
-    followingChanged,
+    centredOnUserChanged,
     pinChanged,
     targetChosen,
     shownChanged,

@@ -5,11 +5,11 @@ export const noticeSlice = createSlice({
     name: 'notice',
     initialState: { text: null as string | null, serial: 0 },
     reducers: {
-        noticed: ({ serial }, { payload }: PayloadAction<string | null>) => ({
+        noticeShown: ({ serial }, { payload }: PayloadAction<string | null>) => ({
             text: payload,
             serial: serial + 1,
         }),
     },
 });
 
-export const { noticed } = noticeSlice.actions;
+export const { noticeShown } = noticeSlice.actions;

@@ -45,17 +45,12 @@ export const shopSlice = createSlice({
             if (payload.purchase) state.purchases[payload.id] = payload.purchase;
             else delete state.purchases[payload.id];
         },
-        shopperChanged(state) {
+        ownedCleared(state) {
             state.owned = {};
             state.purchases = {};
         },
     },
 });
 
-export const {
-    catalogueLoaded,
-    catalogueStatusChanged,
-    ownedLoaded,
-    purchaseMoved,
-    shopperChanged,
-} = shopSlice.actions;
+export const { catalogueLoaded, catalogueStatusChanged, ownedLoaded, purchaseMoved, ownedCleared } =
+    shopSlice.actions;

@@ -1,17 +1,17 @@
 import type { Device } from '../ports/Device';
-import { noticed } from '../reducer/notice.reducer';
+import { noticeShown } from '../reducer/notice.reducer';
 import type { Database } from '../storage/Database';
-import type { Store } from '../store/store';
-import { explain } from './explain';
+import type { ReduxStore } from '../store/store';
+import { errorMessage } from './errors';
 
 /** What every service is built on. */
 export interface Context {
     device: Device;
     database: Database;
-    store: Store;
+    store: ReduxStore;
 }
 
 /** For work that nobody awaits: the user still hears if it fails. */
-export function unattended(store: Store, work: Promise<unknown>): void {
-    work.catch((error) => store.dispatch(noticed(explain(error))));
+export function reportFailure(store: ReduxStore, work: Promise<unknown>): void {
+    work.catch((error) => store.dispatch(noticeShown(errorMessage(error))));
 }

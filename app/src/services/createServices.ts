@@ -11,7 +11,7 @@ import { DownloadQueue } from './maps/DownloadQueue';
 import { Inspector } from './maps/Inspector';
 import { Installer } from './maps/Installer';
 import { MyMaps } from './maps/MyMaps';
-import { Shelf } from './maps/Shelf';
+import { InstalledMaps } from './maps/InstalledMaps';
 import { SideLoader } from './maps/SideLoader';
 import { Drafts } from './routes/Drafts';
 import { Terrain } from './routes/Terrain';
@@ -20,7 +20,7 @@ import { Entitlements } from './shop/Entitlements';
 import { Purchases } from './shop/Purchases';
 import { RouteSync } from './sync/RouteSync';
 import { Recorder } from './walking/Recorder';
-import { Whereabouts } from './walking/Whereabouts';
+import { LocationService } from './walking/LocationService';
 
 /** Builds all of the app's logic on a device. Nothing runs until `launch`. */
 export function createServices(device: Device) {
@@ -35,8 +35,8 @@ export function createServices(device: Device) {
     const partRecords = new PartRecords(context.database, device.clock);
     const installer = new Installer(context, partRecords);
     const inspector = new Inspector(context, partRecords);
-    const shelf = new Shelf(context, partRecords, installer, inspector);
-    const myMaps = new MyMaps(context, shelf);
+    const installedMaps = new InstalledMaps(context, partRecords, installer, inspector);
+    const myMaps = new MyMaps(context, installedMaps);
 
     const library = new Library(context, session);
     const recorder = new Recorder(context, library);
@@ -54,11 +54,11 @@ export function createServices(device: Device) {
         account,
         routeSync: new RouteSync(context, session, library, account),
         drafts: new Drafts(context, library, terrain),
-        whereabouts: new Whereabouts(context),
+        location: new LocationService(context),
         recorder,
         basicMap: new BasicMap(context, installer, inspector),
-        downloadQueue: new DownloadQueue(context, session, shelf),
-        sideLoader: new SideLoader(context, shelf, installer, entitlements),
+        downloadQueue: new DownloadQueue(context, session, installedMaps),
+        sideLoader: new SideLoader(context, installedMaps, installer, entitlements),
         catalogue: new Catalogue(context),
         purchases: new Purchases(context, session, account, entitlements, myMaps),
     };

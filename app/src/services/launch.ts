@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectSignedIn, selectUserId } from '../reducer/account.reducer';
 import { deviceChanged } from '../reducer/device.reducer';
-import { rememberPreferences } from '../store/remember';
+import { persistPreferences } from '../store/preferences';
 import { type State, watch } from '../store/store';
-import { unattended } from './Context';
+import { reportFailure } from './Context';
 import type { Services } from './createServices';
 import { STAGING_FOLDER } from './maps/folders';
 import { measureFreeBytes } from './maps/space';
@@ -23,11 +23,11 @@ async function followDevice({ device, store }: Services): Promise<void> {
 }
 
 /** Catches up with the server now, and whenever there is a new chance of reaching it. */
-function keepInTouch(services: Services): void {
+function refreshOnReconnect(services: Services): void {
     const { store, account, catalogue, entitlements, purchases, myMaps } = services;
     const catchUp = () => {
         if (!store.getState().device.inForeground) return;
-        const errands = [
+        const refreshes = [
             account.refresh(),
             catalogue.refresh(),
             entitlements.refresh('unasked'),
@@ -35,44 +35,44 @@ function keepInTouch(services: Services): void {
             myMaps.retryInterrupted(),
             measureFreeBytes(services),
         ];
-        unattended(store, Promise.all(errands));
+        reportFailure(store, Promise.all(refreshes));
     };
-    watch(store, selectUserId, () => unattended(store, entitlements.load()));
+    watch(store, selectUserId, () => reportFailure(store, entitlements.load()));
     watch(store, (state) => selectSignedIn(state) && selectUserId(state), catchUp);
     watch(store, (state) => state.device.connection, catchUp);
     watch(store, (state) => state.device.inForeground, catchUp);
     watch(
         store,
         (state) => state.shop.owned,
-        () => unattended(store, myMaps.retryInterrupted()),
+        () => reportFailure(store, myMaps.retryInterrupted()),
     );
     catchUp();
 }
 
 async function start(services: Services) {
     const { device, store, session, entitlements, partRecords, basicMap, myMaps } = services;
-    const [unsettled] = await Promise.all([
-        partRecords.unsettledProducts(),
+    const [maybeUnflushed] = await Promise.all([
+        partRecords.maybeUnflushedProducts(),
         session.load().then(() => entitlements.load()),
         followDevice(services),
-        rememberPreferences(store, device.preferences),
-        device.files.remove(STAGING_FOLDER).then(() => basicMap.layBackdrop()),
+        persistPreferences(store, device.preferences),
+        device.files.remove(STAGING_FOLDER).then(() => basicMap.writeBackdrop()),
     ]);
-    await Promise.all([basicMap.load(unsettled), myMaps.load(unsettled)]);
+    await Promise.all([basicMap.load(maybeUnflushed), myMaps.load(maybeUnflushed)]);
 
-    const mapUpkeep = Promise.all([myMaps.recover(unsettled), basicMap.unpack()])
-        .then(() => partRecords.settle())
+    const mapUpkeep = Promise.all([myMaps.recover(maybeUnflushed), basicMap.unpack()])
+        .then(() => partRecords.markFlushed())
         .then(() => myMaps.reconcile());
     const upkeep = Promise.all([
-        services.whereabouts.start(),
+        services.location.start(),
         services.drafts.start(),
         services.routeSync.start(),
         feedRecorder(services, services.recorder),
         mapUpkeep,
     ]);
-    unattended(store, upkeep);
+    reportFailure(store, upkeep);
     services.downloadQueue.start();
-    keepInTouch(services);
+    refreshOnReconnect(services);
     return { upkeep };
 }
 

@@ -1,6 +1,6 @@
 import type { Sqlite, SqlValue } from '../ports/Sqlite';
 import { MIGRATIONS } from './migrations';
-import { takingTurns } from './takingTurns';
+import { createMutex } from './mutex';
 
 export type Sql = Pick<Sqlite, 'run' | 'all'>;
 
@@ -9,25 +9,25 @@ export type Sql = Pick<Sqlite, 'run' | 'all'>;
  * another's transaction would join it, and be rolled back with it.
  */
 export class Database implements Sql {
-    private readonly queue = takingTurns();
+    private readonly mutex = createMutex();
     private migrated = false;
 
     constructor(private readonly sqlite: Sqlite) {}
 
     run(sql: string, ...values: SqlValue[]) {
-        return this.inTurn(() => this.sqlite.run(sql, ...values));
+        return this.exclusively(() => this.sqlite.run(sql, ...values));
     }
 
     all<Row>(sql: string, ...values: SqlValue[]) {
-        return this.inTurn(() => this.sqlite.all<Row>(sql, ...values));
+        return this.exclusively(() => this.sqlite.all<Row>(sql, ...values));
     }
 
     transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-        return this.inTurn(() => this.atomically(work));
+        return this.exclusively(() => this.atomically(work));
     }
 
-    private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-        return this.queue(async () => {
+    private exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
+        return this.mutex(async () => {
             if (!this.migrated) await this.migrate();
             return work();
         });

@@ -9,11 +9,11 @@ export interface PartRecord {
     /** Every file of this part that may be on the disk, so that none is ever orphaned. */
     names: string[];
     /** Too fresh to be sure that it would outlive a flat battery. */
-    unsettled: boolean;
+    maybeUnflushed: boolean;
 }
 
 /** Phones give us no fsync. By this age the system has flushed a file of its own accord. */
-const SETTLE_MS = 120_000;
+const FLUSHED_AFTER_MS = 120_000;
 
 /** Which parts of each map are on the disk. */
 export class PartRecords {
@@ -36,11 +36,11 @@ export class PartRecords {
             id,
             sha256,
             names: names.split('\n'),
-            unsettled: unsettled_since_ms !== null,
+            maybeUnflushed: unsettled_since_ms !== null,
         }));
     }
 
-    async heldBytes(productId: string): Promise<number> {
+    async installedBytes(productId: string): Promise<number> {
         const [sum] = await this.sql.all<{ bytes: number }>(
             'SELECT total(length_bytes) AS bytes FROM map_parts WHERE product_id = ? AND sha256 NOT NULL',
             productId,
@@ -64,7 +64,7 @@ export class PartRecords {
         await this.sql.run('REPLACE INTO map_parts VALUES (?, ?, ?, ?, ?, ?)', ...values);
     }
 
-    async forget(productId: string, partId: string): Promise<void> {
+    async delete(productId: string, partId: string): Promise<void> {
         await this.sql.run(
             'DELETE FROM map_parts WHERE product_id = ? AND id = ?',
             productId,
@@ -72,7 +72,7 @@ export class PartRecords {
         );
     }
 
-    async unsettledProducts(): Promise<string[]> {
+    async maybeUnflushedProducts(): Promise<string[]> {
         const rows = await this.sql.all<{ product_id: string }>(
             'SELECT product_id FROM map_parts WHERE unsettled_since_ms IS NOT NULL',
         );
@@ -80,11 +80,11 @@ export class PartRecords {
     }
 
     /** Call once an earlier run's unsettled parts have been read back. It then keeps itself going. */
-    async settle(): Promise<void> {
+    async markFlushed(): Promise<void> {
         const update =
             'UPDATE map_parts SET unsettled_since_ms = NULL WHERE unsettled_since_ms <= ?';
         // A failure only means that the next launch checks more than it need have.
-        await this.sql.run(update, this.clock.nowMs() - SETTLE_MS).catch(() => undefined);
-        this.clock.after(SETTLE_MS / 2, () => void this.settle());
+        await this.sql.run(update, this.clock.nowMs() - FLUSHED_AFTER_MS).catch(() => undefined);
+        this.clock.after(FLUSHED_AFTER_MS / 2, () => void this.markFlushed());
     }
 }

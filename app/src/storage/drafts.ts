@@ -16,7 +16,7 @@ export function draftOf(sql: Sql, userId: string | null): Document<Draft> {
 }
 
 /** Does nothing if there is none to hand over. Call it inside a transaction. */
-export async function handOverDraft(
+export async function moveDraft(
     sql: Sql,
     fromId: string | null,
     toId: string | null,

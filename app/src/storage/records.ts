@@ -23,7 +23,7 @@ export interface Sketch {
 }
 
 /** Where a record stands with its owner's account. */
-export interface Standing {
+export interface SyncMetadata {
     /** Null for a guest. */
     user_id: string | null;
     sync_state: SyncState;
@@ -31,14 +31,14 @@ export interface Standing {
     server_version: string | null;
 }
 
-type Brief =
+type RecordFields =
     | ({ kind: 'route' } & Omit<Route, 'points'>)
     | ({ kind: 'track' } & Omit<Track, 'segments'>)
     | ({ kind: 'waypoint' } & Waypoint);
 
 /** A route, track or waypoint without its points, which are kept apart so that lists stay quick. */
-export type Summary<Kind extends RecordKind = RecordKind> = Extract<Brief, { kind: Kind }> &
-    Standing & {
+export type Summary<Kind extends RecordKind = RecordKind> = Extract<RecordFields, { kind: Kind }> &
+    SyncMetadata & {
         key: number;
         /** Counts writes, so that an upload can tell whether it has been overtaken. */
         edits: number;
@@ -96,7 +96,7 @@ export async function readItem(sql: Sql, summary: Summary): Promise<SyncItem> {
 export async function writeItem(
     sql: Sql,
     item: SyncItem,
-    { user_id, sync_state, server_version }: Standing,
+    { user_id, sync_state, server_version }: SyncMetadata,
 ): Promise<number> {
     const { points, segments, ...brief } = item.record as SyncItem['record'] &
         Partial<Route & Track>;

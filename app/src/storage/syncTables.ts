@@ -5,7 +5,7 @@ import type { Summary, SyncState } from './records';
 type Keyed = Pick<Summary, 'key'>;
 
 /** A write that has been, or is about to be, sent, and has had no answer. */
-export interface Unanswered extends Keyed {
+export interface OutboxEntry extends Keyed {
     write: Write;
     /** The record's count of edits when the write was made from it. */
     edits: number;
@@ -16,7 +16,7 @@ export async function isInOutbox(sql: Sql, { key }: Keyed): Promise<boolean> {
     return (await sql.all('SELECT 1 FROM outbox WHERE key = ?', key)).length > 0;
 }
 
-export async function readOutbox(sql: Sql, { key }: Keyed): Promise<Unanswered | null> {
+export async function readOutbox(sql: Sql, { key }: Keyed): Promise<OutboxEntry | null> {
     const [row] = await sql.all<{ edits: number; json: string }>(
         'SELECT edits, json FROM outbox WHERE key = ?',
         key,
@@ -31,32 +31,32 @@ export async function readOutbox(sql: Sql, { key }: Keyed): Promise<Unanswered |
         : null;
 }
 
-export async function putInOutbox(
+export async function addToOutbox(
     sql: Sql,
     { key, edits }: Summary,
     write: Write,
-): Promise<Unanswered> {
+): Promise<OutboxEntry> {
     const json = JSON.stringify(write);
     await sql.run('INSERT INTO outbox VALUES (?, ?, ?)', key, edits, json);
     return { key, edits, write, sizeChars: json.length };
 }
 
-export async function takeFromOutbox(sql: Sql, { key }: Keyed): Promise<void> {
+export async function removeFromOutbox(sql: Sql, { key }: Keyed): Promise<void> {
     await sql.run('DELETE FROM outbox WHERE key = ?', key);
 }
 
 /** Marks a conflict, and keeps the server's side of it until the user has chosen. */
-export async function keepRival(sql: Sql, { key }: Keyed, rival: ServerCopy): Promise<void> {
-    await sql.run('REPLACE INTO rivals VALUES (?, ?)', key, JSON.stringify(rival));
+export async function saveConflictCopy(sql: Sql, { key }: Keyed, copy: ServerCopy): Promise<void> {
+    await sql.run('REPLACE INTO rivals VALUES (?, ?)', key, JSON.stringify(copy));
     await sql.run(`UPDATE records SET sync_state = 'conflict' WHERE key = ?`, key);
 }
 
-export async function readRival(sql: Sql, { key }: Keyed): Promise<ServerCopy | null> {
+export async function readConflictCopy(sql: Sql, { key }: Keyed): Promise<ServerCopy | null> {
     const [row] = await sql.all<{ json: string }>('SELECT json FROM rivals WHERE key = ?', key);
     return row ? (JSON.parse(row.json) as ServerCopy) : null;
 }
 
-export async function dropRival(sql: Sql, { key }: Keyed): Promise<void> {
+export async function deleteConflictCopy(sql: Sql, { key }: Keyed): Promise<void> {
     await sql.run('DELETE FROM rivals WHERE key = ?', key);
 }
 

@@ -37,11 +37,11 @@ export function createStore() {
 }
 
 export type State = ReturnType<typeof reducer>;
-export type Store = ReturnType<typeof createStore>;
+export type ReduxStore = ReturnType<typeof createStore>;
 
 /** Calls back whenever the selected value changes. */
 export function watch<Value>(
-    store: Store,
+    store: ReduxStore,
     select: (state: State) => Value,
     listener: (value: Value) => void,
 ): Cancel {

@@ -1,20 +1,24 @@
-import { type Knobs, knobs, useKnobs } from '../knobs';
+import { type Simulation, simulation, useSimulation } from '../simulation';
 
-interface ChoiceProps<Knob extends keyof Knobs> {
+interface ChoiceProps<Setting extends keyof Simulation> {
     label: string;
-    knob: Knob;
-    options: Record<string, Knobs[Knob]>;
+    setting: Setting;
+    options: Record<string, Simulation[Setting]>;
 }
 
-export function Choice<Knob extends keyof Knobs>({ label, knob, options }: ChoiceProps<Knob>) {
-    const value = useKnobs()[knob];
+export function Choice<Setting extends keyof Simulation>({
+    label,
+    setting,
+    options,
+}: ChoiceProps<Setting>) {
+    const value = useSimulation()[setting];
     const names = Object.keys(options);
     return (
         <label>
             {label}
             <select
                 value={names.find((name) => options[name] === value)}
-                onChange={({ target }) => knobs.set({ [knob]: options[target.value] })}
+                onChange={({ target }) => simulation.set({ [setting]: options[target.value] })}
             >
                 {names.map((name) => (
                     <option key={name}>{name}</option>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Services } from '../../../app/src/services/createServices';
-import { desk, type Setup } from '../desk';
-import { Errand } from './Errand';
+import { controlServer, type Setup } from '../controlServer';
+import { ActionButton } from './ActionButton';
 
 interface Mail {
     to: string;
@@ -17,18 +17,18 @@ function secondDeviceUrl(): string {
 }
 
 async function readLatestMail(): Promise<string> {
-    const [mail] = (await desk.get<Mail[]>('/mail')).data;
+    const [mail] = (await controlServer.get<Mail[]>('/mail')).data;
     return mail ? `\n\nTo ${mail.to}: ${mail.subject}\n\n${mail.text}` : 'The mailbox is empty.';
 }
 
 export function ServerControls({ setup, services }: { setup: Setup; services: Services }) {
     const [sampleId, setSampleId] = useState(setup.samples[0]?.id);
     const publish = async () =>
-        `Edition ${(await desk.post('/editions', { product_id: sampleId })).data.version} is out.`;
+        `Edition ${(await controlServer.post('/editions', { product_id: sampleId })).data.version} is out.`;
     async function onDesktop(action: 'add' | 'edit'): Promise<string> {
         const email = services.store.getState().account.user?.email;
         return email
-            ? (await desk.post('/desktop/routes', { email, action })).data.name
+            ? (await controlServer.post('/desktop/routes', { email, action })).data.name
             : 'Sign in first.';
     }
     return (
@@ -44,9 +44,9 @@ export function ServerControls({ setup, services }: { setup: Setup; services: Se
                     ))}
                 </select>
             </label>
-            <Errand key={sampleId} label="Publish a next edition" run={publish} />
+            <ActionButton key={sampleId} label="Publish a next edition" run={publish} />
             <p>
-                <a href={desk.getUri({ url: `/samples/${sampleId}` })}>
+                <a href={controlServer.getUri({ url: `/samples/${sampleId}` })}>
                     Save its package, to side-load
                 </a>
             </p>
@@ -61,9 +61,9 @@ export function ServerControls({ setup, services }: { setup: Setup; services: Se
                     <small>{note}</small>
                 </p>
             ))}
-            <Errand label="Add a route on the desktop" run={() => onDesktop('add')} />
-            <Errand label="Edit a route on the desktop" run={() => onDesktop('edit')} />
-            <Errand label="Read the latest mail" run={readLatestMail} />
+            <ActionButton label="Add a route on the desktop" run={() => onDesktop('add')} />
+            <ActionButton label="Edit a route on the desktop" run={() => onDesktop('edit')} />
+            <ActionButton label="Read the latest mail" run={readLatestMail} />
             <p>
                 <a href={secondDeviceUrl()} target="_blank" rel="noreferrer">
                     Open a second device

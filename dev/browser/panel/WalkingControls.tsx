@@ -1,13 +1,13 @@
 import type { Services } from '../../../app/src/services/createServices';
-import { knobs, useKnobs } from '../knobs';
+import { simulation, useSimulation } from '../simulation';
 import { standStill, walkUpScafellPike } from '../walker';
 import { Choice } from './Choice';
 
 export function WalkingControls({ services }: { services: Services }) {
-    const { headingDeg } = useKnobs();
+    const { headingDeg } = useSimulation();
     function dropAtCentre() {
         standStill();
-        knobs.set({ position: services.store.getState().map.camera.centre });
+        simulation.set({ position: services.store.getState().map.camera.centre });
     }
     return (
         <>
@@ -20,22 +20,26 @@ export function WalkingControls({ services }: { services: Services }) {
             </div>
             <Choice
                 label="Permission"
-                knob="location"
+                setting="location"
                 options={{
                     Allowed: 'granted',
                     'No background': 'foreground_only',
                     Refused: 'refused',
                 }}
             />
-            <Choice label="GPS signal" knob="hasSignal" options={{ Present: true, Lost: false }} />
+            <Choice
+                label="GPS signal"
+                setting="hasSignal"
+                options={{ Present: true, Lost: false }}
+            />
             <Choice
                 label="Accuracy"
-                knob="accuracyM"
+                setting="accuracyM"
                 options={{ '6 m': 6, '30 m': 30, '120 m': 120 }}
             />
             <Choice
                 label="Compass"
-                knob="compass"
+                setting="compass"
                 options={{ Good: 'good', Disturbed: 'poor', Absent: 'absent' }}
             />
             <label>
@@ -44,7 +48,7 @@ export function WalkingControls({ services }: { services: Services }) {
                     type="range"
                     max={359}
                     value={headingDeg}
-                    onChange={({ target }) => knobs.set({ headingDeg: target.valueAsNumber })}
+                    onChange={({ target }) => simulation.set({ headingDeg: target.valueAsNumber })}
                 />
             </label>
         </>

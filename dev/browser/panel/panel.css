@@ -1,4 +1,4 @@
-.workbench {
+.dev-page {
     display: flex;
     flex: 1;
     min-width: 0;

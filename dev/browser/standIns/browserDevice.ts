@@ -5,21 +5,22 @@ import { systemClock } from '../../../app/src/ports/Clock';
 import type { Device } from '../../../app/src/ports/Device';
 import { httpApi } from '../../../app/src/services/api/httpApi';
 import { FakeBilling } from '../../../test/fakes/FakeBilling';
-import { desk } from '../desk';
-import { knobs } from '../knobs';
+import { controlServer } from '../controlServer';
+import { simulation } from '../simulation';
 import { browserFiles } from './browserFiles';
 import { openBundled, pickFile, shareGpx } from './outsideFiles';
 import { compass, gps, watchSettingsVisits } from './sensors';
 
 const PAYMENT_SHEET_MS = 700;
-const isOnline = () => knobs.get().connection !== 'offline';
+const isOnline = () => simulation.get().connection !== 'offline';
 
 export const billing = new FakeBilling({
     ledger: AsyncStorage,
-    sign: async (product_id) => (await desk.post<Receipt>('/store/receipts', { product_id })).data,
+    sign: async (product_id) =>
+        (await controlServer.post<Receipt>('/store/receipts', { product_id })).data,
     decide: () =>
         new Promise((resolve) =>
-            setTimeout(() => resolve(knobs.get().storeAnswer), PAYMENT_SHEET_MS),
+            setTimeout(() => resolve(simulation.get().storeAnswer), PAYMENT_SHEET_MS),
         ),
     isReachable: isOnline,
 });
@@ -42,12 +43,12 @@ export async function browserDevice(
         files: await browserFiles(),
         gps,
         network: {
-            current: async () => knobs.get().connection,
-            watch: (listener) => knobs.watch(() => listener(knobs.get().connection)),
+            current: async () => simulation.get().connection,
+            watch: (listener) => simulation.watch(() => listener(simulation.get().connection)),
         },
         preferences: AsyncStorage,
         secrets: AsyncStorage,
-        mapboxToken: knobs.get().mapboxToken,
+        mapboxToken: simulation.get().mapboxToken,
         newId: () => crypto.randomUUID(),
         openBundled,
         pickFile,

@@ -1,7 +1,7 @@
 import { type IDBPTransaction, openDB } from 'idb';
 import type { Files } from '../../../app/src/ports/Files';
 import { STAGING_FOLDER } from '../../../app/src/services/maps/folders';
-import { knobs } from '../knobs';
+import { simulation } from '../simulation';
 import { fetchOverLink } from './download';
 
 const TOTAL_BYTES = 64_000_000_000;
@@ -88,7 +88,7 @@ export async function browserFiles(): Promise<Files> {
             );
         },
         async write(path, bytes) {
-            if (usedBytes + bytes.length > knobs.get().freeBytes)
+            if (usedBytes + bytes.length > simulation.get().freeBytes)
                 throw new Error('No space left on device');
             await put(path, bytes);
         },
@@ -106,7 +106,7 @@ export async function browserFiles(): Promise<Files> {
             )),
         download: async (request) => files.write(request.toPath, await fetchOverLink(request)),
         space: async () => ({
-            freeBytes: Math.max(0, knobs.get().freeBytes - usedBytes),
+            freeBytes: Math.max(0, simulation.get().freeBytes - usedBytes),
             totalBytes: TOTAL_BYTES,
         }),
     };

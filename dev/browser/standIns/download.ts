@@ -1,12 +1,12 @@
-import { type Download, DownloadRefused } from '../../../app/src/ports/Files';
-import { knobs } from '../knobs';
+import { type Download, DownloadStatusError } from '../../../app/src/ports/Files';
+import { simulation } from '../simulation';
 
 const PACKET_BYTES = 64_000;
 let linkFreeAtMs = 0;
 
 /** All downloads share one link of the panel's speed. */
 async function crossLink(bytes: number): Promise<void> {
-    const { connection, linkBytesPerS } = knobs.get();
+    const { connection, linkBytesPerS } = simulation.get();
     if (connection === 'offline') throw new Error('No connection');
     if (linkBytesPerS === 0) return;
     linkFreeAtMs = Math.max(linkFreeAtMs, performance.now()) + (bytes / linkBytesPerS) * 1000;
@@ -21,7 +21,7 @@ export async function fetchOverLink({
 }: Download): Promise<Uint8Array> {
     await crossLink(0);
     const response = await fetch(url, { headers, signal, cache: 'no-store' });
-    if (!response.ok) throw new DownloadRefused(response.status);
+    if (!response.ok) throw new DownloadStatusError(response.status);
     const bytes = new Uint8Array(await response.arrayBuffer());
     for (let sentBytes = 0; sentBytes < bytes.length; sentBytes += PACKET_BYTES) {
         await crossLink(Math.min(PACKET_BYTES, bytes.length - sentBytes));

@@ -1,7 +1,7 @@
 import { bearingDeg, distanceM } from '@hachure/core';
 import type { Compass, Fix, Gps } from '../../../app/src/ports/Sensors';
 import { Signal } from '../../../test/fakes/memory';
-import { knobs } from '../knobs';
+import { simulation } from '../simulation';
 
 const ASKED_KEY = 'location-asked';
 /** Larger than Britain's, so that magnetic and true are easy to tell apart. */
@@ -11,11 +11,11 @@ const fixes = new Signal<Fix>();
 /** What a phone would send to its background task. */
 export const backgroundFixes = new Signal<Fix[]>();
 let inBackground = false;
-let lastPosition = knobs.get().position;
+let lastPosition = simulation.get().position;
 
 // Like iOS, it sends a fix a second whatever interval it is asked for.
 setInterval(() => {
-    const { position, heightM, accuracyM, hasSignal, location } = knobs.get();
+    const { position, heightM, accuracyM, hasSignal, location } = simulation.get();
     const speed_ms = distanceM(lastPosition, position);
     const course_deg = speed_ms > 0 ? bearingDeg(lastPosition, position) : null;
     const fix = {
@@ -36,20 +36,20 @@ setInterval(() => {
 export const gps: Gps = {
     async access() {
         if (!localStorage.getItem(ASKED_KEY)) return 'unasked';
-        return knobs.get().location === 'refused' ? 'refused' : 'granted';
+        return simulation.get().location === 'refused' ? 'refused' : 'granted';
     },
     ask: async () => localStorage.setItem(ASKED_KEY, 'yes'),
     openSettings: async () => alert('A phone would open its settings. Use the device panel.'),
     watch: async (listener) => fixes.watch(listener),
-    startBackground: async () => (inBackground = knobs.get().location === 'granted'),
+    startBackground: async () => (inBackground = simulation.get().location === 'granted'),
     stopBackground: async () => void (inBackground = false),
 };
 
 export const compass: Compass = {
     async watch(listener) {
-        if (knobs.get().compass === 'absent') return null;
+        if (simulation.get().compass === 'absent') return null;
         function report() {
-            const { headingDeg, compass } = knobs.get();
+            const { headingDeg, compass } = simulation.get();
             listener({
                 trueDeg: headingDeg,
                 magneticDeg: (headingDeg + 360 - DECLINATION_DEG) % 360,
@@ -57,15 +57,15 @@ export const compass: Compass = {
             });
         }
         report();
-        return knobs.watch(report);
+        return simulation.watch(report);
     },
 };
 
 /** Changing a permission means leaving the app for the system's settings, and coming back. */
 export function watchSettingsVisits(listener: (inForeground: boolean) => void) {
-    const describe = () => knobs.get().location + (knobs.get().compass === 'absent');
+    const describe = () => simulation.get().location + (simulation.get().compass === 'absent');
     let last = describe();
-    return knobs.watch(() => {
+    return simulation.watch(() => {
         if (last !== (last = describe()))
             [false, true].forEach((inForeground) => listener(inForeground));
     });

@@ -1,4 +1,4 @@
-import type { BackOffice } from '@hachure/api';
+import type { OperatorContext } from '@hachure/api';
 import { insertRecord } from '../desktop';
 import type { Sample } from '../samples';
 import { walkerLibrary } from './library';
@@ -18,11 +18,15 @@ async function signUp(apiUrl: string, { email, password }: Login): Promise<void>
 }
 
 /** Adds whatever the test logins lack, and changes nothing that they have. */
-export async function seed(office: BackOffice, apiUrl: string, samples: Sample[]): Promise<void> {
+export async function seed(
+    operator: OperatorContext,
+    apiUrl: string,
+    samples: Sample[],
+): Promise<void> {
     for (const login of LOGINS) await signUp(apiUrl, login);
-    const user_id = await office.userIdOf(WALKER_LOGIN.email);
+    const user_id = await operator.userIdOf(WALKER_LOGIN.email);
     if (samples.some(({ id }) => id === WALKER_SHEET)) {
-        await office.ledger.give({ user_id, product_id: WALKER_SHEET });
+        await operator.ledger.grant({ user_id, product_id: WALKER_SHEET });
     }
-    for (const item of walkerLibrary(Date.now())) await insertRecord(office, user_id, item);
+    for (const item of walkerLibrary(Date.now())) await insertRecord(operator, user_id, item);
 }

@@ -11,7 +11,7 @@ import { Pen } from '../drawing/Pen';
 import { TILE_PX } from '../geometry/frame';
 import { cornersOf, grown, multiples } from '../geometry/plane';
 import { type Label, paintLabels } from '../lettering/label';
-import { Page } from '../lettering/Page';
+import { LabelLayout } from '../lettering/LabelLayout';
 import { frameFor, intoBlocks, tilesUnder } from '../package/coverage';
 import { encodeTile, tileFrom } from '../package/tileImages';
 import { intoParts, writePackage } from '../package/writePackage';
@@ -34,7 +34,7 @@ const OVERVIEW_ZOOM = 6;
 function labelsOn(tiles: Tile[], atlas: Atlas): Label[] {
     const { z } = tiles[0]!;
     const drawn = new Set(tiles.map(tileFile));
-    const page = new Page((box) =>
+    const page = new LabelLayout((box) =>
         cornersOf(grown(box, 4)).every(([x, y]) =>
             drawn.has(tileFile({ z, x: Math.floor(x / TILE_PX), y: Math.floor(y / TILE_PX) })),
         ),

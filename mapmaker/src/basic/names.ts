@@ -3,7 +3,7 @@ import { toPixel, toPixels, toWorld } from '../geometry/frame';
 import { boxAround, type Point } from '../geometry/plane';
 import { split } from '../groups';
 import { beside, over, rowsOf } from '../lettering/atPoint';
-import type { Page } from '../lettering/Page';
+import type { LabelLayout } from '../lettering/LabelLayout';
 import type { Type } from '../lettering/type';
 import { atZoom } from '../sheet/style/look';
 import { FACES, SMALLEST_PX } from '../sheet/style/names';
@@ -22,7 +22,7 @@ const MARGINS_PX = { 0: [16, 9, 3, 3], 6: [26, 15, 4, 3], 8: [28, 17, 12, 6] };
 const LEAST_DROP_M = { 6: 900, 7: 600, 8: 420, 9: 190 };
 const RANGES = ['Range/mtn', 'Plateau', 'Desert', 'Island group'];
 
-function nameTowns(page: Page, zoom: number, towns: Town[]): void {
+function nameTowns(page: LabelLayout, zoom: number, towns: Town[]): void {
     const bold = atZoom(BOLD_STANDING, zoom)!;
     for (const { name, standing, isCapital, at: position } of towns) {
         const at = toPixel(toWorld(position), zoom);
@@ -37,7 +37,12 @@ function nameTowns(page: Page, zoom: number, towns: Town[]): void {
     }
 }
 
-function nameHills(page: Page, zoom: number, hills: Omit<Hill, 'dropM'>[], marginPx: number): void {
+function nameHills(
+    page: LabelLayout,
+    zoom: number,
+    hills: Omit<Hill, 'dropM'>[],
+    marginPx: number,
+): void {
     const type = { ...FACES.ground, sizePx: SMALLEST_PX + 2 };
     for (const { name, heightM, at } of hills) {
         const mark = { symbol: summitSymbol(12), at: toPixel(at, zoom) };
@@ -48,7 +53,7 @@ function nameHills(page: Page, zoom: number, hills: Omit<Hill, 'dropM'>[], margi
 
 /** Names the areas that Natural Earth names at this zoom, each in the middle of its largest part. */
 function nameAreas(
-    page: Page,
+    page: LabelLayout,
     zoom: number,
     shapes: Shape[],
     type: Type,
@@ -82,7 +87,7 @@ function nameAreas(
 }
 
 /** Letters one whole zoom of the basic map. */
-export function letterAtlas(page: Page, atlas: Atlas, zoom: number): void {
+export function letterAtlas(page: LabelLayout, atlas: Atlas, zoom: number): void {
     const towns = atlas.towns.filter(
         ({ standing }) => standing >= (atZoom(LEAST_STANDING, zoom) ?? Infinity),
     );
@@ -121,7 +126,7 @@ export function letterAtlas(page: Page, atlas: Atlas, zoom: number): void {
     };
 
     // Liverpool's name must not take the place of Manchester's dot.
-    page.spareAround(
+    page.avoidAround(
         townsOf(1, Infinity).map(({ at }) => toPixel(toWorld(at), zoom)),
         36,
     );

@@ -45,7 +45,7 @@ export async function paintGround(pen: Pen, atlas: Atlas, isSoft: boolean): Prom
     const field = await broadRelief(atlas, frame);
     const depths = field.coloured((column, row) => SEA(field.post(column, row)));
     addHills(atlas, field, zoom);
-    pen.wash(...field.coloured((column, row) => LAND(field.post(column, row))));
+    pen.drawStretched(...field.coloured((column, row) => LAND(field.post(column, row))));
     pen.fill(ringsIn(frame, atlas.ice, 5), ICE);
     pen.fill([toPixels(ANTARCTICA, zoom)], ICE);
     if (zoom >= 6 && !isSoft) pen.fill(smoothRings(atlas.builtUp, 10), BUILT_UP);
@@ -55,7 +55,7 @@ export async function paintGround(pen: Pen, atlas: Atlas, isSoft: boolean): Prom
         const restraint = 1 + (Math.max(0, field.post(column, row)) / 1800) ** 1.5;
         return SHADING(lightOn(field.postGradient(column, row), exaggeration / restraint));
     });
-    pen.wash(...shading, 'multiply');
+    pen.drawStretched(...shading, 'multiply');
 
     const shore = { colour: isSoft ? WATER : SHORE, widthPx: zoom < 7 || isSoft ? 0.7 : 1.1 };
     if (!isSoft) {
@@ -71,7 +71,7 @@ export async function paintGround(pen: Pen, atlas: Atlas, isSoft: boolean): Prom
     // The sea goes on last, and so trims every river, lake and town to the coast.
     const coast = ringsIn(frame, atlas.sea, 2);
     pen.within([coast], (sea) => {
-        sea.wash(...depths);
+        sea.drawStretched(...depths);
         if (isSoft) return;
         // The sea's outline also runs along the edges of the world, which are no coast.
         const shores = coast.flatMap((ring) =>

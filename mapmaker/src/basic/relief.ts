@@ -1,7 +1,7 @@
 import { type Frame, toPixel, worldM, worldPx } from '../geometry/frame';
 import { boxAround, boxesMeet, clamp, distance, grown, multiples } from '../geometry/plane';
 import { atZoom } from '../sheet/style/look';
-import type { Field } from '../terrain/Field';
+import type { HeightGrid } from '../terrain/HeightGrid';
 import { resample } from '../terrain/resample';
 import type { Atlas } from './sources/Atlas';
 import type { Hill } from './sources/hills';
@@ -13,7 +13,7 @@ const ROUNDED_TOP_M = 250;
 const BLEND_M = 90;
 
 /** The relief is too coarse to show single hills, so each listed summit is built up on it. */
-function raise(field: Field, zoom: number, { at, heightM }: Hill): void {
+function raise(field: HeightGrid, zoom: number, { at, heightM }: Hill): void {
     const postM = (worldM(at) / worldPx(zoom)) * field.stepPx;
     const gradient = HILL_GRADIENT * clamp(heightM / 700, 0.3, 1.2);
     const reach = Math.ceil(heightM / gradient / postM);
@@ -39,7 +39,7 @@ function raise(field: Field, zoom: number, { at, heightM }: Hill): void {
 }
 
 /** The heights and depths under a frame, as the relief has them. */
-export function broadRelief(atlas: Atlas, { zoom, box }: Frame): Promise<Field> {
+export function broadRelief(atlas: Atlas, { zoom, box }: Frame): Promise<HeightGrid> {
     const pixelM = worldM([0, 0.35]) / worldPx(zoom);
     return resample(
         atZoom(atlas.relief, zoom)!,
@@ -49,6 +49,6 @@ export function broadRelief(atlas: Atlas, { zoom, box }: Frame): Promise<Field> 
     );
 }
 
-export function addHills(atlas: Atlas, field: Field, zoom: number): void {
+export function addHills(atlas: Atlas, field: HeightGrid, zoom: number): void {
     if (zoom >= HILLS_ZOOM) for (const hill of atlas.hills) raise(field, zoom, hill);
 }

@@ -15,8 +15,8 @@ import {
 import { gridNamed } from '../grid/Grid';
 import { InputError } from '../InputError';
 import { inOrder } from '../package/inOrder';
-import { drawSheet, type SheetOrder } from '../sheet/drawSheet';
-import { type Office, withOffice } from '../sheet/office';
+import { drawSheet, type SheetOptions } from '../sheet/drawSheet';
+import { type RenderPool, withRenderPool } from '../sheet/renderPool';
 import { ZOOMS } from '../sheet/style/look';
 import { openSources, type SourcePaths } from '../sources/Sources';
 import {
@@ -33,7 +33,10 @@ import { progressOf, summaryOf } from './report';
 interface Options
     extends
         SourcePaths,
-        Pick<SheetOrder, 'out' | 'edition' | 'heights' | 'id' | 'name' | 'maxZoom' | 'previewAt'> {
+        Pick<
+            SheetOptions,
+            'out' | 'edition' | 'heights' | 'id' | 'name' | 'maxZoom' | 'previewAt'
+        > {
     sheet?: string;
     region?: string;
     scale: Scale;
@@ -65,14 +68,14 @@ function extentsFor({ sheet, region, scale, id }: Options): Extent[] {
 
 /** Says whether there was anything to draw. */
 async function drawOne(
-    office: Office,
+    renderPool: RenderPool,
     options: Options,
     extent: Extent,
     title: string,
 ): Promise<boolean> {
     const file = `${productIdOf(extent, options.scale)}.zip`;
     if (options.resume && existsSync(join(options.out, file))) return true;
-    const found = await office.survey(extent);
+    const found = await renderPool.checkSources(extent);
     if ('lacks' in found) {
         if (options.sheet) throw new InputError(`Cannot draw ${title}: ${found.lacks}.`);
         console.error(`Skipped ${title}: ${found.lacks}.`);
@@ -86,7 +89,7 @@ async function drawOne(
         attribution: `${VECTOR_CREDIT}. ${terrainCredit}.`,
     };
     await mkdir(options.out, { recursive: true });
-    console.log(summaryOf(await drawSheet(office, order, progressOf(title))));
+    console.log(summaryOf(await drawSheet(renderPool, order, progressOf(title))));
     return true;
 }
 
@@ -99,10 +102,10 @@ async function draw(options: Options): Promise<void> {
     // Opened here first, so that a wrong file is reported once and not by every thread.
     await openSources(options);
 
-    await withOffice(options, options.threads, async (office) => {
+    await withRenderPool(options, options.threads, async (renderPool) => {
         const jobs = extents.map((extent, index) => () => {
             const place = options.region ? ` (${index + 1} of ${extents.length})` : '';
-            return drawOne(office, options, extent, codeOf(extent) + place);
+            return drawOne(renderPool, options, extent, codeOf(extent) + place);
         });
         let count = 0;
         const atOnce = 1 + Math.ceil(options.threads / THREADS_A_SHEET);

@@ -4,15 +4,15 @@ import { mkdir } from 'node:fs/promises';
 import { codeOf, outlineOf, parseExtent } from '../grid/extent';
 import { gridNamed } from '../grid/Grid';
 import { InputError } from '../InputError';
-import { type PackOrder, packSheet } from '../pack/packSheet';
+import { type PackOptions, packSheet } from '../pack/packSheet';
 import { readOutline } from '../pack/readOutline';
 import { openTileSource } from '../pack/tileSources';
 import { editionOption, outOption, productId, scale, someText } from './options';
 import { progressOf, summaryOf } from './report';
 
-type Ground = Pick<PackOrder, 'outline' | 'code' | 'country'>;
+type Ground = Pick<PackOptions, 'outline' | 'code' | 'country'>;
 
-interface Options extends Omit<PackOrder, keyof Ground> {
+interface Options extends Omit<PackOptions, keyof Ground> {
     sheet?: string;
     outline?: string;
     country?: Country;

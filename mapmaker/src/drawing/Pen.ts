@@ -35,7 +35,7 @@ export class Pen {
     }
 
     stroke(lines: Line[], stroke: Stroke): void {
-        this.dip(stroke);
+        this.setStroke(stroke);
         // Many short paths are drawn far faster than one that holds them all.
         for (const line of lines) {
             this.trace([line]);
@@ -51,7 +51,7 @@ export class Pen {
 
     /** Like `stroke`, but rounds every corner off. */
     curve(lines: Line[], stroke: Stroke): void {
-        this.dip(stroke);
+        this.setStroke(stroke);
         for (const line of lines) {
             const points = line.map((point) => this.local(point));
             this.ctx.beginPath();
@@ -64,7 +64,11 @@ export class Pen {
     }
 
     /** Stretches a coarse picture smoothly over a box. */
-    wash(picture: Picture, box: Box, blend: 'source-over' | 'multiply' = 'source-over'): void {
+    drawStretched(
+        picture: Picture,
+        box: Box,
+        blend: 'source-over' | 'multiply' = 'source-over',
+    ): void {
         const small = createCanvas(picture.width, picture.height);
         small.getContext('2d').putImageData(new ImageData(picture.pixels, picture.width), 0, 0);
         const { width, height } = sizeOf(box);
@@ -105,7 +109,7 @@ export class Pen {
         return [x - this.frame.box[0], y - this.frame.box[1]];
     }
 
-    private dip({ colour, widthPx, dashPx }: Stroke): void {
+    private setStroke({ colour, widthPx, dashPx }: Stroke): void {
         this.ctx.strokeStyle = colour;
         this.ctx.lineWidth = widthPx;
         this.ctx.lineCap = dashPx ? 'butt' : 'round';

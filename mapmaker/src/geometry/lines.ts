@@ -1,7 +1,7 @@
 import { between, distance, type Line, type Point } from './plane';
 
 /** Points an even `step` apart along the line, from its start. */
-export function paced(line: Line, step: number): Line {
+export function resampled(line: Line, step: number): Line {
     const points: Line = [];
     let ahead = 0;
     for (let i = 1; i < line.length; i++) {

@@ -6,7 +6,7 @@ import { paintScene } from '../sheet/paint/scene';
 import type { Look } from '../sheet/style/look';
 import { PAPER_HEIGHT_M } from '../sheet/style/palette';
 import type { Features } from '../sources/features';
-import { Field } from '../terrain/Field';
+import { HeightGrid } from '../terrain/HeightGrid';
 
 export const SWATCH = { widthPx: 168, heightPx: 96 };
 
@@ -38,7 +38,7 @@ export const PATCH: Line = multiples(1, 0, 60).map((step) => {
 export function paintSwatch({ heightM, labels = [], draw, ...features }: Swatch): Picture {
     const [across, down] = [SWATCH.widthPx / 2, SWATCH.heightPx / 2];
     const box: Box = [...offset(-across, -down), ...offset(across, down)];
-    const field = new Field(LOOK.zoom, grown(box, 40), 4);
+    const field = new HeightGrid(LOOK.zoom, grown(box, 40), 4);
     field.values.forEach((_, index) => {
         const [x, y] = field.pointOf(index % field.columns, Math.floor(index / field.columns));
         field.values[index] = heightM?.(x - MIDDLE[0], y - MIDDLE[1]) ?? PAPER_HEIGHT_M;

@@ -1,4 +1,4 @@
-import { paced, smoothed } from '../geometry/lines';
+import { resampled, smoothed } from '../geometry/lines';
 import {
     between,
     boxAround,
@@ -31,7 +31,7 @@ export function slanted(text: string, type: Type, at: Point, alongRad: number): 
 
 /** The ways to bend a name along a line, `offsetPx` to either side of it, the straightest first. */
 export function alongLine(text: string, type: Type, line: Line, offsetPx: number): Label[] {
-    const eased = smoothed(smoothed(paced(line, STEP_PX), SMOOTHING_STEPS), SMOOTHING_STEPS);
+    const eased = smoothed(smoothed(resampled(line, STEP_PX), SMOOTHING_STEPS), SMOOTHING_STEPS);
     const lengthPx = widthPx(text, type);
     const steps = Math.ceil(lengthPx / STEP_PX) + 1;
     if (eased.length <= steps) return [];
@@ -56,7 +56,7 @@ export function alongLine(text: string, type: Type, line: Line, offsetPx: number
     };
 
     return [...new Set([-offsetPx, offsetPx])]
-        .map((sidePx) => paced(shifted(eased, sidePx), STEP_PX))
+        .map((sidePx) => resampled(shifted(eased, sidePx), STEP_PX))
         .flatMap((baseline) =>
             multiples(TRY_EVERY_STEPS, 0, baseline.length - steps - 1).map((start) => ({
                 stretch: baseline.slice(start, start + steps + 1),

@@ -22,7 +22,7 @@ import type { OnProgress } from '../sheet/drawSheet';
 import { PAPER } from '../sheet/style/palette';
 import type { TileSource } from './tileSources';
 
-export interface PackOrder extends Pick<
+export interface PackOptions extends Pick<
     SheetManifest,
     'id' | 'name' | 'code' | 'country' | 'scale' | 'outline' | 'attribution'
 > {
@@ -55,7 +55,7 @@ function tilesToPack(source: TileSource, outline: Outline, zoom: number): Tile[]
 
 export async function packSheet(
     source: TileSource,
-    order: PackOrder,
+    order: PackOptions,
     onProgress?: OnProgress,
 ): Promise<Manifest> {
     const { out, edition, ...described } = order;
@@ -92,7 +92,7 @@ export async function packSheet(
         for (const tile of tiles.filter(({ z }) => z === zoom)) {
             const box = tileBox(tile).map((edge) => edge * scale) as Box;
             if (boxesMeet(box, pen.frame.box))
-                pen.wash(await decoded(source.read(tile)!, tile), box);
+                pen.drawStretched(await decoded(source.read(tile)!, tile), box);
         }
         return toSharp(pen.picture());
     };

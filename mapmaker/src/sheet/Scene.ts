@@ -9,14 +9,14 @@ import {
     ringsContain,
 } from '../geometry/plane';
 import type { AreaKind, Features } from '../sources/features';
-import type { Field } from '../terrain/Field';
+import type { HeightGrid } from '../terrain/HeightGrid';
 import type { Look } from './style/look';
 
 /** What the painters of one frame share. Its features are in pixels. */
 export interface Scene extends Features {
     pen: Pen;
     look: Look;
-    field: Field;
+    field: HeightGrid;
 }
 
 export function inPixels({ areas, ways, spots }: Features, zoom: number): Features {

@@ -17,12 +17,12 @@ import { gridNamed } from '../grid/Grid';
 import { intoBlocks, tilesUnder } from '../package/coverage';
 import { inOrder } from '../package/inOrder';
 import { intoParts, writePackage } from '../package/writePackage';
-import type { Sheet } from './Draughtsman';
+import type { Sheet } from './SheetRenderer';
 import { nameFrom } from './landmarks';
-import type { Office } from './office';
+import type { RenderPool } from './renderPool';
 import { ZOOMS } from './style/look';
 
-export interface SheetOrder extends Sheet {
+export interface SheetOptions extends Sheet {
     landmarks: Landmark[];
     /** The folder that the package goes in. */
     out: string;
@@ -38,8 +38,8 @@ export interface SheetOrder extends Sheet {
 export type OnProgress = (done: number, total: number) => void;
 
 export function drawSheet(
-    office: Office,
-    order: SheetOrder,
+    renderPool: RenderPool,
+    order: SheetOptions,
     onProgress?: OnProgress,
 ): Promise<Manifest> {
     const { extent, scale, landmarks } = order;
@@ -54,7 +54,7 @@ export function drawSheet(
     const tiles = multiples(1, minZoom, maxZoom).flatMap((zoom) => tilesUnder(outline, zoom));
     let drawn = 0;
     const draw = async (block: Tile[]) => {
-        const files = await office.tiles(order, block);
+        const files = await renderPool.tiles(order, block);
         onProgress?.((drawn += block.length), tiles.length);
         return files;
     };
@@ -62,10 +62,10 @@ export function drawSheet(
         (make: (block: Tile[]) => Promise<PackageFile[]>) => (part: Tile[]) => async () =>
             (await Promise.all(intoBlocks(part).map(make))).flat();
     const jobs = [
-        () => office.previews(order, Math.min(maxZoom, deepestZoom - 1), focus),
+        () => renderPool.previews(order, Math.min(maxZoom, deepestZoom - 1), focus),
         ...intoParts(tiles, tileFile).map(byBlock(draw)),
         ...intoParts(order.heights ? tilesUnder(outline, HEIGHTS_ZOOM) : [], heightsFile).map(
-            byBlock((block) => office.heights(block)),
+            byBlock((block) => renderPool.heights(block)),
         ),
     ];
 

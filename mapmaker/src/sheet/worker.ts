@@ -1,10 +1,10 @@
 import { workerData } from 'piscina';
 import { openSources } from '../sources/Sources';
-import { Draughtsman } from './Draughtsman';
+import { SheetRenderer } from './SheetRenderer';
 
-const ready = openSources(workerData).then((sources) => new Draughtsman(sources));
+const ready = openSources(workerData).then((sources) => new SheetRenderer(sources));
 
-export default async function work(task: { job: keyof Draughtsman; input: unknown[] }) {
-    const draughtsman = await ready;
-    return Reflect.apply(draughtsman[task.job], draughtsman, task.input);
+export default async function work(task: { job: keyof SheetRenderer; input: unknown[] }) {
+    const renderer = await ready;
+    return Reflect.apply(renderer[task.job], renderer, task.input);
 }

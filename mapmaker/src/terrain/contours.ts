@@ -1,6 +1,6 @@
 import { contours } from 'd3-contour';
 import { type Line, multiples } from '../geometry/plane';
-import type { Field } from './Field';
+import type { HeightGrid } from './HeightGrid';
 
 export interface Contour {
     heightM: number;
@@ -9,7 +9,7 @@ export interface Contour {
 }
 
 /** The rings round every post whose value is at least `level`. */
-function ringsAbove(field: Field, level: number, values = field.values): Line[] {
+function ringsAbove(field: HeightGrid, level: number, values = field.values): Line[] {
     const { coordinates } = contours()
         .size([field.columns, field.rows])
         .contour(values as unknown as number[], level);
@@ -19,7 +19,7 @@ function ringsAbove(field: Field, level: number, values = field.values): Line[] 
         .map((ring) => ring.map(([column, row]) => field.pointOf(column! - 0.5, row! - 0.5)));
 }
 
-export function ringsBelow(field: Field, heightM: number): Line[] {
+export function ringsBelow(field: HeightGrid, heightM: number): Line[] {
     return ringsAbove(
         field,
         -heightM,
@@ -27,7 +27,7 @@ export function ringsBelow(field: Field, heightM: number): Line[] {
     );
 }
 
-export function contoursOf(field: Field, intervalM: number): Contour[] {
+export function contoursOf(field: HeightGrid, intervalM: number): Contour[] {
     let lowestM = Infinity;
     let highestM = 0;
     for (const heightM of field.values) {

@@ -7,7 +7,7 @@ import {
     scatter,
     towards,
 } from '../geometry/plane';
-import type { Field } from './Field';
+import type { HeightGrid } from './HeightGrid';
 import { lightOn } from './light';
 
 export const STEEP_DEG = 38;
@@ -16,7 +16,7 @@ export const STEEP = Math.tan((STEEP_DEG * Math.PI) / 180);
 const SHEER = 1.4;
 
 /** A wedge that hangs down the fall line, heavier on sheer ground and in shadow. */
-function hachure(field: Field, top: Point, lengthPx: number, spacingPx: number): Line | null {
+function hachure(field: HeightGrid, top: Point, lengthPx: number, spacingPx: number): Line | null {
     const gradient = field.gradientAt(top);
     const slope = Math.hypot(...gradient);
     if (!(slope >= STEEP)) return null;
@@ -36,7 +36,7 @@ function hachure(field: Field, top: Point, lengthPx: number, spacingPx: number):
  * contours. A stroke starts wherever a row crosses a lattice fixed to the world, which spaces them
  * evenly without any regard to where the frame begins.
  */
-export function hachuresOf(field: Field, dropM: number, spacingPx: number): Line[] {
+export function hachuresOf(field: HeightGrid, dropM: number, spacingPx: number): Line[] {
     const [left, top, right, bottom] = field.box;
     const xs = multiples(spacingPx, left, right);
     const strokes: Line[] = [];

@@ -1,6 +1,6 @@
 import { type Frame, fromPixel } from '../geometry/frame';
 import { between, type Box, boxOf, clamp, grown, multiples, type Point } from '../geometry/plane';
-import { Field } from './Field';
+import { HeightGrid } from './HeightGrid';
 import { reachCells, splineOver } from './spline';
 
 /** A grid of heights in a projection of its own. */
@@ -25,7 +25,7 @@ export async function resample(
     { zoom, box }: Frame,
     stepPx: number,
     blurM: number,
-): Promise<Field> {
+): Promise<HeightGrid> {
     const meshPx = stepPx * MESH_POSTS;
     const xs = multiples(meshPx, box[0] - meshPx, box[2] + meshPx);
     const ys = multiples(meshPx, box[1] - meshPx, box[3] + meshPx);
@@ -43,7 +43,7 @@ export async function resample(
         blurCells,
     );
 
-    const field = new Field(zoom, [xs[0]!, ys[0]!, xs.at(-1)!, ys.at(-1)!], stepPx);
+    const field = new HeightGrid(zoom, [xs[0]!, ys[0]!, xs.at(-1)!, ys.at(-1)!], stepPx);
     for (let row = 0; row < field.rows; row++) {
         const band = Math.min(Math.floor(row / MESH_POSTS), ys.length - 2);
         const cells = mesh[band]!.map((cell, index) =>

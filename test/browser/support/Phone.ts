@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { NewItem } from '../../../app/src/services/library/Library';
-import type { Knobs } from '../../../dev/browser/knobs';
+import type { Simulation } from '../../../dev/browser/simulation';
 
-/** The app in a browser, driven as its user would drive it, and the panel's knobs beside it. */
+/** The app in a browser, driven as its user would drive it, and the panel's simulation beside it. */
 export class Phone {
     readonly errors: string[] = [];
 
     constructor(
         readonly page: Page,
-        private readonly deskUrl: string,
+        private readonly controlUrl: string,
     ) {
         page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
         page.on('console', (message) => {
@@ -42,12 +42,12 @@ export class Phone {
         return this.group('Map centre').getByRole('img');
     }
 
-    async open(knobs: Partial<Knobs> = {}): Promise<this> {
+    async open(changes: Partial<Simulation> = {}): Promise<this> {
         await this.page.addInitScript(
             (json) => (localStorage['device-panel'] ??= json),
-            JSON.stringify({ linkBytesPerS: 0, ...knobs }),
+            JSON.stringify({ linkBytesPerS: 0, ...changes }),
         );
-        await this.page.goto(`${process.env.APP_URL}/?panel=off&desk=${this.deskUrl}`);
+        await this.page.goto(`${process.env.APP_URL}/?panel=off&control=${this.controlUrl}`);
         await this.readout.waitFor();
         return this;
     }
@@ -60,8 +60,8 @@ export class Phone {
         await this.readout.waitFor();
     }
 
-    set(knobs: Partial<Knobs>): Promise<void> {
-        return this.page.evaluate((changes) => window.hachure.knobs.set(changes), knobs);
+    set(changes: Partial<Simulation>): Promise<void> {
+        return this.page.evaluate((changes) => window.hachure.simulation.set(changes), changes);
     }
 
     basicMapUnpacked(): Promise<unknown> {

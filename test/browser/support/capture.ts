@@ -31,7 +31,7 @@ export async function capture(phone: Phone, name: string): Promise<void> {
         await page.evaluate(
             () =>
                 void window.hachure.services.store.dispatch({
-                    type: 'notice/noticed',
+                    type: 'notice/noticeShown',
                     payload: null,
                 }),
         );

@@ -25,12 +25,12 @@ export const test = base.extend<Fixtures>({
         await backend.close();
     },
     phone: async ({ page, backend }, provide) => {
-        const phone = new Phone(page, backend.deskUrl);
+        const phone = new Phone(page, backend.controlUrl);
         await provide(phone);
         expect(phone.errors).toEqual([]);
     },
     secondPhone: async ({ browser, backend }, provide) => {
-        const phone = new Phone(await browser.newPage(), backend.deskUrl);
+        const phone = new Phone(await browser.newPage(), backend.controlUrl);
         await provide(phone);
         await phone.page.close();
         expect(phone.errors).toEqual([]);

@@ -29,7 +29,7 @@ export function stripToSheets(phone: Phone): Promise<void> {
         const { store, device } = window.hachure.services;
         await window.hachure.upkeep();
         await device.files.remove('backdrop.png');
-        const basic = Object.keys(store.getState().installs.mounts).filter((id) =>
+        const basic = Object.keys(store.getState().installs.tileSources).filter((id) =>
             id.startsWith('basic'),
         );
         for (const payload of basic) store.dispatch({ type: 'installs/mapRemoved', payload });

@@ -1,8 +1,8 @@
 import type { Services } from '../../../app/src/services/createServices';
-import type { knobs } from '../../../dev/browser/knobs';
+import type { simulation } from '../../../dev/browser/simulation';
 
 declare global {
     interface Window {
-        hachure: { services: Services; knobs: typeof knobs; upkeep(): Promise<unknown> };
+        hachure: { services: Services; simulation: typeof simulation; upkeep(): Promise<unknown> };
     }
 }

@@ -3,7 +3,7 @@ import { capture } from '../support/capture';
 import { install, test } from '../support/fixtures';
 
 async function asWalker(phone, backend) {
-    const { logins } = (await backend.desk.get('/setup')).body;
+    const { logins } = (await backend.control.get('/setup')).body;
     await phone.signIn(logins.at(-1));
     await install(phone, 'Scafell and Langdale');
     await phone.visit('Routes & Tracks');
@@ -34,7 +34,7 @@ test('screens: routes and tracks', async ({ phone, backend }) => {
     await phone.tap('Save');
     await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Save' }).click();
     await expect(phone.button('Export GPX')).toBeVisible();
-    await backend.desk.post('/desktop/routes').send({ email, action: 'edit' });
+    await backend.control.post('/desktop/routes').send({ email, action: 'edit' });
     await phone.tap('Back');
     await phone.tap('Route Sync');
     await expect(phone.button('Settle 1 conflict')).toBeVisible();

@@ -6,7 +6,7 @@ import { CENTRAL_FELLS, install, SCAFELL, test, WASDALE } from '../support/fixtu
 test('screens: setbacks with maps', async ({ phone, backend, signedIn }) => {
     await signedIn(WASDALE, SCAFELL, CENTRAL_FELLS);
     await install(phone, 'Wasdale');
-    await backend.desk.post('/editions').send({ product_id: WASDALE });
+    await backend.control.post('/editions').send({ product_id: WASDALE });
     await phone.page.route(`**/${CENTRAL_FELLS}/manifest`, (route) =>
         route.fulfill({ json: { format: 2 } }),
     );

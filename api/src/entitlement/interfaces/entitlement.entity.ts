@@ -21,4 +21,4 @@ export class EntitlementEntity {
     product!: ProductEntity;
 }
 
-export type Holding = Pick<EntitlementEntity, 'user_id' | 'product_id'>;
+export type EntitlementKey = Pick<EntitlementEntity, 'user_id' | 'product_id'>;

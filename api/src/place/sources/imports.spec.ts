@@ -16,7 +16,7 @@ afterAll(() => backend.close());
 function load(format: PlaceFormat, name: string, contents: string | Uint8Array) {
     const path = join(backend.options.dataDir, name);
     writeFileSync(path, contents);
-    return backend.office.gazetteer.load(PLACE_READERS[format]([path]));
+    return backend.operator.gazetteer.load(PLACE_READERS[format]([path]));
 }
 const search = async (q: string) => (await backend.guest.get('/places').query({ q })).body;
 const namesFor = async (q: string) => (await search(q)).places.map(({ name }) => name);

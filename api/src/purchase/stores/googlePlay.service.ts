@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 import { z } from 'zod';
 import { Settings } from '../../config/settings';
 import type { PurchaseKey, Sale } from '../../entitlement/interfaces/purchase.entity';
-import { Refusal } from '../../http/Refusal';
+import { ApiException } from '../../http/ApiException';
 import { PlayClient, PlayFault } from './PlayClient';
 import { refuseReceipt, storeUnavailable } from './refusals';
 
@@ -59,7 +59,7 @@ export class GooglePlayService {
         try {
             return await this.confirm(this.client, receipt);
         } catch (error) {
-            if (error instanceof Refusal) throw error;
+            if (error instanceof ApiException) throw error;
             const verdict = error instanceof PlayFault && VERDICTS[error.reason];
             if (verdict) throw refuseReceipt(verdict);
             this.logger.warn(String(error));
@@ -94,7 +94,10 @@ export class GooglePlayService {
             throw refuseReceipt('test_purchase');
         }
         if (state === STATE.pending) {
-            throw new Refusal('purchase_pending', 'Google Play is still waiting for the payment.');
+            throw new ApiException(
+                'purchase_pending',
+                'Google Play is still waiting for the payment.',
+            );
         }
         // Google refunds whatever is not acknowledged within three days.
         if (state === STATE.bought && purchase.acknowledgementState === UNACKNOWLEDGED) {

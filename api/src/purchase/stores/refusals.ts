@@ -1,4 +1,4 @@
-import { Refusal } from '../../http/Refusal';
+import { ApiException } from '../../http/ApiException';
 
 const REASONS = {
     forged: 'The store did not issue this receipt.',
@@ -8,13 +8,13 @@ const REASONS = {
 };
 
 /** Final: the app drops the receipt. */
-export function refuseReceipt(reason: keyof typeof REASONS): Refusal {
-    return new Refusal('receipt_refused', REASONS[reason]);
+export function refuseReceipt(reason: keyof typeof REASONS): ApiException {
+    return new ApiException('receipt_refused', REASONS[reason]);
 }
 
 /** Not final: the app keeps the receipt and tries again. */
-export function storeUnavailable(store: string): Refusal {
-    return new Refusal(
+export function storeUnavailable(store: string): ApiException {
+    return new ApiException(
         'store_unavailable',
         `${store} purchases cannot be checked just now. Your purchase is safe: try again later.`,
     );

@@ -17,7 +17,7 @@ import { usePrompts } from '../Prompts/usePrompts';
 import { SyncReport } from '../Sync/SyncReport';
 import { useSync } from '../Sync/useSync';
 import { useStyles } from './style';
-import { useOfferAttach } from './useAccountArrival';
+import { useOfferAttach } from './useSignInFlow';
 
 const readKeptApart = ({ account }: Services) => account.guestRecords('local');
 

@@ -44,7 +44,7 @@ function EnterCode({ email }: { email: string }) {
     const styles = useStyles();
     const { account, device } = useServices();
     const form = useAccountForm(CONFIRMATION, { code: '', password: '' }, async (values) =>
-        account.enter(await device.api.confirmReset({ email, ...values })),
+        account.signIn(await device.api.confirmReset({ email, ...values })),
     );
     return (
         <>

@@ -46,7 +46,7 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
     const form = useAccountForm(
         schema,
         { email: user?.email ?? '', password: '' },
-        async (credentials) => account.enter(await device.api[mode](credentials)),
+        async (credentials) => account.signIn(await device.api[mode](credentials)),
     );
 
     useEffect(() => {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Controller, type DefaultValues, type Path, useForm } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { ApiError } from '../../ports/Api';
-import { explain } from '../../services/explain';
+import { errorMessage } from '../../services/errors';
 import { Button, IconButton } from '../Common/Button';
 import { Field, type InputProps } from '../Common/Input';
 import { Status } from '../Common/Status';
@@ -53,7 +53,7 @@ export function useAccountForm<Values extends Record<string, string>>(
                     : {};
             const blamed = names.filter((name) => refusal[name]);
             for (const name of blamed) form.setError(name, { message: refusal[name] });
-            if (blamed.length === 0) form.setError('root', { message: explain(error) });
+            if (blamed.length === 0) form.setError('root', { message: errorMessage(error) });
         }),
     );
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../providers/services';
-import { unattended } from '../../services/Context';
+import { reportFailure } from '../../services/Context';
 
 /**
  * The result of a read from the device, undefined until it first arrives. `load` must be memoised:
@@ -11,7 +11,7 @@ export function useLoaded<Value>(load: () => Promise<Value>): Value | undefined 
     const [value, setValue] = useState<Value>();
     useEffect(() => {
         let wanted = true;
-        unattended(
+        reportFailure(
             store,
             load().then((loaded) => wanted && setValue(loaded)),
         );

@@ -5,7 +5,7 @@ import type { Fix } from '../../ports/Sensors';
 import { useAppSelector, useServices } from '../../providers/services';
 import { type Target, targetChosen } from '../../reducer/map.reducer';
 import { settingsChanged } from '../../reducer/settings.reducer';
-import { unattended } from '../../services/Context';
+import { reportFailure } from '../../services/Context';
 import { bestReference, NO_VALUE } from '../../services/format/references';
 import { dotted } from '../../services/format/text';
 import { compassPoint, formatBearing, selectNorth } from '../../services/walking/bearings';
@@ -22,7 +22,7 @@ import { useUnits } from '../Common/useUnits';
 import { ReferenceRow } from '../Points/ReferenceRow';
 import { AwaitingFix, HeightAndAccuracy, StaleWarning, useFixAge } from '../Walking/OwnPosition';
 import { useLocationAccess } from '../Walking/useLocationAccess';
-import { useWayTo } from '../Walking/useWayTo';
+import { useDistanceAndBearing } from '../Walking/useDistanceAndBearing';
 import { Rose } from './Rose';
 import { useStyles } from './style';
 
@@ -37,7 +37,7 @@ function HeadingCard() {
     const styles = useStyles();
     const { headingDeg, name, bearingDeg } = useAppSelector(selectNorth);
     const { hasCompass, heading, fix } = useAppSelector((state) => state.position);
-    const target = useAppSelector((state) => state.map.memory.target);
+    const target = useAppSelector((state) => state.map.saved.target);
     const doubtful = heading?.reliable === false;
     const reading = (
         <View role="group" aria-label="Heading" style={styles.reading}>
@@ -116,7 +116,7 @@ function TargetCard({ target }: { target: Target }) {
             <View style={styles.fill}>
                 <Text type="row">{target.name}</Text>
                 <Text type="detail" tone="muted">
-                    {useWayTo(target.at) ?? 'Waiting for your position'}
+                    {useDistanceAndBearing(target.at) ?? 'Waiting for your position'}
                 </Text>
             </View>
             <IconButton
@@ -130,14 +130,14 @@ function TargetCard({ target }: { target: Target }) {
 }
 
 export function CompassScreen() {
-    const { whereabouts, store } = useServices();
+    const { location, store } = useServices();
     const withLocation = useLocationAccess();
     const allowed = useAppSelector((state) => state.position.access === 'granted');
     const hasCompass = useAppSelector((state) => state.position.hasCompass);
     const fix = useAppSelector((state) => state.position.fix);
-    const target = useAppSelector((state) => state.map.memory.target);
+    const target = useAppSelector((state) => state.map.saved.target);
     const trueNorth = useAppSelector((state) => state.settings.true_north);
-    useEffect(() => unattended(store, whereabouts.ask()), [store, whereabouts]);
+    useEffect(() => reportFailure(store, location.ask()), [store, location]);
 
     return (
         <Page title="Compass & GPS">

@@ -14,7 +14,7 @@ import { List } from '../Common/List';
 import { Page } from '../Common/Page';
 import { Status } from '../Common/Status';
 import { useWaypoints } from '../Common/useLibrary';
-import { type Finding, fromPlace, fromReference, fromWaypoints } from './findings';
+import { type SearchResult, fromPlace, fromReference, fromWaypoints } from './searchResults';
 import { useStyles } from './style';
 import { usePlaces } from './usePlaces';
 
@@ -45,9 +45,9 @@ export function FindScreen() {
         ...(results?.places.map(fromPlace) ?? []),
     ];
 
-    function show({ name, at, zoom, isWaypoint }: Finding) {
+    function show({ name, at, zoom, isWaypoint }: SearchResult) {
         Keyboard.dismiss();
-        dispatch(pinChanged(isWaypoint ? null : { name, at, sheetOpen: false }));
+        dispatch(pinChanged(isWaypoint ? null : { name, at, panelOpen: false }));
         go.map({ centre: at, zoom });
     }
     function whyEmpty() {

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector, useServices } from '../../providers/services';
-import { followingChanged } from '../../reducer/map.reducer';
+import { centredOnUserChanged } from '../../reducer/map.reducer';
 import { SquareButton } from '../Common/Button';
 import { useSync } from '../Sync/useSync';
 import { useLocationAccess, useStartRecording } from '../Walking/useLocationAccess';
-import { LayersSheet } from './LayersSheet';
+import { LayersPanel } from './LayersPanel';
 import { useStyles } from './style';
 
 export function ControlColumn() {
@@ -16,11 +16,11 @@ export function ControlColumn() {
     const startRecording = useStartRecording();
     const withLocation = useLocationAccess();
     const sync = useSync();
-    const following = useAppSelector((state) => state.map.following);
+    const following = useAppSelector((state) => state.map.centredOnUser);
     const hasFix = useAppSelector((state) => state.position.fix !== null);
     const recording = useAppSelector((state) => state.recording.current !== null);
     const [layersOpen, setLayersOpen] = useState(false);
-    const follow = () => store.dispatch(followingChanged(true));
+    const follow = () => store.dispatch(centredOnUserChanged(true));
     return (
         <View
             role="toolbar"
@@ -35,7 +35,7 @@ export function ControlColumn() {
                     icon="crosshairs-gps"
                     tone="mint"
                     busy={!hasFix}
-                    onPress={() => store.dispatch(followingChanged(false))}
+                    onPress={() => store.dispatch(centredOnUserChanged(false))}
                 />
             ) : (
                 <SquareButton
@@ -52,7 +52,7 @@ export function ControlColumn() {
                     onPress={startRecording}
                 />
             )}
-            {layersOpen && <LayersSheet onClose={() => setLayersOpen(false)} />}
+            {layersOpen && <LayersPanel onClose={() => setLayersOpen(false)} />}
         </View>
     );
 }

@@ -21,7 +21,8 @@ function Crosshair() {
     const styles = useStyles();
     const { colors } = useTheme();
     // The walker's own dot marks the centre then.
-    if (useAppSelector(({ map, position }) => map.following && position.fix !== null)) return null;
+    if (useAppSelector(({ map, position }) => map.centredOnUser && position.fix !== null))
+        return null;
     return (
         <View style={styles.middle}>
             <Svg viewBox="0 0 30 30" style={styles.cross}>

@@ -1,35 +1,35 @@
 import { fromTilePoint, TILE_PT, toTilePoint } from '@hachure/core';
 import { useState } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
-import { followingChanged, mapMoved, type Pin, pinChanged } from '../../reducer/map.reducer';
+import { centredOnUserChanged, mapMoved, type Pin, pinChanged } from '../../reducer/map.reducer';
 import { BehindTabBar } from '../Map/MapFrame';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { useScene } from '../Map/scene';
 import { SheetOutline } from '../Map/SheetOutline';
-import { DROPPED_PIN, PointSheet } from '../Points/PointSheet';
+import { DROPPED_PIN, PointPanel } from '../Points/PointPanel';
 import { PointsOnMap } from '../Points/PointsOnMap';
 import { LiveTrack, WalkerOnMap } from '../Walking/WalkerOnMap';
 import { MapControls } from './MapControls';
 import { ShownLine } from './Shown';
-import { GLIDE_MS, useMapSteering } from './useMapSteering';
+import { GLIDE_MS, useMapCamera } from './useMapCamera';
 
 const POINT_CLEARANCE_PT = 130;
 
 function DistantSheets() {
     return useScene().outlined.map(({ id, outline }) => (
-        <SheetOutline key={id} outline={outline} standing="installed" />
+        <SheetOutline key={id} outline={outline} ownership="installed" />
     ));
 }
 
 export function MapScreen() {
     const { store } = useServices();
     const [map, setMap] = useState<LayeredMapHandle | null>(null);
-    const chosenLayer = useAppSelector((state) => state.map.memory.chosenLayer);
-    useMapSteering(map);
+    const chosenLayer = useAppSelector((state) => state.map.saved.chosenLayer);
+    useMapCamera(map);
 
-    function openPoint(point: Omit<Pin, 'sheetOpen'>) {
-        store.dispatch(pinChanged({ ...point, sheetOpen: true }));
-        store.dispatch(followingChanged(false));
+    function openPoint(point: Omit<Pin, 'panelOpen'>) {
+        store.dispatch(pinChanged({ ...point, panelOpen: true }));
+        store.dispatch(centredOnUserChanged(false));
         // Slides the map up if the sheet would hide the point.
         const { centre, zoom } = store.getState().map.camera;
         const middle = toTilePoint(centre, zoom);
@@ -45,7 +45,7 @@ export function MapScreen() {
                 opensOn={store.getState().map.camera}
                 chosenLayer={chosenLayer}
                 onMove={(camera, atRest) => store.dispatch(mapMoved({ camera, atRest }))}
-                onPan={() => store.dispatch(followingChanged(false))}
+                onPan={() => store.dispatch(centredOnUserChanged(false))}
                 onPress={() => store.dispatch(pinChanged(null))}
                 onLongPress={(at) => openPoint({ name: DROPPED_PIN, at })}
                 overlay={<MapControls />}
@@ -57,7 +57,7 @@ export function MapScreen() {
                 <PointsOnMap onOpen={openPoint} />
                 <WalkerOnMap />
             </LayeredMap>
-            <PointSheet />
+            <PointPanel />
         </BehindTabBar>
     );
 }

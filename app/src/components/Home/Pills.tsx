@@ -11,9 +11,9 @@ import { type Action, IconButton } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
 import { Text, type Tone } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
-import { useMapReport } from '../MyMaps/useMapReport';
+import { useMapStatusText } from '../MyMaps/useMapStatusText';
 import { useDownload } from '../MyMaps/useMapActions';
-import { useWayTo } from '../Walking/useWayTo';
+import { useDistanceAndBearing } from '../Walking/useDistanceAndBearing';
 import { useStyles } from './style';
 
 interface PillProps {
@@ -49,7 +49,7 @@ export function Pill({ icon, tone = 'good', title, detail, onPress, close }: Pil
 export function DownloadPill() {
     const go = useGo();
     const [first, ...rest] = useAppSelector(selectUnfinished);
-    const { line, share } = useMapReport(first?.product_id ?? '');
+    const { line, share } = useMapStatusText(first?.product_id ?? '');
     if (!first) return null;
     return (
         <Pill
@@ -91,7 +91,7 @@ function WayPill({ target }: { target: Target }) {
         <Pill
             icon="navigation"
             title={target.name}
-            detail={useWayTo(target.at) ?? 'Waiting for your position'}
+            detail={useDistanceAndBearing(target.at) ?? 'Waiting for your position'}
             onPress={() => go.page('Compass')}
             close={{
                 label: `Stop going to ${target.name}`,
@@ -102,6 +102,6 @@ function WayPill({ target }: { target: Target }) {
 }
 
 export function TargetPill() {
-    const target = useAppSelector((state) => state.map.memory.target);
+    const target = useAppSelector((state) => state.map.saved.target);
     return target && <WayPill target={target} />;
 }

@@ -10,7 +10,7 @@ import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { useScene } from '../Map/scene';
-import { OwnPositionSheet } from '../Walking/OwnPosition';
+import { OwnPositionPanel } from '../Walking/OwnPosition';
 import { useLocationAccess } from '../Walking/useLocationAccess';
 import { useStyles } from './style';
 
@@ -28,7 +28,7 @@ function CentreReference() {
                 {dotted(
                     'Map centre',
                     sheet?.scale ? formatScale(sheet.scale) : 'Basic map',
-                    sheet?.filling && 'incomplete',
+                    sheet?.incomplete && 'incomplete',
                     fellBack && GRID_NAMES[grid],
                 )}
             </Text>
@@ -54,7 +54,7 @@ export function Readout() {
                     Me
                 </Text>
             </Touchable>
-            {ownOpen && <OwnPositionSheet onClose={() => setOwnOpen(false)} />}
+            {ownOpen && <OwnPositionPanel onClose={() => setOwnOpen(false)} />}
         </View>
     );
 }

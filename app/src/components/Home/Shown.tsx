@@ -11,7 +11,7 @@ import { ItemOnMap } from '../Library/ItemOnMap';
 import type { LineKind } from '../Map/CasedLine';
 import { Pill } from './Pills';
 
-const useShownId = (kind: LineKind) => useAppSelector((state) => state.map.memory.shown[kind]);
+const useShownId = (kind: LineKind) => useAppSelector((state) => state.map.saved.shown[kind]);
 
 /** The current route, or the saved track that is being looked at. */
 export function ShownLine({ kind }: { kind: LineKind }) {

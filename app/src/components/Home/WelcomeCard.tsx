@@ -17,7 +17,7 @@ export function WelcomeCard() {
     const { isNarrow, isShort } = useFrame();
     const isNew = useAppSelector(
         (state) =>
-            !state.map.memory.welcomed &&
+            !state.map.saved.welcomed &&
             !state.recording.current &&
             selectMySheets(state).length === 0,
     );

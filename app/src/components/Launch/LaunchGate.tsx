@@ -2,7 +2,7 @@ import { type PropsWithChildren, useCallback, useEffect, useState } from 'react'
 import { Image, View } from 'react-native';
 import mark from '../../../assets/images/mark.png';
 import { useServices } from '../../providers/services';
-import { explain } from '../../services/explain';
+import { errorMessage } from '../../services/errors';
 import { launch } from '../../services/launch';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
@@ -18,7 +18,7 @@ export function LaunchGate({ waiting, children }: PropsWithChildren<{ waiting: b
     const begin = useCallback(() => {
         launch(services).then(
             () => setLaunched(true),
-            (error) => setFailure(explain(error)),
+            (error) => setFailure(errorMessage(error)),
         );
     }, [services]);
     useEffect(begin, [begin]);

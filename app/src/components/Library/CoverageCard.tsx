@@ -15,7 +15,7 @@ import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
 import { useUnits } from '../Common/useUnits';
 import { ProductRow } from '../Shop/ProductRow';
-import { Till } from '../Shop/Till';
+import { PurchasePanel } from '../Shop/PurchasePanel';
 import { useStyles } from './style';
 
 const OFFERS_AT_FIRST = 4;
@@ -62,7 +62,7 @@ export function CoverageCard({ points }: { points: Position[] }) {
                             Covers {units.distance(lengthM)}
                         </Text>
                     </ProductRow>
-                    <Till sheet={product} />
+                    <PurchasePanel sheet={product} />
                 </View>
             ))}
             {offers.length > shownCount && (

@@ -27,9 +27,9 @@ export const SketchThumbnail = memo(function SketchThumbnail({
     const styles = useStyles();
     const common = useCommonStyles();
     const { colors } = useTheme();
-    const mounts = useAppSelector((state) => state.installs.mounts);
+    const tileSources = useAppSelector((state) => state.installs.tileSources);
     if (!sketch) return <Thumbnail uri={null} />;
-    const { tiles, place } = thumbnailTiles(mounts, sketch.bbox, THUMBNAIL);
+    const { tiles, place } = thumbnailTiles(tileSources, sketch.bbox, THUMBNAIL);
     const d = sketch.lines.map((line) => `M${cornersOf(line).map(place).join('L')}`).join('');
     const stroke = { d, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
     return (

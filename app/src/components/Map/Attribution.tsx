@@ -5,7 +5,7 @@ import { LinkButton } from '../Common/Button';
 import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
-import { BottomSheet } from '../Prompts/Overlays';
+import { BottomPanel } from '../Prompts/Overlays';
 import { useScene } from './scene';
 import { useStyles } from './style';
 
@@ -37,7 +37,7 @@ export function Attribution() {
                 <Icon name="information-outline" tone="mapInk" size={13} />
             </Touchable>
             {open && (
-                <BottomSheet title="Map credits" onClose={() => setOpen(false)}>
+                <BottomPanel title="Map credits" onClose={() => setOpen(false)}>
                     {credits.map((credit) => (
                         <Text key={credit} tone="muted">
                             {credit}
@@ -51,7 +51,7 @@ export function Attribution() {
                             onPress={() => Linking.openURL(url)}
                         />
                     ))}
-                </BottomSheet>
+                </BottomPanel>
             )}
         </>
     );

@@ -62,7 +62,7 @@ function SizedMap({
 }: LayeredMapProps & { size: Size }) {
     const { Surface } = useMapView();
     const { files, mapboxToken } = useServices().device;
-    const mounts = useAppSelector((state) => state.installs.mounts);
+    const tileSources = useAppSelector((state) => state.installs.tileSources);
     const usableToken = useAppSelector((state) =>
         state.device.connection === 'offline' ? null : mapboxToken,
     );
@@ -89,14 +89,14 @@ function SizedMap({
         return {
             view,
             ...stackLayers({
-                mounts,
+                tileSources,
                 chosenLayer,
                 view,
                 rootUri: files.rootUri,
                 mapboxToken: usableToken,
             }),
         };
-    }, [camera, size, mounts, chosenLayer, files, usableToken]);
+    }, [camera, size, tileSources, chosenLayer, files, usableToken]);
 
     function follow(next: Camera, atRest: boolean) {
         if (atRest || hasStrayed(camera, next, size)) setCamera(next);

@@ -3,15 +3,15 @@ import { useMemo } from 'react';
 import { useMapView } from '../../providers/services';
 import { useTheme } from '../../theme/theme';
 
-export type Standing = 'forSale' | 'bought' | 'installed';
+export type OwnershipStatus = 'forSale' | 'bought' | 'installed';
 
 export function SheetOutline({
     outline,
-    standing,
+    ownership,
     selected,
 }: {
     outline: Outline;
-    standing: Standing;
+    ownership: OwnershipStatus;
     selected?: boolean;
 }) {
     const { Area } = useMapView();
@@ -20,8 +20,8 @@ export function SheetOutline({
     return (
         <Area
             points={points}
-            color={colors[standing]}
-            fillColor={colors[`${standing}Tint`]}
+            color={colors[ownership]}
+            fillColor={colors[`${ownership}Tint`]}
             widthPt={selected ? 5 : 1.5}
         />
     );

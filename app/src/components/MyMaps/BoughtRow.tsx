@@ -7,7 +7,7 @@ import { IconButton } from '../Common/Button';
 import { RowCard } from '../Common/Card';
 import { usePrompts } from '../Prompts/usePrompts';
 import { SheetThumbnail } from '../Shop/pictures';
-import { MapReport } from './MapReport';
+import { MapStatusLine } from './MapStatusLine';
 import { useMapActions } from './useMapActions';
 
 export function BoughtRow({ sheet }: { sheet: Sheet }) {
@@ -34,7 +34,7 @@ export function BoughtRow({ sheet }: { sheet: Sheet }) {
                 </View>
             }
         >
-            <MapReport id={sheet.id} />
+            <MapStatusLine id={sheet.id} />
         </RowCard>
     );
 }

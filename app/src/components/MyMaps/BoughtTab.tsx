@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectSignedIn } from '../../reducer/account.reducer';
-import { noticed } from '../../reducer/notice.reducer';
-import { unattended } from '../../services/Context';
+import { noticeShown } from '../../reducer/notice.reducer';
+import { reportFailure } from '../../services/Context';
 import { formatBytes, formatCount } from '../../services/format/quantities';
 import { measureFreeBytes } from '../../services/maps/space';
 import { selectMySheets } from '../../services/shop/browse';
@@ -59,14 +59,14 @@ function OtherWaysIn() {
     const { tell } = usePrompts();
     const importFile = useTask('The map was not imported', async () => {
         const sheet = await sideLoader.importPicked();
-        if (sheet) store.dispatch(noticed(`${sheet.name} is ready to use offline.`));
+        if (sheet) store.dispatch(noticeShown(`${sheet.name} is ready to use offline.`));
     });
     const restore = useTask('Purchases were not restored', async () => {
         const { addedCount, problems } = await purchases.restore();
         const added = addedCount > 0 ? `${formatCount(addedCount, 'map')} restored.` : null;
         if (problems.length > 0)
             void tell('Not all were restored', [added, ...problems].join(' ').trim());
-        else store.dispatch(noticed(added ?? 'There were no other purchases to restore.'));
+        else store.dispatch(noticeShown(added ?? 'There were no other purchases to restore.'));
     });
     return (
         <View style={useStyles().links}>
@@ -81,7 +81,7 @@ export function BoughtTab() {
     const sheets = useAppSelector(selectMySheets);
     useFocusEffect(
         useCallback(() => {
-            unattended(
+            reportFailure(
                 services.store,
                 Promise.all([measureFreeBytes(services), services.entitlements.refresh('unasked')]),
             );

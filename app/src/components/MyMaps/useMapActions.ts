@@ -10,7 +10,7 @@ import {
     selectMapStatus,
     selectWouldUseMobileData,
 } from '../../services/maps/mapStatus';
-import { bytesToCome, demandRoom } from '../../services/maps/space';
+import { remainingBytes, requireSpace } from '../../services/maps/space';
 import { type MenuItem, usePrompts } from '../Prompts/usePrompts';
 
 /** Starts downloads, once there is room and the user has accepted any cost in mobile data. */
@@ -23,10 +23,10 @@ export function useDownload() {
             const state = services.store.getState();
             const mobileDataAgreed = selectWouldUseMobileData(state);
             if (mobileDataAgreed) {
-                await demandRoom(services, sheets);
+                await requireSpace(services, sheets);
                 const bytes = sheets.reduce((sum, { id, size_bytes }) => {
                     const map = state.installs.maps[id];
-                    return sum + (map?.version ? size_bytes : bytesToCome(size_bytes, map));
+                    return sum + (map?.version ? size_bytes : remainingBytes(size_bytes, map));
                 }, 0);
                 const what =
                     sheets.length === 1 ? sheets[0]!.name : formatCount(sheets.length, 'map');
@@ -55,7 +55,7 @@ export function useMapActions(sheet: Sheet) {
     const { attempt, confirm } = usePrompts();
     const status = useAppSelector((state) => selectMapStatus(state, id));
     const map = useAppSelector((state) => state.installs.maps[id]);
-    const drawable = useAppSelector((state) => id in state.installs.mounts);
+    const drawable = useAppSelector((state) => id in state.installs.tileSources);
 
     const fetching = (label: string, icon: MenuItem['icon']): MenuItem => ({
         label,

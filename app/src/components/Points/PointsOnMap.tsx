@@ -21,12 +21,12 @@ export function WaypointFlag() {
 }
 
 /** Waypoints, the dropped pin, and the place that "Go to" leads to. */
-export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'sheetOpen'>): void }) {
+export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'panelOpen'>): void }) {
     const styles = useStyles();
     const { Marker } = useMapView();
     const { view } = useScene();
     const pin = useAppSelector((state) => state.map.pin);
-    const target = useAppSelector((state) => state.map.memory.target);
+    const target = useAppSelector((state) => state.map.saved.target);
     const inView =
         useWaypoints()?.filter(
             (waypoint) => !waypoint.deleted && bboxContains(view.bbox, waypoint),

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useServices } from '../../providers/services';
-import { noticed } from '../../reducer/notice.reducer';
-import { unattended } from '../../services/Context';
+import { noticeShown } from '../../reducer/notice.reducer';
+import { reportFailure } from '../../services/Context';
 import { NO_VALUE } from '../../services/format/references';
 import { IconButton } from '../Common/Button';
 import { SteadyText } from '../Common/Figures';
@@ -20,9 +20,11 @@ export function ReferenceRow({
     const styles = useStyles();
     const { device, store } = useServices();
     const copy = (reference: string) =>
-        unattended(
+        reportFailure(
             store,
-            device.copyText(reference).then(() => store.dispatch(noticed(`Copied ${reference}`))),
+            device
+                .copyText(reference)
+                .then(() => store.dispatch(noticeShown(`Copied ${reference}`))),
         );
     return (
         <View style={styles.reference}>

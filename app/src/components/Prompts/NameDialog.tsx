@@ -1,6 +1,6 @@
 import { NAME_MAX_CHARS } from '@hachure/core';
 import { useState } from 'react';
-import { explain } from '../../services/explain';
+import { errorMessage } from '../../services/errors';
 import { type Action, Button, ButtonRow } from '../Common/Button';
 import { Field } from '../Common/Input';
 import { Text } from '../Common/Text';
@@ -42,7 +42,7 @@ export function NameDialog({
             () => onClose(name),
             (failure) => {
                 setBusy(false);
-                setError(explain(failure));
+                setError(errorMessage(failure));
             },
         );
     }

@@ -2,7 +2,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { useAppSelector } from '../../providers/services';
-import { noticed } from '../../reducer/notice.reducer';
+import { noticeShown } from '../../reducer/notice.reducer';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
 
@@ -20,7 +20,7 @@ export function Notices() {
             key={serial}
             visible
             duration={2000 + text.length * READING_MS_PER_CHAR}
-            onDismiss={() => dispatch(noticed(null))}
+            onDismiss={() => dispatch(noticeShown(null))}
             wrapperStyle={[styles.noticeBand, { top }]}
             style={styles.notice}
             pointerEvents="none"

@@ -33,7 +33,7 @@ const SHEET_WIDTH = 520;
 const ASIDE_WIDTH = 390;
 const UNDIMMED = { colors: { backdrop: 'transparent' } };
 
-export function BottomSheet({
+export function BottomPanel({
     title,
     onClose,
     undimmed,

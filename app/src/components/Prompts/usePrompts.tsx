@@ -1,13 +1,13 @@
 import { use, useState } from 'react';
 import { View } from 'react-native';
-import { isRefusal } from '../../ports/Api';
-import { explain, Refusal } from '../../services/explain';
+import { isApiError } from '../../ports/Api';
+import { errorMessage, UserError } from '../../services/errors';
 import { type Action, Button, ButtonRow } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { NameDialog, type NameQuestion } from './NameDialog';
-import { BottomSheet, Dialog } from './Overlays';
+import { BottomPanel, Dialog } from './Overlays';
 import { PromptContext } from './PromptProvider';
 import { useStyles } from './style';
 
@@ -59,7 +59,7 @@ export function usePrompts() {
 
     async function menu(title: string, items: MenuItem[]): Promise<void> {
         const chosen = await show<MenuItem | null>((answer) => (
-            <BottomSheet title={title} onClose={() => answer(null)}>
+            <BottomPanel title={title} onClose={() => answer(null)}>
                 <View>
                     {items.map((item) => (
                         <Touchable
@@ -74,7 +74,7 @@ export function usePrompts() {
                         </Touchable>
                     ))}
                 </View>
-            </BottomSheet>
+            </BottomPanel>
         ));
         chosen?.onPress();
     }
@@ -85,8 +85,8 @@ export function usePrompts() {
             await work();
         } catch (error) {
             // The sign-in screen has opened, which says it better.
-            if (isRefusal(error, 'signed_out')) return;
-            void tell(error instanceof Refusal ? error.title : failureTitle, explain(error));
+            if (isApiError(error, 'signed_out')) return;
+            void tell(error instanceof UserError ? error.title : failureTitle, errorMessage(error));
         }
     }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useFrame } from '../../providers/FrameProvider';
 import { useServices } from '../../providers/services';
-import { noticed } from '../../reducer/notice.reducer';
+import { noticeShown } from '../../reducer/notice.reducer';
 import { formatWhole } from '../../services/format/quantities';
 import type { Draft } from '../../storage/drafts';
 import { Button, ButtonRow } from '../Common/Button';
@@ -40,7 +40,7 @@ export function EditorPanel({
         ascent_m: ascentM(heights?.map(({ ele }) => ele) ?? []),
     };
     const save = (name: string) =>
-        drafts.save(name).then(() => store.dispatch(noticed(`${name} is saved in Routes.`)));
+        drafts.save(name).then(() => store.dispatch(noticeShown(`${name} is saved in Routes.`)));
     return (
         <SafeAreaView
             edges={isLandscape ? ['top', 'bottom', 'left', 'right'] : ['bottom']}

@@ -84,7 +84,7 @@ function Editor({ draft }: { draft: Draft }) {
     const { store } = useServices();
     const { isLandscape } = useFrame();
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
-    const chosenLayer = useAppSelector((state) => state.map.memory.chosenLayer);
+    const chosenLayer = useAppSelector((state) => state.map.saved.chosenLayer);
     const map = useRef<LayeredMapHandle>(null);
     const zoom = useRef(0);
     const [opensOn] = useState(() => openingView(draft.points, store.getState()));

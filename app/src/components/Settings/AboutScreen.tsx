@@ -21,9 +21,9 @@ const SEARCH_CREDITS = [
 
 export function AboutScreen() {
     const styles = useStyles();
-    const mounts = useAppSelector((state) => state.installs.mounts);
+    const tileSources = useAppSelector((state) => state.installs.tileSources);
     const mapCredits = new Set(
-        Object.values(mounts).map(
+        Object.values(tileSources).map(
             ({ scale, attribution }) => `${scale ? 'Walking maps' : 'Basic map'}: ${attribution}`,
         ),
     );

@@ -60,7 +60,7 @@ export function ProductFacts({ sheet }: { sheet: Sheet }) {
             )}
             <Card title="Where it lies">
                 <InsetMap heightPt={190} bbox={surroundings(sheet.bbox)} chosenLayer={BASIC_MAP}>
-                    <SheetOutline outline={sheet.outline} standing="installed" />
+                    <SheetOutline outline={sheet.outline} ownership="installed" />
                 </InsetMap>
             </Card>
             <Text type="label" tone="muted">

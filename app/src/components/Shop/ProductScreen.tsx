@@ -16,7 +16,7 @@ import { Text } from '../Common/Text';
 import { useSheetPicture } from './pictures';
 import { ProductFacts } from './ProductFacts';
 import { useStyles } from './style';
-import { Till } from './Till';
+import { PurchasePanel } from './PurchasePanel';
 
 const PREVIEW_SHARE = 0.44;
 
@@ -97,9 +97,9 @@ export function ProductScreen({ route }: NativeStackScreenProps<Pages, 'Product'
                         <ProductFacts sheet={sheet} />
                     </View>
                 </ScrollView>
-                <View style={[styles.tillBand, { paddingBottom: bottom }]}>
-                    <View style={[styles.till, styles.stack]}>
-                        <Till sheet={sheet} />
+                <View style={[styles.purchaseBand, { paddingBottom: bottom }]}>
+                    <View style={[styles.purchasePanel, styles.stack]}>
+                        <PurchasePanel sheet={sheet} />
                         {outlook && !isShort && (
                             <Text type="detail" tone="muted" style={styles.centred}>
                                 {outlook}

@@ -16,7 +16,7 @@ import { List } from '../Common/List';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
 import { ProductRow } from './ProductRow';
-import { SCALES, STANDING_NAMES, useStanding } from './standing';
+import { SCALES, OWNERSHIP_LABELS, useOwnership } from './ownership';
 import { useStyles } from './style';
 
 const EVERYTHING: SheetQuery = { text: '', scale: null, country: null };
@@ -26,8 +26,8 @@ const COUNTRIES = [
 ] as const;
 
 function PriceOrStanding({ product }: { product: MapProduct }) {
-    const standing = useStanding(product.id);
-    if (standing === 'forSale')
+    const ownership = useOwnership(product.id);
+    if (ownership === 'forSale')
         return (
             <Text type="strong" tone="link">
                 {formatPrice(product.price)}
@@ -36,8 +36,8 @@ function PriceOrStanding({ product }: { product: MapProduct }) {
     return (
         <Status
             tone="good"
-            icon={standing === 'installed' ? 'check-circle' : 'cloud-check-outline'}
-            text={STANDING_NAMES[standing]}
+            icon={ownership === 'installed' ? 'check-circle' : 'cloud-check-outline'}
+            text={OWNERSHIP_LABELS[ownership]}
         />
     );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
 import { covers } from '../../services/maps/covers';
-import { describeNeighbours, nearestGround, selectMySheets } from '../../services/shop/browse';
+import { describeNeighbours, nearestSheetsBbox, selectMySheets } from '../../services/shop/browse';
 import { useTheme } from '../../theme/theme';
 import { Button, SquareButton } from '../Common/Button';
 import { Card } from '../Common/Card';
@@ -14,13 +14,13 @@ import { Attribution } from '../Map/Attribution';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { MapOverlay } from '../Map/MapFrame';
 import { useScene } from '../Map/scene';
-import type { Standing } from '../Map/SheetOutline';
+import type { OwnershipStatus } from '../Map/SheetOutline';
 import { ProductRow } from './ProductRow';
 import type { ShopViewProps } from './ShopList';
 import { OUTLINES_MAX, ShopSheets, useProductsInView } from './ShopSheets';
-import { SCALES, STANDING_NAMES } from './standing';
+import { SCALES, OWNERSHIP_LABELS } from './ownership';
 import { useStyles } from './style';
-import { Till } from './Till';
+import { PurchasePanel } from './PurchasePanel';
 
 function Selection({ product }: { product: MapProduct }) {
     const [neighbours] = describeNeighbours(product, useAppSelector(selectMySheets));
@@ -33,7 +33,7 @@ function Selection({ product }: { product: MapProduct }) {
                     </Text>
                 )}
             </ProductRow>
-            {!useFrame().isShort && <Till sheet={product} />}
+            {!useFrame().isShort && <PurchasePanel sheet={product} />}
         </>
     );
 }
@@ -55,7 +55,7 @@ function Guide({
                     <Button
                         look="quiet"
                         label="Go to the nearest"
-                        onPress={() => onShow({ bbox: nearestGround(products, view.centre) })}
+                        onPress={() => onShow({ bbox: nearestSheetsBbox(products, view.centre) })}
                     />
                 )}
             </>
@@ -67,21 +67,21 @@ function Guide({
                 {count > OUTLINES_MAX ? 'Zoom in to see every sheet' : 'Tap a sheet to choose it'}
             </Text>
             <View style={styles.key}>
-                {(Object.keys(STANDING_NAMES) as Standing[]).map((standing) => (
-                    <View key={standing} style={styles.keyEntry}>
+                {(Object.keys(OWNERSHIP_LABELS) as OwnershipStatus[]).map((ownership) => (
+                    <View key={ownership} style={styles.keyEntry}>
                         <View style={styles.swatchGround}>
                             <View
                                 style={[
                                     styles.swatch,
                                     {
-                                        borderColor: colors[standing],
-                                        backgroundColor: colors[`${standing}Tint`],
+                                        borderColor: colors[ownership],
+                                        backgroundColor: colors[`${ownership}Tint`],
                                     },
                                 ]}
                             />
                         </View>
                         <Text type="detail" tone="muted">
-                            {STANDING_NAMES[standing]}
+                            {OWNERSHIP_LABELS[ownership]}
                         </Text>
                     </View>
                 ))}
@@ -101,7 +101,7 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
         () => products.filter((product) => product.scale === scale),
         [products, scale],
     );
-    const [opensOn] = useState(() => ({ bbox: nearestGround(atScale, origin) }));
+    const [opensOn] = useState(() => ({ bbox: nearestSheetsBbox(atScale, origin) }));
     const [selectedId, select] = useState<string>();
     const selected = atScale.find(({ id }) => id === selectedId);
 

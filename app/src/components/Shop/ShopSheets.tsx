@@ -8,7 +8,7 @@ import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { useScene } from '../Map/scene';
 import { SheetOutline } from '../Map/SheetOutline';
-import { STANDING_NAMES, useStanding } from './standing';
+import { OWNERSHIP_LABELS, useOwnership } from './ownership';
 import { useStyles } from './style';
 
 /** A native map slows down under more shapes than this. */
@@ -33,13 +33,13 @@ interface ShopSheetProps {
 const ShopSheet = memo(function ShopSheet({ product, selected, tagged, onSelect }: ShopSheetProps) {
     const styles = useStyles();
     const { Marker } = useMapView();
-    const standing = useStanding(product.id);
+    const ownership = useOwnership(product.id);
     return (
         <>
-            <SheetOutline outline={product.outline} standing={standing} selected={selected} />
+            <SheetOutline outline={product.outline} ownership={ownership} selected={selected} />
             {tagged && (
                 <Marker
-                    key={standing}
+                    key={ownership}
                     at={centreOf(product.bbox)}
                     level={1}
                     onPress={() => onSelect(product.id)}
@@ -48,7 +48,7 @@ const ShopSheet = memo(function ShopSheet({ product, selected, tagged, onSelect 
                         style={[
                             styles.tag,
                             styles.sheetTag,
-                            standing === 'installed' && styles.installedTag,
+                            ownership === 'installed' && styles.installedTag,
                         ]}
                     >
                         <Text
@@ -59,14 +59,14 @@ const ShopSheet = memo(function ShopSheet({ product, selected, tagged, onSelect 
                         >
                             {product.name}
                         </Text>
-                        <View style={styles.standing}>
-                            {standing === 'installed' && (
+                        <View style={styles.ownership}>
+                            {ownership === 'installed' && (
                                 <Icon name="check" tone="slate" size={14} />
                             )}
                             <Text type="tag" tone="slate">
-                                {standing === 'forSale'
+                                {ownership === 'forSale'
                                     ? formatPrice(product.price)
-                                    : STANDING_NAMES[standing]}
+                                    : OWNERSHIP_LABELS[ownership]}
                             </Text>
                         </View>
                     </View>

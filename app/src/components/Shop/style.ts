@@ -27,7 +27,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         backgroundColor: colors.mapHalo,
     },
     sheetTag: { flexDirection: 'column', gap: 0, maxWidth: 130 },
-    standing: row(4),
+    ownership: row(4),
     installedTag: { backgroundColor: colors.mint },
     key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GUTTER },
     keyEntry: row(6),
@@ -46,8 +46,8 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     back: { position: 'absolute', marginLeft: GUTTER, marginTop: 24 },
     facts: { ...READABLE, padding: GUTTER, gap: GAP },
     overPreview: { marginTop: -56 },
-    till: { ...READABLE, paddingHorizontal: GUTTER, paddingVertical: GAP },
-    tillBand: {
+    purchasePanel: { ...READABLE, paddingHorizontal: GUTTER, paddingVertical: GAP },
+    purchaseBand: {
         backgroundColor: colors.card,
         borderTopWidth: edge.borderWidth || 1,
         borderColor: colors.rule,

@@ -8,9 +8,9 @@ import type { Services } from '../../services/createServices';
 import { formatMoment } from '../../services/format/dates';
 import { bestReference } from '../../services/format/references';
 import { dotted } from '../../services/format/text';
-import { settleConflict } from '../../services/sync/merge';
+import { resolveConflict } from '../../services/sync/merge';
 import { sketchOf } from '../../storage/records';
-import { readRival } from '../../storage/syncTables';
+import { readConflictCopy } from '../../storage/syncTables';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
@@ -31,11 +31,11 @@ interface Version {
 
 async function readConflict({ library, database }: Services, id: string) {
     const opened = await library.open(id);
-    const rival = opened && (await readRival(database, opened.summary));
-    if (!rival) return null;
+    const conflictCopy = opened && (await readConflictCopy(database, opened.summary));
+    if (!conflictCopy) return null;
     const versions: Version[] = [
         { side: 'mine', item: opened.item },
-        { side: 'theirs', item: rival },
+        { side: 'theirs', item: conflictCopy },
     ];
     versions.sort(
         (a, b) => Date.parse(b.item.record.updated_at) - Date.parse(a.item.record.updated_at),
@@ -46,7 +46,7 @@ async function readConflict({ library, database }: Services, id: string) {
     );
     return {
         key: opened.summary.key,
-        kind: rival.kind,
+        kind: conflictCopy.kind,
         versions,
         bbox: ground.length > 0 ? bboxOf(ground) : null,
     };
@@ -109,7 +109,7 @@ export function ConflictScreen({ route, navigation }: NativeStackScreenProps<Pag
         )
             return;
         await attempt('Your choice was not saved', async () => {
-            await library.change((sql) => settleConflict(sql, key, side));
+            await library.change((sql) => resolveConflict(sql, key, side));
             navigation.goBack();
             void routeSync.run('unasked');
         });

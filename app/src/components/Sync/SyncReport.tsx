@@ -7,7 +7,7 @@ import { Button } from '../Common/Button';
 import { Status } from '../Common/Status';
 import { Pill } from '../Home/Pills';
 import { useStyles } from './style';
-import { describeCounts, describeLastRun, describeProgress } from './syncWords';
+import { describeCounts, describeLastRun, describeProgress } from './syncMessages';
 import { useConflicts } from './useSync';
 
 /** Route Sync's progress, its result and when it last ran. */

@@ -1,10 +1,10 @@
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectSignedIn } from '../../reducer/account.reducer';
-import { noticed } from '../../reducer/notice.reducer';
+import { noticeShown } from '../../reducer/notice.reducer';
 import type { Services } from '../../services/createServices';
 import { useLibrary } from '../Common/useLibrary';
-import { describeCounts } from './syncWords';
+import { describeCounts } from './syncMessages';
 
 const readConflicts = ({ library }: Services) => library.conflicts();
 
@@ -31,7 +31,7 @@ export function useSync() {
                 ? 'choose between versions to finish'
                 : describeCounts(state.sync) || 'everything is up to date';
         store.dispatch(
-            noticed(
+            noticeShown(
                 state.sync.failure ? `Not synced. ${state.sync.failure}` : `Synced: ${outcome}.`,
             ),
         );

@@ -11,7 +11,7 @@ import { Text } from '../Common/Text';
 import { useNowMs } from '../Common/useNowMs';
 import { useUnits } from '../Common/useUnits';
 import { ReferenceRow } from '../Points/ReferenceRow';
-import { BottomSheet } from '../Prompts/Overlays';
+import { BottomPanel } from '../Prompts/Overlays';
 
 export function useFixAge(fix: Fix): string {
     return formatDuration(Math.max(1, (useNowMs() - fix.t) / 1000));
@@ -75,14 +75,14 @@ function Reading({ fix }: { fix: Fix }) {
 }
 
 /** The walker's own reference, large enough to read out to a rescuer. */
-export function OwnPositionSheet({ onClose }: { onClose(): void }) {
+export function OwnPositionPanel({ onClose }: { onClose(): void }) {
     const fix = useAppSelector((state) => state.position.fix);
     return (
-        <BottomSheet title="You are at" onClose={onClose}>
+        <BottomPanel title="You are at" onClose={onClose}>
             {fix ? <Reading fix={fix} /> : <AwaitingFix />}
             <Text type="detail" tone="muted">
                 In an emergency, call 112. In Britain, ask for the police and then mountain rescue.
             </Text>
-        </BottomSheet>
+        </BottomPanel>
     );
 }

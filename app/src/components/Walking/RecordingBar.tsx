@@ -1,8 +1,8 @@
 import { isAccurateFix } from '@hachure/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
-import { noticed } from '../../reducer/notice.reducer';
-import { unattended } from '../../services/Context';
+import { noticeShown } from '../../reducer/notice.reducer';
+import { reportFailure } from '../../services/Context';
 import { formatClock } from '../../services/format/quantities';
 import { NO_VALUE } from '../../services/format/references';
 import { suggestTrackName } from '../../services/walking/trackName';
@@ -84,7 +84,7 @@ function Controls({ recording }: { recording: Recording }) {
             save: (name) =>
                 recorder
                     .save(name)
-                    .then(() => store.dispatch(noticed(`${name} is saved in Tracks.`))),
+                    .then(() => store.dispatch(noticeShown(`${name} is saved in Tracks.`))),
             other: {
                 label: 'Discard track',
                 onPress: () => discard('Discard this track?', 'It cannot be brought back.'),
@@ -115,7 +115,7 @@ export function useTimeLimitNotice(): void {
         await recorder.dismissCapNotice();
     });
     useEffect(() => {
-        if (cappedTrack) unattended(store, announce(cappedTrack));
+        if (cappedTrack) reportFailure(store, announce(cappedTrack));
     }, [cappedTrack, store]);
 }
 

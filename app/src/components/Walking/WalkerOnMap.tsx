@@ -78,7 +78,7 @@ export function WalkerOnMap() {
     const { Line } = useMapView();
     const { colors } = useTheme();
     const fix = useAppSelector((state) => state.position.fix);
-    const target = useAppSelector((state) => state.map.memory.target);
+    const target = useAppSelector((state) => state.map.saved.target);
     if (!fix) return null;
     return (
         <>

@@ -1,6 +1,6 @@
 import { useGo } from '../../navigation/useGo';
 import { useServices } from '../../providers/services';
-import { followingChanged } from '../../reducer/map.reducer';
+import { centredOnUserChanged } from '../../reducer/map.reducer';
 import { usePrompts } from '../Prompts/usePrompts';
 
 const OBSTACLES = {
@@ -14,11 +14,11 @@ const OBSTACLES = {
 
 /** Runs something that needs the GPS, or explains what is in the way and links to the settings. */
 export function useLocationAccess() {
-    const { whereabouts, device } = useServices();
+    const { location, device } = useServices();
     const { attempt, confirm } = usePrompts();
     return (purpose: string, work?: () => unknown) =>
         attempt('That did not work', async () => {
-            const access = await whereabouts.ask();
+            const access = await location.ask();
             if (access === 'granted') return work?.();
             const [title, remedy] = OBSTACLES[access === 'unasked' ? 'refused' : access];
             const message = `Hachure needs your location to ${purpose}. ${remedy} The map works without it.`;
@@ -34,7 +34,7 @@ export function useStartRecording() {
     return () =>
         withLocation('record a track', async () => {
             await recorder.start();
-            store.dispatch(followingChanged(true));
+            store.dispatch(centredOnUserChanged(true));
             go.tab('Map');
         });
 }

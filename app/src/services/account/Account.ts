@@ -2,13 +2,18 @@ import type { SessionGrant } from '@hachure/core';
 import { ApiError } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { targetChosen } from '../../reducer/map.reducer';
-import { noticed } from '../../reducer/notice.reducer';
+import { noticeShown } from '../../reducer/notice.reducer';
 import { Document } from '../../storage/Document';
-import { handOverDraft } from '../../storage/drafts';
+import { moveDraft } from '../../storage/drafts';
 import { findSummaries } from '../../storage/records';
-import { countUnsynced, dropRival, takeFromOutbox, UNSYNCED } from '../../storage/syncTables';
+import {
+    countUnsynced,
+    deleteConflictCopy,
+    removeFromOutbox,
+    UNSYNCED,
+} from '../../storage/syncTables';
 import type { Context } from '../Context';
-import { Refusal } from '../explain';
+import { UserError } from '../errors';
 import type { Library } from '../library/Library';
 import type { Recorder } from '../walking/Recorder';
 import { suggestTrackName } from '../walking/trackName';
@@ -23,11 +28,11 @@ export class Account {
         private readonly recorder: Recorder,
     ) {}
 
-    async enter(grant: SessionGrant): Promise<void> {
+    async signIn(grant: SessionGrant): Promise<void> {
         const before = this.context.store.getState().account.user;
         if (grant.user.deletion_requested_at) {
             await this.release(grant.user.id);
-            throw new Refusal(
+            throw new UserError(
                 'Account closed',
                 'This account is being deleted. Its address can be used again within 30 days.',
             );
@@ -89,7 +94,7 @@ export class Account {
         await this.release(userId);
         if (this.session.userId === userId) await this.session.end();
         this.context.store.dispatch(
-            noticed('Your account is being deleted. What is on this device stays here.'),
+            noticeShown('Your account is being deleted. What is on this device stays here.'),
         );
     }
 
@@ -97,11 +102,11 @@ export class Account {
     private release(userId: string): Promise<void> {
         return this.library.change(async (sql) => {
             await sql.run('DELETE FROM records WHERE user_id = ? AND deleted', userId);
-            await handOverDraft(sql, userId, null);
+            await moveDraft(sql, userId, null);
             for (const summary of await findSummaries(sql, 'user_id = ?', userId)) {
                 const id = this.context.device.newId();
-                await takeFromOutbox(sql, summary);
-                await dropRival(sql, summary);
+                await removeFromOutbox(sql, summary);
+                await deleteConflictCopy(sql, summary);
                 await sql.run(
                     `UPDATE records SET id = ?, brief = json_set(brief, '$.id', ?), user_id = NULL,
                     sync_state = 'local', server_version = NULL, refusal = NULL WHERE key = ?`,

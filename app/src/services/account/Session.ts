@@ -1,21 +1,21 @@
 import type { SessionGrant, User } from '@hachure/core';
-import { ApiError, isRefusal } from '../../ports/Api';
+import { ApiError, isApiError } from '../../ports/Api';
 import { sessionChanged, signInWanted } from '../../reducer/account.reducer';
-import { noticed } from '../../reducer/notice.reducer';
+import { noticeShown } from '../../reducer/notice.reducer';
 import { Document } from '../../storage/Document';
 import type { Context } from '../Context';
 
 const secretKey = ({ id }: User) => `token.${id}`;
 
 /** The token is null once the server has refused it. */
-type Kept = { user: User; token: string | null } | null;
+type Current = { user: User; token: string | null } | null;
 
 /** Whether the user is waiting on a call, or the app made it of its own accord. */
 export type Prompted = 'asked' | 'unasked';
 
 /** Who is signed in, and the only holder of their token. */
 export class Session {
-    private kept: Kept = null;
+    private current: Current = null;
     private loading?: Promise<void>;
     private readonly savedUser: Document<User>;
 
@@ -24,7 +24,7 @@ export class Session {
     }
 
     get userId(): string | null {
-        return this.kept?.user.id ?? null;
+        return this.current?.user.id ?? null;
     }
 
     /** Safe to call again: a background launch and the screen may both need it first. */
@@ -40,22 +40,22 @@ export class Session {
         // The keychain can be locked or broken. The user's maps and walks must open regardless.
         const token =
             user && (await this.context.device.secrets.getItem(secretKey(user)).catch(() => null));
-        this.show(user && { user, token });
+        this.setCurrent(user && { user, token });
     }
 
     async begin(grant: SessionGrant): Promise<void> {
         await this.context.device.secrets.setItem(secretKey(grant.user), grant.token);
         await this.savedUser.write(grant.user);
-        this.show(grant);
+        this.setCurrent(grant);
     }
 
     async end(): Promise<void> {
         const { api, secrets } = this.context.device;
-        if (!this.kept) return;
-        const { user, token } = this.kept;
+        if (!this.current) return;
+        const { user, token } = this.current;
         await secrets.removeItem(secretKey(user));
         await this.savedUser.write(null);
-        this.show(null);
+        this.setCurrent(null);
         // Signing out must work offline; the token is then simply never used again.
         if (token) api.signOut(token).catch(() => undefined);
     }
@@ -64,13 +64,14 @@ export class Session {
         prompted: Prompted,
         request: (token: string) => Promise<Result>,
     ): Promise<Result> {
-        const kept = this.kept;
+        const current = this.current;
         try {
-            if (!kept?.token) throw new ApiError('signed_out', 'Sign in to carry on.');
-            return await request(kept.token);
+            if (!current?.token) throw new ApiError('signed_out', 'Sign in to carry on.');
+            return await request(current.token);
         } catch (error) {
             // A late refusal of an old token says nothing about the session that followed it.
-            if (isRefusal(error, 'signed_out') && kept === this.kept) await this.expire(prompted);
+            if (isApiError(error, 'signed_out') && current === this.current)
+                await this.expire(prompted);
             throw error;
         }
     }
@@ -78,17 +79,19 @@ export class Session {
     private async expire(prompted: Prompted): Promise<void> {
         const { store, device } = this.context;
         if (prompted === 'asked') store.dispatch(signInWanted(true));
-        if (!this.kept?.token) return;
-        this.show({ user: this.kept.user, token: null });
+        if (!this.current?.token) return;
+        this.setCurrent({ user: this.current.user, token: null });
         if (prompted === 'unasked')
-            store.dispatch(noticed('Please sign in again. Your maps and walks are still here.'));
-        await device.secrets.removeItem(secretKey(this.kept.user));
+            store.dispatch(
+                noticeShown('Please sign in again. Your maps and walks are still here.'),
+            );
+        await device.secrets.removeItem(secretKey(this.current.user));
     }
 
-    private show(kept: Kept): void {
-        this.kept = kept;
+    private setCurrent(current: Current): void {
+        this.current = current;
         this.context.store.dispatch(
-            sessionChanged({ user: kept?.user ?? null, expired: kept?.token === null }),
+            sessionChanged({ user: current?.user ?? null, expired: current?.token === null }),
         );
     }
 }

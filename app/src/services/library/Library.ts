@@ -8,7 +8,7 @@ import {
     type Summary,
     writeItem,
 } from '../../storage/records';
-import { isInOutbox, keepRival, UNSYNCED } from '../../storage/syncTables';
+import { isInOutbox, saveConflictCopy, UNSYNCED } from '../../storage/syncTables';
 import type { Session } from '../account/Session';
 import type { Context } from '../Context';
 
@@ -85,7 +85,7 @@ export class Library {
                 saved?.kind === 'route' &&
                 JSON.stringify(saved.record.points) !== JSON.stringify(basedOn.points);
             if (saved && now.sync_state === 'synced' && (redrawn || now.name !== basedOn.name)) {
-                await keepRival(sql, now, {
+                await saveConflictCopy(sql, now, {
                     ...saved,
                     version: now.server_version!,
                     write_id: null,
@@ -145,14 +145,14 @@ export class Library {
         deleted = false,
     ): Promise<void> {
         const updated_at = new Date(this.context.device.clock.nowMs()).toISOString();
-        const standing = (await this.byId(sql, id)) ?? {
+        const metadata = (await this.byId(sql, id)) ?? {
             user_id: this.session.userId,
             sync_state: 'pending' as const,
             server_version: null,
         };
-        const sync_state = standing.sync_state === 'synced' ? 'pending' : standing.sync_state;
+        const sync_state = metadata.sync_state === 'synced' ? 'pending' : metadata.sync_state;
         await writeItem(sql, { kind, record: { ...record, id, updated_at, deleted } } as SyncItem, {
-            ...standing,
+            ...metadata,
             sync_state,
         });
     }

@@ -8,7 +8,7 @@ import {
     type SyncItem,
     writeGpx,
 } from '@hachure/core';
-import { breathe } from '../breathe';
+import { yieldToUi } from '../yieldToUi';
 import type { Services } from '../createServices';
 import { formatCount, formatList, formatWhole } from '../format/quantities';
 
@@ -44,7 +44,7 @@ export async function importGpx({ device, library }: Pick<Services, 'device' | '
     try {
         if (file.sizeBytes > GPX_MAX_BYTES) throw new GpxError('too_big');
         const plan = planImport(
-            await readGpxInSlices(await file.read(0, file.sizeBytes), breathe),
+            await readGpxInSlices(await file.read(0, file.sizeBytes), yieldToUi),
             file.name,
         );
         await library.add([

@@ -1,13 +1,13 @@
-import { openPackage, partGround } from '@hachure/core';
+import { openPackage, partExtent } from '@hachure/core';
 import type { BundledFile } from '../../ports/Device';
-import { type Mount, mounted } from '../../reducer/installs.reducer';
+import { type TileSource, tileSourcesChanged } from '../../reducer/installs.reducer';
 import { Document } from '../../storage/Document';
-import { breathing } from '../breathe';
+import { withYields } from '../yieldToUi';
 import type { Context } from '../Context';
 import { BACKDROP_FILE, BASIC_IDS, STAGING_FOLDER } from './folders';
 import type { Inspector } from './Inspector';
 import type { Installer } from './Installer';
-import { mountOf } from './mountOf';
+import { tileSourceOf } from './tileSourceOf';
 
 /** A plain tile of the paper's colour. Android turns bundled images into resources, not files. */
 const BACKDROP_PNG_BASE64 =
@@ -23,13 +23,15 @@ export class BasicMap {
     ) {}
 
     /** Mounts what earlier launches unpacked, except the `unsettled`. */
-    async load(unsettled: string[]): Promise<void> {
-        const settled = Object.values(BASIC_IDS).filter((id) => !unsettled.includes(id));
-        const known = await Promise.all(settled.map((id) => this.description(id).read()));
-        this.context.store.dispatch(mounted(known.filter((mount) => mount !== null)));
+    async load(maybeUnflushed: string[]): Promise<void> {
+        const flushed = Object.values(BASIC_IDS).filter((id) => !maybeUnflushed.includes(id));
+        const known = await Promise.all(flushed.map((id) => this.description(id).read()));
+        this.context.store.dispatch(
+            tileSourcesChanged(known.filter((tileSource) => tileSource !== null)),
+        );
     }
 
-    async layBackdrop(): Promise<void> {
+    async writeBackdrop(): Promise<void> {
         const { files } = this.context.device;
         if ((await files.read(BACKDROP_FILE))?.length) return;
         const bytes = Uint8Array.from(atob(BACKDROP_PNG_BASE64), (char) => char.charCodeAt(0));
@@ -50,22 +52,23 @@ export class BasicMap {
         await this.inspector.findsDamage(id, 'glance');
         const file = await device.openBundled(name);
         try {
-            const source = await openPackage(breathing(file));
-            const mount = mountOf(source.manifest, false);
+            const source = await openPackage(withYields(file));
+            const tileSource = tileSourceOf(source.manifest, false);
             const left = new Set(await this.installer.partsNeeded(source.manifest));
-            if (left.size === 0 && store.getState().installs.mounts[id]) return;
+            if (left.size === 0 && store.getState().installs.tileSources[id]) return;
 
             // Shallow zooms come first, so the opening view is drawn long before the rest is out.
             const viewZoom = Math.ceil(store.getState().map.camera.zoom);
             const inView = new Set(
-                [...left].filter((part) => (partGround(part)?.zoom ?? Infinity) <= viewZoom),
+                [...left].filter((part) => (partExtent(part)?.zoom ?? Infinity) <= viewZoom),
             );
-            const drawIfReady = () => inView.size === 0 && store.dispatch(mounted([mount]));
+            const drawIfReady = () =>
+                inView.size === 0 && store.dispatch(tileSourcesChanged([tileSource]));
             drawIfReady();
             await this.installer.install(source, {
                 onPartInstalled: (part) => void (inView.delete(part) && drawIfReady()),
             });
-            await this.description(id).write(mount);
+            await this.description(id).write(tileSource);
             if (left.size > 0) drawIfReady();
         } finally {
             await file.close();
@@ -73,6 +76,6 @@ export class BasicMap {
     }
 
     private description(id: string) {
-        return new Document<Omit<Mount, 'revision'>>(this.context.database, id);
+        return new Document<Omit<TileSource, 'revision'>>(this.context.database, id);
     }
 }

@@ -1,15 +1,15 @@
 import { PackageError } from '@hachure/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { isRefusal } from '../../ports/Api';
-import { noticed } from '../../reducer/notice.reducer';
+import { isApiError } from '../../ports/Api';
+import { noticeShown } from '../../reducer/notice.reducer';
 import type { InstalledMap, MapProblem } from '../../storage/installedMaps';
 import { watch } from '../../store/store';
 import type { Prompted, Session } from '../account/Session';
-import { type Context, unattended } from '../Context';
+import { type Context, reportFailure } from '../Context';
 import { cloudSource } from './cloudSource';
-import { holdOn, selectConditions, selectUnderWay, stoppedState } from './mapStatus';
-import type { Shelf } from './Shelf';
-import { hasRoomFor } from './space';
+import { waitReasonOf, selectConditions, selectUnderWay, stoppedState } from './mapStatus';
+import type { InstalledMaps } from './InstalledMaps';
+import { hasSpaceFor } from './space';
 
 /** The waits between tries that get nowhere. Any progress starts the list again. */
 const RETRY_DELAYS_MS = [500, 2000, 5000, 15_000];
@@ -18,11 +18,11 @@ const ASKED_WITHIN_MS = 2000;
 
 const selectRunnable = createSelector([selectUnderWay, selectConditions], (maps, conditions) =>
     maps
-        .filter((map) => map.source === 'cloud' && !holdOn(map, conditions))
+        .filter((map) => map.source === 'cloud' && !waitReasonOf(map, conditions))
         .map((map) => map.product_id),
 );
 
-function achievement(before: InstalledMap): string {
+function describeOutcome(before: InstalledMap): string {
     if (before.version === 0) return 'ready to use offline';
     return before.damaged ? 'repaired' : 'up to date';
 }
@@ -34,7 +34,7 @@ export class DownloadQueue {
     constructor(
         private readonly context: Context,
         private readonly session: Session,
-        private readonly shelf: Shelf,
+        private readonly installedMaps: InstalledMaps,
     ) {}
 
     start(): void {
@@ -51,47 +51,57 @@ export class DownloadQueue {
 
         const stop = new AbortController();
         this.running = { id, stop };
-        const turn = this.shelf.whenFree(id, async (takenOver) => {
+        const turn = this.installedMaps.whenFree(id, async (takenOver) => {
             takenOver.addEventListener('abort', () => stop.abort());
             if (!takenOver.aborted && !stop.signal.aborted)
-                await this.download(this.shelf.get(id)!, stop.signal);
+                await this.download(this.installedMaps.get(id)!, stop.signal);
         });
         const next = () => {
             this.running = null;
             this.advance();
         };
-        unattended(store, turn.finally(next));
+        reportFailure(store, turn.finally(next));
     }
 
     private async download(map: InstalledMap, signal: AbortSignal): Promise<void> {
         const id = map.product_id;
         // Only the database fails here, and only on a disk with nothing left.
-        const outcome = await this.persist(map, signal).catch(() => 'no_space' as const);
+        const outcome = await this.downloadWithRetries(map, signal).catch(
+            () => 'no_space' as const,
+        );
         if (outcome === 'done') {
-            this.context.store.dispatch(noticed(`${map.sheet.name} is ${achievement(map)}.`));
+            this.context.store.dispatch(
+                noticeShown(`${map.sheet.name} is ${describeOutcome(map)}.`),
+            );
         } else if (outcome === 'stopped') {
-            await this.shelf.change(id, { state: 'queued' });
+            await this.installedMaps.change(id, { state: 'queued' });
         } else {
-            this.context.store.dispatch(noticed(`${map.sheet.name} did not finish downloading.`));
-            await this.shelf.change(id, {
-                state: stoppedState(this.shelf.get(id)!),
+            this.context.store.dispatch(
+                noticeShown(`${map.sheet.name} did not finish downloading.`),
+            );
+            await this.installedMaps.change(id, {
+                state: stoppedState(this.installedMaps.get(id)!),
                 problem: outcome,
             });
         }
     }
 
     /** Each try asks for the manifest afresh, so a new edition is picked up part of the way through. */
-    private async persist(
+    private async downloadWithRetries(
         map: InstalledMap,
         signal: AbortSignal,
     ): Promise<'done' | 'stopped' | MapProblem> {
         const { device } = this.context;
         const id = map.product_id;
-        await this.shelf.change(id, { state: 'downloading' });
-        await this.shelf.inspect(id, 'glance');
+        await this.installedMaps.change(id, { state: 'downloading' });
+        await this.installedMaps.inspect(id, 'glance');
 
-        for (let tries = 0, fruitless = 0; !signal.aborted; tries++, fruitless++) {
-            if (!(await hasRoomFor(this.context, this.shelf.get(id)!))) return 'no_space';
+        for (
+            let tries = 0, triesWithoutProgress = 0;
+            !signal.aborted;
+            tries++, triesWithoutProgress++
+        ) {
+            if (!(await hasSpaceFor(this.context, this.installedMaps.get(id)!))) return 'no_space';
             const justAsked =
                 !map.damaged && device.clock.nowMs() - map.queued_at_ms < ASKED_WITHIN_MS;
             const prompted: Prompted = justAsked ? 'asked' : 'unasked';
@@ -99,20 +109,20 @@ export class DownloadQueue {
                 const manifest = await this.session.call(prompted, (token) =>
                     device.api.manifest(token, id, signal),
                 );
-                await this.shelf.install(cloudSource(device, this.session, manifest), {
+                await this.installedMaps.install(cloudSource(device, this.session, manifest), {
                     signal,
                     oneAtATime: tries > 0,
-                    onPartInstalled: () => void (fruitless = 0),
+                    onPartInstalled: () => void (triesWithoutProgress = 0),
                 });
                 return 'done';
             } catch (error) {
                 if (signal.aborted) break;
-                if (isRefusal(error, 'not_owned', 'not_found')) return 'not_owned';
+                if (isApiError(error, 'not_owned', 'not_found')) return 'not_owned';
                 if (error instanceof PackageError && error.fault === 'newer_format')
                     return 'newer_format';
-                const delayMs = RETRY_DELAYS_MS[fruitless];
+                const delayMs = RETRY_DELAYS_MS[triesWithoutProgress];
                 if (delayMs === undefined)
-                    return isRefusal(error, 'server_error') ? 'server' : 'connection';
+                    return isApiError(error, 'server_error') ? 'server' : 'connection';
                 await new Promise<void>((resume) => {
                     device.clock.after(delayMs, resume);
                     signal.addEventListener('abort', () => resume());

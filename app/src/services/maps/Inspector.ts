@@ -1,6 +1,6 @@
 import { hashPart, type PackageFile } from '@hachure/core';
 import type { PartRecord, PartRecords } from '../../storage/PartRecords';
-import { breathe } from '../breathe';
+import { yieldToUi } from '../yieldToUi';
 import type { Context } from '../Context';
 import { mapFolder } from './folders';
 
@@ -27,8 +27,8 @@ export class Inspector {
     async findsDamage(productId: string, inspection: Inspection): Promise<boolean> {
         let damaged = false;
         for (const record of await this.records.of(productId)) {
-            await breathe();
-            if (inspection === 'recent' && !record.unsettled) continue;
+            await yieldToUi();
+            if (inspection === 'recent' && !record.maybeUnflushed) continue;
             if (inspection === 'glance' && (await this.passesGlance(productId, record))) continue;
             damaged = (await this.readBack(productId, record)) === 'damaged' || damaged;
         }

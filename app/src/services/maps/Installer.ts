@@ -1,7 +1,7 @@
 import { type Manifest, type PackageFile, type Part, totalBytes, verifyPart } from '@hachure/core';
 import type { PartRecord, PartRecords } from '../../storage/PartRecords';
-import { takingTurns } from '../../storage/takingTurns';
-import { breathe } from '../breathe';
+import { createMutex } from '../../storage/mutex';
+import { yieldToUi } from '../yieldToUi';
 import type { Context } from '../Context';
 import { mapFolder, STAGING_FOLDER } from './folders';
 import { inUsefulOrder } from './partOrder';
@@ -61,7 +61,7 @@ export class Installer {
         const queue = inUsefulOrder(
             needed,
             manifest.max_zoom,
-            () => store.getState().map.memory.restingCamera.centre,
+            () => store.getState().map.saved.restingCamera.centre,
         );
         const failures: unknown[] = [];
         let doneBytes = 0;
@@ -108,7 +108,7 @@ export class Installer {
     private async discard(productId: string, { id, names }: PartRecord): Promise<void> {
         await this.records.save(productId, { id, length_bytes: 0 }, { sha256: null, names });
         await this.removeFiles(productId, names);
-        await this.records.forget(productId, id);
+        await this.records.delete(productId, id);
     }
 
     /**
@@ -117,14 +117,14 @@ export class Installer {
      */
     private stager() {
         const { files, sha256 } = this.context.device;
-        const inTurn = takingTurns();
+        const mutex = createMutex();
         const hashSpace = {};
         return (part: Part, contents: PackageFile[], scratchFolder: string) =>
-            inTurn(async () => {
-                await breathe();
+            mutex(async () => {
+                await yieldToUi();
                 await verifyPart(part, contents, sha256, hashSpace);
                 for (const [index, { bytes }] of contents.entries()) {
-                    await breathe();
+                    await yieldToUi();
                     await files.write(`${scratchFolder}/${index}`, bytes);
                 }
             });

@@ -51,15 +51,20 @@ describe('downloading', () => {
         await phone.app.session.end();
         phone.connect('offline');
         await phone.restart();
-        expect(phone.state.installs.mounts[id]).toMatchObject({ filling: false, max_zoom: 14 });
+        expect(phone.state.installs.tileSources[id]).toMatchObject({
+            incomplete: false,
+            max_zoom: 14,
+        });
         expect(filesOn(phone)).toEqual(filesOf(sheet));
     });
 
     test('it is drawn as it fills, keeps the screen on, and a restart carries on from its parts', async () => {
         await downloadPartly();
-        expect([statusOn(phone, id), phone.state.installs.mounts[id].filling, phone.awake]).toEqual(
-            ['downloading', true, true],
-        );
+        expect([
+            statusOn(phone, id),
+            phone.state.installs.tileSources[id].incomplete,
+            phone.awake,
+        ]).toEqual(['downloading', true, true]);
         await phone.kill();
         allowParts(Infinity);
         await phone.start();
@@ -75,11 +80,9 @@ describe('downloading', () => {
         await phone.restart();
         expect(statusOn(phone, id)).toBe('paused');
         await phone.app.myMaps.cancel(id);
-        expect([statusOn(phone, id), filesOn(phone), phone.state.installs.mounts[id]]).toEqual([
-            'not_installed',
-            {},
-            undefined,
-        ]);
+        expect([statusOn(phone, id), filesOn(phone), phone.state.installs.tileSources[id]]).toEqual(
+            ['not_installed', {}, undefined],
+        );
     });
 
     test('a transfer that stalls is given up and tried again', async () => {
@@ -143,8 +146,8 @@ describe('downloading', () => {
     test('an install ends the choice of the basic map alone', async () => {
         phone.app.store.dispatch(layerChosen(BASIC_MAP));
         await install();
-        await phone.until(() => phone.state.map.memory.chosenLayer !== BASIC_MAP);
-        expect(phone.state.map.memory.chosenLayer).toBe(id);
+        await phone.until(() => phone.state.map.saved.chosenLayer !== BASIC_MAP);
+        expect(phone.state.map.saved.chosenLayer).toBe(id);
     });
 });
 
@@ -230,7 +233,7 @@ describe('updating', () => {
         await install();
         await publishEdition({ revised: () => true });
         await downloadPartly();
-        expect([statusOn(phone, id), phone.state.installs.mounts[id].filling]).toEqual([
+        expect([statusOn(phone, id), phone.state.installs.tileSources[id].incomplete]).toEqual([
             'updating',
             false,
         ]);
@@ -272,7 +275,7 @@ describe('damage', () => {
         truncateSync(pathOf(sheet.names.at(-1)), 10);
         phone.connect('offline');
         const starting = phone.start();
-        await phone.until(() => phone.state.installs.mounts[id]);
+        await phone.until(() => phone.state.installs.tileSources[id]);
         expect(await phone.files.exists(`maps/${id}/${sheet.names.at(-1)}`)).toBe(false);
         await starting;
     });

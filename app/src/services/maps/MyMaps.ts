@@ -1,13 +1,13 @@
 import type { Sheet } from '@hachure/core';
 import { mapsChanged } from '../../reducer/installs.reducer';
-import { noticed } from '../../reducer/notice.reducer';
+import { noticeShown } from '../../reducer/notice.reducer';
 import { type InstalledMap, loadInstalledMaps } from '../../storage/installedMaps';
 import type { Context } from '../Context';
 import { BASIC_IDS, mapFolder, MAPS_FOLDER } from './folders';
 import type { Inspection } from './Inspector';
 import { isUnderWay, stoppedState } from './mapStatus';
-import type { Shelf } from './Shelf';
-import { demandRoom } from './space';
+import type { InstalledMaps } from './InstalledMaps';
+import { requireSpace } from './space';
 
 /** Where a map stands after the app was killed while working on it. */
 function afterRestart(map: InstalledMap): InstalledMap {
@@ -20,24 +20,26 @@ function afterRestart(map: InstalledMap): InstalledMap {
 export class MyMaps {
     constructor(
         private readonly context: Context,
-        private readonly shelf: Shelf,
+        private readonly installedMaps: InstalledMaps,
     ) {}
 
     /** Mounts all but the `unsettled`, which wait for `recover`. */
-    async load(unsettled: string[]): Promise<void> {
+    async load(maybeUnflushed: string[]): Promise<void> {
         const maps = (await loadInstalledMaps(this.context.database)).map(afterRestart);
         this.context.store.dispatch(mapsChanged(maps));
-        this.shelf.mount(maps.filter((map) => !unsettled.includes(map.product_id)));
+        this.installedMaps.publishTileSources(
+            maps.filter((map) => !maybeUnflushed.includes(map.product_id)),
+        );
     }
 
-    async recover(unsettled: string[]): Promise<void> {
+    async recover(maybeUnflushed: string[]): Promise<void> {
         const check = (id: string) =>
-            this.shelf.whenFree(id, async () => {
-                await this.mendIfDamaged(id, 'recent').finally(() =>
-                    this.shelf.mount([this.shelf.get(id)!]),
+            this.installedMaps.whenFree(id, async () => {
+                await this.repairIfDamaged(id, 'recent').finally(() =>
+                    this.installedMaps.publishTileSources([this.installedMaps.get(id)!]),
                 );
             });
-        await Promise.all(unsettled.filter((id) => this.shelf.get(id)).map(check));
+        await Promise.all(maybeUnflushed.filter((id) => this.installedMaps.get(id)).map(check));
     }
 
     /** Squares the disk with the records, without reading every tile. */
@@ -49,10 +51,10 @@ export class MyMaps {
             ...Object.keys(store.getState().installs.maps),
         ]);
         for (const id of ids) {
-            const map = this.shelf.get(id);
+            const map = this.installedMaps.get(id);
             if (basic.includes(id) || map?.state === 'downloading') continue;
-            await this.shelf.whenFree(id, async () => {
-                if (this.shelf.get(id)) await this.mendIfDamaged(id, 'glance');
+            await this.installedMaps.whenFree(id, async () => {
+                if (this.installedMaps.get(id)) await this.repairIfDamaged(id, 'glance');
                 else await device.files.remove(mapFolder(id));
             });
         }
@@ -60,8 +62,10 @@ export class MyMaps {
 
     /** Queues a first download, an update, a retry or a resumption: they are all one thing. */
     async download(sheets: Sheet[], { mobileDataAgreed = false } = {}): Promise<void> {
-        await demandRoom(this.context, sheets);
-        const waiting = sheets.filter(({ id }) => this.shelf.get(id)?.state !== 'downloading');
+        await requireSpace(this.context, sheets);
+        const waiting = sheets.filter(
+            ({ id }) => this.installedMaps.get(id)?.state !== 'downloading',
+        );
         await Promise.all(waiting.map((sheet) => this.queue(sheet, mobileDataAgreed)));
     }
 
@@ -71,44 +75,44 @@ export class MyMaps {
         for (const { product_id, problem } of Object.values(installs.maps)) {
             const nowOwned = problem === 'not_owned' && product_id in shop.owned;
             if (problem !== 'connection' && problem !== 'server' && !nowOwned) continue;
-            await this.shelf.change(product_id, { state: 'queued', problem: null });
+            await this.installedMaps.change(product_id, { state: 'queued', problem: null });
         }
     }
 
     pause(id: string): Promise<void> {
-        return this.shelf.change(id, { paused: true });
+        return this.installedMaps.change(id, { paused: true });
     }
 
     /** A first install goes whole. An update leaves the map that was there. */
     cancel(id: string): Promise<void> {
-        return this.shelf.takeOver(id, async () => {
-            const map = this.shelf.get(id);
-            if (map?.version === 0) await this.shelf.erase(id);
+        return this.installedMaps.takeOver(id, async () => {
+            const map = this.installedMaps.get(id);
+            if (map?.version === 0) await this.installedMaps.erase(id);
             else if (map && isUnderWay(map))
-                await this.shelf.change(id, { state: stoppedState(map) });
+                await this.installedMaps.change(id, { state: stoppedState(map) });
         });
     }
 
     delete(id: string): Promise<void> {
-        return this.shelf.takeOver(id, () => this.shelf.erase(id));
+        return this.installedMaps.takeOver(id, () => this.installedMaps.erase(id));
     }
 
     repair(id: string): Promise<void> {
-        return this.shelf.takeOver(id, async () => {
-            if (await this.mendIfDamaged(id, 'full')) return;
+        return this.installedMaps.takeOver(id, async () => {
+            if (await this.repairIfDamaged(id, 'full')) return;
             this.context.store.dispatch(
-                noticed(`Every file of ${this.shelf.get(id)?.sheet.name} is sound.`),
+                noticeShown(`Every file of ${this.installedMaps.get(id)?.sheet.name} is sound.`),
             );
         });
     }
 
-    private async mendIfDamaged(id: string, inspection: Inspection): Promise<boolean> {
-        await this.shelf.inspect(id, inspection);
-        const map = this.shelf.get(id);
+    private async repairIfDamaged(id: string, inspection: Inspection): Promise<boolean> {
+        await this.installedMaps.inspect(id, inspection);
+        const map = this.installedMaps.get(id);
         if (!map?.damaged) return false;
         if (!isUnderWay(map)) await this.queue(map.sheet, false);
         this.context.store.dispatch(
-            noticed(
+            noticeShown(
                 `Part of ${map.sheet.name} is missing or damaged. It will be downloaded again.`,
             ),
         );
@@ -116,7 +120,7 @@ export class MyMaps {
     }
 
     private queue(sheet: Sheet, mobileDataAgreed: boolean): Promise<void> {
-        return this.shelf.want(sheet, {
+        return this.installedMaps.request(sheet, {
             state: 'queued',
             source: 'cloud',
             mobile_data_agreed: mobileDataAgreed,

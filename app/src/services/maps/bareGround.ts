@@ -15,7 +15,7 @@ import {
     tilesIn,
 } from '@hachure/core';
 import type { Files } from '../../ports/Files';
-import { covers, type Ground } from './covers';
+import { covers, type Footprint } from './covers';
 import { BASIC_IDS, mapFolder } from './folders';
 import { spacedOut } from './spacedOut';
 
@@ -48,7 +48,7 @@ function stretchesWhere(points: Position[], passes: (at: Position) => boolean): 
 }
 
 /** The grid where there is no sheet. Lines lie over every tile, and sheets have their own. */
-export function gridBetween(sheets: Ground[], view: View): GridLine[] {
+export function gridBetween(sheets: Footprint[], view: View): GridLine[] {
     return kilometreGrid(view.bbox)
         .filter(({ id }) => view.zoom >= EVERY_KM_FROM_ZOOM || id.endsWith('0'))
         .flatMap(({ id, points }) => {
@@ -63,7 +63,7 @@ export function gridBetween(sheets: Ground[], view: View): GridLine[] {
 }
 
 /** The largest places in view whose names have room, leaving out those that a sheet letters. */
-export async function namesBetween(sheets: Ground[], view: View, files: Files) {
+export async function namesBetween(sheets: Footprint[], view: View, files: Files) {
     const folder = mapFolder(BASIC_IDS.atlasGround);
     const cells = await Promise.all(
         tilesIn(view.bbox, PLACES_ZOOM).map((cell) => files.read(`${folder}/${placesFile(cell)}`)),

@@ -1,7 +1,7 @@
 import { PackageError, type Part, type SheetManifest, splitPart } from '@hachure/core';
 import { ApiError } from '../../ports/Api';
 import type { Device } from '../../ports/Device';
-import { DownloadRefused } from '../../ports/Files';
+import { DownloadStatusError } from '../../ports/Files';
 import type { Session } from '../account/Session';
 import { bearer } from '../api/httpApi';
 import { type PartRequest, type PartSource, Stopped } from './Installer';
@@ -43,7 +43,7 @@ export function cloudSource(
                 },
             });
         } catch (error) {
-            if (!(error instanceof DownloadRefused)) throw new ApiError('unreachable');
+            if (!(error instanceof DownloadStatusError)) throw new ApiError('unreachable');
             throw new ApiError(CODES[error.status] ?? 'server_error', error.message);
         } finally {
             cancelStall();

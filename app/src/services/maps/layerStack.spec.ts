@@ -26,7 +26,7 @@ function mount(id, scale, bbox, min_zoom = 10, max_zoom = 15) {
         max_zoom,
         tile_size_px: 512,
         attribution: `© ${scale ?? 'basic'}`,
-        filling: false,
+        incomplete: false,
         revision: 1,
     };
 }
@@ -46,9 +46,9 @@ const viewAt = (zoom, centre = SCAFELL) => ({
     bbox: viewBbox({ centre, zoom }, { width: 390, height: 800 }),
 });
 function stack({ sheets = [west, east, wide], zoom = 13, centre = SCAFELL, ...scene } = {}) {
-    const mounts = Object.fromEntries([...sheets, ...basic].map((each) => [each.id, each]));
+    const tileSources = Object.fromEntries([...sheets, ...basic].map((each) => [each.id, each]));
     return stackLayers({
-        mounts,
+        tileSources,
         chosenLayer: null,
         view: viewAt(zoom, centre),
         rootUri: 'file:///',
@@ -95,7 +95,7 @@ test('sheets are drawn to zoom 18, and outlined when too far out or too many', (
 
 test('a sheet that is still filling has its overview beneath its detail', () => {
     expect(
-        stack({ sheets: [{ ...east, filling: true }] })
+        stack({ sheets: [{ ...east, incomplete: true }] })
             .layers.slice(2)
             .map((layer) => layer.deepestZoom),
     ).toEqual([13, 15]);

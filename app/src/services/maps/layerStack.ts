@@ -1,6 +1,6 @@
 import { type Bbox, bboxesMeet, type Camera, gapM } from '@hachure/core';
 import type { TileLayer } from '../../ports/MapView';
-import type { Mount } from '../../reducer/installs.reducer';
+import type { TileSource } from '../../reducer/installs.reducer';
 import { BASIC_MAP } from '../../reducer/map.reducer';
 import { BACKDROP_FILE, BASIC_IDS, mapFolder } from './folders';
 import { DETAIL_ZOOMS } from './partOrder';
@@ -15,7 +15,7 @@ const IOS_EXTRA_ZOOMS = 2;
 export const MAPBOX_CREDIT = '© Mapbox © OpenStreetMap';
 
 export interface Scene {
-    mounts: Record<string, Mount>;
+    tileSources: Record<string, TileSource>;
     chosenLayer: string | null;
     view: Camera & { bbox: Bbox };
     rootUri: string;
@@ -27,40 +27,45 @@ export interface Stack {
     /** Lowest first. */
     layers: TileLayer[];
     /** The basic map's packages and the sheets among them, lowest first. */
-    basic: Mount[];
-    sheets: Mount[];
+    basic: TileSource[];
+    sheets: TileSource[];
     /** Sheets in view that are shown only as outlines. */
-    outlined: Mount[];
+    outlined: TileSource[];
     /** The basic map has no lettering at this zoom, so the app supplies names and a grid. */
     bare: boolean;
     credits: string[];
 }
 
-function canEnlarge(mount: Mount, zoom: number): boolean {
+function canEnlarge(mount: TileSource, zoom: number): boolean {
     return zoom <= mount.max_zoom + Math.log2(mount.tile_size_px) - IOS_EXTRA_ZOOMS;
 }
 
-function basicMounts({ mounts, view }: Scene): Mount[] {
-    const inView = (mount?: Mount) =>
+function basicSources({ tileSources, view }: Scene): TileSource[] {
+    const inView = (mount?: TileSource) =>
         mount &&
         view.zoom >= mount.min_zoom &&
         canEnlarge(mount, view.zoom) &&
         bboxesMeet(mount.bbox, view.bbox)
             ? mount
             : undefined;
-    const legible = (mount?: Mount) =>
+    const legible = (mount?: TileSource) =>
         mount && view.zoom < mount.max_zoom + LETTERING_ZOOMS ? inView(mount) : undefined;
-    const atlas = legible(mounts[BASIC_IDS.atlas]) ?? inView(mounts[BASIC_IDS.atlasGround]);
+    const atlas =
+        legible(tileSources[BASIC_IDS.atlas]) ?? inView(tileSources[BASIC_IDS.atlasGround]);
     // The atlas's edge would cut through the world's lettering.
     const world =
-        (atlas ? undefined : legible(mounts[BASIC_IDS.world])) ??
-        inView(mounts[BASIC_IDS.worldGround]);
+        (atlas ? undefined : legible(tileSources[BASIC_IDS.world])) ??
+        inView(tileSources[BASIC_IDS.worldGround]);
     return [world, atlas].filter((mount) => mount !== undefined);
 }
 
-function sheetsInView({ mounts, chosenLayer, view }: Scene): Pick<Stack, 'sheets' | 'outlined'> {
+function sheetsInView({
+    tileSources,
+    chosenLayer,
+    view,
+}: Scene): Pick<Stack, 'sheets' | 'outlined'> {
     if (chosenLayer === BASIC_MAP) return { sheets: [], outlined: [] };
-    const nearestFirst = Object.values(mounts)
+    const nearestFirst = Object.values(tileSources)
         .filter((mount) => mount.scale !== null && bboxesMeet(mount.bbox, view.bbox))
         .map((mount) => ({ mount, awayM: gapM(mount.bbox, view.centre) }))
         .sort((a, b) => a.awayM - b.awayM)
@@ -71,8 +76,8 @@ function sheetsInView({ mounts, chosenLayer, view }: Scene): Pick<Stack, 'sheets
     const outlined = nearestFirst.filter((mount) => !sheets.includes(mount)).slice(0, OUTLINES_MAX);
 
     // The chosen sheet's scale stays on top as the walker crosses on to its neighbour.
-    const chosen = chosenLayer === null ? undefined : mounts[chosenLayer];
-    const favour = (mount: Mount) =>
+    const chosen = chosenLayer === null ? undefined : tileSources[chosenLayer];
+    const favour = (mount: TileSource) =>
         Number(mount === chosen) + Number(mount.scale === chosen?.scale);
     sheets.sort((a, b) => favour(a) - favour(b) || b.scale! - a.scale! || (a.id < b.id ? -1 : 1));
     return { sheets, outlined };
@@ -81,14 +86,14 @@ function sheetsInView({ mounts, chosenLayer, view }: Scene): Pick<Stack, 'sheets
 /** Merges the basic map and the installed sheets into the list of layers that a map view draws. */
 export function stackLayers(scene: Scene): Stack {
     const { rootUri, mapboxToken } = scene;
-    const basic = basicMounts(scene);
+    const basic = basicSources(scene);
     const { sheets, outlined } = sheetsInView(scene);
 
-    const layersOf = (mount: Mount): TileLayer[] => {
+    const layersOf = (mount: TileSource): TileLayer[] => {
         // Until its detail has all arrived, a sheet's enlarged overview fills the holes.
         const overviewZoom = mount.max_zoom - DETAIL_ZOOMS;
         const depths =
-            mount.filling && overviewZoom >= mount.min_zoom
+            mount.incomplete && overviewZoom >= mount.min_zoom
                 ? [overviewZoom, mount.max_zoom]
                 : [mount.max_zoom];
         return depths.map((deepestZoom) => ({
@@ -119,7 +124,7 @@ export function stackLayers(scene: Scene): Stack {
         outlined,
         bare:
             scene.view.zoom >=
-            (scene.mounts[BASIC_IDS.atlas]?.max_zoom ?? Infinity) + LETTERING_ZOOMS,
+            (scene.tileSources[BASIC_IDS.atlas]?.max_zoom ?? Infinity) + LETTERING_ZOOMS,
         credits: [...new Set(online ? [MAPBOX_CREDIT, ...credits] : credits)],
     };
 }

@@ -4,10 +4,10 @@ import type { InstalledMap } from '../../storage/installedMaps';
 import type { State } from '../../store/store';
 
 /** Why a queued download may not run now. */
-export type Hold = 'paused' | 'signed_out' | 'offline' | 'wifi' | 'mobile_data';
+export type WaitReason = 'paused' | 'signed_out' | 'offline' | 'wifi' | 'mobile_data';
 
 export type MapStatus =
-    | Hold
+    | WaitReason
     | 'not_installed'
     | 'queued'
     | 'downloading'
@@ -38,10 +38,10 @@ export const selectConditions = createSelector(
     (signedIn, connection, wifiOnly) => ({ signedIn, connection, wifiOnly }),
 );
 
-export function holdOn(
+export function waitReasonOf(
     map: InstalledMap,
     conditions: ReturnType<typeof selectConditions>,
-): Hold | null {
+): WaitReason | null {
     const { signedIn, connection, wifiOnly } = conditions;
     if (map.paused) return 'paused';
     if (!signedIn) return 'signed_out';
@@ -57,7 +57,7 @@ export function selectMapStatus(state: State, productId: string): MapStatus {
     if (state.installs.checking[productId]) return 'checking';
     switch (map.state) {
         case 'queued':
-            return holdOn(map, selectConditions(state)) ?? 'queued';
+            return waitReasonOf(map, selectConditions(state)) ?? 'queued';
         case 'downloading':
             if (map.source === 'sideload') return 'importing';
             if (map.version === 0) return 'downloading';

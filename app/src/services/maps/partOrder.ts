@@ -1,4 +1,4 @@
-import { gapM, type Part, partGround, type Position } from '@hachure/core';
+import { gapM, type Part, partExtent, type Position } from '@hachure/core';
 
 /** The deepest two zooms are fifteen sixteenths of a map. */
 export const DETAIL_ZOOMS = 2;
@@ -12,7 +12,7 @@ export function* inUsefulOrder(
     maxZoom: number,
     focus: () => Position,
 ): Generator<Part> {
-    const left = parts.map((part) => ({ part, ground: partGround(part) }));
+    const left = parts.map((part) => ({ part, ground: partExtent(part) }));
     const rank = ({ part, ground }: (typeof left)[number], at: Position) => {
         if (!ground) return part.id === 'preview' ? -maxZoom - 1 : Number.MAX_VALUE;
         if (ground.zoom <= maxZoom - DETAIL_ZOOMS) return ground.zoom - maxZoom;

@@ -1,7 +1,7 @@
 import { deviceChanged } from '../../reducer/device.reducer';
 import type { InstalledMap } from '../../storage/installedMaps';
 import type { Context } from '../Context';
-import { Refusal } from '../explain';
+import { UserError } from '../errors';
 import { formatBytes } from '../format/quantities';
 import { isUnderWay } from './mapStatus';
 
@@ -9,7 +9,7 @@ import { isUnderWay } from './mapStatus';
 const SPARE_BYTES = 200_000_000;
 
 /** An update replaces tiles in place, so only growth counts. */
-export function bytesToCome(sizeBytes: number, map: InstalledMap | undefined): number {
+export function remainingBytes(sizeBytes: number, map: InstalledMap | undefined): number {
     return Math.max(0, sizeBytes - (map?.bytes_done ?? 0));
 }
 
@@ -19,12 +19,12 @@ export async function measureFreeBytes({ device, store }: Context): Promise<numb
     return space.freeBytes;
 }
 
-export async function hasRoomFor(context: Context, map: InstalledMap): Promise<boolean> {
-    return (await measureFreeBytes(context)) >= bytesToCome(map.size_bytes, map) + SPARE_BYTES;
+export async function hasSpaceFor(context: Context, map: InstalledMap): Promise<boolean> {
+    return (await measureFreeBytes(context)) >= remainingBytes(map.size_bytes, map) + SPARE_BYTES;
 }
 
 /** Refuses, showing the sum, unless these maps fit as well as those already queued. */
-export async function demandRoom(
+export async function requireSpace(
     context: Context,
     wanted: { id: string; size_bytes: number }[],
 ): Promise<void> {
@@ -32,12 +32,12 @@ export async function demandRoom(
     const { maps } = context.store.getState().installs;
     const ids = new Set(wanted.map(({ id }) => id));
     const wantedBytes = wanted.reduce(
-        (sum, { id, size_bytes }) => sum + bytesToCome(size_bytes, maps[id]),
+        (sum, { id, size_bytes }) => sum + remainingBytes(size_bytes, maps[id]),
         0,
     );
     const queuedBytes = Object.values(maps)
         .filter((map) => isUnderWay(map) && !ids.has(map.product_id))
-        .reduce((sum, map) => sum + bytesToCome(map.size_bytes, map), 0);
+        .reduce((sum, map) => sum + remainingBytes(map.size_bytes, map), 0);
     const neededBytes = wantedBytes + queuedBytes + SPARE_BYTES;
     if (freeBytes >= neededBytes) return;
 
@@ -46,7 +46,7 @@ export async function demandRoom(
         ...(queuedBytes > 0 ? [`${formatBytes(queuedBytes)} already queued`] : []),
         `${formatBytes(SPARE_BYTES)} to spare`,
     ];
-    throw new Refusal(
+    throw new UserError(
         'Not enough space',
         `${terms.join(' + ')} = ${formatBytes(neededBytes)}, and ${formatBytes(freeBytes)} is free. ` +
             `Clear ${formatBytes(neededBytes - freeBytes)} and try again.`,

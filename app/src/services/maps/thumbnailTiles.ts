@@ -8,7 +8,7 @@ import {
     toTilePoint,
     viewBbox,
 } from '@hachure/core';
-import type { Mount } from '../../reducer/installs.reducer';
+import type { TileSource } from '../../reducer/installs.reducer';
 import { mapFolder } from './folders';
 import { stackLayers } from './layerStack';
 
@@ -19,7 +19,11 @@ const SHRINK_ZOOMS = 2;
 const LAYERS_MAX = 4;
 
 /** The few tiles that make a small picture of some ground. A map view for each row would crawl. */
-export function thumbnailTiles(mounts: Record<string, Mount>, bbox: Bbox, sidePt: number) {
+export function thumbnailTiles(
+    tileSources: Record<string, TileSource>,
+    bbox: Bbox,
+    sidePt: number,
+) {
     const size = { width: sidePt, height: sidePt };
     const camera = cameraToFit(bbox, size, MARGIN_PT, CLOSEST_ZOOM);
     const view = {
@@ -28,7 +32,7 @@ export function thumbnailTiles(mounts: Record<string, Mount>, bbox: Bbox, sidePt
         bbox: viewBbox(camera, size),
     };
     const { basic, sheets } = stackLayers({
-        mounts,
+        tileSources,
         view,
         chosenLayer: null,
         rootUri: '',

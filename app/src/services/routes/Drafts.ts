@@ -3,9 +3,9 @@ import { selectUserId } from '../../reducer/account.reducer';
 import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
 import { shownChanged } from '../../reducer/map.reducer';
 import type { Sql } from '../../storage/Database';
-import { draftOf, handOverDraft } from '../../storage/drafts';
+import { draftOf, moveDraft } from '../../storage/drafts';
 import { watch } from '../../store/store';
-import { type Context, unattended } from '../Context';
+import { type Context, reportFailure } from '../Context';
 import type { Library } from '../library/Library';
 import type { Terrain } from './Terrain';
 
@@ -21,7 +21,7 @@ export class Drafts {
 
     async start(): Promise<void> {
         const { store } = this.context;
-        watch(store, selectUserId, () => unattended(store, this.load()));
+        watch(store, selectUserId, () => reportFailure(store, this.load()));
         await this.load();
     }
 
@@ -53,12 +53,12 @@ export class Drafts {
         this.stopKeeping?.();
         store.dispatch(draftOpened(null));
         this.stopKeeping = watch(store, selectUnsavedDraft, (unsaved) =>
-            unattended(store, saved.write(unsaved)),
+            reportFailure(store, saved.write(unsaved)),
         );
         const draft = await database.transaction(async (sql) => {
             // A guest who signs in part of the way through a route takes it along.
             const own = draftOf(sql, userId);
-            if ((await own.read()) === null) await handOverDraft(sql, null, userId);
+            if ((await own.read()) === null) await moveDraft(sql, null, userId);
             return own.read();
         });
         if (!store.getState().draft.current) store.dispatch(draftOpened(draft));

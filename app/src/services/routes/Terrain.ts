@@ -8,7 +8,7 @@ import {
     type RoutePoint,
     toTilePoint,
 } from '@hachure/core';
-import { breathe } from '../breathe';
+import { yieldToUi } from '../yieldToUi';
 import type { Context } from '../Context';
 import { covers } from '../maps/covers';
 import { mapFolder } from '../maps/folders';
@@ -63,7 +63,7 @@ export class Terrain {
                 ele = file && heightAtM(file, at);
             }
             if (ele === null) return null;
-            if (samples.push({ lat: at.lat, lon: at.lon, ele }) % 200 === 0) await breathe();
+            if (samples.push({ lat: at.lat, lon: at.lon, ele }) % 200 === 0) await yieldToUi();
         }
         return samples;
     }

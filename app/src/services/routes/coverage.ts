@@ -13,7 +13,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
 import type { Library } from '../library/Library';
-import { covers, type Ground } from '../maps/covers';
+import { covers, type Footprint } from '../maps/covers';
 import { ownedThenFinest } from '../shop/browse';
 
 const STEP_M = 50;
@@ -43,12 +43,12 @@ export const selectCompleteSheets = createSelector(
     },
 );
 
-export function sheetsNear<Item extends Ground>(points: Position[], sheets: Item[]): Item[] {
+export function sheetsNear<Item extends Footprint>(points: Position[], sheets: Item[]): Item[] {
     const bbox = bboxOf(outlineOf(points));
     return sheets.filter((sheet) => bboxesMeet(sheet.bbox, bbox));
 }
 
-export function uncovered(points: Position[], sheets: Ground[]): Stretch[] {
+export function uncovered(points: Position[], sheets: Footprint[]): Stretch[] {
     const near = sheetsNear(points, sheets);
     const along = pointsAlong(points, Math.max(STEP_M, lineDistanceM(points) / SAMPLES_MAX));
     return along

@@ -53,7 +53,7 @@ async function installRidge() {
 async function savedAscentM(points) {
     draw(points);
     await phone.app.drafts.save('Over the top');
-    return (await phone.app.library.summary(phone.state.map.memory.shown.route)).ascent_m;
+    return (await phone.app.library.summary(phone.state.map.saved.shown.route)).ascent_m;
 }
 
 beforeEach(async () => {
@@ -85,7 +85,7 @@ test('a draft survives a kill; saved, it is pending, current, and a draft no mor
     await phone.restart();
     expect(phone.state.draft.current).toBeNull();
     expect(await phone.app.library.newest('route')).toMatchObject([
-        { id: phone.state.map.memory.shown.route, sync_state: 'pending' },
+        { id: phone.state.map.saved.shown.route, sync_state: 'pending' },
     ]);
 });
 

@@ -1,7 +1,7 @@
 import type { MapProduct } from '@hachure/core';
 import { ApiError } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
-import { ownedLoaded, shopperChanged } from '../../reducer/shop.reducer';
+import { ownedLoaded, ownedCleared } from '../../reducer/shop.reducer';
 import { Document } from '../../storage/Document';
 import type { Prompted, Session } from '../account/Session';
 import type { Context } from '../Context';
@@ -20,7 +20,7 @@ export class Entitlements {
     async load(): Promise<void> {
         const { store } = this.context;
         const changes = ++this.changes;
-        store.dispatch(shopperChanged());
+        store.dispatch(ownedCleared());
         const saved = await this.saved().read();
         if (saved && changes === this.changes) store.dispatch(ownedLoaded(saved));
     }
@@ -33,7 +33,7 @@ export class Entitlements {
         try {
             const entitlements = await this.session.call(prompted, device.api.entitlements);
             const products = entitlements.map(({ product }) => product);
-            if (changes === this.changes) await this.keep(products);
+            if (changes === this.changes) await this.save(products);
             return products;
         } catch (error) {
             if (prompted === 'asked' || !(error instanceof ApiError)) throw error;
@@ -42,7 +42,7 @@ export class Entitlements {
     }
 
     add(product: MapProduct): Promise<void> {
-        return this.keep(Object.values({ ...this.owned, [product.id]: product }));
+        return this.save(Object.values({ ...this.owned, [product.id]: product }));
     }
 
     /** Asks the server before saying no, in case the map was bought elsewhere a moment ago. */
@@ -56,7 +56,7 @@ export class Entitlements {
         return this.context.store.getState().shop.owned;
     }
 
-    private keep(products: MapProduct[]): Promise<void> {
+    private save(products: MapProduct[]): Promise<void> {
         this.changes++;
         this.context.store.dispatch(ownedLoaded(products));
         return this.saved().write(products);

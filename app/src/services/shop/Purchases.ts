@@ -1,14 +1,14 @@
 import type { MapProduct, Receipt } from '@hachure/core';
-import { ApiError, isRefusal } from '../../ports/Api';
+import { ApiError, isApiError } from '../../ports/Api';
 import type { Cancel } from '../../ports/Clock';
 import { selectSignedIn, signInWanted } from '../../reducer/account.reducer';
-import { noticed } from '../../reducer/notice.reducer';
+import { noticeShown } from '../../reducer/notice.reducer';
 import { type Purchase, purchaseMoved } from '../../reducer/shop.reducer';
 import { type Intent, PurchaseIntents } from '../../storage/PurchaseIntents';
 import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
-import { type Context, unattended } from '../Context';
-import { Refusal } from '../explain';
+import { type Context, reportFailure } from '../Context';
+import { UserError } from '../errors';
 import type { MyMaps } from '../maps/MyMaps';
 import type { Entitlements } from './Entitlements';
 
@@ -41,7 +41,7 @@ export class Purchases {
     async buy(productId: string): Promise<void> {
         const { store, device } = this.context;
         if (!selectSignedIn(store.getState())) return void store.dispatch(signInWanted(true));
-        await this.alone(productId, async () => {
+        await this.unlessBusy(productId, async () => {
             const intent = this.newIntent(productId);
             const earlier = (await this.intents.of(intent.user_id)).find(
                 (open) => open.product_id === productId,
@@ -59,7 +59,7 @@ export class Purchases {
                 if (!receipt) return this.show(intent, { step: 'unavailable' });
                 if (answer)
                     store.dispatch(
-                        noticed('You had already paid for this map, so there is no charge.'),
+                        noticeShown('You had already paid for this map, so there is no charge.'),
                     );
                 return this.complete(intent, receipt, 'asked');
             }
@@ -82,7 +82,7 @@ export class Purchases {
         };
         const open = userId ? await this.intents.of(userId) : [];
         await Promise.all(
-            open.map((intent) => this.alone(intent.product_id, () => carryOn(intent))),
+            open.map((intent) => this.unlessBusy(intent.product_id, () => carryOn(intent))),
         );
     }
 
@@ -92,7 +92,7 @@ export class Purchases {
         const before = store.getState().shop.owned;
         await this.entitlements.refresh('asked');
         const receipts = await device.billing.restore().catch(() => {
-            throw new Refusal(
+            throw new UserError(
                 'The store is not answering',
                 'The maps on your account are listed. Try again later for any others.',
             );
@@ -149,18 +149,20 @@ export class Purchases {
             this.show(intent, null);
             return product;
         } catch (error) {
-            if (isRefusal(error, 'receipt_refused', 'receipt_held')) {
+            if (isApiError(error, 'receipt_refused', 'receipt_held')) {
                 await this.intents.close(intent);
                 this.show(intent, { step: 'refused', reason: error.message });
                 return error;
             }
             this.show(intent, {
-                step: isRefusal(error, 'purchase_pending')
+                step: isApiError(error, 'purchase_pending')
                     ? 'awaiting_approval'
                     : 'paid_unconfirmed',
             });
             this.cancelRetry?.();
-            this.cancelRetry = device.clock.after(RETRY_MS, () => unattended(store, this.resume()));
+            this.cancelRetry = device.clock.after(RETRY_MS, () =>
+                reportFailure(store, this.resume()),
+            );
             if (error instanceof ApiError) return error;
             throw error;
         }
@@ -184,7 +186,7 @@ export class Purchases {
     }
 
     /** Ignores a second tap, or the return to the foreground as the store's own sheet closes. */
-    private async alone(productId: string, work: () => Promise<void>): Promise<void> {
+    private async unlessBusy(productId: string, work: () => Promise<void>): Promise<void> {
         if (this.busy.has(productId)) return;
         this.busy.add(productId);
         await work().finally(() => this.busy.delete(productId));

@@ -11,7 +11,7 @@ import {
 } from '@hachure/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
-import { breathe } from '../breathe';
+import { yieldToUi } from '../yieldToUi';
 import { formatList } from '../format/quantities';
 import { foldText } from '../format/text';
 import { covers } from '../maps/covers';
@@ -36,7 +36,7 @@ function touching(sheet: Sheet, others: Sheet[]): Sheet[] {
 }
 
 /** The ground of the nearest sheet and of those round it. There must be one. */
-export function nearestGround(sheets: Sheet[], from: Position): Bbox {
+export function nearestSheetsBbox(sheets: Sheet[], from: Position): Bbox {
     const nearest = nearestFirst(sheets, from)[0]!;
     return bboxOf(touching(nearest, sheets).flatMap(({ outline }) => outline));
 }
@@ -56,7 +56,7 @@ function searchTextOf(sheet: Sheet): string {
 /** Does in slices, ahead of time, what would otherwise hold up the first letter typed. */
 export async function prepareSearch(sheets: Sheet[]): Promise<void> {
     for (let index = 0; index < sheets.length; index += 100) {
-        await breathe();
+        await yieldToUi();
         sheets.slice(index, index + 100).forEach(searchTextOf);
     }
 }
@@ -115,7 +115,7 @@ export function ownedThenFinest(owned: Record<string, unknown>) {
 /** The sheet to offer where the user is looking closely at nothing but the basic map. */
 export const selectOffer = createSelector(
     [
-        (state: State) => state.map.memory.restingCamera,
+        (state: State) => state.map.saved.restingCamera,
         (state: State) => state.installs.maps,
         (state: State) => state.shop.owned,
         selectObtainable,
@@ -142,6 +142,6 @@ export function describeNeighbours(sheet: Sheet, mine: Sheet[]): string[] {
 
 /** Where "nearest" is measured from: the place on the map, or the walker if it shows a country. */
 export function selectShopOrigin({ map, position }: State): Position {
-    const { centre, zoom } = map.memory.restingCamera;
+    const { centre, zoom } = map.saved.restingCamera;
     return zoom < COUNTRY_ZOOM ? (position.fix ?? centre) : centre;
 }

@@ -17,7 +17,7 @@ async function visible(which = phone) {
 }
 async function secondDevice() {
     const other = await newPhone();
-    await other.app.account.enter(await api.signIn(credentials));
+    await other.app.account.signIn(await api.signIn(credentials));
     await sync(other);
     return other;
 }
@@ -119,7 +119,7 @@ test.each([
     await phone.app.session.end();
     await phone.app.library.add([newRoute('Wander')]);
     expect(await visible()).toEqual(['Wander pending']);
-    await phone.app.account.enter(await api.signIn(credentials));
+    await phone.app.account.signIn(await api.signIn(credentials));
     await phone.app.account.decideGuestRecords('pending', attach);
     await sync();
     expect([(await visible()).at(-1), (await visible(await secondDevice())).length]).toEqual([
@@ -134,7 +134,7 @@ test('after a deletion request the records stay on every device, and no later ac
     await phone.app.account.requestDeletion();
     await other.restart();
     await other.until(() => other.state.account.user === null);
-    await expect(phone.app.account.enter(await api.signIn(credentials))).rejects.toThrow(
+    await expect(phone.app.account.signIn(await api.signIn(credentials))).rejects.toThrow(
         'being deleted',
     );
     credentials = await phone.signUp();
@@ -167,8 +167,8 @@ test('a long track that cannot get through holds up neither the rest nor the pul
 
 test('records of an account that was purged unheard come back when its address signs up again', async () => {
     const grant = await api.signIn(credentials);
-    await phone.app.account.enter(grant);
+    await phone.app.account.signIn(grant);
     await phone.app.account.signOut();
-    await phone.app.account.enter({ ...grant, user: { ...grant.user, id: 'another' } });
+    await phone.app.account.signIn({ ...grant, user: { ...grant.user, id: 'another' } });
     expect(await visible()).toEqual(all('local'));
 });

@@ -1,25 +1,25 @@
 import { PUSH_MAX_WRITES, type WriteResult } from '@hachure/core';
-import { isRefusal } from '../../ports/Api';
+import { isApiError } from '../../ports/Api';
 import { selectUserId, signInWanted } from '../../reducer/account.reducer';
 import { NO_COUNTS, syncChanged, type SyncCounts } from '../../reducer/sync.reducer';
 import type { Sql } from '../../storage/Database';
 import { findSummaries, readItem } from '../../storage/records';
 import {
     countUnsynced,
-    putInOutbox,
+    addToOutbox,
     readOutbox,
-    type Unanswered,
+    type OutboxEntry,
     UNSYNCED,
 } from '../../storage/syncTables';
-import { takingTurns } from '../../storage/takingTurns';
+import { createMutex } from '../../storage/mutex';
 import { watch } from '../../store/store';
 import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
-import { breathe } from '../breathe';
-import { type Context, unattended } from '../Context';
-import { explain } from '../explain';
+import { yieldToUi } from '../yieldToUi';
+import { type Context, reportFailure } from '../Context';
+import { errorMessage } from '../errors';
 import type { Library } from '../library/Library';
-import { takeAnswer, takeCopy } from './merge';
+import { applyWriteResult, applyServerCopy } from './merge';
 
 /** Small enough to get through on a weak signal. Long tracks go last, and alone. */
 const BATCH_CHARS = 500_000;
@@ -29,7 +29,7 @@ interface Run {
     prompted: Prompted;
 }
 
-interface Bookmark {
+interface SyncCursor {
     last_pulled_at: string | null;
     synced_at_ms: number | null;
 }
@@ -38,7 +38,7 @@ class UserChanged extends Error {}
 
 /** Pushes what is pending, then pulls what is new. It may be cut off anywhere and run again. */
 export class RouteSync {
-    private readonly inTurn = takingTurns();
+    private readonly mutex = createMutex();
 
     constructor(
         private readonly context: Context,
@@ -50,19 +50,19 @@ export class RouteSync {
     async start(): Promise<void> {
         const { store } = this.context;
         const showLastRun = async () => {
-            const lastSyncedAtMs = (await this.readBookmark(this.session.userId)).synced_at_ms;
+            const lastSyncedAtMs = (await this.readCursor(this.session.userId)).synced_at_ms;
             store.dispatch(syncChanged({ lastSyncedAtMs }));
         };
         watch(store, selectUserId, () => {
             store.dispatch(syncChanged({ counts: NO_COUNTS, failure: null }));
-            unattended(store, showLastRun());
+            reportFailure(store, showLastRun());
         });
         await showLastRun();
     }
 
     /** Never throws: how it went is in the store. */
     run(prompted: Prompted): Promise<void> {
-        return this.inTurn(() => this.runNow(prompted));
+        return this.mutex(() => this.runNow(prompted));
     }
 
     private async runNow(prompted: Prompted): Promise<void> {
@@ -75,18 +75,20 @@ export class RouteSync {
         try {
             // A server that cannot take changes can still give them.
             await this.push(run).catch((error) =>
-                isRefusal(error, 'storage_full', 'server_error', 'unreachable')
+                isApiError(error, 'storage_full', 'server_error', 'unreachable')
                     ? (failure = error)
                     : Promise.reject(error),
             );
             store.dispatch(syncChanged({ phase: 'pulling' }));
             await this.pull(run, failure === null);
         } catch (error) {
-            if (isRefusal(error, 'deletion_requested'))
-                unattended(store, this.account.leaveDeleted(userId));
+            if (isApiError(error, 'deletion_requested'))
+                reportFailure(store, this.account.leaveDeleted(userId));
             if (!(error instanceof UserChanged)) failure = error;
         }
-        store.dispatch(syncChanged({ phase: 'idle', failure: failure ? explain(failure) : null }));
+        store.dispatch(
+            syncChanged({ phase: 'idle', failure: failure ? errorMessage(failure) : null }),
+        );
     }
 
     private async push(run: Run): Promise<void> {
@@ -105,8 +107,8 @@ export class RouteSync {
     }
 
     /** A write that had no answer goes again, unchanged, before any later edit of its record. */
-    private async nextBatch(sql: Sql, userId: string): Promise<Unanswered[]> {
-        const batch: Unanswered[] = [];
+    private async nextBatch(sql: Sql, userId: string): Promise<OutboxEntry[]> {
+        const batch: OutboxEntry[] = [];
         let sizeChars = 0;
         for (const summary of await findSummaries(
             sql,
@@ -121,7 +123,7 @@ export class RouteSync {
             };
             const next =
                 (await readOutbox(sql, summary)) ??
-                (await putInOutbox(sql, summary, { ...(await readItem(sql, summary)), ...stamp }));
+                (await addToOutbox(sql, summary, { ...(await readItem(sql, summary)), ...stamp }));
             sizeChars += next.sizeChars;
             if (batch.length > 0 && sizeChars > BATCH_CHARS) break;
             batch.push(next);
@@ -129,13 +131,13 @@ export class RouteSync {
         return batch;
     }
 
-    private async send(run: Run, batch: Unanswered[]): Promise<void> {
+    private async send(run: Run, batch: OutboxEntry[]): Promise<void> {
         const writes = batch.map(({ write }) => write);
         let results: WriteResult[];
         try {
             results = await this.call(run, (token) => this.context.device.api.push(token, writes));
         } catch (error) {
-            if (!isRefusal(error, 'too_large', 'invalid')) throw error;
+            if (!isApiError(error, 'too_large', 'invalid')) throw error;
             // One bad record must not hold up the rest, so halve the batch until it stands alone.
             const half = batch.length >> 1;
             if (half > 0)
@@ -150,7 +152,7 @@ export class RouteSync {
         }
         await this.library.change(async (sql) => {
             for (const [index, sent] of batch.entries())
-                await takeAnswer(sql, sent, results[index]!);
+                await applyWriteResult(sql, sent, results[index]!);
         });
         this.count('sent', results.filter(({ status }) => status === 'stored').length);
         this.count('refused', results.filter(({ status }) => status === 'refused').length);
@@ -158,25 +160,27 @@ export class RouteSync {
 
     private async pull(run: Run, pushedAll: boolean): Promise<void> {
         const { device, store } = this.context;
-        const bookmark = await this.readBookmark(run.userId);
+        const cursor = await this.readCursor(run.userId);
         for (let more = true; more;) {
             const page = await this.call(run, (token) =>
-                device.api.pull(token, bookmark.last_pulled_at),
+                device.api.pull(token, cursor.last_pulled_at),
             );
-            let news = 0;
-            const takePage = async (sql: Sql) => {
+            let changed = 0;
+            const applyPage = async (sql: Sql) => {
                 for (const copy of page.changes)
-                    news += Number(await breathe().then(() => takeCopy(sql, run.userId, copy)));
+                    changed += Number(
+                        await yieldToUi().then(() => applyServerCopy(sql, run.userId, copy)),
+                    );
             };
-            if (page.changes.length > 0) await this.library.change(takePage);
-            this.count('received', news);
+            if (page.changes.length > 0) await this.library.change(applyPage);
+            this.count('received', changed);
             more = page.more;
             // Saved after the page is committed, so that a kill repeats a page and never skips one.
-            bookmark.last_pulled_at = page.cursor;
-            if (!more && pushedAll) bookmark.synced_at_ms = device.clock.nowMs();
-            await device.preferences.setItem(`sync/${run.userId}`, JSON.stringify(bookmark));
+            cursor.last_pulled_at = page.cursor;
+            if (!more && pushedAll) cursor.synced_at_ms = device.clock.nowMs();
+            await device.preferences.setItem(`sync/${run.userId}`, JSON.stringify(cursor));
         }
-        store.dispatch(syncChanged({ lastSyncedAtMs: bookmark.synced_at_ms }));
+        store.dispatch(syncChanged({ lastSyncedAtMs: cursor.synced_at_ms }));
     }
 
     /** One account's records must never travel under the token of the next to sign in. */
@@ -190,9 +194,11 @@ export class RouteSync {
         return result;
     }
 
-    private async readBookmark(userId: string | null): Promise<Bookmark> {
+    private async readCursor(userId: string | null): Promise<SyncCursor> {
         const json = await this.context.device.preferences.getItem(`sync/${userId}`);
-        return json ? (JSON.parse(json) as Bookmark) : { last_pulled_at: null, synced_at_ms: null };
+        return json
+            ? (JSON.parse(json) as SyncCursor)
+            : { last_pulled_at: null, synced_at_ms: null };
     }
 
     private count(what: keyof SyncCounts, more: number): void {

@@ -10,12 +10,12 @@ import {
     writeItem,
 } from '../../storage/records';
 import {
-    dropRival,
-    keepRival,
+    deleteConflictCopy,
+    saveConflictCopy,
     readOutbox,
-    readRival,
-    takeFromOutbox,
-    type Unanswered,
+    readConflictCopy,
+    removeFromOutbox,
+    type OutboxEntry,
 } from '../../storage/syncTables';
 
 const CONTENT_FIELDS = ['name', 'points', 'segments', 'lat', 'lon', 'ele', 't'];
@@ -25,9 +25,9 @@ function sameContent({ record: a }: SyncItem, { record: b }: SyncItem): boolean 
     return JSON.stringify(a, CONTENT_FIELDS) === JSON.stringify(b, CONTENT_FIELDS);
 }
 
-async function adopt(sql: Sql, local: Summary, copy: ServerCopy): Promise<void> {
+async function acceptServerCopy(sql: Sql, local: Summary, copy: ServerCopy): Promise<void> {
     if (copy.record.deleted) return eraseRecord(sql, local);
-    await dropRival(sql, local);
+    await deleteConflictCopy(sql, local);
     await writeItem(sql, copy, {
         user_id: local.user_id,
         sync_state: 'synced',
@@ -53,7 +53,7 @@ async function rebase(
 async function acknowledge(
     sql: Sql,
     local: Summary,
-    sent: Unanswered,
+    sent: OutboxEntry,
     version: string,
 ): Promise<void> {
     const upToDate = local.edits === sent.edits;
@@ -62,23 +62,31 @@ async function acknowledge(
 }
 
 /** Both sides have changed. Unless they did the same thing, both are kept for the user to choose. */
-async function dispute(sql: Sql, local: Summary, copy: ServerCopy): Promise<void> {
-    if (sameContent(await readItem(sql, local), copy)) await adopt(sql, local, copy);
-    else await keepRival(sql, local, copy);
+async function recordConflict(sql: Sql, local: Summary, copy: ServerCopy): Promise<void> {
+    if (sameContent(await readItem(sql, local), copy)) await acceptServerCopy(sql, local, copy);
+    else await saveConflictCopy(sql, local, copy);
 }
 
-export async function takeAnswer(sql: Sql, sent: Unanswered, result: WriteResult): Promise<void> {
+export async function applyWriteResult(
+    sql: Sql,
+    sent: OutboxEntry,
+    result: WriteResult,
+): Promise<void> {
     const [local] = await findSummaries(sql, 'key = ? AND id = ?', sent.key, sent.write.record.id);
     if (!local) return;
-    await takeFromOutbox(sql, local);
+    await removeFromOutbox(sql, local);
     if (result.status === 'stored') await acknowledge(sql, local, sent, result.version);
-    else if (result.status === 'conflict') await dispute(sql, local, result.server);
+    else if (result.status === 'conflict') await recordConflict(sql, local, result.server);
     else if (local.edits === sent.edits)
         await sql.run('UPDATE records SET refusal = ? WHERE key = ?', result.message, local.key);
 }
 
 /** Takes in a pulled copy, and says whether it was news. Taking one twice changes nothing. */
-export async function takeCopy(sql: Sql, user_id: string, copy: ServerCopy): Promise<boolean> {
+export async function applyServerCopy(
+    sql: Sql,
+    user_id: string,
+    copy: ServerCopy,
+): Promise<boolean> {
     const [local] = await findSummaries(sql, 'id = ? AND user_id = ?', copy.record.id, user_id);
     if (!local) {
         if (!copy.record.deleted)
@@ -92,24 +100,24 @@ export async function takeCopy(sql: Sql, user_id: string, copy: ServerCopy): Pro
     if (copy.version <= (local.server_version ?? '')) return false;
 
     const sent = await readOutbox(sql, local);
-    await takeFromOutbox(sql, local);
+    await removeFromOutbox(sql, local);
     if (sent?.write.write_id === copy.write_id) {
         await acknowledge(sql, local, sent, copy.version);
         return false;
     }
-    await (local.sync_state === 'synced' ? adopt : dispute)(sql, local, copy);
+    await (local.sync_state === 'synced' ? acceptServerCopy : recordConflict)(sql, local, copy);
     return true;
 }
 
-export async function settleConflict(
+export async function resolveConflict(
     sql: Sql,
     key: number,
     keep: 'mine' | 'theirs',
 ): Promise<void> {
     const [local] = await findSummaries(sql, 'key = ?', key);
-    const rival = await readRival(sql, { key });
-    if (!local || !rival) return;
-    if (keep === 'theirs') return adopt(sql, local, rival);
-    await dropRival(sql, local);
-    await rebase(sql, local, rival.version, 'pending');
+    const conflictCopy = await readConflictCopy(sql, { key });
+    if (!local || !conflictCopy) return;
+    if (keep === 'theirs') return acceptServerCopy(sql, local, conflictCopy);
+    await deleteConflictCopy(sql, local);
+    await rebase(sql, local, conflictCopy.version, 'pending');
 }

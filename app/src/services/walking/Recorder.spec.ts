@@ -23,7 +23,8 @@ function step(changes = {}) {
     };
 }
 async function walk(seconds: number, changes?) {
-    for (let second = 0; second < seconds; second++) await phone.app.recorder.take([step(changes)]);
+    for (let second = 0; second < seconds; second++)
+        await phone.app.recorder.addFixes([step(changes)]);
 }
 const walkUnseen = (seconds: number) => Array.from({ length: seconds }, () => step());
 const saved = async () =>
@@ -69,7 +70,7 @@ test('a flat battery loses nothing, and no line is drawn across the gap', async 
 test('it records with no screen, even when each fix comes to a new process', async () => {
     for (let fix = 0; fix < 5; fix++) {
         await phone.kill();
-        await phone.build().app.recorder.take([step()]);
+        await phone.build().app.recorder.addFixes([step()]);
     }
     expect(lengths(await saved())).toEqual([5]);
 });
@@ -89,7 +90,7 @@ test('a pause and a long loss of signal each start a segment; a short loss does 
 
 test('fixes that are poor, repeated or from before the start are dropped, and poor heights add no ascent', async () => {
     const first = step();
-    await phone.app.recorder.take([first, first, { ...first, lat: 51, t: first.t - 600_000 }]);
+    await phone.app.recorder.addFixes([first, first, { ...first, lat: 51, t: first.t - 600_000 }]);
     await walk(1, { acc_m: 51, lon: -3.1 });
     await walk(1, { acc_m: 50, ele: 190, ele_acc_m: 60 });
     await walk(1, { ele: 102 });
@@ -112,7 +113,7 @@ test('at 24 hours it stops and saves in a pocket, and says so at the next launch
     await walk(10);
     await phone.kill();
     phone.clock.offsetMs += 24 * 3600_000;
-    await phone.build().app.recorder.take([step()]);
+    await phone.build().app.recorder.addFixes([step()]);
     expect(phone.gps.backgroundIntervalS).toBeNull();
     await phone.restart();
     const [track] = await phone.app.library.newest('track');

@@ -10,8 +10,8 @@ import {
     type Recording,
     recordingDocument,
 } from '../../storage/recording';
-import { takingTurns } from '../../storage/takingTurns';
-import { breathe } from '../breathe';
+import { createMutex } from '../../storage/mutex';
+import { yieldToUi } from '../yieldToUi';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
 import { admit, endsAtMs, RESTART_GAP_MS, SIGNAL_GAP_MS } from './intake';
@@ -22,10 +22,10 @@ const cappedDocument = (sql: Sql) => new Document<string>(sql, 'capped_track');
 
 /** Records a track. Every fix goes straight to SQLite, and none of it needs a screen. */
 export class Recorder {
-    private readonly queue = takingTurns();
+    private readonly mutex = createMutex();
     private loaded = false;
     private hasStored = false;
-    private lastHeard?: Fix;
+    private lastFix?: Fix;
     private unwritten: Fix[] = [];
 
     constructor(
@@ -34,11 +34,11 @@ export class Recorder {
     ) {}
 
     start(): Promise<void> {
-        return this.inTurn(async (current, nowMs) => {
+        return this.exclusively(async (current, nowMs) => {
             const interval_s = this.context.store.getState().settings.gps_interval_s;
             const begun = { started_at_ms: nowMs, changed_at_ms: nowMs, elapsed_ms: 0 };
             if (!current)
-                await this.keep({
+                await this.update({
                     ...begun,
                     state: 'recording',
                     interval_s,
@@ -49,10 +49,10 @@ export class Recorder {
     }
 
     pause(): Promise<void> {
-        return this.inTurn(async (current, nowMs) => {
+        return this.exclusively(async (current, nowMs) => {
             if (current?.state !== 'recording') return;
             const elapsed_ms = current.elapsed_ms + Math.max(0, nowMs - current.changed_at_ms);
-            await this.keep({
+            await this.update({
                 ...current,
                 state: 'paused',
                 changed_at_ms: nowMs,
@@ -63,34 +63,36 @@ export class Recorder {
     }
 
     resume(): Promise<void> {
-        return this.inTurn(async (current, nowMs) => {
+        return this.exclusively(async (current, nowMs) => {
             if (current?.state === 'paused')
-                await this.keep({ ...current, state: 'recording', changed_at_ms: nowMs });
+                await this.update({ ...current, state: 'recording', changed_at_ms: nowMs });
         });
     }
 
     setInterval(interval_s: number): Promise<void> {
-        return this.inTurn(
-            async (current) => void (current && (await this.keep({ ...current, interval_s }))),
+        return this.exclusively(
+            async (current) => void (current && (await this.update({ ...current, interval_s }))),
         );
     }
 
     /** Gives the saved track's id. */
     save(name: string): Promise<string | undefined> {
-        return this.inTurn(async (current) => (current ? this.finish(current, name) : undefined));
+        return this.exclusively(async (current) =>
+            current ? this.finish(current, name) : undefined,
+        );
     }
 
     discard(): Promise<void> {
-        return this.inTurn(async () => {
+        return this.exclusively(async () => {
             await this.context.database.transaction(clearRecording);
             this.show({ current: null, line: NO_LINE });
         });
     }
 
     /** Never throws: fixes that cannot be written are held, and tried again with the next. */
-    async take(fixes: Fix[]): Promise<void> {
+    async addFixes(fixes: Fix[]): Promise<void> {
         this.unwritten.push(...fixes);
-        await this.inTurn(async (current) => {
+        await this.exclusively(async (current) => {
             // The system outlives a killed app's wishes, and would keep the GPS on for ever.
             if (fixes.length > 0 && current?.state !== 'recording')
                 await this.context.device.gps.stopBackground();
@@ -99,12 +101,12 @@ export class Recorder {
 
     /** Draws the walk that an earlier run of the app recorded. */
     redraw(): Promise<void> {
-        return this.inTurn(async () => {
+        return this.exclusively(async () => {
             let line = NO_LINE;
             for (const segment of await readSegments(this.context.database)) {
                 for (const [index, point] of segment.entries()) {
                     line = extendLine(line, point, index === 0);
-                    if (index % 500 === 499) await breathe();
+                    if (index % 500 === 499) await yieldToUi();
                 }
             }
             this.show({ line });
@@ -117,11 +119,11 @@ export class Recorder {
     }
 
     /** One thing at a time, each after the fixes that came before it and the time limit's check. */
-    private inTurn<Result>(
+    private exclusively<Result>(
         work: (current: Recording | null, nowMs: number) => Promise<Result>,
     ): Promise<Result> {
         const { database, device } = this.context;
-        return this.queue(async () => {
+        return this.mutex(async () => {
             if (!this.loaded)
                 this.show({
                     current: await recordingDocument(database).read(),
@@ -144,7 +146,7 @@ export class Recorder {
             const gapMs = steps.length > 0 || this.hasStored ? SIGNAL_GAP_MS : RESTART_GAP_MS;
             const step =
                 current &&
-                admit(current, fix, { gapMs, previous: fixes[index - 1] ?? this.lastHeard });
+                admit(current, fix, { gapMs, previous: fixes[index - 1] ?? this.lastFix });
             if (!step) continue;
             line = extendLine(line, step.point, step.recording.segment !== current?.segment);
             current = step.recording;
@@ -159,7 +161,7 @@ export class Recorder {
             this.hasStored = true;
             this.show({ current, line, cannotWrite: false });
         }
-        this.lastHeard = this.unwritten.splice(0, fixes.length).at(-1) ?? this.lastHeard;
+        this.lastFix = this.unwritten.splice(0, fixes.length).at(-1) ?? this.lastFix;
     }
 
     private async cap(recording: Recording): Promise<void> {
@@ -186,7 +188,7 @@ export class Recorder {
         return id;
     }
 
-    private async keep(current: Recording): Promise<void> {
+    private async update(current: Recording): Promise<void> {
         await recordingDocument(this.context.database).write(current);
         this.show({ current });
     }

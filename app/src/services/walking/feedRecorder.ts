@@ -1,8 +1,8 @@
 import type { Cancel } from '../../ports/Clock';
 import { recordingChanged } from '../../reducer/recording.reducer';
-import { takingTurns } from '../../storage/takingTurns';
+import { createMutex } from '../../storage/mutex';
 import { type State, watch } from '../../store/store';
-import { type Context, unattended } from '../Context';
+import { type Context, reportFailure } from '../Context';
 import { endsAtMs } from './intake';
 import type { Recorder } from './Recorder';
 
@@ -11,7 +11,7 @@ const selectWantedIntervalS = ({ recording: { current } }: State) =>
 
 /** Keeps the GPS running for as long as there is a recording that wants it. */
 export async function feedRecorder({ device, store }: Context, recorder: Recorder): Promise<void> {
-    const inTurn = takingTurns();
+    const mutex = createMutex();
     let cancelLimit: Cancel | undefined;
 
     async function switchGps() {
@@ -22,7 +22,7 @@ export async function feedRecorder({ device, store }: Context, recorder: Recorde
         if (current)
             cancelLimit = device.clock.after(
                 endsAtMs(current) - device.clock.nowMs(),
-                () => void recorder.take([]),
+                () => void recorder.addFixes([]),
             );
         if (intervalS === null) return device.gps.stopBackground();
         // Android starts a location service only for an app that is in view.
@@ -31,7 +31,7 @@ export async function feedRecorder({ device, store }: Context, recorder: Recorde
                 recordingChanged({ screenOnOnly: !(await device.gps.startBackground(intervalS)) }),
             );
     }
-    const reconsider = () => unattended(store, inTurn(switchGps));
+    const reconsider = () => reportFailure(store, mutex(switchGps));
 
     await recorder.redraw();
     watch(store, selectWantedIntervalS, reconsider);
@@ -39,7 +39,7 @@ export async function feedRecorder({ device, store }: Context, recorder: Recorde
     watch(
         store,
         (state) => state.settings.gps_interval_s,
-        (intervalS) => unattended(store, recorder.setInterval(intervalS)),
+        (intervalS) => reportFailure(store, recorder.setInterval(intervalS)),
     );
     watch(
         store,
@@ -47,7 +47,7 @@ export async function feedRecorder({ device, store }: Context, recorder: Recorde
         (fix) => {
             const state = store.getState();
             if (fix && state.recording.screenOnOnly && selectWantedIntervalS(state))
-                void recorder.take([fix]);
+                void recorder.addFixes([fix]);
         },
     );
     reconsider();

@@ -5,9 +5,9 @@ import type { Extent } from '../../grid/extent';
 import { gridNamed, type GridPoint } from '../../grid/Grid';
 import { slanted } from '../../lettering/alongLine';
 import type { Label } from '../../lettering/label';
-import type { Page } from '../../lettering/Page';
+import type { LabelLayout } from '../../lettering/LabelLayout';
 import type { Features } from '../../sources/features';
-import type { Field } from '../../terrain/Field';
+import type { HeightGrid } from '../../terrain/HeightGrid';
 import { STEEP } from '../../terrain/hachures';
 import { gridToPixel, KM } from '../paint/grid';
 import { coverTest } from '../Scene';
@@ -23,7 +23,7 @@ export const CONTOUR_FIGURES_ZOOM = 13;
 const FIGURES_APART_PX = 250;
 const HALF_FIGURE_PX = 24;
 
-export function numberGrid(page: Page, { zoom }: Look, square: Extent): void {
+export function numberGrid(page: LabelLayout, { zoom }: Look, square: Extent): void {
     const apartKm = atZoom(LADDERS_APART_KM, zoom);
     if (!apartKm) return;
     const grid = gridNamed(square.grid);
@@ -55,7 +55,7 @@ export function numberGrid(page: Page, { zoom }: Look, square: Extent): void {
 }
 
 /** Walks up or down the slope to a contour. Null unless it is straight and clear enough there. */
-function ontoContour(field: Field, from: Point, heightM: number, pixelM: number) {
+function ontoContour(field: HeightGrid, from: Point, heightM: number, pixelM: number) {
     let at = from;
     for (let step = 0; step < 5; step++) {
         const [east, south] = field.gradientAt(at);
@@ -75,10 +75,10 @@ function ontoContour(field: Field, from: Point, heightM: number, pixelM: number)
 }
 
 export function numberContours(
-    page: Page,
+    page: LabelLayout,
     look: Look,
     box: Box,
-    field: Field,
+    field: HeightGrid,
     features: Features,
 ): void {
     const { indexM } = terrainStyle(look).contours!;

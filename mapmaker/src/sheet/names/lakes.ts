@@ -12,7 +12,7 @@ import {
 import { slanted } from '../../lettering/alongLine';
 import { around, over, rowsOf } from '../../lettering/atPoint';
 import type { Label } from '../../lettering/label';
-import type { Page } from '../../lettering/Page';
+import type { LabelLayout } from '../../lettering/LabelLayout';
 import type { Type } from '../../lettering/type';
 import type { Expanse } from '../importance';
 import { detailZoom, type Look } from '../style/look';
@@ -61,7 +61,7 @@ function afloat(name: string, type: Type, at: Point, isWet: IsWet): Label[] {
     ];
 }
 
-export function nameLakes(page: Page, look: Look, lakes: Expanse[], isWet: IsWet): void {
+export function nameLakes(page: LabelLayout, look: Look, lakes: Expanse[], isWet: IsWet): void {
     for (const { name = '', at, areaM2 } of lakes) {
         const acrossPx =
             (Math.sqrt(areaM2) / worldM(fromPixel(at, look.zoom))) * worldPx(look.zoom);

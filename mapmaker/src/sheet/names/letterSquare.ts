@@ -4,7 +4,7 @@ import { boxOf, cornersOf, grown } from '../../geometry/plane';
 import { type Extent, outlineOf, SHEET_SIDE_M, SQUARE_M } from '../../grid/extent';
 import { split } from '../../groups';
 import type { Label } from '../../lettering/label';
-import { Page } from '../../lettering/Page';
+import { LabelLayout } from '../../lettering/LabelLayout';
 import { outlinePixels } from '../../package/coverage';
 import type { Spot, SpotKind } from '../../sources/features';
 import type { Sources } from '../../sources/Sources';
@@ -38,7 +38,7 @@ export async function letterSquare(sources: Sources, square: Extent, look: Look)
     const { zoom } = look;
     const edge = outlinePixels(outlineOf(square), zoom);
     const frame = { zoom, box: boxOf(edge) };
-    const page = new Page((box) =>
+    const page = new LabelLayout((box) =>
         cornersOf(grown(box, EDGE_MARGIN_PX)).every((corner) => polygonContains(edge, corner)),
     );
 
@@ -55,14 +55,14 @@ export async function letterSquare(sources: Sources, square: Extent, look: Look)
     const features = inPixels({ ...sources.vectors.featuresIn(world), areas }, zoom);
     const { ways } = features;
     const isWet = coverTest(features, 'lake');
-    page.spare(
+    page.avoid(
         ways
             .filter(({ kind }) => !WATERCOURSES.includes(kind) && wayStyle(kind, look))
             .map(({ line }) => line),
     );
-    page.spare(shapesOf(features, 'lake').flat());
+    page.avoid(shapesOf(features, 'lake').flat());
     const landmarks = spots.filter(({ kind, name }) => name && SPARED_KINDS.includes(kind));
-    page.spareAround(
+    page.avoidAround(
         landmarks.map(({ at }) => at),
         zoom < 12 ? 8 : 40,
     );

@@ -1,5 +1,5 @@
 import { alone, beside, nudged, over, type Row, rowsOf } from '../../lettering/atPoint';
-import type { Page } from '../../lettering/Page';
+import type { LabelLayout } from '../../lettering/LabelLayout';
 import type { FacilityKind, Spot } from '../../sources/features';
 import type { Summit } from '../importance';
 import { atZoom, BUILDINGS_ZOOM, type ByZoom, detailZoom, type Look } from '../style/look';
@@ -21,7 +21,12 @@ const MARGINS_PX: Partial<Record<NamedKind, ByZoom<number>>> = {
     wood: { 0: 24 },
 };
 
-export function namePlaces(page: Page, look: Look, spots: Spot[], ...kinds: NamedKind[]): void {
+export function namePlaces(
+    page: LabelLayout,
+    look: Look,
+    spots: Spot[],
+    ...kinds: NamedKind[]
+): void {
     for (const kind of kinds) {
         const { face, sizesPx } = NAMES[kind];
         if (!atZoom(sizesPx, detailZoom(look))) continue;
@@ -41,7 +46,7 @@ export function isMountain({ name, isolationM }: Summit): boolean {
     return name !== undefined && isolationM >= MOUNTAIN_ISOLATION_M;
 }
 
-export function nameSummits(page: Page, look: Look, summits: Summit[]): void {
+export function nameSummits(page: LabelLayout, look: Look, summits: Summit[]): void {
     const { zoom } = look;
     for (const summit of summits) {
         const { name, heightM, at, isolationM } = summit;
@@ -65,7 +70,7 @@ export function nameSummits(page: Page, look: Look, summits: Summit[]): void {
 }
 
 export function markFacilities(
-    page: Page,
+    page: LabelLayout,
     look: Look,
     spots: Spot[],
     ...kinds: FacilityKind[]

@@ -1,7 +1,7 @@
 import { joined, stretches } from '../../geometry/lines';
 import { boxAround, type Line } from '../../geometry/plane';
 import { alongLine } from '../../lettering/alongLine';
-import type { Page } from '../../lettering/Page';
+import type { LabelLayout } from '../../lettering/LabelLayout';
 import type { Type } from '../../lettering/type';
 import type { Way, WayKind } from '../../sources/features';
 import { detailZoom, type Look } from '../style/look';
@@ -54,7 +54,7 @@ function namings({ scale, zoom }: Look) {
 }
 
 export function nameWays(
-    page: Page,
+    page: LabelLayout,
     look: Look,
     ways: Way[],
     which: keyof ReturnType<typeof namings>,

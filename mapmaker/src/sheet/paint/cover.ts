@@ -53,7 +53,7 @@ function tuft(ctx: SKRSContext2D): void {
 export function paintCover(scene: Scene): void {
     const { pen, field, look } = scene;
     const palette = PALETTES[look.scale];
-    pen.wash(...field.coloured((column, row) => palette.heights(field.post(column, row))));
+    pen.drawStretched(...field.coloured((column, row) => palette.heights(field.post(column, row))));
     for (const kind of ['town', 'fields', 'sand', 'marsh', 'wood'] as const) {
         const colour = palette[kind];
         if (colour) for (const rings of shapesOf(scene, kind)) pen.fill(rings, colour);

@@ -50,5 +50,5 @@ export function paintRelief(scene: Scene): void {
     const shading = field.coloured((column, row) =>
         SHADING(lightOn(field.postGradient(column, row), exaggeration)),
     );
-    pen.wash(...shading, 'multiply');
+    pen.drawStretched(...shading, 'multiply');
 }
