@@ -18,6 +18,7 @@ export { toUtm } from './grids/utm';
 export * from './limits';
 export * from './mapPackage/heights';
 export * from './mapPackage/manifest';
+export * from './mapPackage/names';
 export * from './mapPackage/openPackage';
 export * from './mapPackage/PackageError';
 export * from './mapPackage/parts';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { PackageError } from './PackageError';
 
-export const PACKAGE_FORMAT = 1;
+/** The format that is written. Every earlier one is still read. */
+export const PACKAGE_FORMAT = 2;
 export const MANIFEST_FILE = 'manifest.json';
 export const MANIFEST_MAX_BYTES = 16_000_000;
 /** A phone holds a part in memory while it checks it. */
@@ -9,12 +10,17 @@ const PART_MAX_BYTES = 64_000_000;
 /** Lower case, digits and dots, which both app stores accept. */
 export const PRODUCT_ID_PATTERN = /^[a-z0-9]+(\.[a-z0-9]+)*$/;
 
+/** What a walker expects of a map, and the data that a sheet was drawn from may not have. */
+export const SOURCE_GAPS = ['rights_of_way', 'crags', 'walls'] as const;
+const KNOWN_PART_KIND = /^(preview|names|tiles|heights|paths|places)(\/|$)/;
+const KNOWN_PART_ID = /^(preview|names|(tiles\/\d+|heights|paths|places)\/\d+\/\d+)$/;
+
 const lon = z.number().min(-180).max(180);
 const lat = z.number().min(-90).max(90);
 const zoom = z.int().min(0).max(18);
 
 const part = z.object({
-    id: z.string().regex(/^(preview|(tiles\/\d+|heights|places)\/\d+\/\d+)$/),
+    id: z.string().refine((id) => KNOWN_PART_ID.test(id) || !KNOWN_PART_KIND.test(id)),
     offset_bytes: z.int().min(0),
     length_bytes: z.int().min(1).max(PART_MAX_BYTES),
     sha256: z.string().regex(/^[0-9a-f]{64}$/),
@@ -22,14 +28,16 @@ const part = z.object({
 
 const landmark = z.object({
     name: z.string().min(1),
-    kind: z.enum(['summit', 'water', 'settlement']),
+    /** Such as Snowdon, for Yr Wyddfa. */
+    other_names: z.array(z.string().min(1)).optional(),
+    kind: z.enum(['summit', 'pass', 'water', 'settlement']),
     lat,
     lon,
     height_m: z.number().optional(),
 });
 
 const anyMap = z.object({
-    format: z.literal(PACKAGE_FORMAT),
+    format: z.literal([1, PACKAGE_FORMAT]),
     id: z.string().max(100).regex(PRODUCT_ID_PATTERN),
     name: z.string().min(1),
     /** The edition. */
@@ -52,6 +60,8 @@ const sheet = anyMap.extend({
     country: z.enum(['GB', 'FR']),
     scale: z.literal([25000, 50000]),
     landmarks: z.array(landmark),
+    /** Absent where nobody knows: in format 1, and for mapping that was drawn elsewhere. */
+    lacks: z.array(z.enum(SOURCE_GAPS)).optional(),
 });
 
 const basic = anyMap.extend({ kind: z.literal('basic') });
@@ -73,21 +83,28 @@ export type BasicManifest = z.infer<typeof basic>;
 export type Manifest = SheetManifest | BasicManifest;
 export type Country = SheetManifest['country'];
 export type Scale = SheetManifest['scale'];
+export type SourceGap = (typeof SOURCE_GAPS)[number];
 
 function followsOn({ offset_bytes }: Part, index: number, parts: Part[]): boolean {
     const before = parts[index - 1];
-    return offset_bytes === (before ? before.offset_bytes + before.length_bytes : 0);
+    return offset_bytes >= (before ? before.offset_bytes + before.length_bytes : 0);
 }
 
 export function totalBytes(parts: { length_bytes: number }[]): number {
     return parts.reduce((sum, { length_bytes }) => sum + length_bytes, 0);
 }
 
+export function carries({ parts }: Manifest, kind: 'names' | 'heights' | 'paths'): boolean {
+    return parts.some(({ id }) => id.split('/')[0] === kind);
+}
+
+/** Leaves out kinds of part that a later release added, so that nothing fetches or counts them. */
 export function parseManifest(json: unknown): Manifest {
     if (z.object({ format: z.number().gt(PACKAGE_FORMAT) }).safeParse(json).success) {
         throw new PackageError('newer_format');
     }
     const parsed = manifest.safeParse(json);
     if (!parsed.success) throw new PackageError('corrupt', z.prettifyError(parsed.error));
-    return parsed.data;
+    const parts = parsed.data.parts.filter(({ id }) => KNOWN_PART_KIND.test(id));
+    return { ...parsed.data, parts, size_bytes: totalBytes(parts) };
 }

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { ZipFile } from 'yazl';
 import { noise, writeNoiseSheet } from '../../../test/support/packages';
 import { scratchFolders } from '../../../test/support/scratch';
-import { openPackage, verifyPackage, verifyPart } from '..';
+import { openPackage, parseManifest, verifyPackage, verifyPart } from '..';
 import { sha256 } from '../node';
 
 const scratch = scratchFolders();
@@ -70,6 +70,21 @@ test.each(
     });
 });
 
+test('format 1 still opens', async () => {
+    expect(await readWhole(withManifest({ format: 1 }))).toEqual([...sheet.names].sort());
+});
+
+test('a kind of part from a later release is skipped, and not counted in the size', async () => {
+    const { parts, size_bytes } = sheet.manifest;
+    const unknown = { ...parts[0], id: 'slopes/1/2', length_bytes: 70 };
+    const moved = parts.map((part) => ({ ...part, offset_bytes: part.offset_bytes + 70 }));
+    const zip = withManifest({ parts: [unknown, ...moved], size_bytes: size_bytes + 70 });
+    const { manifest } = await openPackage(inMemory(zip));
+    expect(manifest).toMatchObject({ parts: moved, size_bytes });
+    expect(parseManifest(manifest)).toEqual(manifest);
+    expect(await readWhole(zip)).toEqual([...sheet.names].sort());
+});
+
 function understated() {
     const zip = Buffer.from(zipSync({ ...files, [tile]: new Uint8Array(100_000) }));
     zip.writeUInt32LE(300, zip.lastIndexOf(tile) - 46 + 24);
@@ -94,7 +109,7 @@ test.each([
     ],
     ['an id that is a path', 'corrupt', () => withManifest({ id: '../basic' })],
     ['an understated size', 'corrupt', () => withManifest({ size_bytes: 1 })],
-    ['a later format', 'newer_format', () => withManifest({ format: 2, parts: 'elsewhere' })],
+    ['a later format', 'newer_format', () => withManifest({ format: 3, parts: 'elsewhere' })],
     [
         'a path that climbs',
         'escaping_path',

@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import type { Bbox } from '../geo/outline';
 import { type Tile, tileBbox } from '../geo/tiles';
 import type { Part } from './manifest';
+import { NAMES_FILE } from './names';
 import { PackageError } from './PackageError';
 
 export interface PackageFile {
@@ -18,7 +19,7 @@ export const THUMBNAIL_FILE = 'preview/thumbnail.jpg';
 /** A part is a block of 2³ by 2³ tiles, about 4 MB. */
 const BLOCK_LEVELS = 3;
 const TILE_FILE = /^tiles\/(\d{1,2})\/(\d{1,6})\/(\d{1,6})$/;
-const CELL_FILE = /^(heights|places)\/(\d{1,6})\/(\d{1,6})$/;
+const CELL_FILE = /^(heights|paths|places)\/(\d{1,6})\/(\d{1,6})$/;
 
 export function tileFile({ z, x, y }: Tile): string {
     return `tiles/${z}/${x}/${y}`;
@@ -29,6 +30,7 @@ export function tileFile({ z, x, y }: Tile): string {
  * decides, so ground that did not change keeps its part, and its hash, in the next edition.
  */
 export function partOf(name: string): string | null {
+    if (name === NAMES_FILE) return 'names';
     const tile = TILE_FILE.exec(name);
     const match = tile ?? CELL_FILE.exec(name);
     if (!match) return name === PREVIEW_FILE || name === THUMBNAIL_FILE ? 'preview' : null;

@@ -1,8 +1,8 @@
 import {
-    HEIGHT_POSTS,
     type Manifest,
     PackageError,
     type PackageFile,
+    postsAcross,
     PREVIEW_FILE,
     THUMBNAIL_FILE,
     tileFile,
@@ -15,14 +15,16 @@ import { InputError, reading } from '../InputError';
 import { isNeeded, tilesUnder } from './coverage';
 
 async function isUsable({ name, bytes }: PackageFile, manifest: Manifest): Promise<boolean> {
-    if (name.startsWith('heights/')) return bytes.length === 2 * HEIGHT_POSTS ** 2;
+    if (name.startsWith('heights/')) return postsAcross(bytes) !== null;
     if (!name.startsWith('tiles/')) return true;
     try {
         const { format, width, height } = await sharp(bytes).metadata();
         // Android crashes on a torn picture, so each one is decoded to its end.
         await sharp(bytes).raw().toBuffer();
         return (
-            ['jpeg', 'png'].includes(format) && width === height && width === manifest.tile_size_px
+            ['jpeg', 'png', 'webp'].includes(format) &&
+            width === height &&
+            width === manifest.tile_size_px
         );
     } catch {
         return false;

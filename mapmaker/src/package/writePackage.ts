@@ -84,8 +84,8 @@ export async function writePackage(
             }
         }
         const manifest = parseManifest({
-            ...description,
             format: PACKAGE_FORMAT,
+            ...description,
             size_bytes: totalBytes(parts),
             parts,
         });
