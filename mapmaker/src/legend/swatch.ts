@@ -38,13 +38,16 @@ export const PATCH: Line = multiples(1, 0, 60).map((step) => {
 export function paintSwatch({ heightM, labels = [], draw, ...features }: Swatch): Picture {
     const [across, down] = [SWATCH.widthPx / 2, SWATCH.heightPx / 2];
     const box: Box = [...offset(-across, -down), ...offset(across, down)];
-    const field = new HeightGrid(LOOK.zoom, grown(box, 40), 4);
-    field.values.forEach((_, index) => {
-        const [x, y] = field.pointOf(index % field.columns, Math.floor(index / field.columns));
-        field.values[index] = heightM?.(x - MIDDLE[0], y - MIDDLE[1]) ?? PAPER_HEIGHT_M;
+    const heights = new HeightGrid(LOOK.zoom, grown(box, 40), 4);
+    heights.values.forEach((_, index) => {
+        const [x, y] = heights.pointOf(
+            index % heights.columns,
+            Math.floor(index / heights.columns),
+        );
+        heights.values[index] = heightM?.(x - MIDDLE[0], y - MIDDLE[1]) ?? PAPER_HEIGHT_M;
     });
     const pen = new Pen({ zoom: LOOK.zoom, box });
-    paintScene({ areas: [], ways: [], spots: [], ...features, pen, field, look: LOOK });
+    paintScene({ areas: [], ways: [], spots: [], ...features, pen, heights, look: LOOK });
     draw?.(pen);
     paintLabels(pen, labels);
     return pen.picture();

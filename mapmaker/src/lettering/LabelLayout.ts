@@ -4,14 +4,14 @@ import { type Box, boxAround, boxesMeet, grown, type Line, type Point } from '..
 import type { Label } from './label';
 
 const CELL_PX = 8;
-const DISTRICT_PX = 128;
+const BUCKET_PX = 128;
 
 /** A number for each square of a lattice that a box touches. */
 function squaresUnder(box: Box, sidePx: number): number[] {
     const keys: number[] = [];
     for (let column = Math.floor(box[0] / sidePx); column * sidePx <= box[2]; column++) {
         for (let row = Math.floor(box[1] / sidePx); row * sidePx <= box[3]; row++) {
-            // Small integers hash fastest. They repeat only at a distance wider than any page.
+            // Small integers hash fastest. They repeat only at a distance wider than any sheet.
             keys.push(((column & 0x7fff) << 15) | (row & 0x7fff));
         }
     }
@@ -26,12 +26,12 @@ export interface Spacing {
     apartPx?: number;
 }
 
-/** Room for lettering, given out first come, first served. Nothing on a page overlaps. */
+/** Places labels in the order given, each where it overlaps no earlier one. */
 export class LabelLayout {
     readonly labels: Label[] = [];
     private readonly byKey = new Map<string, Box[]>();
-    private readonly takenByDistrict = new Map<number, Box[]>();
-    private readonly busyCells = new Set<number>();
+    private readonly takenByBucket = new Map<number, Box[]>();
+    private readonly avoidedCells = new Set<number>();
 
     constructor(readonly holds: (box: Box) => boolean) {}
 
@@ -47,19 +47,19 @@ export class LabelLayout {
     avoidAround(points: Point[], sizePx: number): void {
         for (const point of points) {
             for (const cell of squaresUnder(boxAround(point, sizePx), CELL_PX))
-                this.busyCells.add(cell);
+                this.avoidedCells.add(cell);
         }
     }
 
     /** Sets the choice that fits and hides least, favouring earlier ones. False if none fits. */
     place(choices: Label[], { marginPx = 4, key = '', apartPx = 0 }: Spacing = {}): boolean {
-        const namesakes = this.byKey.get(key) ?? [];
+        const sameKey = this.byKey.get(key) ?? [];
         let best: Label | undefined;
         let leastCost = Infinity;
         for (const [rank, choice] of choices.entries()) {
             if (rank >= leastCost) break;
             const surroundings = grown(choice.bounds, apartPx);
-            if (namesakes.some((box) => boxesMeet(box, surroundings))) continue;
+            if (sameKey.some((box) => boxesMeet(box, surroundings))) continue;
             if (!this.fits(choice, marginPx)) continue;
             const cost = rank + this.hiddenBy(choice);
             if (cost < leastCost) [best, leastCost] = [choice, cost];
@@ -67,8 +67,8 @@ export class LabelLayout {
         if (!best) return false;
         this.labels.push(best);
         for (const box of best.boxes) {
-            for (const district of squaresUnder(box, DISTRICT_PX))
-                addTo(this.takenByDistrict, district, box);
+            for (const bucket of squaresUnder(box, BUCKET_PX))
+                addTo(this.takenByBucket, bucket, box);
         }
         if (key) addTo(this.byKey, key, best.bounds);
         return true;
@@ -79,17 +79,17 @@ export class LabelLayout {
         return choices.some((choice) => this.place([choice], spacing));
     }
 
-    /** How much of what is spared a label would hide. */
+    /** How many of the cells marked by `avoid` a label would cover. */
     hiddenBy({ boxes }: Label): number {
         return boxes
             .flatMap((box) => squaresUnder(grown(box, -CELL_PX / 2), CELL_PX))
-            .filter((cell) => this.busyCells.has(cell)).length;
+            .filter((cell) => this.avoidedCells.has(cell)).length;
     }
 
     private fits({ boxes }: Label, marginPx: number): boolean {
         const isTaken = (box: Box) =>
-            squaresUnder(box, DISTRICT_PX).some((district) =>
-                this.takenByDistrict.get(district)?.some((other) => boxesMeet(other, box)),
+            squaresUnder(box, BUCKET_PX).some((bucket) =>
+                this.takenByBucket.get(bucket)?.some((other) => boxesMeet(other, box)),
             );
         return boxes.every((box) => !isTaken(grown(box, marginPx)) && this.holds(box));
     }

@@ -22,7 +22,7 @@ export interface Type {
     halo?: string | null;
 }
 
-const ruler = createCanvas(1, 1).getContext('2d');
+const measuringContext = createCanvas(1, 1).getContext('2d');
 
 export function setType(ctx: SKRSContext2D, { face, sizePx, trackingPx = 0 }: Type): void {
     ctx.font = `${sizePx}px "map-${face}", "map-serif"`;
@@ -30,8 +30,8 @@ export function setType(ctx: SKRSContext2D, { face, sizePx, trackingPx = 0 }: Ty
 }
 
 export function widthPx(text: string, type: Type): number {
-    setType(ruler, type);
-    return ruler.measureText(text).width;
+    setType(measuringContext, type);
+    return measuringContext.measureText(text).width;
 }
 
 /** Breaks a name in two, as evenly as its spaces and hyphens allow, if it is longer than this. */

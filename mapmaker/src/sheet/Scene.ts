@@ -16,7 +16,7 @@ import type { Look } from './style/look';
 export interface Scene extends Features {
     pen: Pen;
     look: Look;
-    field: HeightGrid;
+    heights: HeightGrid;
 }
 
 export function inPixels({ areas, ways, spots }: Features, zoom: number): Features {

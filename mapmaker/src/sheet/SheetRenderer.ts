@@ -79,15 +79,15 @@ export class SheetRenderer {
         const look: Look = { country: grid.country, scale: sheet.scale, zoom: frame.zoom };
         const reach = { ...frame, box: grown(frame.box, OVERHANG_PX) };
         const { stepPx, blurM } = terrainStyle(look);
-        const field = await resample(this.sources.terrain, reach, stepPx, blurM);
+        const heights = await resample(this.sources.terrain, reach, stepPx, blurM);
         const labels = await this.labelsIn(sheet.extent, frame, look);
         const features = inPixels(this.sources.vectors.featuresIn(worldBox(reach)), frame.zoom);
         if (sheet.seaFromTerrain) {
-            features.areas.push({ kind: 'sea', rings: ringsBelow(field, SEA_LEVEL_M) });
+            features.areas.push({ kind: 'sea', rings: ringsBelow(heights, SEA_LEVEL_M) });
         }
 
         const pen = new Pen(frame);
-        paintScene({ ...features, pen, look, field });
+        paintScene({ ...features, pen, look, heights });
         paintGrid(pen, grid);
         paintLabels(pen, labels.filter(shows));
         return pen.picture();

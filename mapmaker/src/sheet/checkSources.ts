@@ -12,7 +12,7 @@ import { landmarksOf } from './landmarks';
 /** What the sources hold for a sheet, or why it cannot be drawn. */
 export type SourceReport = { lacks: string } | { landmarks: Landmark[]; seaFromTerrain: boolean };
 
-const SURVEY_ZOOM = 11;
+const CHECK_ZOOM = 11;
 /** Piers and skerries may lie off the terrain, or below sea level. More than this share may not. */
 const STRAY_SHARE = 0.02;
 const BOUNDS_TOLERANCE_DEG = 0.002;
@@ -44,11 +44,11 @@ export async function checkSources(
     ].filter(isOnSheet);
     if (land.length === 0) return { lacks: 'the vector tiles show no land there' };
 
-    const frame = { zoom: SURVEY_ZOOM, box: boxOf(outlinePixels(outline, SURVEY_ZOOM)) };
-    const field = await resample(terrain, frame, 2, 0);
+    const frame = { zoom: CHECK_ZOOM, box: boxOf(outlinePixels(outline, CHECK_ZOOM)) };
+    const heights = await resample(terrain, frame, 2, 0);
     const heightsM = land.map((at) =>
         boxesMeet(boxAround(terrain.cellAt(at), 2), [0, 0, terrain.width, terrain.height])
-            ? field.at(toPixel(at, SURVEY_ZOOM))
+            ? heights.at(toPixel(at, CHECK_ZOOM))
             : NaN,
     );
     const isCommon = (test: (heightM: number) => boolean) =>

@@ -39,22 +39,22 @@ export type OnProgress = (done: number, total: number) => void;
 
 export function drawSheet(
     renderPool: RenderPool,
-    order: SheetOptions,
+    options: SheetOptions,
     onProgress?: OnProgress,
 ): Promise<Manifest> {
-    const { extent, scale, landmarks } = order;
+    const { extent, scale, landmarks } = options;
     const { country } = gridNamed(extent.grid);
     const code = codeOf(extent);
-    const id = order.id ?? productIdOf(extent, scale);
+    const id = options.id ?? productIdOf(extent, scale);
     const outline = outlineOf(extent);
     const [minZoom, deepestZoom] = ZOOMS[scale];
-    const maxZoom = order.maxZoom ?? deepestZoom;
-    const focus = order.previewAt ?? (landmarks[0] && [landmarks[0].lon, landmarks[0].lat]);
+    const maxZoom = options.maxZoom ?? deepestZoom;
+    const focus = options.previewAt ?? (landmarks[0] && [landmarks[0].lon, landmarks[0].lat]);
 
     const tiles = multiples(1, minZoom, maxZoom).flatMap((zoom) => tilesUnder(outline, zoom));
     let drawn = 0;
     const draw = async (block: Tile[]) => {
-        const files = await renderPool.tiles(order, block);
+        const files = await renderPool.tiles(options, block);
         onProgress?.((drawn += block.length), tiles.length);
         return files;
     };
@@ -62,29 +62,29 @@ export function drawSheet(
         (make: (block: Tile[]) => Promise<PackageFile[]>) => (part: Tile[]) => async () =>
             (await Promise.all(intoBlocks(part).map(make))).flat();
     const jobs = [
-        () => renderPool.previews(order, Math.min(maxZoom, deepestZoom - 1), focus),
+        () => renderPool.previews(options, Math.min(maxZoom, deepestZoom - 1), focus),
         ...intoParts(tiles, tileFile).map(byBlock(draw)),
-        ...intoParts(order.heights ? tilesUnder(outline, HEIGHTS_ZOOM) : [], heightsFile).map(
+        ...intoParts(options.heights ? tilesUnder(outline, HEIGHTS_ZOOM) : [], heightsFile).map(
             byBlock((block) => renderPool.heights(block)),
         ),
     ];
 
     return writePackage(
-        join(order.out, `${id}.zip`),
+        join(options.out, `${id}.zip`),
         {
             kind: 'sheet',
             id,
-            name: order.name ?? nameFrom(landmarks) ?? code,
+            name: options.name ?? nameFrom(landmarks) ?? code,
             code,
             country,
             scale,
-            version: order.edition,
+            version: options.edition,
             bbox: bboxOf(outline),
             outline,
             min_zoom: minZoom,
             max_zoom: maxZoom,
             tile_size_px: 512,
-            attribution: order.attribution,
+            attribution: options.attribution,
             landmarks,
         },
         inOrder(jobs, 2 * availableParallelism()),

@@ -24,7 +24,7 @@ export interface Summit extends Spot {
     isolationM: number;
 }
 
-export interface Expanse extends Spot {
+export interface NamedArea extends Spot {
     areaM2: number;
 }
 
@@ -68,7 +68,7 @@ function overlap(a: Piece, b: Piece): boolean {
  * Named lakes or glaciers, largest first. A name is only a point, and its shape comes cut up by
  * tile, so the size is that of the piece under the point and of the pieces that overlap that one.
  */
-export function expansesOf(features: Features, kind: 'lake' | 'glacier'): Expanse[] {
+export function namedAreasOf(features: Features, kind: 'lake' | 'glacier'): NamedArea[] {
     const pieces = shapesOf(features, kind)
         .map((rings): Piece => ({ rings, box: boxOf(rings.flat()), area: areaOf(rings) }))
         .sort((a, b) => a.area - b.area);

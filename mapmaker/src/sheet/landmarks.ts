@@ -3,42 +3,46 @@ import { toLonLat } from '../geometry/frame';
 import type { Point } from '../geometry/plane';
 import { roundedDeg } from '../grid/extent';
 import type { Features, Spot, SpotKind } from '../sources/features';
-import { type Expanse, expansesOf, type Summit, summitsOf } from './importance';
+import { type NamedArea, namedAreasOf, type Summit, summitsOf } from './importance';
 
 const MOST_LANDMARKS = 10;
-const SETTLEMENT_FAME: Partial<Record<SpotKind, number>> = {
+const SETTLEMENT_SCORES: Partial<Record<SpotKind, number>> = {
     city: 4,
     town: 2.5,
     village: 0.7,
     hamlet: 0.4,
 };
 /** Each further landmark of one kind counts for this much less, which keeps the list varied. */
-const FADING = 0.88;
+const REPEAT_DISCOUNT = 0.88;
 
 // All on one scale, on which a 900 m mountain and a lake of 2 km² each count as 1.
-const settlementFame = ({ kind }: Spot) => SETTLEMENT_FAME[kind] ?? 0;
-const summitFame = ({ heightM = 0, isolationM }: Summit) =>
+const settlementScore = ({ kind }: Spot) => SETTLEMENT_SCORES[kind] ?? 0;
+const summitScore = ({ heightM = 0, isolationM }: Summit) =>
     Math.min(heightM / 900, (heightM / 900) ** 0.5) * (isolationM / 2000) ** 0.2;
-const lakeFame = ({ areaM2 }: Expanse) => Math.min(1.05, (areaM2 / 2e6) ** 0.3);
+const lakeScore = ({ areaM2 }: NamedArea) => Math.min(1.05, (areaM2 / 2e6) ** 0.3);
 
 /** The best-known summits, lakes and settlements on a sheet, judged by their size. */
 export function landmarksOf(features: Features, isOnSheet: (at: Point) => boolean): Landmark[] {
     const ranked = <Kind extends Spot>(
         kind: Landmark['kind'],
         spots: Kind[],
-        fameOf: (spot: Kind) => number,
+        scoreOf: (spot: Kind) => number,
     ) =>
         spots
             .filter((spot) => spot.name && isOnSheet(spot.at))
-            .sort((a, b) => fameOf(b) - fameOf(a))
-            .map((spot, place) => ({ kind, spot, fame: fameOf(spot) * FADING ** place }));
+            .sort((a, b) => scoreOf(b) - scoreOf(a))
+            .map((spot, place) => ({
+                kind,
+                spot,
+                score: scoreOf(spot) * REPEAT_DISCOUNT ** place,
+            }));
 
     return [
-        ...ranked('settlement', features.spots.filter(settlementFame), settlementFame),
-        ...ranked('summit', summitsOf(features), summitFame),
-        ...ranked('water', expansesOf(features, 'lake'), lakeFame),
+        ...ranked('settlement', features.spots.filter(settlementScore), settlementScore),
+        ...ranked('summit', summitsOf(features), summitScore),
+        ...ranked('water', namedAreasOf(features, 'lake'), lakeScore),
     ]
-        .sort((a, b) => b.fame - a.fame)
+        .sort((a, b) => b.score - a.score)
         .filter(
             ({ spot }, index, all) =>
                 all.findIndex((other) => other.spot.name === spot.name) === index,

@@ -4,38 +4,38 @@ import type { HeightGrid } from './HeightGrid';
 
 export interface Contour {
     heightM: number;
-    /** Closed: where the ground runs off the field, they follow its edge. */
+    /** Closed: where the ground runs off the grid, they follow its edge. */
     rings: Line[];
 }
 
 /** The rings round every post whose value is at least `level`. */
-function ringsAbove(field: HeightGrid, level: number, values = field.values): Line[] {
+function ringsAbove(heights: HeightGrid, level: number, values = heights.values): Line[] {
     const { coordinates } = contours()
-        .size([field.columns, field.rows])
+        .size([heights.columns, heights.rows])
         .contour(values as unknown as number[], level);
     // d3 puts each value in the middle of a unit square.
     return coordinates
         .flat()
-        .map((ring) => ring.map(([column, row]) => field.pointOf(column! - 0.5, row! - 0.5)));
+        .map((ring) => ring.map(([column, row]) => heights.pointOf(column! - 0.5, row! - 0.5)));
 }
 
-export function ringsBelow(field: HeightGrid, heightM: number): Line[] {
+export function ringsBelow(heights: HeightGrid, heightM: number): Line[] {
     return ringsAbove(
-        field,
+        heights,
         -heightM,
-        field.values.map((value) => -value),
+        heights.values.map((value) => -value),
     );
 }
 
-export function contoursOf(field: HeightGrid, intervalM: number): Contour[] {
+export function contoursOf(heights: HeightGrid, intervalM: number): Contour[] {
     let lowestM = Infinity;
     let highestM = 0;
-    for (const heightM of field.values) {
+    for (const heightM of heights.values) {
         if (heightM < lowestM) lowestM = heightM;
         if (heightM > highestM) highestM = heightM;
     }
     return multiples(intervalM, Math.max(intervalM, lowestM), highestM).map((heightM) => ({
         heightM,
-        rings: ringsAbove(field, heightM),
+        rings: ringsAbove(heights, heightM),
     }));
 }

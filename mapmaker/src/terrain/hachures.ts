@@ -16,8 +16,13 @@ export const STEEP = Math.tan((STEEP_DEG * Math.PI) / 180);
 const SHEER = 1.4;
 
 /** A wedge that hangs down the fall line, heavier on sheer ground and in shadow. */
-function hachure(field: HeightGrid, top: Point, lengthPx: number, spacingPx: number): Line | null {
-    const gradient = field.gradientAt(top);
+function hachure(
+    heights: HeightGrid,
+    top: Point,
+    lengthPx: number,
+    spacingPx: number,
+): Line | null {
+    const gradient = heights.gradientAt(top);
     const slope = Math.hypot(...gradient);
     if (!(slope >= STEEP)) return null;
     const sheerness = clamp((slope - STEEP) / (SHEER - STEEP), 0, 1);
@@ -36,20 +41,20 @@ function hachure(field: HeightGrid, top: Point, lengthPx: number, spacingPx: num
  * contours. A stroke starts wherever a row crosses a lattice fixed to the world, which spaces them
  * evenly without any regard to where the frame begins.
  */
-export function hachuresOf(field: HeightGrid, dropM: number, spacingPx: number): Line[] {
-    const [left, top, right, bottom] = field.box;
+export function hachuresOf(heights: HeightGrid, dropM: number, spacingPx: number): Line[] {
+    const [left, top, right, bottom] = heights.box;
     const xs = multiples(spacingPx, left, right);
     const strokes: Line[] = [];
     const cross = (from: Point, to: Point, axis: 0 | 1) => {
-        const [fromM, toM] = [field.at(from), field.at(to)];
+        const [fromM, toM] = [heights.at(from), heights.at(to)];
         const rowM = Math.floor(Math.max(fromM, toM) / dropM) * dropM;
         if (!(rowM > Math.min(fromM, toM))) return;
         const start = between(from, to, (rowM - fromM) / (toM - fromM));
-        const gradient = field.gradientAt(start);
+        const gradient = heights.gradientAt(start);
         const alignment = Math.abs(gradient[axis]) / Math.hypot(...gradient);
         if (alignment < Math.SQRT1_2) return;
         const lengthPx = (dropM / Math.abs(toM - fromM)) * spacingPx * alignment;
-        const stroke = hachure(field, start, lengthPx, spacingPx);
+        const stroke = hachure(heights, start, lengthPx, spacingPx);
         if (stroke) strokes.push(stroke);
     };
     for (const y of multiples(spacingPx, top, bottom)) {

@@ -43,17 +43,17 @@ export async function resample(
         blurCells,
     );
 
-    const field = new HeightGrid(zoom, [xs[0]!, ys[0]!, xs.at(-1)!, ys.at(-1)!], stepPx);
-    for (let row = 0; row < field.rows; row++) {
+    const heights = new HeightGrid(zoom, [xs[0]!, ys[0]!, xs.at(-1)!, ys.at(-1)!], stepPx);
+    for (let row = 0; row < heights.rows; row++) {
         const band = Math.min(Math.floor(row / MESH_POSTS), ys.length - 2);
         const cells = mesh[band]!.map((cell, index) =>
             between(cell, mesh[band + 1]![index]!, row / MESH_POSTS - band),
         );
-        for (let column = 0; column < field.columns; column++) {
+        for (let column = 0; column < heights.columns; column++) {
             const index = Math.min(Math.floor(column / MESH_POSTS), xs.length - 2);
             const cell = between(cells[index]!, cells[index + 1]!, column / MESH_POSTS - index);
-            field.values[row * field.columns + column] = surface(cell[0] - left, cell[1] - top);
+            heights.values[row * heights.columns + column] = surface(cell[0] - left, cell[1] - top);
         }
     }
-    return field;
+    return heights;
 }

@@ -16,15 +16,15 @@ import { FACES, SMALLEST_PX } from '../style/names';
 import { terrainStyle } from '../style/terrain';
 
 /** Rows and columns of grid numbers come this often, so that a phone's screen shows one of each. */
-const LADDERS_APART_KM = { 12: 10, 13: 5, 14: 2, 15: 1 };
+const GRID_NUMBERS_APART_KM = { 12: 10, 13: 5, 14: 2, 15: 1 };
 /** Where along the side of a kilometre square its number may go, best first. */
 const SLIDES_KM = [0.5, 0.38, 0.62, 0.26, 0.74];
 export const CONTOUR_FIGURES_ZOOM = 13;
 const FIGURES_APART_PX = 250;
 const HALF_FIGURE_PX = 24;
 
-export function numberGrid(page: LabelLayout, { zoom }: Look, square: Extent): void {
-    const apartKm = atZoom(LADDERS_APART_KM, zoom);
+export function numberGrid(layout: LabelLayout, { zoom }: Look, square: Extent): void {
+    const apartKm = atZoom(GRID_NUMBERS_APART_KM, zoom);
     if (!apartKm) return;
     const grid = gridNamed(square.grid);
     const type = { ...FACES.grid, sizePx: zoom < 14 ? SMALLEST_PX : SMALLEST_PX + 2 };
@@ -42,7 +42,7 @@ export function numberGrid(page: LabelLayout, { zoom }: Look, square: Extent): v
                 const alongM = startM + (Math.floor(apartKm / 2) + slideKm) * KM;
                 return slanted(text, type, gridToPixel(grid, pointAt(acrossM, alongM), zoom), 0);
             });
-            page.place(choices);
+            layout.place(choices);
         }
     };
     const { westM, southM, eastM, northM } = square;
@@ -55,13 +55,13 @@ export function numberGrid(page: LabelLayout, { zoom }: Look, square: Extent): v
 }
 
 /** Walks up or down the slope to a contour. Null unless it is straight and clear enough there. */
-function ontoContour(field: HeightGrid, from: Point, heightM: number, pixelM: number) {
+function ontoContour(heights: HeightGrid, from: Point, heightM: number, pixelM: number) {
     let at = from;
     for (let step = 0; step < 5; step++) {
-        const [east, south] = field.gradientAt(at);
+        const [east, south] = heights.gradientAt(at);
         const slope = Math.hypot(east, south);
         const upRad = Math.atan2(south, east);
-        const missPx = (point: Point) => (heightM - field.at(point)) / slope / pixelM;
+        const missPx = (point: Point) => (heightM - heights.at(point)) / slope / pixelM;
         if (Math.abs(missPx(at)) < 0.5) {
             const alongRad = upRad + Math.PI / 2;
             const isStraight = [-HALF_FIGURE_PX, HALF_FIGURE_PX].every(
@@ -75,20 +75,20 @@ function ontoContour(field: HeightGrid, from: Point, heightM: number, pixelM: nu
 }
 
 export function numberContours(
-    page: LabelLayout,
+    layout: LabelLayout,
     look: Look,
     box: Box,
-    field: HeightGrid,
+    heights: HeightGrid,
     features: Features,
 ): void {
     const { indexM } = terrainStyle(look).contours!;
-    const isWet = coverTest(features, 'lake', 'sea');
+    const isWater = coverTest(features, 'lake', 'sea');
     const isIce = coverTest(features, 'glacier');
     const figureNear = (seed: Point): Label[] => {
-        const heightM = Math.round(field.at(seed) / indexM) * indexM;
+        const heightM = Math.round(heights.at(seed) / indexM) * indexM;
         const pixelM = worldM(fromPixel(seed, look.zoom)) / worldPx(look.zoom);
-        const found = heightM > 0 && ontoContour(field, seed, heightM, pixelM);
-        if (!found || isWet(found.at)) return [];
+        const found = heightM > 0 && ontoContour(heights, seed, heightM, pixelM);
+        if (!found || isWater(found.at)) return [];
         const type = {
             ...(isIce(found.at) ? FACES.iceContour : FACES.contour),
             sizePx: SMALLEST_PX,
@@ -103,8 +103,8 @@ export function numberContours(
             ]);
             const choices = seeds
                 .flatMap(figureNear)
-                .filter((figure) => page.hiddenBy(figure) === 0);
-            page.place(choices, { marginPx: 16, key: 'contour', apartPx: FIGURES_APART_PX / 2 });
+                .filter((figure) => layout.hiddenBy(figure) === 0);
+            layout.place(choices, { marginPx: 16, key: 'contour', apartPx: FIGURES_APART_PX / 2 });
         }
     }
 }

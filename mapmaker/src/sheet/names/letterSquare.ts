@@ -9,7 +9,7 @@ import { outlinePixels } from '../../package/coverage';
 import type { Spot, SpotKind } from '../../sources/features';
 import type { Sources } from '../../sources/Sources';
 import { resample } from '../../terrain/resample';
-import { expansesOf, summitsOf, withSurroundings } from '../importance';
+import { namedAreasOf, summitsOf, withSurroundings } from '../importance';
 import { coverTest, inPixels, shapesOf } from '../Scene';
 import { atZoom, type Look } from '../style/look';
 import { terrainStyle } from '../style/terrain';
@@ -23,7 +23,7 @@ import { nameWays } from './ways';
 const EDGE_MARGIN_PX = 5;
 const GREAT_LAKE_M2 = 500_000;
 const MOST_SUMMITS = { 0: 3, 11: 8, 12: 18, 13: Infinity };
-const SPARED_KINDS: SpotKind[] = ['summit', 'hamlet', 'hut', 'lake', 'station'];
+const KEPT_CLEAR_KINDS: SpotKind[] = ['summit', 'hamlet', 'hut', 'lake', 'station'];
 
 /** The side of the squares that are lettered. Zoomed far out, 10 km is too small for a name. */
 export function letteringSideM({ scale, zoom }: Look): number {
@@ -38,7 +38,7 @@ export async function letterSquare(sources: Sources, square: Extent, look: Look)
     const { zoom } = look;
     const edge = outlinePixels(outlineOf(square), zoom);
     const frame = { zoom, box: boxOf(edge) };
-    const page = new LabelLayout((box) =>
+    const layout = new LabelLayout((box) =>
         cornersOf(grown(box, EDGE_MARGIN_PX)).every((corner) => polygonContains(edge, corner)),
     );
 
@@ -50,19 +50,19 @@ export async function letterSquare(sources: Sources, square: Extent, look: Look)
             .filter(({ at }) => polygonContains(edge, at));
     const spots = own(nearby.spots);
     const summits = own(summitsOf(nearby));
-    const lakes = own(expansesOf(nearby, 'lake'));
+    const lakes = own(namedAreasOf(nearby, 'lake'));
     const areas = nearby.areas.filter(({ kind }) => ['lake', 'sea', 'glacier'].includes(kind));
     const features = inPixels({ ...sources.vectors.featuresIn(world), areas }, zoom);
     const { ways } = features;
-    const isWet = coverTest(features, 'lake');
-    page.avoid(
+    const isWater = coverTest(features, 'lake');
+    layout.avoid(
         ways
             .filter(({ kind }) => !WATERCOURSES.includes(kind) && wayStyle(kind, look))
             .map(({ line }) => line),
     );
-    page.avoid(shapesOf(features, 'lake').flat());
-    const landmarks = spots.filter(({ kind, name }) => name && SPARED_KINDS.includes(kind));
-    page.avoidAround(
+    layout.avoid(shapesOf(features, 'lake').flat());
+    const landmarks = spots.filter(({ kind, name }) => name && KEPT_CLEAR_KINDS.includes(kind));
+    layout.avoidAround(
         landmarks.map(({ at }) => at),
         zoom < 12 ? 8 : 40,
     );
@@ -70,30 +70,30 @@ export async function letterSquare(sources: Sources, square: Extent, look: Look)
     const [greatLakes, tarns] = split(lakes, ({ areaM2 }) => areaM2 >= GREAT_LAKE_M2);
     const [mountains, tops] = split(summits.slice(1, atZoom(MOST_SUMMITS, zoom)), isMountain);
 
-    // In order of their claim to the room.
-    namePlaces(page, look, spots, 'city', 'town');
-    nameSummits(page, look, summits.slice(0, 1));
-    markFacilities(page, look, spots, 'station');
-    nameLakes(page, look, greatLakes, isWet);
-    namePlaces(page, look, spots, 'village');
-    nameSummits(page, look, mountains);
-    markFacilities(page, look, spots, 'hut');
-    namePlaces(page, look, spots, 'suburb', 'hamlet');
-    markFacilities(page, look, spots, 'hostel', 'campsite', 'parking', 'pub', 'church');
-    nameSummits(page, look, tops);
-    namePlaces(page, look, own(expansesOf(nearby, 'glacier')), 'glacier');
-    nameLakes(page, look, tarns, isWet);
-    markFacilities(page, look, spots, 'liftStation', 'viewpoint', 'shelter');
-    numberGrid(page, look, square);
-    nameWays(page, look, ways, 'roads');
-    nameWays(page, look, ways, 'rivers');
-    namePlaces(page, look, spots, 'farm', 'locality', 'wood');
-    nameWays(page, look, ways, 'streams');
-    nameWays(page, look, ways, 'paths');
+    // Most important first: a later label is dropped if it would overlap an earlier one.
+    namePlaces(layout, look, spots, 'city', 'town');
+    nameSummits(layout, look, summits.slice(0, 1));
+    markFacilities(layout, look, spots, 'station');
+    nameLakes(layout, look, greatLakes, isWater);
+    namePlaces(layout, look, spots, 'village');
+    nameSummits(layout, look, mountains);
+    markFacilities(layout, look, spots, 'hut');
+    namePlaces(layout, look, spots, 'suburb', 'hamlet');
+    markFacilities(layout, look, spots, 'hostel', 'campsite', 'parking', 'pub', 'church');
+    nameSummits(layout, look, tops);
+    namePlaces(layout, look, own(namedAreasOf(nearby, 'glacier')), 'glacier');
+    nameLakes(layout, look, tarns, isWater);
+    markFacilities(layout, look, spots, 'liftStation', 'viewpoint', 'shelter');
+    numberGrid(layout, look, square);
+    nameWays(layout, look, ways, 'roads');
+    nameWays(layout, look, ways, 'rivers');
+    namePlaces(layout, look, spots, 'farm', 'locality', 'wood');
+    nameWays(layout, look, ways, 'streams');
+    nameWays(layout, look, ways, 'paths');
     if (zoom >= CONTOUR_FIGURES_ZOOM) {
         const { stepPx, blurM } = terrainStyle(look);
-        const field = await resample(sources.terrain, frame, stepPx * 2, blurM);
-        numberContours(page, look, frame.box, field, features);
+        const heights = await resample(sources.terrain, frame, stepPx * 2, blurM);
+        numberContours(layout, look, frame.box, heights, features);
     }
-    return page.labels;
+    return layout.labels;
 }

@@ -7,7 +7,7 @@ import { FACES, FACILITIES, type NamedKind, NAMES, SMALLEST_PX } from '../style/
 import { dotSymbol, FACILITY_SYMBOLS, summitSymbol } from '../style/symbols';
 
 /** A summit, a farm and a moor often share a name. Once is enough within about a screen. */
-export const NAMESAKES_APART_PX = 600;
+export const SAME_NAME_APART_PX = 600;
 /** Stands for a settlement until its buildings are drawn. */
 const DOT = dotSymbol(10, '#ffffff');
 const MOUNTAIN_ISOLATION_M = 1000;
@@ -22,7 +22,7 @@ const MARGINS_PX: Partial<Record<NamedKind, ByZoom<number>>> = {
 };
 
 export function namePlaces(
-    page: LabelLayout,
+    layout: LabelLayout,
     look: Look,
     spots: Spot[],
     ...kinds: NamedKind[]
@@ -37,7 +37,7 @@ export function namePlaces(
             const settings = (rows: Row[]) =>
                 look.zoom < BUILDINGS_ZOOM ? beside({ symbol: DOT, at }, rows) : over(at, rows);
             const choices = [rowsOf(name, type), rowsOf(name, type, 8)].flatMap(settings);
-            page.place(choices, { marginPx, key: name, apartPx: NAMESAKES_APART_PX });
+            layout.place(choices, { marginPx, key: name, apartPx: SAME_NAME_APART_PX });
         }
     }
 }
@@ -46,7 +46,7 @@ export function isMountain({ name, isolationM }: Summit): boolean {
     return name !== undefined && isolationM >= MOUNTAIN_ISOLATION_M;
 }
 
-export function nameSummits(page: LabelLayout, look: Look, summits: Summit[]): void {
+export function nameSummits(layout: LabelLayout, look: Look, summits: Summit[]): void {
     const { zoom } = look;
     for (const summit of summits) {
         const { name, heightM, at, isolationM } = summit;
@@ -57,20 +57,20 @@ export function nameSummits(page: LabelLayout, look: Look, summits: Summit[]): v
             : atZoom({ 0: 21, 14: 23, 15: 26 }, zoom)!;
         // A summit on the very edge of the square steps inside it, rather than be left out.
         const mark = nudged({ symbol: summitSymbol(sizePx * 0.52), at }).find((choice) =>
-            page.holds(alone(choice).bounds),
+            layout.holds(alone(choice).bounds),
         );
         if (!mark) continue;
         const nameRows = name ? rowsOf(name, { ...FACES.summit, sizePx }, 16) : [];
         const heightType = { ...FACES.height, sizePx: Math.max(SMALLEST_PX, sizePx - 9) };
         const heightRows = heightM && zoom >= 12 ? rowsOf(String(heightM), heightType) : [];
-        const spacing = { marginPx: zoom < 14 ? 9 : 3, key: name, apartPx: NAMESAKES_APART_PX / 4 };
-        const isNamed = page.place(beside(mark, [...nameRows, ...heightRows]), spacing);
-        if (!isNamed && zoom >= 14) page.place(beside(mark, heightRows));
+        const spacing = { marginPx: zoom < 14 ? 9 : 3, key: name, apartPx: SAME_NAME_APART_PX / 4 };
+        const isNamed = layout.place(beside(mark, [...nameRows, ...heightRows]), spacing);
+        if (!isNamed && zoom >= 14) layout.place(beside(mark, heightRows));
     }
 }
 
 export function markFacilities(
-    page: LabelLayout,
+    layout: LabelLayout,
     look: Look,
     spots: Spot[],
     ...kinds: FacilityKind[]
@@ -84,13 +84,17 @@ export function markFacilities(
             const isNamed =
                 name &&
                 detailZoom(look) >= namedFromZoom &&
-                page.place(beside(mark, rowsOf(name, type)), {
+                layout.place(beside(mark, rowsOf(name, type)), {
                     key: name,
-                    apartPx: NAMESAKES_APART_PX,
+                    apartPx: SAME_NAME_APART_PX,
                 });
             // A town has dozens of car parks and pubs. One of each here and there says as much.
             if (!isNamed)
-                page.placeFirst(nudged(mark).map(alone), { marginPx: 2, key: kind, apartPx: 130 });
+                layout.placeFirst(nudged(mark).map(alone), {
+                    marginPx: 2,
+                    key: kind,
+                    apartPx: 130,
+                });
         }
     }
 }

@@ -54,7 +54,7 @@ function namings({ scale, zoom }: Look) {
 }
 
 export function nameWays(
-    page: LabelLayout,
+    layout: LabelLayout,
     look: Look,
     ways: Way[],
     which: keyof ReturnType<typeof namings>,
@@ -72,10 +72,10 @@ export function nameWays(
     for (const [name, pieces] of piecesByName) {
         const choices = joined(pieces, JOIN_TOLERANCE_PX)
             .flatMap((line) =>
-                stretches(line, (point) => page.holds(boxAround(point, 2 * EDGE_CLEARANCE_PX))),
+                stretches(line, (point) => layout.holds(boxAround(point, 2 * EDGE_CLEARANCE_PX))),
             )
             .flatMap((line) => alongLine(name, type, line, offsetPx));
         // A long river is named as often as there is room.
-        while (page.place(choices, { marginPx: 8, key: name, apartPx: REPEAT_PX }));
+        while (layout.place(choices, { marginPx: 8, key: name, apartPx: REPEAT_PX }));
     }
 }

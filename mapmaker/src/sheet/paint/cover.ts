@@ -17,7 +17,7 @@ const ORNAMENT_ZOOM = 14;
 const ORNAMENT_ROW_PX = 26;
 
 /** Staggered, slightly irregular places within the shapes, on a lattice fixed to the world. */
-function sprinkled(shapes: Line[][]): Point[] {
+function patternPoints(shapes: Line[][]): Point[] {
     const points = new Map<string, Point>();
     for (const rings of shapes) {
         const [left, top, right, bottom] = boxOf(rings.flat()).map((px) => px / ORNAMENT_ROW_PX);
@@ -51,16 +51,18 @@ function tuft(ctx: SKRSContext2D): void {
 
 /** The ground's colour: by height, then by what grows or stands on it. */
 export function paintCover(scene: Scene): void {
-    const { pen, field, look } = scene;
+    const { pen, heights, look } = scene;
     const palette = PALETTES[look.scale];
-    pen.drawStretched(...field.coloured((column, row) => palette.heights(field.post(column, row))));
+    pen.drawStretched(
+        ...heights.coloured((column, row) => palette.heights(heights.post(column, row))),
+    );
     for (const kind of ['town', 'fields', 'sand', 'marsh', 'wood'] as const) {
         const colour = palette[kind];
         if (colour) for (const rings of shapesOf(scene, kind)) pen.fill(rings, colour);
     }
 
-    const sprinkle = (shapes: Line[][], ornament: typeof tree, colour: string) => {
-        for (const at of sprinkled(shapes)) {
+    const drawPattern = (shapes: Line[][], ornament: typeof tree, colour: string) => {
+        for (const at of patternPoints(shapes)) {
             if (!boxesMeet(boxAround(at, ORNAMENT_ROW_PX), pen.frame.box)) continue;
             pen.at(at, 0, (ctx) => {
                 ctx.strokeStyle = colour;
@@ -71,6 +73,6 @@ export function paintCover(scene: Scene): void {
             });
         }
     };
-    if (detailZoom(look) >= ORNAMENT_ZOOM) sprinkle(shapesOf(scene, 'wood'), tree, palette.tree);
-    if (look.zoom >= ORNAMENT_ZOOM) sprinkle(shapesOf(scene, 'marsh'), tuft, WATER_LINE);
+    if (detailZoom(look) >= ORNAMENT_ZOOM) drawPattern(shapesOf(scene, 'wood'), tree, palette.tree);
+    if (look.zoom >= ORNAMENT_ZOOM) drawPattern(shapesOf(scene, 'marsh'), tuft, WATER_LINE);
 }

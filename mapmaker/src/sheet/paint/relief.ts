@@ -11,15 +11,15 @@ import { terrainStyle } from '../style/terrain';
 const ICE_LINE = '#5fa6d6';
 const INDEX_WEIGHT = 2.1;
 
-function contourLines({ field, look }: Scene): { lines: Line[]; widthPx: number }[] {
+function contourLines({ heights, look }: Scene): { lines: Line[]; widthPx: number }[] {
     const { contours, hachures } = terrainStyle(look);
     if (!contours) return [];
-    return contoursOf(field, contours.intervalM).map(({ heightM, rings }) => {
+    return contoursOf(heights, contours.intervalM).map(({ heightM, rings }) => {
         const isIndex = heightM % contours.indexM === 0;
         // On steep ground the lines between index contours give way to hachures. The gradient of
         // unknown ground is NaN, so no line crosses that.
         const steepest = hachures && !isIndex ? STEEP * 1.1 : Infinity;
-        const isDrawn = (point: Point) => Math.hypot(...field.gradientAt(point)) < steepest;
+        const isDrawn = (point: Point) => Math.hypot(...heights.gradientAt(point)) < steepest;
         return {
             lines: rings.flatMap((ring) => stretches(ring, isDrawn)),
             widthPx: contours.widthPx * (isIndex ? INDEX_WEIGHT : 1),
@@ -29,26 +29,26 @@ function contourLines({ field, look }: Scene): { lines: Line[]; widthPx: number 
 
 /** The shape of the ground: contours, hachures and shading, all in blue on ice. */
 export function paintRelief(scene: Scene): void {
-    const { pen, field, look } = scene;
+    const { pen, heights, look } = scene;
     const palette = PALETTES[look.scale];
     const { hachures, exaggeration } = terrainStyle(look);
     const contours = contourLines(scene);
-    const strokes = hachures ? hachuresOf(field, hachures.dropM, hachures.spacingPx) : [];
-    const engrave = (on: Pen, colour: string, strokeColour: string) => {
+    const strokes = hachures ? hachuresOf(heights, hachures.dropM, hachures.spacingPx) : [];
+    const drawRelief = (on: Pen, colour: string, strokeColour: string) => {
         for (const { lines, widthPx } of contours) on.curve(lines, { colour, widthPx });
         for (const stroke of strokes) on.fill([stroke], strokeColour);
     };
-    engrave(pen, palette.contour, palette.rock);
+    drawRelief(pen, palette.contour, palette.rock);
 
     const glaciers = shapesOf(scene, 'glacier');
     pen.outlined(glaciers, palette.glacier, {
         colour: ICE_LINE,
         widthPx: look.zoom > 12 ? 1.4 : 0.7,
     });
-    pen.within(glaciers, (ice) => engrave(ice, ICE_LINE, ICE_LINE));
+    pen.within(glaciers, (ice) => drawRelief(ice, ICE_LINE, ICE_LINE));
 
-    const shading = field.coloured((column, row) =>
-        SHADING(lightOn(field.postGradient(column, row), exaggeration)),
+    const shading = heights.coloured((column, row) =>
+        SHADING(lightOn(heights.postGradient(column, row), exaggeration)),
     );
     pen.drawStretched(...shading, 'multiply');
 }

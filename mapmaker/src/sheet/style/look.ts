@@ -18,7 +18,7 @@ export function atZoom<Value>(steps: ByZoom<Value>, zoom: number): Value | undef
     return zoom < 0 ? undefined : (steps[zoom] ?? atZoom(steps, zoom - 1));
 }
 
-/** The zoom whose small things are shown: a 1:50,000 runs one behind, and so stays open. */
+/** The zoom that selects minor features. A 1:50,000 shows them one zoom later, to stay uncluttered. */
 export function detailZoom({ scale, zoom }: Look): number {
     return scale === 50000 && zoom > 12 ? zoom - 1 : zoom;
 }
