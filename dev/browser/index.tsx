@@ -5,7 +5,6 @@ import { sha256 } from '../../app/src/native/crypto';
 import { watchForeground } from '../../app/src/native/foreground';
 import { openSqlite } from '../../app/src/native/sqlite';
 import { createServices } from '../../app/src/services/createServices';
-import { launch } from '../../app/src/services/launch';
 import { controlServer, type Setup } from './controlServer';
 import { simulation } from './simulation';
 import { browserMapView } from './map/browserMapView';
@@ -24,8 +23,7 @@ async function main() {
     );
     backgroundFixes.watch((fixes) => void services.recorder.addFixes(fixes));
     // For the console, and for browser tests to change the panel's simulation.
-    const upkeep = async () => void (await (await launch(services)).upkeep);
-    Object.assign(window, { hachure: { services, simulation, upkeep, walkUpScafellPike } });
+    Object.assign(window, { hachure: { services, simulation, walkUpScafellPike } });
     registerRootComponent(() => (
         <DevPanel setup={setup} services={services}>
             <App services={services} mapView={browserMapView} />

@@ -7,7 +7,6 @@ import type { Connection, Device } from '../../app/src/ports/Device';
 import type { Files } from '../../app/src/ports/Files';
 import { noBilling } from '../../app/src/native/noBilling';
 import { createServices, type Services } from '../../app/src/services/createServices';
-import { launch } from '../../app/src/services/launch';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeGps } from '../fakes/FakeGps';
 import { memoryKeyValues, Signal } from '../fakes/memory';
@@ -69,6 +68,7 @@ export class TestPhone {
             compass: { watch: async () => null },
             gps: this.gps,
             copyText: async (text) => (this.handedOver = [text]),
+            shareText: async (text) => (this.handedOver = [text]),
             shareGpx: async (...file) => void (this.handedOver = file),
             files: life.guard(Object.assign(Object.create(this.files) as Files, { download })),
             network: { current: async () => this.connection, watch: this.connections.watch },
@@ -88,8 +88,8 @@ export class TestPhone {
     }
 
     async start(): Promise<this> {
-        const { upkeep } = await launch(this.build().app);
-        await upkeep;
+        await this.build().app.startup.start();
+        await this.app.startup.settled();
         return this;
     }
 

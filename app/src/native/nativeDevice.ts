@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
+import { Share } from 'react-native';
 import { BUNDLED } from '../../assets/bundled';
 import { systemClock } from '../ports/Clock';
 import type { Device } from '../ports/Device';
@@ -46,6 +47,7 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
         },
         pickFile,
         copyText: setStringAsync,
+        shareText: (message) => Share.share({ message }),
         shareGpx,
         keepAwake(on) {
             // Android refuses while there is no window, when there is no screen to keep on either.

@@ -40,6 +40,8 @@ export interface Device {
     /** Null if the user chooses nothing. */
     pickFile(): Promise<OpenFile | null>;
     copyText(text: string): Promise<unknown>;
+    /** Opens the system's share sheet. */
+    shareText(text: string): Promise<unknown>;
     shareGpx(fileName: string, xml: string): Promise<void>;
     keepAwake(on: boolean): void;
     watchForeground(listener: (inForeground: boolean) => void): Cancel;

@@ -1,17 +1,34 @@
 import type { Device } from '../ports/Device';
 import { noticeShown } from '../reducer/notice.reducer';
-import type { Database } from '../storage/Database';
-import type { ReduxStore } from '../store/store';
-import { errorMessage } from './errors';
+import { Database } from '../storage/Database';
+import { DeviceLog } from '../storage/DeviceLog';
+import { createStore, type ReduxStore } from '../store/store';
+import { knownMessage, UNKNOWN_ERROR } from './errors';
 
 /** What every service is built on. */
 export interface Context {
     device: Device;
     database: Database;
     store: ReduxStore;
+    log: DeviceLog;
+    /** What to tell the user. An unknown error is logged, and called unknown. */
+    errorMessage(error: unknown): string;
+    /** For work that nobody awaits: if it fails, a notice says so. */
+    reportFailure(work: Promise<unknown>): void;
 }
 
-/** For work that nobody awaits: the user still hears if it fails. */
-export function reportFailure(store: ReduxStore, work: Promise<unknown>): void {
-    work.catch((error) => store.dispatch(noticeShown(errorMessage(error))));
+export function createContext(device: Device): Context {
+    const store = createStore();
+    const log = new DeviceLog(device.preferences, device.clock);
+
+    function errorMessage(error: unknown): string {
+        const message = knownMessage(error);
+        if (message === null) log.error('Unknown error', error);
+        return message ?? UNKNOWN_ERROR;
+    }
+    function reportFailure(work: Promise<unknown>): void {
+        work.catch((error) => store.dispatch(noticeShown(errorMessage(error))));
+    }
+    const database = new Database(device.sqlite, log);
+    return { device, database, store, log, errorMessage, reportFailure };
 }

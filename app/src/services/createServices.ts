@@ -1,10 +1,9 @@
 import type { Device } from '../ports/Device';
-import { Database } from '../storage/Database';
 import { PartRecords } from '../storage/PartRecords';
-import { createStore } from '../store/store';
 import { Account } from './account/Account';
 import { Session } from './account/Session';
-import type { Context } from './Context';
+import { createContext } from './Context';
+import { createStartup } from './launch';
 import { Library } from './library/Library';
 import { BasicMap } from './maps/BasicMap';
 import { DownloadQueue } from './maps/DownloadQueue';
@@ -22,13 +21,8 @@ import { RouteSync } from './sync/RouteSync';
 import { Recorder } from './walking/Recorder';
 import { LocationService } from './walking/LocationService';
 
-/** Builds all of the app's logic on a device. Nothing runs until `launch`. */
-export function createServices(device: Device) {
-    const context: Context = {
-        device,
-        database: new Database(device.sqlite),
-        store: createStore(),
-    };
+function buildServices(device: Device) {
+    const context = createContext(device);
     const session = new Session(context);
     const entitlements = new Entitlements(context, session);
 
@@ -62,6 +56,14 @@ export function createServices(device: Device) {
         catalogue: new Catalogue(context),
         purchases: new Purchases(context, session, account, entitlements, myMaps),
     };
+}
+
+export type BuiltServices = ReturnType<typeof buildServices>;
+
+/** Builds all of the app's logic on a device. Nothing runs until `startup` is asked. */
+export function createServices(device: Device) {
+    const services = buildServices(device);
+    return { ...services, startup: createStartup(services) };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -1,8 +1,9 @@
+import type { Log } from '../ports/Log';
 import type { Sqlite, SqlValue } from '../ports/Sqlite';
 import { MIGRATIONS } from './migrations';
 import { createMutex } from './mutex';
 
-export type Sql = Pick<Sqlite, 'run' | 'all'>;
+export type Sql = Pick<Sqlite, 'run' | 'all'> & { log: Log };
 
 /**
  * The app's database. Work takes turns, because there is one connection: a query sent during
@@ -12,7 +13,10 @@ export class Database implements Sql {
     private readonly mutex = createMutex();
     private migrated = false;
 
-    constructor(private readonly sqlite: Sqlite) {}
+    constructor(
+        private readonly sqlite: Sqlite,
+        readonly log: Log,
+    ) {}
 
     run(sql: string, ...values: SqlValue[]) {
         return this.exclusively(() => this.sqlite.run(sql, ...values));
@@ -23,7 +27,8 @@ export class Database implements Sql {
     }
 
     transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-        return this.exclusively(() => this.atomically(work));
+        const { run, all } = this.sqlite;
+        return this.exclusively(() => this.atomically(() => work({ run, all, log: this.log })));
     }
 
     private exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -33,10 +38,10 @@ export class Database implements Sql {
         });
     }
 
-    private async atomically<Result>(work: (sql: Sqlite) => Promise<Result>): Promise<Result> {
+    private async atomically<Result>(work: () => Promise<Result>): Promise<Result> {
         await this.sqlite.exec('BEGIN IMMEDIATE');
         try {
-            const result = await work(this.sqlite);
+            const result = await work();
             await this.sqlite.exec('COMMIT');
             return result;
         } catch (error) {
@@ -51,7 +56,7 @@ export class Database implements Sql {
         const [stored] = await this.sqlite.all<{ user_version: number }>('PRAGMA user_version');
         for (let version = stored!.user_version; version < MIGRATIONS.length; version++) {
             const script = `${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`;
-            await this.atomically((sql) => sql.exec(script));
+            await this.atomically(() => this.sqlite.exec(script));
         }
         this.migrated = true;
     }

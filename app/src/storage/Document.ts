@@ -1,18 +1,22 @@
+import { z, type ZodType } from 'zod';
 import type { Sql } from './Database';
+import { parseStored } from './parseStored';
 
 /** One value, kept whole under a key, for things too large or too precious for preferences. */
 export class Document<Value> {
     constructor(
         private readonly sql: Sql,
         private readonly key: string,
+        private readonly schema: ZodType<Value> = z.any(),
     ) {}
 
+    /** Null if there is none, or it is damaged. */
     async read(): Promise<Value | null> {
         const [row] = await this.sql.all<{ json: string }>(
             'SELECT json FROM documents WHERE key = ?',
             this.key,
         );
-        return row ? (JSON.parse(row.json) as Value) : null;
+        return row ? parseStored(this.sql.log, this.schema, row.json) : null;
     }
 
     async write(value: Value | null): Promise<void> {

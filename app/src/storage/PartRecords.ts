@@ -79,12 +79,13 @@ export class PartRecords {
         return [...new Set(rows.map((row) => row.product_id))];
     }
 
-    /** Call once an earlier run's unsettled parts have been read back. It then keeps itself going. */
-    async markFlushed(): Promise<void> {
+    /** Call once an earlier run's unflushed parts have been read back. It repeats until `signal` aborts. */
+    async markFlushed(signal: AbortSignal): Promise<void> {
+        if (signal.aborted) return;
         const update =
             'UPDATE map_parts SET unsettled_since_ms = NULL WHERE unsettled_since_ms <= ?';
         // A failure only means that the next launch checks more than it need have.
         await this.sql.run(update, this.clock.nowMs() - FLUSHED_AFTER_MS).catch(() => undefined);
-        this.clock.after(FLUSHED_AFTER_MS / 2, () => void this.markFlushed());
+        this.clock.after(FLUSHED_AFTER_MS / 2, () => void this.markFlushed(signal));
     }
 }

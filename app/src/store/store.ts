@@ -1,5 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import type { Cancel } from '../ports/Clock';
+import { type Cancel, onAbort } from '../ports/Clock';
 import { accountSlice } from '../reducer/account.reducer';
 import { deviceSlice } from '../reducer/device.reducer';
 import { draftSlice } from '../reducer/draft.reducer';
@@ -39,17 +39,20 @@ export function createStore() {
 export type State = ReturnType<typeof reducer>;
 export type ReduxStore = ReturnType<typeof createStore>;
 
-/** Calls back whenever the selected value changes. */
+/** Calls back whenever the selected value changes, until it is cancelled or `signal` aborts. */
 export function watch<Value>(
     store: ReduxStore,
     select: (state: State) => Value,
     listener: (value: Value) => void,
+    signal?: AbortSignal,
 ): Cancel {
     let last = select(store.getState());
-    return store.subscribe(() => {
+    const cancel = store.subscribe(() => {
         const value = select(store.getState());
         if (value === last) return;
         last = value;
         listener(value);
     });
+    if (signal) onAbort(signal, cancel);
+    return cancel;
 }

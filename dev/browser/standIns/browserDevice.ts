@@ -53,6 +53,7 @@ export async function browserDevice(
         openBundled,
         pickFile,
         copyText: (text) => navigator.clipboard.writeText(text),
+        shareText: (text) => shareGpx('Hachure.txt', text),
         shareGpx,
         watchForeground(listener) {
             const stops = [shared.watchForeground(listener), watchSettingsVisits(listener)];

@@ -65,7 +65,7 @@ export class Phone {
     }
 
     basicMapUnpacked(): Promise<unknown> {
-        return this.page.evaluate(() => window.hachure.upkeep());
+        return this.page.evaluate(() => window.hachure.services.startup.settled());
     }
 
     /** Saves records without going through the screens that make them. */

@@ -27,7 +27,7 @@ export async function shareOfMap(
 export function stripToSheets(phone: Phone): Promise<void> {
     return phone.page.evaluate(async () => {
         const { store, device } = window.hachure.services;
-        await window.hachure.upkeep();
+        await window.hachure.services.startup.settled();
         await device.files.remove('backdrop.png');
         const basic = Object.keys(store.getState().installs.tileSources).filter((id) =>
             id.startsWith('basic'),

@@ -3,6 +3,6 @@ import type { simulation } from '../../../dev/browser/simulation';
 
 declare global {
     interface Window {
-        hachure: { services: Services; simulation: typeof simulation; upkeep(): Promise<unknown> };
+        hachure: { services: Services; simulation: typeof simulation };
     }
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Controller, type DefaultValues, type Path, useForm } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { ApiError } from '../../ports/Api';
-import { errorMessage } from '../../services/errors';
+import { useServices } from '../../providers/services';
 import { Button, IconButton } from '../Common/Button';
 import { Field, type InputProps } from '../Common/Input';
 import { Status } from '../Common/Status';
@@ -37,6 +37,7 @@ export function useAccountForm<Values extends Record<string, string>>(
     defaultValues: Values,
     send: (values: Values) => Promise<void>,
 ) {
+    const { errorMessage } = useServices();
     const form = useForm<Values>({
         resolver: zodResolver(schema),
         defaultValues: defaultValues as DefaultValues<Values>,

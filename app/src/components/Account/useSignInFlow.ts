@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectSignedIn, signInWanted } from '../../reducer/account.reducer';
-import { reportFailure } from '../../services/Context';
 import { formatCount, formatList } from '../../services/format/quantities';
 import { usePrompts } from '../Prompts/usePrompts';
 
@@ -30,7 +29,7 @@ export function useOfferAttach() {
 /** Opens sign-in when the server calls for it, and afterwards offers the guest's data and syncs. */
 export function useSignInFlow(): void {
     const go = useGo();
-    const { routeSync, store } = useServices();
+    const { routeSync, store, reportFailure } = useServices();
     const offerAttach = useOfferAttach();
     const mustSignIn = useAppSelector((state) => state.account.signInWanted);
     const signedIn = useAppSelector(selectSignedIn);
@@ -48,7 +47,7 @@ export function useSignInFlow(): void {
         if (justNow) await routeSync.run('unasked');
     });
     useEffect(() => {
-        if (signedIn) reportFailure(store, arrive(!wasSignedIn.current));
+        if (signedIn) reportFailure(arrive(!wasSignedIn.current));
         wasSignedIn.current = signedIn;
-    }, [signedIn, store]);
+    }, [signedIn, reportFailure]);
 }

@@ -5,7 +5,6 @@ import type { Fix } from '../../ports/Sensors';
 import { useAppSelector, useServices } from '../../providers/services';
 import { type Target, targetChosen } from '../../reducer/map.reducer';
 import { settingsChanged } from '../../reducer/settings.reducer';
-import { reportFailure } from '../../services/Context';
 import { bestReference, NO_VALUE } from '../../services/format/references';
 import { dotted } from '../../services/format/text';
 import { compassPoint, formatBearing, selectNorth } from '../../services/walking/bearings';
@@ -130,14 +129,14 @@ function TargetCard({ target }: { target: Target }) {
 }
 
 export function CompassScreen() {
-    const { location, store } = useServices();
+    const { location, store, reportFailure } = useServices();
     const withLocation = useLocationAccess();
     const allowed = useAppSelector((state) => state.position.access === 'granted');
     const hasCompass = useAppSelector((state) => state.position.hasCompass);
     const fix = useAppSelector((state) => state.position.fix);
     const target = useAppSelector((state) => state.map.saved.target);
     const trueNorth = useAppSelector((state) => state.settings.true_north);
-    useEffect(() => reportFailure(store, location.ask()), [store, location]);
+    useEffect(() => reportFailure(location.ask()), [reportFailure, location]);
 
     return (
         <Page title="Compass & GPS">

@@ -2,8 +2,6 @@ import { type PropsWithChildren, useCallback, useEffect, useState } from 'react'
 import { Image, View } from 'react-native';
 import mark from '../../../assets/images/mark.png';
 import { useServices } from '../../providers/services';
-import { errorMessage } from '../../services/errors';
-import { launch } from '../../services/launch';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Text } from '../Common/Text';
@@ -16,9 +14,9 @@ export function LaunchGate({ waiting, children }: PropsWithChildren<{ waiting: b
     const [launched, setLaunched] = useState(false);
     const [failure, setFailure] = useState<string | null>(null);
     const begin = useCallback(() => {
-        launch(services).then(
+        services.startup.start().then(
             () => setLaunched(true),
-            (error) => setFailure(errorMessage(error)),
+            (error) => setFailure(services.errorMessage(error)),
         );
     }, [services]);
     useEffect(begin, [begin]);

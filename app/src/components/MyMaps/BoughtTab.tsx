@@ -5,7 +5,6 @@ import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { reportFailure } from '../../services/Context';
 import { formatBytes, formatCount } from '../../services/format/quantities';
 import { measureFreeBytes } from '../../services/maps/space';
 import { selectMySheets } from '../../services/shop/browse';
@@ -81,8 +80,7 @@ export function BoughtTab() {
     const sheets = useAppSelector(selectMySheets);
     useFocusEffect(
         useCallback(() => {
-            reportFailure(
-                services.store,
+            services.reportFailure(
                 Promise.all([measureFreeBytes(services), services.entitlements.refresh('unasked')]),
             );
         }, [services]),

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useServices } from '../../providers/services';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { reportFailure } from '../../services/Context';
 import { NO_VALUE } from '../../services/format/references';
 import { IconButton } from '../Common/Button';
 import { SteadyText } from '../Common/Figures';
@@ -18,10 +17,9 @@ export function ReferenceRow({
     type?: TextProps['type'];
 }) {
     const styles = useStyles();
-    const { device, store } = useServices();
+    const { device, store, reportFailure } = useServices();
     const copy = (reference: string) =>
         reportFailure(
-            store,
             device
                 .copyText(reference)
                 .then(() => store.dispatch(noticeShown(`Copied ${reference}`))),

@@ -1,6 +1,6 @@
 import { NAME_MAX_CHARS } from '@hachure/core';
 import { useState } from 'react';
-import { errorMessage } from '../../services/errors';
+import { useServices } from '../../providers/services';
 import { type Action, Button, ButtonRow } from '../Common/Button';
 import { Field } from '../Common/Input';
 import { Text } from '../Common/Text';
@@ -23,6 +23,7 @@ export function NameDialog({
     other,
     onClose,
 }: NameQuestion & { onClose(name: string | null): void }) {
+    const { errorMessage } = useServices();
     const [text, setText] = useState(suggestion);
     const [error, setError] = useState<string>();
     const [busy, setBusy] = useState(false);

@@ -1,7 +1,8 @@
 import { use, useState } from 'react';
 import { View } from 'react-native';
 import { isApiError } from '../../ports/Api';
-import { errorMessage, UserError } from '../../services/errors';
+import { useServices } from '../../providers/services';
+import { UserError } from '../../services/errors';
 import { type Action, Button, ButtonRow } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
 import { Text } from '../Common/Text';
@@ -24,6 +25,7 @@ export type MenuItem = Action & { icon: IconName; danger?: boolean };
 export function usePrompts() {
     const show = use(PromptContext)!;
     const styles = useStyles();
+    const { errorMessage } = useServices();
 
     const tell = (title: string, message: string) =>
         show<void>((close) => (

@@ -2,7 +2,6 @@ import { isAccurateFix } from '@hachure/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { reportFailure } from '../../services/Context';
 import { formatClock } from '../../services/format/quantities';
 import { NO_VALUE } from '../../services/format/references';
 import { suggestTrackName } from '../../services/walking/trackName';
@@ -104,7 +103,7 @@ function Controls({ recording }: { recording: Recording }) {
 }
 
 export function useTimeLimitNotice(): void {
-    const { recorder, store } = useServices();
+    const { recorder, reportFailure } = useServices();
     const { tell } = usePrompts();
     const cappedTrack = useAppSelector((state) => state.recording.cappedTrack);
     const announce = useEffectEvent(async (name: string) => {
@@ -115,8 +114,8 @@ export function useTimeLimitNotice(): void {
         await recorder.dismissCapNotice();
     });
     useEffect(() => {
-        if (cappedTrack) reportFailure(store, announce(cappedTrack));
-    }, [cappedTrack, store]);
+        if (cappedTrack) reportFailure(announce(cappedTrack));
+    }, [cappedTrack, reportFailure]);
 }
 
 export function RecordingBar() {

@@ -1,11 +1,12 @@
 import { PackageError } from '@hachure/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { isApiError } from '../../ports/Api';
+import { onAbort } from '../../ports/Clock';
 import { noticeShown } from '../../reducer/notice.reducer';
 import type { InstalledMap, MapProblem } from '../../storage/installedMaps';
 import { watch } from '../../store/store';
 import type { Prompted, Session } from '../account/Session';
-import { type Context, reportFailure } from '../Context';
+import type { Context } from '../Context';
 import { cloudSource } from './cloudSource';
 import { waitReasonOf, selectConditions, selectUnderWay, stoppedState } from './mapStatus';
 import type { InstalledMaps } from './InstalledMaps';
@@ -37,17 +38,18 @@ export class DownloadQueue {
         private readonly installedMaps: InstalledMaps,
     ) {}
 
-    start(): void {
-        watch(this.context.store, selectRunnable, () => this.advance());
-        this.advance();
+    start(signal: AbortSignal): void {
+        watch(this.context.store, selectRunnable, () => this.advance(signal), signal);
+        onAbort(signal, () => this.running?.stop.abort());
+        this.advance(signal);
     }
 
-    private advance(): void {
+    private advance(signal: AbortSignal): void {
         const { store } = this.context;
         const runnable = selectRunnable(store.getState());
         const id = runnable[0];
         if (this.running && !runnable.includes(this.running.id)) this.running.stop.abort();
-        if (this.running || !id) return;
+        if (this.running || !id || signal.aborted) return;
 
         const stop = new AbortController();
         this.running = { id, stop };
@@ -58,9 +60,9 @@ export class DownloadQueue {
         });
         const next = () => {
             this.running = null;
-            this.advance();
+            this.advance(signal);
         };
-        reportFailure(store, turn.finally(next));
+        this.context.reportFailure(turn.finally(next));
     }
 
     private async download(map: InstalledMap, signal: AbortSignal): Promise<void> {

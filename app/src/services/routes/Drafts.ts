@@ -1,11 +1,12 @@
 import { ascentM, lineDistanceM } from '@hachure/core';
+import { onAbort } from '../../ports/Clock';
 import { selectUserId } from '../../reducer/account.reducer';
 import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
 import { shownChanged } from '../../reducer/map.reducer';
 import type { Sql } from '../../storage/Database';
 import { draftOf, moveDraft } from '../../storage/drafts';
 import { watch } from '../../store/store';
-import { type Context, reportFailure } from '../Context';
+import type { Context } from '../Context';
 import type { Library } from '../library/Library';
 import type { Terrain } from './Terrain';
 
@@ -19,9 +20,10 @@ export class Drafts {
         private readonly terrain: Terrain,
     ) {}
 
-    async start(): Promise<void> {
+    async start(signal: AbortSignal): Promise<void> {
         const { store } = this.context;
-        watch(store, selectUserId, () => reportFailure(store, this.load()));
+        watch(store, selectUserId, () => this.context.reportFailure(this.load()), signal);
+        onAbort(signal, () => this.stopKeeping?.());
         await this.load();
     }
 
@@ -53,7 +55,7 @@ export class Drafts {
         this.stopKeeping?.();
         store.dispatch(draftOpened(null));
         this.stopKeeping = watch(store, selectUnsavedDraft, (unsaved) =>
-            reportFailure(store, saved.write(unsaved)),
+            this.context.reportFailure(saved.write(unsaved)),
         );
         const draft = await database.transaction(async (sql) => {
             // A guest who signs in part of the way through a route takes it along.

@@ -7,7 +7,7 @@ import { type Purchase, purchaseMoved } from '../../reducer/shop.reducer';
 import { type Intent, PurchaseIntents } from '../../storage/PurchaseIntents';
 import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
-import { type Context, reportFailure } from '../Context';
+import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { MyMaps } from '../maps/MyMaps';
 import type { Entitlements } from './Entitlements';
@@ -134,7 +134,7 @@ export class Purchases {
         receipt: Receipt,
         prompted: Prompted,
     ): Promise<MapProduct | ApiError> {
-        const { device, store } = this.context;
+        const { device } = this.context;
         // On a full disk the open intent and the store's own records still lead back to it.
         await this.intents.save({ ...intent, receipt }).catch(() => undefined);
         if (intent.user_id !== this.session.userId)
@@ -161,7 +161,7 @@ export class Purchases {
             });
             this.cancelRetry?.();
             this.cancelRetry = device.clock.after(RETRY_MS, () =>
-                reportFailure(store, this.resume()),
+                this.context.reportFailure(this.resume()),
             );
             if (error instanceof ApiError) return error;
             throw error;

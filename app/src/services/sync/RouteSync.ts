@@ -16,8 +16,7 @@ import { watch } from '../../store/store';
 import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
 import { yieldToUi } from '../yieldToUi';
-import { type Context, reportFailure } from '../Context';
-import { errorMessage } from '../errors';
+import type { Context } from '../Context';
 import type { Library } from '../library/Library';
 import { applyWriteResult, applyServerCopy } from './merge';
 
@@ -47,16 +46,17 @@ export class RouteSync {
         private readonly account: Account,
     ) {}
 
-    async start(): Promise<void> {
+    async start(signal: AbortSignal): Promise<void> {
         const { store } = this.context;
         const showLastRun = async () => {
             const lastSyncedAtMs = (await this.readCursor(this.session.userId)).synced_at_ms;
             store.dispatch(syncChanged({ lastSyncedAtMs }));
         };
-        watch(store, selectUserId, () => {
+        const onUserChanged = () => {
             store.dispatch(syncChanged({ counts: NO_COUNTS, failure: null }));
-            reportFailure(store, showLastRun());
-        });
+            this.context.reportFailure(showLastRun());
+        };
+        watch(store, selectUserId, onUserChanged, signal);
         await showLastRun();
     }
 
@@ -83,11 +83,14 @@ export class RouteSync {
             await this.pull(run, failure === null);
         } catch (error) {
             if (isApiError(error, 'deletion_requested'))
-                reportFailure(store, this.account.leaveDeleted(userId));
+                this.context.reportFailure(this.account.leaveDeleted(userId));
             if (!(error instanceof UserChanged)) failure = error;
         }
         store.dispatch(
-            syncChanged({ phase: 'idle', failure: failure ? errorMessage(failure) : null }),
+            syncChanged({
+                phase: 'idle',
+                failure: failure ? this.context.errorMessage(failure) : null,
+            }),
         );
     }
 

@@ -3,7 +3,7 @@ import type { Fix, Heading, LocationAccess } from '../../ports/Sensors';
 import { positionChanged } from '../../reducer/position.reducer';
 import { createMutex } from '../../storage/mutex';
 import { watch } from '../../store/store';
-import { type Context, reportFailure } from '../Context';
+import type { Context } from '../Context';
 import { followsOn } from './intake';
 
 const STALE_AFTER_MS = 30_000;
@@ -24,17 +24,13 @@ export class LocationService {
         watch(
             store,
             ({ device, position }) => device.inForeground && position.access === 'granted',
-            (wanted) =>
-                reportFailure(
-                    store,
-                    this.mutex(() => this.sense(wanted)),
-                ),
+            (wanted) => this.context.reportFailure(this.mutex(() => this.sense(wanted))),
         );
         // The user may have been to the system's settings.
         watch(
             store,
             (state) => state.device.inForeground,
-            () => reportFailure(store, this.checkAccess()),
+            () => this.context.reportFailure(this.checkAccess()),
         );
         await this.checkAccess();
     }

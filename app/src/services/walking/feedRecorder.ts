@@ -2,7 +2,7 @@ import type { Cancel } from '../../ports/Clock';
 import { recordingChanged } from '../../reducer/recording.reducer';
 import { createMutex } from '../../storage/mutex';
 import { type State, watch } from '../../store/store';
-import { type Context, reportFailure } from '../Context';
+import type { Context } from '../Context';
 import { endsAtMs } from './intake';
 import type { Recorder } from './Recorder';
 
@@ -10,7 +10,10 @@ const selectWantedIntervalS = ({ recording: { current } }: State) =>
     current?.state === 'recording' ? current.interval_s : null;
 
 /** Keeps the GPS running for as long as there is a recording that wants it. */
-export async function feedRecorder({ device, store }: Context, recorder: Recorder): Promise<void> {
+export async function feedRecorder(
+    { device, store, reportFailure }: Context,
+    recorder: Recorder,
+): Promise<void> {
     const mutex = createMutex();
     let cancelLimit: Cancel | undefined;
 
@@ -31,7 +34,7 @@ export async function feedRecorder({ device, store }: Context, recorder: Recorde
                 recordingChanged({ screenOnOnly: !(await device.gps.startBackground(intervalS)) }),
             );
     }
-    const reconsider = () => reportFailure(store, mutex(switchGps));
+    const reconsider = () => reportFailure(mutex(switchGps));
 
     await recorder.redraw();
     watch(store, selectWantedIntervalS, reconsider);
@@ -39,7 +42,7 @@ export async function feedRecorder({ device, store }: Context, recorder: Recorde
     watch(
         store,
         (state) => state.settings.gps_interval_s,
-        (intervalS) => reportFailure(store, recorder.setInterval(intervalS)),
+        (intervalS) => reportFailure(recorder.setInterval(intervalS)),
     );
     watch(
         store,

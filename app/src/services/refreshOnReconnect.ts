@@ -1,0 +1,29 @@
+import { selectSignedIn, selectUserId } from '../reducer/account.reducer';
+import { watch } from '../store/store';
+import type { BuiltServices } from './createServices';
+import { measureFreeBytes } from './maps/space';
+
+/** Catches up with the server now, and whenever there is a new chance of reaching it. */
+export function refreshOnReconnect(services: BuiltServices, signal: AbortSignal): void {
+    const { store, reportFailure, account, catalogue, entitlements, purchases, myMaps } = services;
+    const refresh = () => {
+        if (!store.getState().device.inForeground) return;
+        const refreshes = [
+            account.refresh(),
+            catalogue.refresh(),
+            entitlements.refresh('unasked'),
+            purchases.resume(),
+            myMaps.retryInterrupted(),
+            measureFreeBytes(services),
+        ];
+        refreshes.forEach(reportFailure);
+    };
+    const retryDownloads = () => reportFailure(myMaps.retryInterrupted());
+
+    watch(store, selectUserId, () => reportFailure(entitlements.load()), signal);
+    watch(store, (state) => selectSignedIn(state) && selectUserId(state), refresh, signal);
+    watch(store, (state) => state.device.connection, refresh, signal);
+    watch(store, (state) => state.device.inForeground, refresh, signal);
+    watch(store, (state) => state.shop.owned, retryDownloads, signal);
+    refresh();
+}

@@ -1,0 +1,24 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { onAbort } from '../ports/Clock';
+import { deviceChanged } from '../reducer/device.reducer';
+import { type State, watch } from '../store/store';
+import type { Context } from './Context';
+
+/** iOS soon suspends an app whose screen is off, and its downloads with it. */
+const selectStayAwake = createSelector(
+    [(state: State) => state.settings.keep_awake, (state: State) => state.installs.maps],
+    (chosen, maps) => chosen || Object.values(maps).some((map) => map.state === 'downloading'),
+);
+
+/** Tells redux of the network and of whether the app is in view, and keeps the screen on. */
+export async function watchDevice({ device, store }: Context, signal: AbortSignal): Promise<void> {
+    const show = (changes: Partial<State['device']>) => store.dispatch(deviceChanged(changes));
+    const cancels = [
+        device.network.watch((connection) => show({ connection })),
+        device.watchForeground((inForeground) => show({ inForeground })),
+        watch(store, selectStayAwake, device.keepAwake),
+    ];
+    for (const cancel of cancels) onAbort(signal, cancel);
+    device.keepAwake(selectStayAwake(store.getState()));
+    show({ connection: await device.network.current() });
+}
