@@ -53,7 +53,7 @@ const anyMap = z.object({
     parts: z.array(part).min(1),
 });
 
-const sheet = anyMap.extend({
+export const sheetManifestSchema = anyMap.extend({
     kind: z.literal('sheet'),
     /** What a paper sheet would have in its corner, such as NY20. May be empty. */
     code: z.string(),
@@ -67,7 +67,7 @@ const sheet = anyMap.extend({
 const basic = anyMap.extend({ kind: z.literal('basic') });
 
 const manifest = z
-    .discriminatedUnion('kind', [sheet, basic])
+    .discriminatedUnion('kind', [sheetManifestSchema, basic])
     .refine((map) => map.min_zoom <= map.max_zoom, 'min_zoom is above max_zoom')
     .refine((map) => map.parts.every(followsOn), 'the parts do not follow one another')
     .refine((map) => map.size_bytes === totalBytes(map.parts), 'size_bytes is not the sum of parts')
@@ -78,7 +78,7 @@ const manifest = z
 
 export type Part = z.infer<typeof part>;
 export type Landmark = z.infer<typeof landmark>;
-export type SheetManifest = z.infer<typeof sheet>;
+export type SheetManifest = z.infer<typeof sheetManifestSchema>;
 export type BasicManifest = z.infer<typeof basic>;
 export type Manifest = SheetManifest | BasicManifest;
 export type Country = SheetManifest['country'];
