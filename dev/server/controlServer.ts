@@ -2,7 +2,7 @@ import type { OperatorContext } from '@hachure/api';
 import express, { type ErrorRequestHandler } from 'express';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import type { LocalAppStore } from '../../test/stores/appStore';
+import type { LocalAppStore } from '../../test/vendors/appStore';
 import { allowLocalOrigins } from './crossOrigin';
 import { DESKTOP_ACTIONS } from './desktop';
 import { publishNextEdition } from './editions';

@@ -3,7 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { allowLocalOrigins } from './crossOrigin';
 import { startControlServer } from './controlServer';
-import { openFakeStore } from './fakeStore';
+import { openLocalAppStore } from './localAppStore';
 import { openMailbox } from './mailbox';
 import { publishAtSamplePrice, publishSamples } from './samples';
 import { seed } from './seed/seed';
@@ -39,7 +39,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
         deskPort = 0,
     } = options;
     await mkdir(dataDir, { recursive: true });
-    const store = await openFakeStore(dataDir);
+    const store = await openLocalAppStore(dataDir);
     const mailbox = await openMailbox();
     onClose(mailbox.close);
 

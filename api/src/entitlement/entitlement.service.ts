@@ -25,11 +25,11 @@ export class EntitlementService {
         return found.map(toEntitlement);
     }
 
-    async require(holding: EntitlementKey): Promise<Entitlement> {
-        const [entitlement] = await this.list(holding);
+    async require(key: EntitlementKey): Promise<Entitlement> {
+        const [entitlement] = await this.list(key);
         if (entitlement) return entitlement;
-        // A map that does not exist is refused as that.
-        await this.catalogue.find(holding.product_id);
+        // Throws not_found for an unknown id.
+        await this.catalogue.find(key.product_id);
         throw new ApiException('not_owned', 'This map is not on your account');
     }
 }

@@ -52,17 +52,17 @@ export class PackageStorage implements OnModuleInit {
         return join(this.folderOf(edition), file);
     }
 
-    /** Copies a package in and verifies the copy. It is kept only if `decide` calls `shelve`. */
-    async receive<Result>(
+    /** Copies a package in and verifies the copy. It is kept only if `register` calls `moveIntoPlace`. */
+    async stage<Result>(
         zipPath: string,
-        decide: (manifest: SheetManifest, shelve: () => Promise<void>) => Promise<Result>,
+        register: (manifest: SheetManifest, moveIntoPlace: () => Promise<void>) => Promise<Result>,
     ): Promise<Result> {
         const incoming = join(this.settings.mapsDir, `incoming-${randomUUID()}`);
         await mkdir(incoming);
         try {
             await copyFile(zipPath, join(incoming, 'package.zip'));
             const manifest = await unpack(incoming);
-            return await decide(manifest, async () => {
+            return await register(manifest, async () => {
                 const folder = this.folderOf(manifest);
                 // An earlier attempt may have been killed before the database heard of it.
                 await remove(folder);

@@ -18,7 +18,7 @@ export class PublisherService {
 
     /** Publishes a sheet or its next edition, which keeps the price unless one is given. */
     publish(zipPath: string, newPrice?: Price): Promise<MapProduct> {
-        return this.packages.receive(zipPath, (manifest, shelve) =>
+        return this.packages.stage(zipPath, (manifest, moveIntoPlace) =>
             this.database.transaction(async (manager) => {
                 const { id, version } = manifest;
                 await advisoryLock(manager, `publish ${id}`);
@@ -42,7 +42,7 @@ export class PublisherService {
                 });
                 await this.gazetteer.clear(manager, landmarkSource(manifest));
                 await this.gazetteer.loadWithin(manager, landmarksOf(manifest));
-                await shelve();
+                await moveIntoPlace();
                 // The edition being replaced stays, for downloads that have already begun.
                 if (current) await this.packages.discardBefore(current);
                 return toProduct(product);

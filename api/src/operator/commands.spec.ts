@@ -25,7 +25,7 @@ const zipOf = async (recipe: SheetRecipe) =>
     (await writeNoiseSheet(join(scratch(), 'a.zip'), recipe)).path;
 const onSale = async (id: string) =>
     (await backend.guest.get('/maps')).body.products.find((map) => map.id === id);
-const shelved = (id = '') => readdirSync(join(backend.options.dataDir, 'maps', id));
+const storedFolders = (id = '') => readdirSync(join(backend.options.dataDir, 'maps', id));
 
 describe('publishing', () => {
     it('keeps the price through editions, and the files of the last two', async () => {
@@ -38,7 +38,7 @@ describe('publishing', () => {
             version: 5,
             price: { amount_minor: 249, currency: 'EUR' },
         });
-        expect(shelved(id)).toEqual(['2', '5']);
+        expect(storedFolders(id)).toEqual(['2', '5']);
         await expect(operator('publish', await zipOf({ id, version: 5 }))).rejects.toThrow(
             'higher number',
         );
@@ -51,10 +51,10 @@ describe('publishing', () => {
         ['cut short', {}, (zip) => zip.subarray(0, 5000)],
         ['zipped again', {}, (zip) => zipSync(unzipSync(zip))],
     ])('says "%s", and leaves nothing behind', async (reason, recipe, spoil) => {
-        const [path, before] = [await zipOf({ id: 'gb.25k.bad', ...recipe }), shelved()];
+        const [path, before] = [await zipOf({ id: 'gb.25k.bad', ...recipe }), storedFolders()];
         writeFileSync(path, spoil(readFileSync(path)));
         await expect(operator('publish', path)).rejects.toThrow(reason);
-        expect(shelved()).toEqual(before);
+        expect(storedFolders()).toEqual(before);
         expect(await onSale('gb.25k.bad')).toBeUndefined();
     });
 });

@@ -9,7 +9,7 @@ export function operatorCommands(
     openContext: () => Promise<OperatorContext>,
     print: (text: string) => void,
 ): Command {
-    function inOffice<Given extends unknown[]>(
+    function withContext<Given extends unknown[]>(
         task: (operator: OperatorContext, ...given: Given) => AsyncIterable<string>,
     ) {
         return async (...given: Given) => {
@@ -27,37 +27,37 @@ export function operatorCommands(
         .command('publish <packages...>')
         .description('verify packages and publish them, as new sheets or new editions')
         .option('--price <price>', 'such as £1.99; a new sheet needs one', parsePrice)
-        .action(inOffice(tasks.publish));
+        .action(withContext(tasks.publish));
     operator
         .command('price <map>')
         .argument('<price>', 'such as £1.99 or 2.49EUR', parsePrice)
         .description('set the price that the shop shows')
-        .action(inOffice(tasks.setPrice));
+        .action(withContext(tasks.setPrice));
     operator
         .command('withdraw <map>')
         .description('take a sheet off sale; its owners keep it')
-        .action(inOffice(tasks.withdraw));
+        .action(withContext(tasks.withdraw));
     operator
         .command('offer <map>')
         .description('put a withdrawn sheet back on sale')
-        .action(inOffice(tasks.offer));
+        .action(withContext(tasks.offer));
     operator
         .command('list [email]')
         .description("list every sheet, or one account's")
-        .action(inOffice(tasks.list));
+        .action(withContext(tasks.list));
     operator
         .command('grant <email> <map>')
         .description('give an account a sheet')
-        .action(inOffice(tasks.grant));
+        .action(withContext(tasks.grant));
     operator
         .command('revoke <email> <map>')
         .description('take a sheet from an account, so that its receipt cannot restore it')
-        .action(inOffice(tasks.revoke));
+        .action(withContext(tasks.revoke));
     operator
         .command('import-places')
         .addArgument(new Argument('<format>').choices(Object.keys(PLACE_READERS)))
         .argument('<files...>', '.csv, .txt, .gz or .zip')
         .description('import GeoNames postal files, Code-Point Open or the hills list')
-        .action(inOffice(tasks.importPlaces));
+        .action(withContext(tasks.importPlaces));
     return operator;
 }

@@ -16,7 +16,7 @@ import { PackageStorage } from '../map/package.storage';
 import { GazetteerService } from '../place/gazetteer.service';
 
 @Module({ imports: [DatabaseModule, AccountModule, EntitlementModule, MapModule] })
-class BackOfficeModule {}
+class OperatorModule {}
 
 export type OperatorContext = Awaited<ReturnType<typeof openOperatorContext>>;
 
@@ -24,7 +24,7 @@ export type OperatorContext = Awaited<ReturnType<typeof openOperatorContext>>;
 export async function openOperatorContext(settings: StorageSettings) {
     const context = await NestFactory.createApplicationContext(
         {
-            module: BackOfficeModule,
+            module: OperatorModule,
             global: true,
             providers: [{ provide: StorageSettings, useValue: settings }],
             exports: [StorageSettings],

@@ -1,17 +1,17 @@
 import { decodeJwt } from 'jose';
 import { type SpecBackend, type SpecUser, startSpecBackend } from '../../../dev/server/specBackend';
-import { createRoot, LocalAppStore } from '../../../test/stores/appStore';
+import { createRoot, LocalAppStore } from '../../../test/vendors/appStore';
 
 const SHEET = 'gb.25k.ny20';
 
 let backend: SpecBackend;
 let issueChain: Awaited<ReturnType<typeof createRoot>>;
-let store: LocalAppStore;
+let appStore: LocalAppStore;
 let buyer: SpecUser;
 beforeAll(async () => {
     issueChain = await createRoot();
-    store = new LocalAppStore(await issueChain());
-    backend = await startSpecBackend({ settings: { appStore: store.settings } });
+    appStore = new LocalAppStore(await issueChain());
+    backend = await startSpecBackend({ settings: { appStore: appStore.settings } });
     await backend.publishNoise({ id: SHEET });
 });
 beforeEach(async () => (buyer = await backend.signUp()));
@@ -20,9 +20,10 @@ afterAll(() => backend.close());
 const redeem = (receipt, user = buyer) => user.calls.post('/maps/purchases').send(receipt);
 const owned = async (user = buyer) =>
     (await user.calls.get('/maps/entitlements')).body.entitlements;
-const restated = (receipt, claims) => store.sell(SHEET, { ...decodeJwt(receipt.proof), ...claims });
+const restated = (receipt, claims) =>
+    appStore.sell(SHEET, { ...decodeJwt(receipt.proof), ...claims });
 const refunded = (receipt) => restated(receipt, { revocationDate: Date.now() });
-const notify = (type, receipt, from = store) =>
+const notify = (type, receipt, from = appStore) =>
     backend.guest.post('/stores/apple/notifications').send(from.notify(type, receipt));
 
 async function expectRefused(receipt, reason: RegExp) {
@@ -33,7 +34,7 @@ async function expectRefused(receipt, reason: RegExp) {
 
 describe('an App Store receipt', () => {
     it('grants the map once, however often it is sent', async () => {
-        const receipt = store.sell(SHEET);
+        const receipt = appStore.sell(SHEET);
         const answers = await Promise.all([1, 2, 3].map(() => redeem(receipt).expect(200)));
         expect(answers[0].body).toMatchObject({ product_id: SHEET, product: { id: SHEET } });
         for (const { body } of answers) expect(await owned()).toEqual([body]);
@@ -48,7 +49,9 @@ describe('an App Store receipt', () => {
         [{ revocationDate: Date.now() }, /refunded/],
         [{ originalTransactionId: undefined }, /did not issue/],
         [{ signedDate: undefined }, /did not issue/],
-    ])('is refused with %o', (claims, reason) => expectRefused(store.sell(SHEET, claims), reason));
+    ])('is refused with %o', (claims, reason) =>
+        expectRefused(appStore.sell(SHEET, claims), reason),
+    );
 
     it.each([
         { signerOid: '1.2.3.4' },
@@ -72,8 +75,8 @@ describe('an App Store receipt', () => {
     );
 
     it('is refused when it is altered, or no receipt at all', async () => {
-        const receipt = store.sell(SHEET);
-        const [header, , signature] = store.sell('gb.25k.cheap').proof.split('.');
+        const receipt = appStore.sell(SHEET);
+        const [header, , signature] = appStore.sell('gb.25k.cheap').proof.split('.');
         const altered = [header, receipt.proof.split('.')[1], signature].join('.');
         await expectRefused({ ...receipt, proof: altered }, /did not issue/);
         await expectRefused({ ...receipt, proof: 'paid, honestly' }, /did not issue/);
@@ -87,14 +90,14 @@ describe('an App Store receipt', () => {
     });
 
     it('goes to one account only, even when two send it at once', async () => {
-        const [receipt, other] = [store.sell(SHEET), await backend.signUp()];
+        const [receipt, other] = [appStore.sell(SHEET), await backend.signUp()];
         const answers = await Promise.all([redeem(receipt), redeem(receipt, other)]);
         expect(answers.map(({ body }) => body.code).sort()).toEqual(['receipt_held', undefined]);
         expect([...(await owned()), ...(await owned(other))]).toHaveLength(1);
     });
 
     it('waits for the account that it names', async () => {
-        const receipt = store.sell(SHEET, { appAccountToken: buyer.id.toUpperCase() });
+        const receipt = appStore.sell(SHEET, { appAccountToken: buyer.id.toUpperCase() });
         await redeem(receipt, await backend.signUp()).expect(409);
         await redeem(receipt).expect(200);
     });
@@ -102,14 +105,14 @@ describe('an App Store receipt', () => {
 
 describe('an App Store refund', () => {
     it('takes the map away, and the old receipt cannot bring it back', async () => {
-        const receipt = store.sell(SHEET);
+        const receipt = appStore.sell(SHEET);
         await redeem(receipt).expect(200);
         await notify('REFUND', refunded(receipt)).expect(204);
         await expectRefused(receipt, /refunded/);
     });
 
     it('is remembered when it comes before the receipt', async () => {
-        const [notified, restored] = [store.sell(SHEET), store.sell(SHEET)];
+        const [notified, restored] = [appStore.sell(SHEET), appStore.sell(SHEET)];
         await notify('REVOKE', refunded(notified)).expect(204);
         await redeem(refunded(restored)).expect(422);
         await expectRefused(notified, /refunded/);
@@ -117,7 +120,7 @@ describe('an App Store refund', () => {
     });
 
     it('does not touch a later purchase under the same id', async () => {
-        const receipt = store.sell(SHEET);
+        const receipt = appStore.sell(SHEET);
         const refund = refunded(receipt);
         await notify('REFUND', refund);
         await redeem(restated(receipt, { purchaseDate: Date.now() + 1 })).expect(200);
@@ -126,10 +129,10 @@ describe('an App Store refund', () => {
     });
 
     it.each([
-        ['bought twice', () => redeem(store.sell(SHEET))],
+        ['bought twice', () => redeem(appStore.sell(SHEET))],
         ['also a gift', () => backend.grant(buyer.email, SHEET)],
     ])('leaves a map that was %s', async (_, ownAgain) => {
-        const receipt = store.sell(SHEET);
+        const receipt = appStore.sell(SHEET);
         await redeem(receipt);
         await ownAgain();
         await notify('REFUND', refunded(receipt)).expect(204);
@@ -137,7 +140,7 @@ describe('an App Store refund', () => {
     });
 
     it('can be reversed', async () => {
-        const receipt = store.sell(SHEET);
+        const receipt = appStore.sell(SHEET);
         await redeem(receipt);
         await notify('REFUND', refunded(receipt));
         await notify('REFUND_REVERSED', receipt).expect(204);
@@ -145,7 +148,7 @@ describe('an App Store refund', () => {
     });
 
     it('is not believed from a stranger', async () => {
-        const receipt = store.sell(SHEET);
+        const receipt = appStore.sell(SHEET);
         await redeem(receipt);
         await notify('REFUND', refunded(receipt), backend.store).expect(422);
         expect(await owned()).toHaveLength(1);

@@ -1,5 +1,5 @@
 import { type SpecBackend, type SpecUser, startSpecBackend } from '../../../dev/server/specBackend';
-import { type LocalPlay, startLocalPlay } from '../../../test/stores/googlePlay';
+import { type LocalPlay, startLocalPlay } from '../../../test/vendors/googlePlay';
 import { PurchaseService } from './purchase.service';
 
 const SHEET = 'gb.25k.ny20';

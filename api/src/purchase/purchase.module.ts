@@ -4,8 +4,8 @@ import { MapModule } from '../map/map.module';
 import { SessionModule } from '../session/session.module';
 import { PurchaseController } from './purchase.controller';
 import { PurchaseService } from './purchase.service';
-import { AppStoreService } from './stores/appStore.service';
-import { GooglePlayService } from './stores/googlePlay.service';
+import { AppStoreService } from './vendors/appStore.service';
+import { GooglePlayService } from './vendors/googlePlay.service';
 
 @Module({
     imports: [EntitlementModule, MapModule, SessionModule],

@@ -4,8 +4,8 @@ import { Cron, CronExpression } from '@nestjs/schedule';
 import { EntitlementService } from '../entitlement/entitlement.service';
 import { LedgerService } from '../entitlement/ledger.service';
 import { CatalogueService } from '../map/catalogue.service';
-import { AppStoreService } from './stores/appStore.service';
-import { GooglePlayService } from './stores/googlePlay.service';
+import { AppStoreService } from './vendors/appStore.service';
+import { GooglePlayService } from './vendors/googlePlay.service';
 
 /** Carries what the stores say into the ledger. */
 @Injectable()
@@ -21,8 +21,8 @@ export class PurchaseService {
     /** A sheet that was withdrawn after it was paid for is still granted. */
     async redeem(user_id: string, receipt: Receipt): Promise<Entitlement> {
         const product = await this.catalogue.find(receipt.product_id);
-        const store = receipt.store === 'apple' ? this.appStore : this.googlePlay;
-        await this.ledger.recordSale(user_id, await store.verify(receipt));
+        const vendor = receipt.store === 'apple' ? this.appStore : this.googlePlay;
+        await this.ledger.recordSale(user_id, await vendor.verify(receipt));
         return this.entitlements.require({ user_id, product_id: product.id });
     }
 

@@ -7,11 +7,11 @@ const TIMEOUT_MS = 10_000;
 const RENEW_EARLY_S = 60;
 
 const tokenGrant = z.object({ access_token: z.string(), expires_in: z.number() });
-const googleFault = z.object({
+const googleError = z.object({
     error: z.object({ errors: z.array(z.object({ reason: z.string() })) }),
 });
 
-export class PlayFault extends Error {
+export class PlayApiError extends Error {
     constructor(
         status: number,
         readonly reason = 'no reason',
@@ -40,9 +40,9 @@ export class PlayClient {
         const body = await response.json().catch(() => undefined);
         if (response.ok) return body;
         if (response.status === 401) this.access = undefined;
-        throw new PlayFault(
+        throw new PlayApiError(
             response.status,
-            googleFault.safeParse(body).data?.error.errors[0]?.reason,
+            googleError.safeParse(body).data?.error.errors[0]?.reason,
         );
     }
 
@@ -64,7 +64,7 @@ export class PlayClient {
             }),
             signal: AbortSignal.timeout(TIMEOUT_MS),
         });
-        if (!response.ok) throw new PlayFault(response.status, 'no access token was granted');
+        if (!response.ok) throw new PlayApiError(response.status, 'no access token was granted');
         const { access_token: token, expires_in } = tokenGrant.parse(await response.json());
         this.access = { token, expiresMs: Date.now() + (expires_in - RENEW_EARLY_S) * 1000 };
         return token;

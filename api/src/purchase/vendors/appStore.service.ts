@@ -3,8 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Settings } from '../../config/settings';
 import type { Sale } from '../../entitlement/interfaces/purchase.entity';
-import { openAppleSigned } from './appleSignature';
-import { refuseReceipt, storeUnavailable } from './refusals';
+import { verifyAppleJws } from './appleSignature';
+import { refuseReceipt, vendorUnavailable } from './refusals';
 
 const signedTransaction = z.object({
     bundleId: z.string(),
@@ -34,14 +34,14 @@ export class AppStoreService {
     }
 
     async readNotification(jws: string): Promise<{ type: string; sale?: Sale }> {
-        const { notificationType: type, data } = await this.open(jws, signedNotification);
+        const { notificationType: type, data } = await this.decode(jws, signedNotification);
         const signed = data?.signedTransactionInfo;
         return { type, sale: signed ? await this.readTransaction(signed) : undefined };
     }
 
     private async readTransaction(jws: string): Promise<Sale> {
         const { appStore, acceptTestPurchases } = this.settings;
-        const transaction = await this.open(jws, signedTransaction);
+        const transaction = await this.decode(jws, signedTransaction);
         const environments = acceptTestPurchases ? ['Production', 'Sandbox'] : ['Production'];
         if (transaction.bundleId !== appStore?.bundleId) throw refuseReceipt('wrong_app');
         if (!environments.includes(transaction.environment)) throw refuseReceipt('test_purchase');
@@ -55,10 +55,10 @@ export class AppStoreService {
         };
     }
 
-    private async open<Payload>(jws: string, shape: z.ZodType<Payload>): Promise<Payload> {
+    private async decode<Payload>(jws: string, shape: z.ZodType<Payload>): Promise<Payload> {
         const { appStore } = this.settings;
-        if (!appStore) throw storeUnavailable('App Store');
-        const payload = shape.safeParse(await openAppleSigned(jws, appStore.rootFingerprint));
+        if (!appStore) throw vendorUnavailable('App Store');
+        const payload = shape.safeParse(await verifyAppleJws(jws, appStore.rootFingerprint));
         if (!payload.success) throw refuseReceipt('forged');
         return payload.data;
     }

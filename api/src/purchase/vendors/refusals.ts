@@ -13,9 +13,9 @@ export function refuseReceipt(reason: keyof typeof REASONS): ApiException {
 }
 
 /** Not final: the app keeps the receipt and tries again. */
-export function storeUnavailable(store: string): ApiException {
+export function vendorUnavailable(vendorName: string): ApiException {
     return new ApiException(
         'store_unavailable',
-        `${store} purchases cannot be checked just now. Your purchase is safe: try again later.`,
+        `${vendorName} purchases cannot be checked just now. Your purchase is safe: try again later.`,
     );
 }

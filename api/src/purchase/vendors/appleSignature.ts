@@ -5,15 +5,15 @@ import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import { X509Certificate } from 'node:crypto';
 import { refuseReceipt } from './refusals';
 
-// Apple's root also stands behind every developer's certificate. These marks set the store's apart.
-const STORE_SIGNER_OID = '1.2.840.113635.100.6.11.1';
-const STORE_AUTHORITY_OID = '1.2.840.113635.100.6.2.1';
+// Apple's root also signs every developer's certificate. Only the App Store's have these extensions.
+const APP_STORE_SIGNER_OID = '1.2.840.113635.100.6.11.1';
+const APP_STORE_AUTHORITY_OID = '1.2.840.113635.100.6.2.1';
 
 function issuedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
     return issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
 }
 
-function bears(certificate: X509Certificate, oid: string): boolean {
+function hasExtension(certificate: X509Certificate, oid: string): boolean {
     return new ParsedCertificate(certificate.toString()).getExtension(oid) !== null;
 }
 
@@ -33,14 +33,14 @@ async function isGenuine(jws: string, rootFingerprint: string): Promise<boolean>
         root.fingerprint256 === rootFingerprint &&
         issuedBy(authority, root) &&
         issuedBy(signer, authority) &&
-        bears(authority, STORE_AUTHORITY_OID) &&
-        bears(signer, STORE_SIGNER_OID) &&
+        hasExtension(authority, APP_STORE_AUTHORITY_OID) &&
+        hasExtension(signer, APP_STORE_SIGNER_OID) &&
         chain.every((certificate) => validAt(certificate, signedMs))
     );
 }
 
 /** The payload of something that the App Store signed. Anything else is refused. */
-export async function openAppleSigned(jws: string, rootFingerprint: string): Promise<unknown> {
+export async function verifyAppleJws(jws: string, rootFingerprint: string): Promise<unknown> {
     if (await isGenuine(jws, rootFingerprint).catch(() => false)) return decodeJwt(jws);
     throw refuseReceipt('forged');
 }

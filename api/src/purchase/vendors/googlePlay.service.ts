@@ -5,16 +5,16 @@ import { z } from 'zod';
 import { Settings } from '../../config/settings';
 import type { PurchaseKey, Sale } from '../../entitlement/interfaces/purchase.entity';
 import { ApiException } from '../../http/ApiException';
-import { PlayClient, PlayFault } from './PlayClient';
-import { refuseReceipt, storeUnavailable } from './refusals';
+import { PlayClient, PlayApiError } from './PlayClient';
+import { refuseReceipt, vendorUnavailable } from './refusals';
 
 const STATE = { bought: 0, cancelled: 1, pending: 2 } as const;
 const TEST_PURCHASE = 0;
 const UNACKNOWLEDGED = 0;
 const TOKEN_PATTERN = /^\w[\w.-]*$/;
 
-/** Only these condemn the receipt. Any other fault may be our own set-up, and must lose no sale. */
-const VERDICTS: Record<string, Parameters<typeof refuseReceipt>[0]> = {
+/** Reasons that make a receipt invalid. Any other may be our set-up's fault, so the app retries. */
+const FINAL_REFUSALS: Record<string, Parameters<typeof refuseReceipt>[0]> = {
     invalid: 'forged',
     purchaseTokenNotFound: 'forged',
     purchaseTokenNoLongerValid: 'forged',
@@ -40,7 +40,7 @@ const voidedPage = z.object({
     tokenPagination: z.object({ nextPageToken: z.string().optional() }).optional(),
 });
 
-/** A token has no stated greatest length, and an index does. */
+/** Hashed, since a token can be longer than PostgreSQL allows in an index. */
 function keyOf(purchaseToken: string): PurchaseKey {
     return { store: 'google', transaction_id: hash('sha256', purchaseToken) };
 }
@@ -55,15 +55,15 @@ export class GooglePlayService {
     }
 
     async verify(receipt: Receipt): Promise<Sale> {
-        if (!this.client) throw storeUnavailable('Google Play');
+        if (!this.client) throw vendorUnavailable('Google Play');
         try {
             return await this.confirm(this.client, receipt);
         } catch (error) {
             if (error instanceof ApiException) throw error;
-            const verdict = error instanceof PlayFault && VERDICTS[error.reason];
-            if (verdict) throw refuseReceipt(verdict);
+            const refusal = error instanceof PlayApiError && FINAL_REFUSALS[error.reason];
+            if (refusal) throw refuseReceipt(refusal);
             this.logger.warn(String(error));
-            throw storeUnavailable('Google Play');
+            throw vendorUnavailable('Google Play');
         }
     }
 
