@@ -25,6 +25,8 @@ export * from './mapPackage/parts';
 export * from './mapPackage/places';
 export type { RandomAccess } from './mapPackage/zipDirectory';
 export { splitPart, ZIP_HEADER_BYTES } from './mapPackage/zipEntries';
+export * from './places/NameIndex';
+export { queryKeys, searchKey } from './places/searchKey';
 export * from './records';
 export { ascentM } from './tracks/ascent';
 export * from './tracks/heightProfile';

@@ -1,4 +1,4 @@
-import { searchKey } from './searchKey';
+import { searchKey } from '@hachure/core';
 
 const OUTWARD = String.raw`[a-z]{1,2}\d[a-z\d]?`;
 const BRITISH_WHOLE = new RegExp(String.raw`^(${OUTWARD})(\d[a-z]{1,2})$`);

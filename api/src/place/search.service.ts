@@ -1,8 +1,7 @@
-import { distanceM, type PlaceResults } from '@hachure/core';
+import { distanceM, type PlaceResults, searchKey } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { type Match, PlaceRepository } from './place.repository';
 import { type Postcode, readPostcode } from './postcodes';
-import { searchKey } from './searchKey';
 
 const RESULTS = 12;
 const SAME_PLACE_M = 2000;

@@ -1,5 +1,4 @@
-import type { Place, Position } from '@hachure/core';
-import { searchKey } from '../searchKey';
+import { type Place, type Position, searchKey } from '@hachure/core';
 
 /** A row of the gazetteer. */
 export interface Entry extends Place {

@@ -1,5 +1,4 @@
-import type { Position } from '@hachure/core';
-import { searchKey } from '../searchKey';
+import { type Position, searchKey } from '@hachure/core';
 import { readPackagedList } from './packaged';
 
 /** A settlement, with its INSEE codes. */

@@ -1,6 +1,6 @@
+import { searchKey } from '@hachure/core';
 import { z } from 'zod';
 import { type Entry, summitAt } from '../interfaces/entry';
-import { searchKey } from '../searchKey';
 import { decimal, latitude, longitude, placeName, wording } from './cells';
 import { readRows } from './table';
 
