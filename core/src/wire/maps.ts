@@ -1,43 +1,85 @@
-import type { SheetManifest } from '../mapPackage/manifest';
+import { z } from 'zod';
+import { carries, type SheetManifest, sheetManifestSchema } from '../mapPackage/manifest';
 
-export interface Price {
+const { id, name, bbox, outline } = sheetManifestSchema.shape;
+
+const priceSchema = z.object({
     /** Pence or cents. */
-    amount_minor: number;
-    currency: 'GBP' | 'EUR';
-}
+    amount_minor: z.int(),
+    currency: z.enum(['GBP', 'EUR']),
+});
 
 /** What the catalogue says of a sheet: its manifest, less the bulk. */
-export interface Sheet extends Omit<SheetManifest, 'format' | 'kind' | 'parts' | 'landmarks'> {
-    landmarks: string[];
-    has_heights: boolean;
-}
+export const sheetSchema = sheetManifestSchema
+    .omit({ format: true, kind: true, parts: true })
+    .extend({
+        landmarks: z.array(z.string()),
+        has_heights: z.boolean(),
+        // Sheets that the first release published or installed have none of these three.
+        has_names: z.boolean().optional(),
+        has_paths: z.boolean().optional(),
+        /** Where its first landmark is. */
+        focus: z.object({ lat: z.number(), lon: z.number() }).optional(),
+    });
 
-export interface MapProduct extends Sheet {
-    price: Price;
-    /** A withdrawn sheet leaves the catalogue, and stays in its owners' entitlements. */
-    for_sale: boolean;
+export const mapProductSchema = sheetSchema.extend({
+    price: priceSchema,
+    /** Whether it can be bought by itself. If not, a collection may still include it. */
+    for_sale: z.boolean(),
+});
+
+/** One product that gives many sheets. Its owners also get the sheets that are added later. */
+export const collectionSchema = z.object({
+    id,
+    name,
+    sheet_ids: z.array(z.string()),
+    bbox,
+    /** The outer edge of each separate area that its sheets cover. */
+    outlines: z.array(outline),
+    size_bytes: z.int(),
+    price: priceSchema,
+    /** A withdrawn collection leaves the catalogue, and stays in its owners' entitlements. */
+    for_sale: z.boolean(),
+});
+
+/** The body of `POST /maps/purchases`. */
+export const receiptSchema = z.object({
+    store: z.enum(['apple', 'google']),
+    product_id: id,
+    proof: z.string().min(1).describe('A signed transaction (Apple) or purchase token (Google)'),
+});
+
+export type Price = z.infer<typeof priceSchema>;
+export type Sheet = z.infer<typeof sheetSchema>;
+export type MapProduct = z.infer<typeof mapProductSchema>;
+export type Collection = z.infer<typeof collectionSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** What the App Store and Google Play sell. Sheets and collections share one set of ids. */
+export type Product = MapProduct | Collection;
+
+export function isCollection(product: Sheet | Collection): product is Collection {
+    return 'sheet_ids' in product;
 }
 
 export function sheetOf(manifest: SheetManifest): Sheet {
-    const { format: _format, kind: _kind, parts, landmarks, ...described } = manifest;
+    const { format: _format, kind: _kind, parts: _parts, landmarks, ...described } = manifest;
+    const [first] = landmarks;
     return {
         ...described,
-        landmarks: landmarks.map(({ name }) => name),
-        has_heights: parts.some(({ id }) => id.startsWith('heights/')),
+        landmarks: landmarks.map(({ name, other_names }) =>
+            other_names?.length ? `${name} (${other_names.join(', ')})` : name,
+        ),
+        has_heights: carries(manifest, 'heights'),
+        has_names: carries(manifest, 'names'),
+        has_paths: carries(manifest, 'paths'),
+        ...(first && { focus: { lat: first.lat, lon: first.lon } }),
     };
 }
 
 /** `GET /maps` */
 export interface Catalogue {
     products: MapProduct[];
-}
-
-/** The body of `POST /maps/purchases`, which answers with the `Entitlement`. */
-export interface Receipt {
-    store: 'apple' | 'google';
-    product_id: string;
-    /** The App Store's signed transaction, or Google Play's purchase token. */
-    proof: string;
 }
 
 export interface Entitlement {
