@@ -12,7 +12,7 @@ import { JsonBodyInterceptor } from './http/jsonBody.interceptor';
 import { serveOpenApi } from './http/openApi';
 import { ApiExceptionFilter } from './http/apiException.filter';
 import { requestLog } from './http/requestLog';
-import { validationPipe } from './http/validation';
+import { ValidationPipe } from './http/validation';
 
 /** Longer than proxies keep an idle connection, so that they never reuse one we have closed. */
 const KEEP_ALIVE_MS = 65_000;
@@ -45,7 +45,7 @@ export async function startServer(
     app.use(requestLog, helmet(), privateByDefault, ...middleware);
     app.use(compression({ level: zlib.Z_BEST_SPEED }));
     app.useGlobalInterceptors(new JsonBodyInterceptor());
-    app.useGlobalPipes(validationPipe);
+    app.useGlobalPipes(new ValidationPipe());
     app.useGlobalFilters(new ApiExceptionFilter());
     serveOpenApi(app);
 

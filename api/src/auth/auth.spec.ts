@@ -31,7 +31,7 @@ describe('signing up and in', () => {
     it('puts each fault beside its field', async () => {
         await post('/auth/signup', { email: 'nobody', password: 'short' }).expect(400, {
             code: 'invalid',
-            message: 'Use at least 8 characters',
+            message: 'Enter an address like name@example.com',
             fields: {
                 email: 'Enter an address like name@example.com',
                 password: 'Use at least 8 characters',

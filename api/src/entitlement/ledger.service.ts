@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { isUUID } from 'class-validator';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, IsNull } from 'typeorm';
+import { z } from 'zod';
 import { UserEntity } from '../account/interfaces/user.entity';
 import { advisoryLock } from '../database/advisoryLock';
 import { ApiException } from '../http/ApiException';
@@ -32,8 +32,10 @@ export class LedgerService {
         await this.amend(sale.key, async (known, manager) => {
             if (!stands({ ...known, purchased_at: sale.purchasedAt })) throw revoked();
             const holderId = (known && stands(known) && known.user_id) || sale.buyerId;
-            const isAnother = holderId !== user_id && isUUID(holderId);
-            if (isAnother && (await manager.existsBy(UserEntity, { id: holderId }))) {
+            const isAnother = holderId !== user_id && z.guid().safeParse(holderId).success;
+            // A deletion request frees the account's receipts at once.
+            const activeHolder = { id: holderId, deletion_requested_at: IsNull() };
+            if (isAnother && (await manager.existsBy(UserEntity, activeHolder))) {
                 throw new ApiException(
                     'receipt_held',
                     'This purchase belongs to another Hachure account. Sign in to that one to use it.',

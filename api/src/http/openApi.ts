@@ -7,6 +7,7 @@ import {
     getSchemaPath,
     SwaggerModule,
 } from '@nestjs/swagger';
+import { cleanupOpenApiDoc } from 'nestjs-zod';
 import { z } from 'zod';
 import { STATUS_OF } from './ApiException';
 
@@ -56,7 +57,7 @@ export function serveOpenApi(app: INestApplication): void {
     const describe = () => {
         const about = new DocumentBuilder().setTitle('Hachure API').setVersion('1');
         about.addSecurity('bearer', { type: 'http', scheme: 'bearer' });
-        const document = SwaggerModule.createDocument(app, about.build());
+        const document = cleanupOpenApiDoc(SwaggerModule.createDocument(app, about.build()));
         const { schemas } = z.toJSONSchema(components, {
             target: 'openapi-3.0',
             io: 'input',

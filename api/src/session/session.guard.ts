@@ -8,9 +8,6 @@ import {
 } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import type { Response } from 'express';
-import { Passport } from 'passport';
-import { Strategy as BearerStrategy } from 'passport-http-bearer';
-import { callbackify } from 'node:util';
 import { Refuses } from '../http/openApi';
 import { ApiException } from '../http/ApiException';
 import type { SessionEntity } from './interfaces/session.entity';
@@ -18,22 +15,13 @@ import { SessionService } from './session.service';
 
 @Injectable()
 class SessionGuard implements CanActivate {
-    // Not the shared Passport, or two servers in one process would check each other's tokens.
-    private readonly passport = new Passport();
-
-    constructor(sessions: SessionService) {
-        this.passport.use(new BearerStrategy(callbackify((token: string) => sessions.find(token))));
-    }
+    constructor(private readonly sessions: SessionService) {}
 
     async canActivate(context: ExecutionContext): Promise<boolean> {
         const response = context.switchToHttp().getResponse<Response>();
-        response.locals.session = await new Promise((resolve, reject) => {
-            const settle = (error: unknown, session: unknown) =>
-                error ? reject(error) : resolve(session);
-            // Shown the headers alone, it cannot take a token from an address, which proxies log.
-            const { headers } = response.req;
-            this.passport.authenticate('bearer', settle)({ headers }, response, reject);
-        });
+        // Only from the header: proxies log addresses.
+        const token = /^Bearer (\S+)$/i.exec(response.req.get('Authorization') ?? '')?.[1];
+        response.locals.session = token && (await this.sessions.find(token));
         if (!response.locals.session) throw new ApiException('signed_out', 'Sign in to continue.');
         return true;
     }

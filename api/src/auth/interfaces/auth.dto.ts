@@ -1,36 +1,26 @@
 import {
-    type Credentials,
     emailRule,
     newPasswordRule,
-    type PasswordReset,
     passwordRule,
     resetCodeRule,
     type SessionGrant,
 } from '@hachure/core';
+import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { userSchema } from '../../account/interfaces/user.dto';
 import { component } from '../../http/openApi';
-import { Follows } from '../../http/validation';
 
-export class EmailDto {
-    @Follows(emailRule)
-    email!: string;
-}
+export class EmailDto extends createZodDto(z.object({ email: emailRule })) {}
 
-export class SignInDto extends EmailDto implements Credentials {
-    @Follows(passwordRule)
-    password!: string;
-}
+export class SignInDto extends createZodDto(EmailDto.schema.extend({ password: passwordRule })) {}
 
-export class SignUpDto extends EmailDto implements Credentials {
-    @Follows(newPasswordRule)
-    password!: string;
-}
+export class SignUpDto extends createZodDto(
+    EmailDto.schema.extend({ password: newPasswordRule }),
+) {}
 
-export class PasswordResetDto extends SignUpDto implements PasswordReset {
-    @Follows(resetCodeRule)
-    code!: string;
-}
+export class PasswordResetDto extends createZodDto(
+    SignUpDto.schema.extend({ code: resetCodeRule }),
+) {}
 
 export const sessionGrantSchema = component<SessionGrant>(
     'SessionGrant',

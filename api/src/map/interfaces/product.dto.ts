@@ -4,9 +4,9 @@ import {
     PRODUCT_ID_PATTERN,
     type SheetManifest,
 } from '@hachure/core';
+import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { component } from '../../http/openApi';
-import { Follows } from '../../http/validation';
 import type { ProductEntity } from './product.entity';
 
 export const productIdRule = z
@@ -14,15 +14,11 @@ export const productIdRule = z
     .max(100)
     .regex(PRODUCT_ID_PATTERN, 'That is not the id of a map');
 
-export class ProductParams {
-    @Follows(productIdRule)
-    id!: string;
-}
+export class ProductParams extends createZodDto(z.object({ id: productIdRule })) {}
 
-export class EditionQuery {
-    @Follows(z.coerce.number('An edition is a whole number').int().min(1).optional())
-    version?: number;
-}
+export class EditionQuery extends createZodDto(
+    z.object({ version: z.coerce.number('An edition is a whole number').int().min(1).optional() }),
+) {}
 
 // OpenAPI 3.0 has no tuples, so these are described as lists of a fixed length.
 const degrees = <Tuple>(length: number) =>

@@ -1,14 +1,15 @@
 import { PLACE_QUERY_MAX_CHARS, type PlaceResults } from '@hachure/core';
+import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { component } from '../../http/openApi';
-import { Follows } from '../../http/validation';
 
-export class PlaceQuery {
-    @Follows(
-        z.string('Say what to look for').max(PLACE_QUERY_MAX_CHARS, 'That is too long to look for'),
-    )
-    q!: string;
-}
+export class PlaceQuery extends createZodDto(
+    z.object({
+        q: z
+            .string('Say what to look for')
+            .max(PLACE_QUERY_MAX_CHARS, 'That is too long to look for'),
+    }),
+) {}
 
 export const placeResultsSchema = component<PlaceResults>(
     'PlaceResults',

@@ -1,20 +1,18 @@
-import type { Receipt } from '@hachure/core';
+import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
-import { Follows } from '../../http/validation';
 import { productIdRule } from '../../map/interfaces/product.dto';
 
-export class ReceiptDto implements Receipt {
-    @Follows(z.enum(['apple', 'google']))
-    store!: Receipt['store'];
+export class ReceiptDto extends createZodDto(
+    z.object({
+        store: z.enum(['apple', 'google']),
+        product_id: productIdRule,
+        proof: z
+            .string()
+            .min(1)
+            .describe('A signed transaction (Apple) or purchase token (Google)'),
+    }),
+) {}
 
-    @Follows(productIdRule)
-    product_id!: string;
-
-    @Follows(z.string().min(1).describe('A signed transaction (Apple) or purchase token (Google)'))
-    proof!: string;
-}
-
-export class AppStoreNotificationDto {
-    @Follows(z.string().min(1))
-    signedPayload!: string;
-}
+export class AppStoreNotificationDto extends createZodDto(
+    z.object({ signedPayload: z.string().min(1) }),
+) {}

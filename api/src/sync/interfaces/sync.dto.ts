@@ -6,17 +6,16 @@ import {
     type ServerCopy,
     type Write,
 } from '@hachure/core';
+import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { component } from '../../http/openApi';
-import { Follows } from '../../http/validation';
 import { recordWith, timeRule } from './record.dto';
 
 export const writeIdRule = z.string().regex(/^[ -~]{1,100}$/);
 
-export class PullQuery {
-    @Follows(z.union([timeRule, z.literal('')], 'That is not a cursor').optional())
-    since?: string;
-}
+export class PullQuery extends createZodDto(
+    z.object({ since: z.union([timeRule, z.literal('')], 'That is not a cursor').optional() }),
+) {}
 
 export const writeSchema = component<Write>(
     'Write',
