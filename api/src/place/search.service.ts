@@ -9,7 +9,7 @@ const SAME_PLACE_M = 2000;
 const TYPO_MIN_CHARS = 4;
 const COUNTY_MAX_WORDS = 3;
 
-interface Findings {
+interface SearchOutcome {
     matches: Match[];
     caveat: PlaceResults['caveat'];
 }
@@ -19,7 +19,7 @@ function isSamePlace(a: Match, b: Match): boolean {
     return (a.key === b.key || a.name === b.name) && distanceM(a, b) < SAME_PLACE_M;
 }
 
-/** Several sources may know one place. The best-ranked speaks for them all. */
+/** Several sources may hold the same place. Only the best-ranked copy is kept. */
 function distinct(matches: Match[]): Match[] {
     const kept: Match[] = [];
     for (const match of matches) {
@@ -47,7 +47,7 @@ export class SearchService {
         return { places: await this.places.withCounties(distinct(matches)), caveat };
     }
 
-    private async byPostcode({ key, district, isWhole }: Postcode): Promise<Findings> {
+    private async byPostcode({ key, district, isWhole }: Postcode): Promise<SearchOutcome> {
         const matches = await this.places.postcodesLike(`${key}%`);
         if (matches.length > 0 || !district) return { matches, caveat: null };
 
@@ -61,12 +61,12 @@ export class SearchService {
     }
 
     private async byName(text: string): Promise<Match[]> {
-        for await (const matches of this.readingsOf(text)) if (matches.length > 0) return matches;
+        for await (const matches of this.searchesFor(text)) if (matches.length > 0) return matches;
         return [];
     }
 
-    /** What the text finds if it is taken in each of several ways, the plainest first. */
-    private async *readingsOf(text: string): AsyncGenerator<Match[]> {
+    /** The results of each interpretation of the text, the most literal first. */
+    private async *searchesFor(text: string): AsyncGenerator<Match[]> {
         const key = searchKey(text);
         if (!key) return;
         yield this.places.namesMatching(key);

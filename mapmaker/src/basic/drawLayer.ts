@@ -34,13 +34,13 @@ const OVERVIEW_ZOOM = 6;
 function labelsOn(tiles: Tile[], atlas: Atlas): Label[] {
     const { z } = tiles[0]!;
     const drawn = new Set(tiles.map(tileFile));
-    const page = new LabelLayout((box) =>
+    const layout = new LabelLayout((box) =>
         cornersOf(grown(box, 4)).every(([x, y]) =>
             drawn.has(tileFile({ z, x: Math.floor(x / TILE_PX), y: Math.floor(y / TILE_PX) })),
         ),
     );
-    letterAtlas(page, atlas, z);
-    return page.labels;
+    letterAtlas(layout, atlas, z);
+    return layout.labels;
 }
 
 async function drawBlock(

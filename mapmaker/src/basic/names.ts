@@ -14,31 +14,48 @@ import type { Hill } from './sources/hills';
 import { type Shape, spanOf } from './sources/shapes';
 import type { Town } from './sources/towns';
 
-/** The standing that a town needs to be named at all, and to be named in bold. */
-const LEAST_STANDING = { 2: 30e6, 3: 4e6, 4: 500_000, 5: 60_000, 6: 12_000, 7: 2500, 8: 600, 9: 0 };
-const BOLD_STANDING = { 0: 30e6, 4: 5e6, 5: 800_000, 6: 300_000, 7: 140_000, 8: 70_000, 9: 30_000 };
+/** The importance that a town needs to be named at all, and to be named in bold. */
+const LEAST_IMPORTANCE = {
+    2: 30e6,
+    3: 4e6,
+    4: 500_000,
+    5: 60_000,
+    6: 12_000,
+    7: 2500,
+    8: 600,
+    9: 0,
+};
+const BOLD_IMPORTANCE = {
+    0: 30e6,
+    4: 5e6,
+    5: 800_000,
+    6: 300_000,
+    7: 140_000,
+    8: 70_000,
+    9: 30_000,
+};
 /** The clear space round a town's name, from the smallest rank of town to the largest. */
 const MARGINS_PX = { 0: [16, 9, 3, 3], 6: [26, 15, 4, 3], 8: [28, 17, 12, 6] };
 const LEAST_DROP_M = { 6: 900, 7: 600, 8: 420, 9: 190 };
 const RANGES = ['Range/mtn', 'Plateau', 'Desert', 'Island group'];
 
-function nameTowns(page: LabelLayout, zoom: number, towns: Town[]): void {
-    const bold = atZoom(BOLD_STANDING, zoom)!;
-    for (const { name, standing, isCapital, at: position } of towns) {
+function nameTowns(layout: LabelLayout, zoom: number, towns: Town[]): void {
+    const bold = atZoom(BOLD_IMPORTANCE, zoom)!;
+    for (const { name, importance, isCapital, at: position } of towns) {
         const at = toPixel(toWorld(position), zoom);
-        if (!page.holds(boxAround(at, 0))) continue;
-        const rank = [bold / 10, bold, bold * 8].filter((least) => standing >= least).length;
+        if (!layout.holds(boxAround(at, 0))) continue;
+        const rank = [bold / 10, bold, bold * 8].filter((least) => importance >= least).length;
         const sizePx = zoom < 5 ? 21 : [21, 23, 25, 30][rank]!;
         const type = { ...(rank < 2 ? FACES.hamlet : FACES.town), sizePx };
         const mark = { symbol: dotSymbol(9 + rank * 1.5, isCapital ? '#d9372e' : '#ffffff'), at };
-        page.place(beside(mark, rowsOf(name, type, 16)), {
+        layout.place(beside(mark, rowsOf(name, type, 16)), {
             marginPx: atZoom(MARGINS_PX, zoom)![rank],
         });
     }
 }
 
 function nameHills(
-    page: LabelLayout,
+    layout: LabelLayout,
     zoom: number,
     hills: Omit<Hill, 'dropM'>[],
     marginPx: number,
@@ -47,13 +64,13 @@ function nameHills(
     for (const { name, heightM, at } of hills) {
         const mark = { symbol: summitSymbol(12), at: toPixel(at, zoom) };
         const height = rowsOf(String(heightM), { ...type, sizePx: SMALLEST_PX });
-        page.place(beside(mark, [...rowsOf(name, type, 18), ...height]), { marginPx });
+        layout.place(beside(mark, [...rowsOf(name, type, 18), ...height]), { marginPx });
     }
 }
 
 /** Names the areas that Natural Earth names at this zoom, each in the middle of its largest part. */
 function nameAreas(
-    page: LabelLayout,
+    layout: LabelLayout,
     zoom: number,
     shapes: Shape[],
     type: Type,
@@ -79,7 +96,7 @@ function nameAreas(
             : (polylabel([toPixels(line, zoom)], 2).slice() as Point);
         // A country's name that strayed further would land on its neighbour.
         const rows = rowsOf(textOf(tags), type, 8);
-        page.placeFirst(
+        layout.placeFirst(
             [0, -0.4, 0.4, -0.8, 0.8].map((lines) => over([x, y + lines * type.sizePx], rows)[0]!),
             { marginPx: 5 },
         );
@@ -87,13 +104,15 @@ function nameAreas(
 }
 
 /** Letters one whole zoom of the basic map. */
-export function letterAtlas(page: LabelLayout, atlas: Atlas, zoom: number): void {
+export function letterAtlas(layout: LabelLayout, atlas: Atlas, zoom: number): void {
     const towns = atlas.towns.filter(
-        ({ standing }) => standing >= (atZoom(LEAST_STANDING, zoom) ?? Infinity),
+        ({ importance }) => importance >= (atZoom(LEAST_IMPORTANCE, zoom) ?? Infinity),
     );
     const townsOf = (from: number, to: number) => {
-        const bold = atZoom(BOLD_STANDING, zoom)!;
-        return towns.filter(({ standing }) => standing >= from * bold && standing < to * bold);
+        const bold = atZoom(BOLD_IMPORTANCE, zoom)!;
+        return towns.filter(
+            ({ importance }) => importance >= from * bold && importance < to * bold,
+        );
     };
     const hills = atlas.hills.filter(
         ({ dropM }) => dropM >= (atZoom(LEAST_DROP_M, zoom) ?? Infinity),
@@ -126,18 +145,18 @@ export function letterAtlas(page: LabelLayout, atlas: Atlas, zoom: number): void
     };
 
     // Liverpool's name must not take the place of Manchester's dot.
-    page.avoidAround(
+    layout.avoidAround(
         townsOf(1, Infinity).map(({ at }) => toPixel(toWorld(at), zoom)),
         36,
     );
-    if (zoom < 2) nameAreas(page, zoom, regions('Continent'), land, capitals);
-    if (zoom >= 6) nameHills(page, zoom, [...FRENCH_SUMMITS, ...mountains], 5);
-    if (zoom >= 4) nameTowns(page, zoom, townsOf(1, Infinity));
-    if (zoom >= 2 && zoom <= 5) nameAreas(page, zoom, countries, land, capitals);
-    if (zoom < 4) nameTowns(page, zoom, townsOf(1, Infinity));
-    nameAreas(page, zoom, atlas.seaNames, sea, inEnglish);
-    nameTowns(page, zoom, townsOf(0.1, 1));
-    if (zoom >= 3 && zoom <= 7) nameAreas(page, zoom, regions(...RANGES), range, inEnglish);
-    nameHills(page, zoom, lesserHills, 26);
-    nameTowns(page, zoom, townsOf(0, 0.1));
+    if (zoom < 2) nameAreas(layout, zoom, regions('Continent'), land, capitals);
+    if (zoom >= 6) nameHills(layout, zoom, [...FRENCH_SUMMITS, ...mountains], 5);
+    if (zoom >= 4) nameTowns(layout, zoom, townsOf(1, Infinity));
+    if (zoom >= 2 && zoom <= 5) nameAreas(layout, zoom, countries, land, capitals);
+    if (zoom < 4) nameTowns(layout, zoom, townsOf(1, Infinity));
+    nameAreas(layout, zoom, atlas.seaNames, sea, inEnglish);
+    nameTowns(layout, zoom, townsOf(0.1, 1));
+    if (zoom >= 3 && zoom <= 7) nameAreas(layout, zoom, regions(...RANGES), range, inEnglish);
+    nameHills(layout, zoom, lesserHills, 26);
+    nameTowns(layout, zoom, townsOf(0, 0.1));
 }

@@ -32,8 +32,8 @@ const ANTARCTICA = cornersOf([0, 0.72, 1, 1]);
 const BUILT_UP = '#efdcc9';
 const EXAGGERATION = { 0: 70, 1: 50, 2: 34, 3: 22, 4: 14, 5: 9, 6: 6.5, 7: 5, 8: 4, 9: 3.2 };
 
-/** Relief, ice and water. `isSoft` leaves off whatever would look coarse when much enlarged. */
-export async function paintGround(pen: Pen, atlas: Atlas, isSoft: boolean): Promise<void> {
+/** Relief, ice and water. `isGround` leaves off whatever would look coarse when much enlarged. */
+export async function paintGround(pen: Pen, atlas: Atlas, isGround: boolean): Promise<void> {
     const { frame } = pen;
     const { zoom } = frame;
     const smoothRings = (shapes: Shape[], smallestPx: number) =>
@@ -48,8 +48,8 @@ export async function paintGround(pen: Pen, atlas: Atlas, isSoft: boolean): Prom
     pen.drawStretched(...field.coloured((column, row) => LAND(field.post(column, row))));
     pen.fill(ringsIn(frame, atlas.ice, 5), ICE);
     pen.fill([toPixels(ANTARCTICA, zoom)], ICE);
-    if (zoom >= 6 && !isSoft) pen.fill(smoothRings(atlas.builtUp, 10), BUILT_UP);
-    const exaggeration = atZoom(EXAGGERATION, zoom)! * (isSoft ? 0.4 : 1);
+    if (zoom >= 6 && !isGround) pen.fill(smoothRings(atlas.builtUp, 10), BUILT_UP);
+    const exaggeration = atZoom(EXAGGERATION, zoom)! * (isGround ? 0.4 : 1);
     const shading = field.coloured((column, row) => {
         // High mountains need less help to stand up, and would only turn muddy.
         const restraint = 1 + (Math.max(0, field.post(column, row)) / 1800) ** 1.5;
@@ -57,8 +57,8 @@ export async function paintGround(pen: Pen, atlas: Atlas, isSoft: boolean): Prom
     });
     pen.drawStretched(...shading, 'multiply');
 
-    const shore = { colour: isSoft ? WATER : SHORE, widthPx: zoom < 7 || isSoft ? 0.7 : 1.1 };
-    if (!isSoft) {
+    const shore = { colour: isGround ? WATER : SHORE, widthPx: zoom < 7 || isGround ? 0.7 : 1.1 };
+    if (!isGround) {
         const rivers = atlas.rivers.filter(({ tags }) => Number(tags.min_zoom) <= zoom + 0.5);
         pen.curve(linesIn(frame, rivers), {
             colour: RIVER,
@@ -72,7 +72,7 @@ export async function paintGround(pen: Pen, atlas: Atlas, isSoft: boolean): Prom
     const coast = ringsIn(frame, atlas.sea, 2);
     pen.within([coast], (sea) => {
         sea.drawStretched(...depths);
-        if (isSoft) return;
+        if (isGround) return;
         // The sea's outline also runs along the edges of the world, which are no coast.
         const shores = coast.flatMap((ring) =>
             stretches(ring, ([x]) => x > 0 && x < worldPx(zoom)),

@@ -7,7 +7,7 @@ export const decimal = z
     .transform(Number);
 export const latitude = decimal.refine((deg) => Math.abs(deg) <= 90, 'is not a latitude');
 export const longitude = decimal.refine((deg) => Math.abs(deg) <= 180, 'is not a longitude');
-export const wording = z
+export const utf8Text = z
     .string()
     .refine((text) => !text.includes('\uFFFD'), 'is not UTF-8: save the file as UTF-8');
-export const placeName = wording.min(1, 'is empty');
+export const placeName = utf8Text.min(1, 'is empty');

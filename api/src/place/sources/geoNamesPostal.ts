@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Entry, postcodeAt, settlementAt, type Site } from '../interfaces/entry';
 import { readPostcode } from '../postcodes';
-import { latitude, longitude, placeName, wording } from './cells';
+import { latitude, longitude, placeName, utf8Text } from './cells';
 import { Districts } from './Districts';
 import { readRows } from './table';
 
@@ -15,7 +15,7 @@ const format = {
             .string()
             .regex(/^(\d{5}\b|[a-z]{1,2}\d[a-z\d]?(\s*\d[a-z]{2})?$)/i, 'is not a postcode'),
         place: placeName,
-        province: wording,
+        province: utf8Text,
         latitude,
         longitude,
     }),

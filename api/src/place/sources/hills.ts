@@ -1,11 +1,11 @@
 import { searchKey } from '@hachure/core';
 import { z } from 'zod';
 import { type Entry, summitAt } from '../interfaces/entry';
-import { decimal, latitude, longitude, placeName, wording } from './cells';
+import { decimal, latitude, longitude, placeName, utf8Text } from './cells';
 import { readRows } from './table';
 
 const format = {
-    row: z.object({ name: placeName, county: wording, metres: decimal, latitude, longitude }),
+    row: z.object({ name: placeName, county: utf8Text, metres: decimal, latitude, longitude }),
 };
 
 /** The Database of British and Irish Hills. "Snowdon - Yr Wyddfa" is filed under both names. */

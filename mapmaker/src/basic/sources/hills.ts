@@ -15,7 +15,7 @@ export interface Hill {
 
 type Row = Record<'Name' | 'Metres' | 'Drop' | 'Latitude' | 'Longitude', string>;
 
-/** The Database of British and Irish Hills, the grandest first. */
+/** The Database of British and Irish Hills, the most prominent first. */
 export async function readHills(path: string): Promise<Hill[]> {
     const rows = await reading(path, 'a table of hills', async () =>
         parse<Row>(await readFile(path), { columns: true, trim: true, bom: true }),

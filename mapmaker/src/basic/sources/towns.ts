@@ -9,7 +9,7 @@ export interface Town {
     population: number;
     isCapital: boolean;
     /** Its population, counted for more if it is a seat of government. */
-    standing: number;
+    importance: number;
 }
 
 // prettier-ignore
@@ -47,14 +47,14 @@ const WALKING_CENTRES = [
 ];
 const ENGLISH_NAMES: Record<string, string> = { Gaillimh: 'Galway' };
 
-function standingOf({ name, code, country, population }: Row): number {
+function importanceOf({ name, code, country, population }: Row): number {
     const weighted = Number(population) * WEIGHTS[code]!;
     if (country !== 'GB' && country !== 'FR') return weighted;
     if (WALKING_CENTRES.includes(name)) return Math.max(weighted, 70_000);
     return CONURBATIONS.includes(name) ? weighted * 2.5 : weighted;
 }
 
-/** GeoNames' places of 500 people or more, in order of standing. */
+/** GeoNames' places of 500 people or more, in order of importance. */
 export async function readTowns(path: string): Promise<Town[]> {
     const rows = await reading(path, 'a GeoNames table', async () =>
         parse<Row>(await readFile(path), {
@@ -70,7 +70,7 @@ export async function readTowns(path: string): Promise<Town[]> {
             at: [Number(row.lon), Number(row.lat)],
             population: Number(row.population),
             isCapital: row.code === 'PPLC',
-            standing: standingOf(row),
+            importance: importanceOf(row),
         }))
-        .sort((a, b) => b.standing - a.standing);
+        .sort((a, b) => b.importance - a.importance);
 }
