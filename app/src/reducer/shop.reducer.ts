@@ -1,4 +1,4 @@
-import type { MapProduct } from '@hachure/core';
+import type { Collection, MapProduct } from '@hachure/core';
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 export type Purchase =
@@ -7,20 +7,29 @@ export type Purchase =
     | { step: 'refused'; reason: string };
 
 interface ShopState {
+    /** Every sheet in the shop. Those that are not `for_sale` are sold only in collections. */
     catalogue: MapProduct[];
+    collections: Collection[];
     /** `stale`: the server could not be reached, so this is the saved copy, if there is one. */
     catalogueStatus: 'loading' | 'fresh' | 'stale';
-    /** The signed-in account's maps. */
+    /** The signed-in account's sheets, whether bought by themselves or in collections. */
     owned: Record<string, MapProduct>;
+    ownedCollections: Record<string, Collection>;
     purchases: Record<string, Purchase>;
 }
 
 const initialState: ShopState = {
     catalogue: [],
+    collections: [],
     catalogueStatus: 'loading',
     owned: {},
+    ownedCollections: {},
     purchases: {},
 };
+
+function byId<Item extends { id: string }>(items: Item[]): Record<string, Item> {
+    return Object.fromEntries(items.map((item) => [item.id, item]));
+}
 
 // A shallow freeze stops Immer from walking thousands of products.
 export const shopSlice = createSlice({
@@ -30,13 +39,17 @@ export const shopSlice = createSlice({
         catalogueLoaded(state, { payload }: PayloadAction<MapProduct[]>) {
             state.catalogue = freeze(payload);
         },
+        collectionsLoaded(state, { payload }: PayloadAction<Collection[]>) {
+            state.collections = freeze(payload);
+        },
         catalogueStatusChanged(state, { payload }: PayloadAction<ShopState['catalogueStatus']>) {
             state.catalogueStatus = payload;
         },
         ownedLoaded(state, { payload }: PayloadAction<MapProduct[]>) {
-            state.owned = freeze(
-                Object.fromEntries(payload.map((product) => [product.id, product])),
-            );
+            state.owned = freeze(byId(payload));
+        },
+        ownedCollectionsLoaded(state, { payload }: PayloadAction<Collection[]>) {
+            state.ownedCollections = freeze(byId(payload));
         },
         purchaseMoved(
             state,
@@ -47,10 +60,18 @@ export const shopSlice = createSlice({
         },
         ownedCleared(state) {
             state.owned = {};
+            state.ownedCollections = {};
             state.purchases = {};
         },
     },
 });
 
-export const { catalogueLoaded, catalogueStatusChanged, ownedLoaded, purchaseMoved, ownedCleared } =
-    shopSlice.actions;
+export const {
+    catalogueLoaded,
+    collectionsLoaded,
+    catalogueStatusChanged,
+    ownedLoaded,
+    ownedCollectionsLoaded,
+    purchaseMoved,
+    ownedCleared,
+} = shopSlice.actions;

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { carries, type SheetManifest, sheetManifestSchema } from '../mapPackage/manifest';
 
-const { id, name, bbox, outline } = sheetManifestSchema.shape;
+const { id, name, bbox, outline, landmarks } = sheetManifestSchema.shape;
+/** Ten metres or so. */
+const SITE_DECIMALS = 4;
+
+const landmarkSite = z
+    .tuple([landmarks.element.shape.kind, z.number(), z.number(), z.number().nullable()])
+    .describe('The kind, longitude, latitude and height in metres of the landmark at this index');
 
 const priceSchema = z.object({
     /** Pence or cents. */
@@ -18,8 +24,7 @@ export const sheetSchema = sheetManifestSchema
         // Sheets that the first release published or installed have none of these three.
         has_names: z.boolean().optional(),
         has_paths: z.boolean().optional(),
-        /** Where its first landmark is. */
-        focus: z.object({ lat: z.number(), lon: z.number() }).optional(),
+        landmark_sites: z.array(landmarkSite).optional(),
     });
 
 export const mapProductSchema = sheetSchema.extend({
@@ -64,7 +69,7 @@ export function isCollection(product: Sheet | Collection): product is Collection
 
 export function sheetOf(manifest: SheetManifest): Sheet {
     const { format: _format, kind: _kind, parts: _parts, landmarks, ...described } = manifest;
-    const [first] = landmarks;
+    const rounded = (deg: number) => Number(deg.toFixed(SITE_DECIMALS));
     return {
         ...described,
         landmarks: landmarks.map(({ name, other_names }) =>
@@ -73,7 +78,12 @@ export function sheetOf(manifest: SheetManifest): Sheet {
         has_heights: carries(manifest, 'heights'),
         has_names: carries(manifest, 'names'),
         has_paths: carries(manifest, 'paths'),
-        ...(first && { focus: { lat: first.lat, lon: first.lon } }),
+        landmark_sites: landmarks.map(({ kind, lon, lat, height_m = null }) => [
+            kind,
+            rounded(lon),
+            rounded(lat),
+            height_m,
+        ]),
     };
 }
 

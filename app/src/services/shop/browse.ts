@@ -97,7 +97,7 @@ export const selectObtainable = createSelector(
     (catalogue, owned) => [...Object.values(owned), ...catalogue.filter(({ id }) => !owned[id])],
 );
 
-const selectProductsById = createSelector(
+export const selectProductsById = createSelector(
     [selectObtainable],
     (products) => new Map(products.map((product) => [product.id, product])),
 );
