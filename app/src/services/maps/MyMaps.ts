@@ -3,7 +3,7 @@ import { mapsChanged } from '../../reducer/installs.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { type InstalledMap, loadInstalledMaps } from '../../storage/installedMaps';
 import type { Context } from '../Context';
-import { BASIC_IDS, mapFolder, MAPS_FOLDER } from './folders';
+import { isBasicId, mapFolder, MAPS_FOLDER } from './folders';
 import type { Inspection } from './Inspector';
 import { isUnderWay, stoppedState } from './mapStatus';
 import type { InstalledMaps } from './InstalledMaps';
@@ -45,14 +45,13 @@ export class MyMaps {
     /** Squares the disk with the records, without reading every tile. */
     async reconcile(): Promise<void> {
         const { device, store } = this.context;
-        const basic: string[] = Object.values(BASIC_IDS);
         const ids = new Set([
             ...(await device.files.list(MAPS_FOLDER)),
             ...Object.keys(store.getState().installs.maps),
         ]);
         for (const id of ids) {
             const map = this.installedMaps.get(id);
-            if (basic.includes(id) || map?.state === 'downloading') continue;
+            if (isBasicId(id) || map?.state === 'downloading') continue;
             await this.installedMaps.whenFree(id, async () => {
                 if (this.installedMaps.get(id)) await this.repairIfDamaged(id, 'glance');
                 else await device.files.remove(mapFolder(id));

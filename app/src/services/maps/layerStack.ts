@@ -2,16 +2,14 @@ import { type Bbox, bboxesMeet, type Camera, gapM } from '@hachure/core';
 import type { TileLayer } from '../../ports/MapView';
 import type { TileSource } from '../../reducer/installs.reducer';
 import { BASIC_MAP } from '../../reducer/map.reducer';
-import { BACKDROP_FILE, BASIC_IDS, mapFolder } from './folders';
+import { basicLayers } from './basicLayers';
+import { BACKDROP_FILE, mapFolder } from './folders';
 import { DETAIL_ZOOMS } from './partOrder';
+import { drawsAt } from './tileSourceOf';
 
 /** Every layer is asked for every tile in view, so their number is bounded. */
 const SHEETS_MOUNTED_MAX = 24;
 const OUTLINES_MAX = 200;
-/** Lettering enlarged by more than this many zooms is a blur. */
-const LETTERING_ZOOMS = 1.5;
-/** iOS asks for tiles up to two zooms deeper than the one that it shows. */
-const IOS_EXTRA_ZOOMS = 2;
 export const MAPBOX_CREDIT = '© Mapbox © OpenStreetMap';
 
 export interface Scene {
@@ -36,29 +34,6 @@ export interface Stack {
     credits: string[];
 }
 
-function canEnlarge(mount: TileSource, zoom: number): boolean {
-    return zoom <= mount.max_zoom + Math.log2(mount.tile_size_px) - IOS_EXTRA_ZOOMS;
-}
-
-function basicSources({ tileSources, view }: Scene): TileSource[] {
-    const inView = (mount?: TileSource) =>
-        mount &&
-        view.zoom >= mount.min_zoom &&
-        canEnlarge(mount, view.zoom) &&
-        bboxesMeet(mount.bbox, view.bbox)
-            ? mount
-            : undefined;
-    const legible = (mount?: TileSource) =>
-        mount && view.zoom < mount.max_zoom + LETTERING_ZOOMS ? inView(mount) : undefined;
-    const atlas =
-        legible(tileSources[BASIC_IDS.atlas]) ?? inView(tileSources[BASIC_IDS.atlasGround]);
-    // The atlas's edge would cut through the world's lettering.
-    const world =
-        (atlas ? undefined : legible(tileSources[BASIC_IDS.world])) ??
-        inView(tileSources[BASIC_IDS.worldGround]);
-    return [world, atlas].filter((mount) => mount !== undefined);
-}
-
 function sheetsInView({
     tileSources,
     chosenLayer,
@@ -66,19 +41,21 @@ function sheetsInView({
 }: Scene): Pick<Stack, 'sheets' | 'outlined'> {
     if (chosenLayer === BASIC_MAP) return { sheets: [], outlined: [] };
     const nearestFirst = Object.values(tileSources)
-        .filter((mount) => mount.scale !== null && bboxesMeet(mount.bbox, view.bbox))
-        .map((mount) => ({ mount, awayM: gapM(mount.bbox, view.centre) }))
+        .filter((source) => source.scale !== null && bboxesMeet(source.bbox, view.bbox))
+        .map((source) => ({ source, awayM: gapM(source.bbox, view.centre) }))
         .sort((a, b) => a.awayM - b.awayM)
-        .map(({ mount }) => mount);
+        .map(({ source }) => source);
     const sheets = nearestFirst
-        .filter((mount) => view.zoom >= mount.min_zoom && canEnlarge(mount, view.zoom))
+        .filter((source) => drawsAt(source, view.zoom))
         .slice(0, SHEETS_MOUNTED_MAX);
-    const outlined = nearestFirst.filter((mount) => !sheets.includes(mount)).slice(0, OUTLINES_MAX);
+    const outlined = nearestFirst
+        .filter((source) => !sheets.includes(source))
+        .slice(0, OUTLINES_MAX);
 
     // The chosen sheet's scale stays on top as the walker crosses on to its neighbour.
     const chosen = chosenLayer === null ? undefined : tileSources[chosenLayer];
-    const favour = (mount: TileSource) =>
-        Number(mount === chosen) + Number(mount.scale === chosen?.scale);
+    const favour = (source: TileSource) =>
+        Number(source === chosen) + Number(source.scale === chosen?.scale);
     sheets.sort((a, b) => favour(a) - favour(b) || b.scale! - a.scale! || (a.id < b.id ? -1 : 1));
     return { sheets, outlined };
 }
@@ -86,20 +63,20 @@ function sheetsInView({
 /** Merges the basic map and the installed sheets into the list of layers that a map view draws. */
 export function stackLayers(scene: Scene): Stack {
     const { rootUri, mapboxToken } = scene;
-    const basic = basicSources(scene);
+    const { basic, bare } = basicLayers(scene);
     const { sheets, outlined } = sheetsInView(scene);
 
-    const layersOf = (mount: TileSource): TileLayer[] => {
+    const layersOf = (source: TileSource): TileLayer[] => {
         // Until its detail has all arrived, a sheet's enlarged overview fills the holes.
-        const overviewZoom = mount.max_zoom - DETAIL_ZOOMS;
+        const overviewZoom = source.max_zoom - DETAIL_ZOOMS;
         const depths =
-            mount.incomplete && overviewZoom >= mount.min_zoom
-                ? [overviewZoom, mount.max_zoom]
-                : [mount.max_zoom];
+            source.incomplete && overviewZoom >= source.min_zoom
+                ? [overviewZoom, source.max_zoom]
+                : [source.max_zoom];
         return depths.map((deepestZoom) => ({
-            key: `${mount.id}/${deepestZoom}/${mount.revision}`,
-            urlTemplate: `${rootUri}${mapFolder(mount.id)}/tiles/{z}/{x}/{y}`,
-            tileSizePx: mount.tile_size_px,
+            key: `${source.id}/${deepestZoom}/${source.revision}`,
+            urlTemplate: `${rootUri}${mapFolder(source.id)}/tiles/{z}/{x}/{y}`,
+            tileSizePx: source.tile_size_px,
             deepestZoom,
         }));
     };
@@ -110,7 +87,7 @@ export function stackLayers(scene: Scene): Stack {
         urlTemplate: `https://api.mapbox.com/styles/v1/mapbox/outdoors-v12/tiles/256/{z}/{x}/{y}@2x?access_token=${mapboxToken}`,
         tileSizePx: 512,
     };
-    const credits = [...basic, ...sheets].map((mount) => mount.attribution).reverse();
+    const credits = [...basic, ...sheets].map((source) => source.attribution).reverse();
 
     return {
         layers: [
@@ -122,9 +99,7 @@ export function stackLayers(scene: Scene): Stack {
         basic,
         sheets,
         outlined,
-        bare:
-            scene.view.zoom >=
-            (scene.tileSources[BASIC_IDS.atlas]?.max_zoom ?? Infinity) + LETTERING_ZOOMS,
+        bare,
         credits: [...new Set(online ? [MAPBOX_CREDIT, ...credits] : credits)],
     };
 }

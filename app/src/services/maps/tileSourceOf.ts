@@ -1,6 +1,9 @@
 import type { Manifest, Sheet } from '@hachure/core';
 import type { TileSource } from '../../reducer/installs.reducer';
 
+/** iOS asks for tiles up to two zooms deeper than the one that it shows. */
+const IOS_EXTRA_ZOOMS = 2;
+
 export function tileSourceOf(
     map: Sheet | Manifest,
     incomplete: boolean,
@@ -8,4 +11,10 @@ export function tileSourceOf(
     const { id, bbox, outline, min_zoom, max_zoom, tile_size_px, attribution } = map;
     const scale = 'scale' in map ? map.scale : null;
     return { id, bbox, outline, min_zoom, max_zoom, tile_size_px, attribution, scale, incomplete };
+}
+
+/** Whether it has tiles for a zoom, or deepest tiles that a map view can enlarge that far. */
+export function drawsAt(source: TileSource, zoom: number): boolean {
+    const closestZoom = source.max_zoom + Math.log2(source.tile_size_px) - IOS_EXTRA_ZOOMS;
+    return zoom >= source.min_zoom && zoom <= closestZoom;
 }
