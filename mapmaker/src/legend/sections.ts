@@ -73,7 +73,7 @@ export const SECTIONS: Record<string, Record<string, Swatch>> = {
             ...way('railway'),
             labels: [alone({ symbol: FACILITY_SYMBOLS.station, at: MIDDLE })],
         },
-        Tunnel: way('tunnel'),
+        Tunnel: { ways: [{ kind: 'primary', structure: 'tunnel', line: WINDING }] },
         'Cable car or lift, and its station': {
             ...way('lift', [offset(-60, 14), offset(96, -22)]),
             labels: [alone({ symbol: FACILITY_SYMBOLS.liftStation, at: offset(-60, 14) })],

@@ -35,7 +35,9 @@ export async function checkSources(
     const features = vectors.featuresIn(withSurroundings(boxOf(edge)));
     const land = [
         ...features.ways
-            .filter(({ kind }) => !['ferry', 'border', 'tunnel', 'river'].includes(kind))
+            .filter(
+                ({ kind, structure }) => !structure && !['ferry', 'border', 'river'].includes(kind),
+            )
             .map(({ line }) => line[0]!),
         ...features.areas
             .filter(({ kind }) => kind === 'building')

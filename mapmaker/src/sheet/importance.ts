@@ -14,7 +14,7 @@ import {
     ringsContain,
 } from '../geometry/plane';
 import type { Features, Spot } from '../sources/features';
-import { shapesOf } from './Scene';
+import { shapesOf } from '../sources/areas';
 
 /** How far to look for a higher summit. */
 const ISOLATION_LIMIT_M = 2500;

@@ -5,7 +5,9 @@ import { unzipSync } from 'node:zlib';
 import { PbfReader } from 'pbf';
 import type { Box, Line, Point } from '../geometry/plane';
 import type { Features } from './features';
-import { areaKind, nameOf, spotKind, type Tags, wayKind } from './schema';
+import { markGlacierPaths } from './hazards';
+import { areaKind, namesOf, spotKind, type Tags, wayKind } from './schema';
+import { wayProperties } from './wayProperties';
 
 const LINE = 2;
 const POLYGON = 3;
@@ -48,18 +50,18 @@ export function decodeTile(gzipped: Buffer, { z, x, y }: Tile): Features {
             const way = feature.type === LINE && wayKind(layer, tags);
             const spot = spotKind(layer, tags);
             if (way) {
-                const ref = tags.ref ? String(tags.ref).split(';')[0] : undefined;
+                const properties = wayProperties(way, tags);
                 for (const line of linesOf(feature).flatMap((whole) => clipLine(whole, box))) {
-                    found.ways.push({ kind: way, line, name: nameOf(tags), ref });
+                    found.ways.push({ ...properties, line });
                 }
             } else if (spot) {
                 // Planetiler names a lake along its centre line.
                 const points = linesOf(feature).flat();
                 const at = points[points.length >> 1]!;
                 const heightM = Math.round(Number(tags.ele)) || undefined;
-                if (isOwn(at)) found.spots.push({ kind: spot, at, name: nameOf(tags), heightM });
+                if (isOwn(at)) found.spots.push({ kind: spot, at, ...namesOf(tags), heightM });
             }
         }
     }
-    return found;
+    return { ...found, ways: markGlacierPaths(found) };
 }

@@ -1,16 +1,27 @@
 import type { Line, Point } from '../geometry/plane';
 
 export type AreaKind =
-    'fields' | 'town' | 'sand' | 'marsh' | 'wood' | 'glacier' | 'lake' | 'sea' | 'building';
+    | 'fields'
+    | 'town'
+    | 'sand'
+    | 'marsh'
+    | 'scrub'
+    | 'wood'
+    | 'conifers'
+    | 'scree'
+    | 'rock'
+    | 'glacier'
+    | 'lake'
+    | 'sea'
+    | 'building';
+
+export const PATH_KINDS = ['path', 'bridleway', 'cycleway', 'track'] as const;
 
 export type WayKind =
     | 'ditch'
     | 'stream'
     | 'river'
-    | 'path'
-    | 'bridleway'
-    | 'cycleway'
-    | 'track'
+    | (typeof PATH_KINDS)[number]
     | 'drive'
     | 'street'
     | 'lane'
@@ -19,10 +30,14 @@ export type WayKind =
     | 'primary'
     | 'motorway'
     | 'railway'
-    | 'tunnel'
     | 'lift'
     | 'ferry'
-    | 'border';
+    | 'border'
+    | 'wall'
+    | 'fence'
+    | 'hedge'
+    /** The ground falls away on the right of the line. */
+    | 'cliff';
 
 export type SettlementKind = 'city' | 'town' | 'village' | 'suburb' | 'hamlet' | 'farm';
 
@@ -39,25 +54,57 @@ export type FacilityKind =
     | 'church';
 
 export type SpotKind =
-    SettlementKind | FacilityKind | 'summit' | 'locality' | 'lake' | 'glacier' | 'wood';
+    | SettlementKind
+    | FacilityKind
+    | 'summit'
+    | 'pass'
+    | 'locality'
+    | 'lake'
+    | 'glacier'
+    | 'wood'
+    | 'gate'
+    | 'stile';
+
+/** The public rights of way of England and Wales. */
+export type RightOfWay = 'footpath' | 'bridleway' | 'restrictedByway' | 'byway';
+
+export type Hazard = 'scramble' | 'glacier';
 
 export interface Area {
     kind: AreaKind;
     rings: Line[];
 }
 
-export interface Way {
-    kind: WayKind;
-    line: Line;
+export interface Named {
     name?: string;
-    /** A road's number. */
-    ref?: string;
+    /** Names that are not lettered, such as Snowdon for Yr Wyddfa. */
+    otherNames?: string[];
 }
 
-export interface Spot {
+/** A property that is left out is not known: most sources have few of them. */
+export interface Way extends Named {
+    kind: WayKind;
+    line: Line;
+    /** A road's number. */
+    ref?: string;
+    structure?: 'bridge' | 'tunnel';
+    rightOfWay?: RightOfWay;
+    /** On foot. A right of way has neither. */
+    access?: 'permissive' | 'private';
+    bicycle?: boolean;
+    steps?: boolean;
+    /** A footway that only runs beside a road, or crosses one. */
+    pavement?: boolean;
+    /** The Swiss Alpine Club's hiking grade, from 1 to 6. */
+    sacScale?: number;
+    hazard?: Hazard;
+    /** The long-distance route that follows it: "Pennine Way", "GR 5". */
+    trail?: string;
+}
+
+export interface Spot extends Named {
     kind: SpotKind;
     at: Point;
-    name?: string;
     heightM?: number;
 }
 
@@ -66,4 +113,8 @@ export interface Features {
     areas: Area[];
     ways: Way[];
     spots: Spot[];
+}
+
+export function isPath({ kind }: Pick<Way, 'kind'>): boolean {
+    return PATH_KINDS.some((path) => path === kind);
 }

@@ -1,5 +1,6 @@
-// How OpenMapTiles' layers and classes become the things that a walking map shows.
-import type { AreaKind, SpotKind, WayKind } from './features';
+// How OpenMapTiles' layers and classes become the things that a walking map shows. Our own
+// tilemaker profile keeps to them, and adds classes and a `barrier` layer.
+import type { AreaKind, Named, SpotKind, WayKind } from './features';
 
 export type Tags = Record<string, string | number | boolean | undefined>;
 
@@ -17,7 +18,11 @@ const cover = kinds<AreaKind>({
     town: 'residential commercial retail industrial school hospital university railway',
     sand: 'sand tidalflat mud',
     marsh: 'wetland',
+    scrub: 'scrub',
     wood: 'wood',
+    conifers: 'needleleaved',
+    scree: 'scree',
+    rock: 'rock',
     glacier: 'ice',
 });
 
@@ -40,6 +45,10 @@ const transport = kinds<WayKind>({
     ferry: 'ferry',
 });
 
+const barrier = kinds<WayKind>({ wall: 'wall', fence: 'fence', hedge: 'hedge', cliff: 'cliff' });
+
+const opening = kinds<SpotKind>({ gate: 'gate', stile: 'stile' });
+
 const place = kinds<SpotKind>({
     city: 'city',
     town: 'town',
@@ -47,7 +56,10 @@ const place = kinds<SpotKind>({
     suburb: 'suburb',
     hamlet: 'hamlet neighbourhood',
     farm: 'farm isolated_dwelling',
-    locality: 'locality island islet saddle',
+    locality: 'locality island islet ridge arete cliff',
+    pass: 'saddle',
+    glacier: 'glacier',
+    wood: 'wood',
 });
 
 const facility = kinds<SpotKind>({
@@ -69,7 +81,8 @@ const KINDS_BY_NAME: [RegExp, SpotKind][] = [
     [/^(Bois|Forêt) d|^Coed | (Woods?|Forest|Plantation|Coppice)$/, 'wood'],
 ];
 
-const TUNNELLED: WayKind[] = ['secondary', 'primary', 'motorway', 'railway', 'tertiary', 'lane'];
+// Tiles without saddles still have many passes, as localities and signposts.
+const PASS_NAME = /^(Col d|Brèche d|Bwlch |Bealach )| (Hause|Pass|Col|Gap)$/;
 
 export function areaKind(layer: string, tags: Tags): AreaKind | undefined {
     switch (layer) {
@@ -80,27 +93,35 @@ export function areaKind(layer: string, tags: Tags): AreaKind | undefined {
             return tags.class === 'ocean' ? 'sea' : 'lake';
         case 'landcover':
         case 'landuse':
+            // Moorland is in the class of grass, but is left as open ground.
+            if (tags.subclass === 'heath' || tags.subclass === 'fell') return undefined;
             return cover(tags.subclass) ?? cover(tags.class);
     }
 }
 
 export function wayKind(layer: string, tags: Tags): WayKind | undefined {
-    const underground = tags.brunnel === 'tunnel';
     switch (layer) {
         case 'waterway':
-            return underground ? undefined : waterway(tags.class);
+            return tags.brunnel === 'tunnel' ? undefined : waterway(tags.class);
+        // Planetiler files cliffs with the peaks.
+        case 'mountain_peak':
+        case 'barrier':
+            return barrier(tags.class);
         case 'boundary':
             return tags.admin_level === 2 && !tags.maritime ? 'border' : undefined;
         case 'transportation': {
             const kind = transport(tags.subclass) ?? transport(tags.class);
-            if (!kind || (kind === 'railway' && tags.service)) return undefined;
-            return underground && TUNNELLED.includes(kind) ? 'tunnel' : kind;
+            return kind === 'railway' && tags.service ? undefined : kind;
         }
     }
 }
 
 export function spotKind(layer: string, tags: Tags): SpotKind | undefined {
+    const mayBePass = tags.class === 'locality' || tags.subclass === 'information';
+    if (mayBePass && PASS_NAME.test(nameOf(tags) ?? '')) return 'pass';
     switch (layer) {
+        case 'barrier':
+            return opening(tags.class);
         case 'place':
             return place(tags.class);
         case 'mountain_peak':
@@ -114,8 +135,18 @@ export function spotKind(layer: string, tags: Tags): SpotKind | undefined {
     }
 }
 
-/** Keeps the first of several names: "Mont Blanc - Monte Bianco", "Great Slack (Seathwaite Fell)". */
+const NAME_TAGS = ['name:latin', 'name', 'name:en', 'name:fr', 'alt_name'];
+
+/** Splits "Mont Blanc - Monte Bianco" and "Great Slack (Seathwaite Fell)". The first is lettered. */
+export function namesOf(tags: Tags): Named {
+    const all = NAME_TAGS.flatMap((tag) => (tags[tag] ? String(tags[tag]) : []))
+        // What follows a name in brackets only tells it from others of that name.
+        .flatMap((text) => text.replace(/ \([^;]*/g, '').split(/ \/ |(?<= \S+) - |;/))
+        .map((name) => name.trim());
+    const [name, ...otherNames] = new Set(all.filter(Boolean));
+    return otherNames.length > 0 ? { name, otherNames } : { name };
+}
+
 export function nameOf(tags: Tags): string | undefined {
-    const name = String(tags['name:latin'] ?? tags.name ?? '');
-    return name.split(/ \/ |(?<= \S+) - | \(|;/)[0]!.trim() || undefined;
+    return namesOf(tags).name;
 }

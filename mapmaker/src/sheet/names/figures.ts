@@ -10,7 +10,7 @@ import type { Features } from '../../sources/features';
 import type { HeightGrid } from '../../terrain/HeightGrid';
 import { STEEP } from '../../terrain/hachures';
 import { gridToPixel, KM } from '../paint/grid';
-import { coverTest } from '../Scene';
+import { coverTest } from '../../sources/areas';
 import { atZoom, type Look } from '../style/look';
 import { FACES, SMALLEST_PX } from '../style/names';
 import { terrainStyle } from '../style/terrain';

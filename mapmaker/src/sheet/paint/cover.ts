@@ -9,7 +9,8 @@ import {
     ringsContain,
     scatter,
 } from '../../geometry/plane';
-import { type Scene, shapesOf } from '../Scene';
+import { shapesOf } from '../../sources/areas';
+import type { Scene } from '../Scene';
 import { detailZoom } from '../style/look';
 import { PALETTES, WATER_LINE } from '../style/palette';
 

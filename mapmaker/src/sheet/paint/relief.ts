@@ -4,7 +4,8 @@ import type { Line, Point } from '../../geometry/plane';
 import { contoursOf } from '../../terrain/contours';
 import { hachuresOf, STEEP } from '../../terrain/hachures';
 import { lightOn } from '../../terrain/light';
-import { type Scene, shapesOf } from '../Scene';
+import { shapesOf } from '../../sources/areas';
+import type { Scene } from '../Scene';
 import { PALETTES, SHADING } from '../style/palette';
 import { terrainStyle } from '../style/terrain';
 

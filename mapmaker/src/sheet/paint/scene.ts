@@ -1,21 +1,21 @@
 import { areaOf, boxAround, cornersOf } from '../../geometry/plane';
-import type { WayKind } from '../../sources/features';
-import { type Scene, shapesOf } from '../Scene';
+import { shapesOf } from '../../sources/areas';
+import type { Scene } from '../Scene';
 import { BUILDINGS_ZOOM } from '../style/look';
 import { PALETTES, WATER, WATER_LINE } from '../style/palette';
-import { WATERCOURSES, WAY_ORDER, wayStyle } from '../style/ways';
+import { type LineSymbol, symbolOf, WATERCOURSES, WAY_ORDER, wayStyle } from '../style/ways';
 import { paintCover } from './cover';
 import { paintRelief } from './relief';
 
 const SMALLEST_POND_PX2 = 5;
 
-function paintWays({ pen, look, ways }: Scene, kinds: WayKind[]): void {
+function paintWays({ pen, look, ways }: Scene, kinds: LineSymbol[]): void {
     for (const pass of ['under', 'over'] as const) {
         for (const kind of kinds) {
             const stroke = wayStyle(kind, look)?.[pass];
             if (!stroke) continue;
             pen.stroke(
-                ways.filter((way) => way.kind === kind).map(({ line }) => line),
+                ways.filter((way) => symbolOf(way) === kind).map(({ line }) => line),
                 stroke,
             );
         }

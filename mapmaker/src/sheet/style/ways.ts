@@ -1,5 +1,5 @@
 import type { Stroke } from '../../drawing/Pen';
-import type { WayKind } from '../../sources/features';
+import type { Way, WayKind } from '../../sources/features';
 import { atZoom, type ByZoom, detailZoom, type Look } from './look';
 import { INK, PALETTES, WATER_LINE } from './palette';
 
@@ -9,16 +9,28 @@ export interface WayStyle {
     over: Stroke;
 }
 
+export type LineSymbol = WayKind | 'tunnel';
+
+const TUNNELLED: WayKind[] = ['secondary', 'primary', 'motorway', 'railway', 'tertiary', 'lane'];
+
+export function symbolOf({ kind, structure }: Way): LineSymbol {
+    return structure === 'tunnel' && TUNNELLED.includes(kind) ? 'tunnel' : kind;
+}
+
 const CASING = '#4a443f';
 const UNDERLAY = '#fffdf5a8';
 
 const ROAD_COLOURS = { secondary: '#f7a941', primary: '#ee6a5c', motorway: '#4f93dc' };
 
 /** In the order of drawing. */
-const WIDTHS_PX: Record<WayKind, ByZoom<number>> = {
+const WIDTHS_PX: Record<LineSymbol, ByZoom<number>> = {
     ditch: { 14: 1, 15: 1.4 },
     stream: { 11: 0.5, 12: 0.8, 13: 1.15, 14: 1.6, 15: 2.2 },
     river: { 9: 1, 11: 1.5, 12: 2, 13: 2.8, 14: 4, 15: 6 },
+    wall: { 14: 1 },
+    fence: { 14: 1 },
+    hedge: { 14: 1 },
+    cliff: { 14: 1 },
     border: { 9: 2, 13: 3 },
     ferry: { 12: 1.5, 14: 2 },
     tunnel: { 11: 1.5, 13: 2.5, 15: 3.5 },
@@ -37,10 +49,10 @@ const WIDTHS_PX: Record<WayKind, ByZoom<number>> = {
     lift: { 12: 1, 14: 1.4, 15: 1.8 },
 };
 
-export const WAY_ORDER = Object.keys(WIDTHS_PX) as WayKind[];
-export const WATERCOURSES: WayKind[] = ['ditch', 'stream', 'river'];
+export const WAY_ORDER = Object.keys(WIDTHS_PX) as LineSymbol[];
+export const WATERCOURSES: LineSymbol[] = ['ditch', 'stream', 'river'];
 
-export function wayStyle(kind: WayKind, look: Look): WayStyle | undefined {
+export function wayStyle(kind: LineSymbol, look: Look): WayStyle | undefined {
     const isSmall = kind === 'ditch' || kind === 'stream';
     const widthPx = atZoom(WIDTHS_PX[kind], isSmall ? detailZoom(look) : look.zoom);
     if (!widthPx) return undefined;
@@ -65,6 +77,11 @@ export function wayStyle(kind: WayKind, look: Look): WayStyle | undefined {
         case 'stream':
         case 'river':
             return { over: line(WATER_LINE) };
+        case 'wall':
+        case 'fence':
+        case 'hedge':
+        case 'cliff':
+            return { over: line(CASING) };
         case 'ferry':
             return { over: line(WATER_LINE, 6, 4) };
         case 'border':

@@ -1,0 +1,76 @@
+// Dangerous paths that no tag marks, found from the ground that they cross.
+import { toPixel, toPixels, worldM } from '../geometry/frame';
+import { between, boxOf, distance, type Line, multiples } from '../geometry/plane';
+import { type Raster, resample } from '../terrain/resample';
+import { coverTest } from './areas';
+import { type Features, type Hazard, isPath, type Way } from './features';
+
+export const STEEP_PATH_DEG = 40;
+const STEEP_PATH = Math.tan((STEEP_PATH_DEG * Math.PI) / 180);
+/** The gradient is measured along the path, over this length, so zigzags count as easy. */
+const WINDOW_M = 50;
+/** A hazard starts and ends within this distance of where it should. */
+const STEP_M = 15;
+/** Heights are sampled every 2 pixels of this zoom: about 25 m. */
+const HEIGHTS_ZOOM = 12;
+
+function densified(line: Line): Line {
+    const step = STEP_M / worldM(line[0]!);
+    return line.flatMap((from, index) => {
+        const to = line[index + 1];
+        if (!to) return [from];
+        const count = Math.ceil(distance(from, to) / step);
+        return multiples(1, 0, count - 1).map((part) => between(from, to, part / count));
+    });
+}
+
+/** Cuts a way wherever a hazard starts or ends. `marked` has a value for each segment of `line`. */
+function splitAtHazard(way: Way, hazard: Hazard, line: Line, marked: boolean[]): Way[] {
+    if (!marked.includes(true)) return [way];
+    const starts = [...marked.keys()].filter((index) => marked[index] !== marked[index - 1]);
+    return starts.map((start, piece) => ({
+        ...way,
+        line: line.slice(start, (starts[piece + 1] ?? marked.length) + 1),
+        hazard: marked[start] ? hazard : way.hazard,
+    }));
+}
+
+/** The ways, with each stretch of path that lies on ice cut out and marked. */
+export function markGlacierPaths(features: Features): Way[] {
+    if (!features.areas.some(({ kind }) => kind === 'glacier')) return features.ways;
+    const isIce = coverTest(features, 'glacier');
+    return features.ways.flatMap((way) => {
+        if (!isPath(way) || way.structure) return way;
+        const line = densified(way.line);
+        const onIce = line.slice(1).map((to, index) => isIce(between(line[index]!, to)));
+        return splitAtHazard(way, 'glacier', line, onIce);
+    });
+}
+
+function steepSegments(line: Line, heightsM: number[]): boolean[] {
+    const lengthsM = line.slice(1).map((to, index) => distance(line[index]!, to) * worldM(to));
+    const steep = lengthsM.map(() => false);
+    for (const start of lengthsM.keys()) {
+        let [end, runM] = [start, 0];
+        while (runM < WINDOW_M && end < lengthsM.length) runM += lengthsM[end++]!;
+        const riseM = Math.abs(heightsM[end]! - heightsM[start]!);
+        if (riseM >= STEEP_PATH * Math.max(runM, WINDOW_M)) steep.fill(true, start, end);
+    }
+    return steep;
+}
+
+/** The ways, with each very steep stretch of an ungraded path cut out and marked as a scramble. */
+export async function markSteepPaths(ways: Way[], terrain: Raster): Promise<Way[]> {
+    const isUngraded = ({ kind, sacScale, hazard, structure, steps }: Way) =>
+        kind === 'path' && !(sacScale ?? hazard ?? structure ?? steps);
+    const points = ways.filter(isUngraded).flatMap(({ line }) => line);
+    if (points.length === 0) return ways;
+    const frame = { zoom: HEIGHTS_ZOOM, box: boxOf(toPixels(points, HEIGHTS_ZOOM)) };
+    const heights = await resample(terrain, frame, 2, 0);
+    return ways.flatMap((way) => {
+        if (!isUngraded(way)) return way;
+        const line = densified(way.line);
+        const heightsM = line.map((point) => heights.at(toPixel(point, HEIGHTS_ZOOM)));
+        return splitAtHazard(way, 'scramble', line, steepSegments(line, heightsM));
+    });
+}
