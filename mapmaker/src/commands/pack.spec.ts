@@ -55,9 +55,8 @@ function outlineFile(ring: number[][]): string {
 }
 
 describe('pack', () => {
-    it('clips an XYZ folder to a square, and passes whole JPEGs through untouched', async () => {
-        const { folder, middlePath } = await xyzFolder();
-        const sheet = unpack((await pack(folder)).path);
+    it('clips an XYZ folder to a square, and turns its tiles into WebP', async () => {
+        const sheet = unpack((await pack((await xyzFolder()).folder)).path);
         expect(sheet.manifest).toMatchObject({
             ...product,
             code: 'NY20',
@@ -65,7 +64,7 @@ describe('pack', () => {
             min_zoom: 12,
             max_zoom: 13,
         });
-        expect(readFileSync(middlePath).equals(sheet.files[tileFile(middle)])).toBe(true);
+        expect((await sharp(sheet.files[tileFile(middle)]).metadata()).format).toBe('webp');
         expect((await colourAt(sheet, 320_000, 505_000))[3]).toBe(255);
         expect((await colourAt(sheet, 319_940, 505_000))[3]).toBe(0);
     });

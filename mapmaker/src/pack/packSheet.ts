@@ -31,7 +31,8 @@ export interface PackOptions extends Pick<
     edition: number;
 }
 
-const JPEG = { quality: 88, chromaSubsampling: '4:4:4' };
+/** Higher than for our own drawing, whose inks were chosen to survive compression. */
+const WEBP = { quality: 80 };
 
 async function decoded(bytes: Buffer, tile: Tile): Promise<Picture> {
     const { data, info } = await reading(tileFile(tile), 'a picture', () =>
@@ -55,11 +56,11 @@ function tilesToPack(source: TileSource, outline: Outline, zoom: number): Tile[]
 
 export async function packSheet(
     source: TileSource,
-    order: PackOptions,
+    options: PackOptions,
     onProgress?: OnProgress,
 ): Promise<Manifest> {
-    const { out, edition, ...described } = order;
-    const { outline } = order;
+    const { out, edition, ...described } = options;
+    const { outline } = options;
     const tiles = multiples(1, source.minZoom, source.maxZoom).flatMap((zoom) =>
         tilesToPack(source, outline, zoom),
     );
@@ -79,9 +80,9 @@ export async function packSheet(
         }
         const picture = trimmed(whole, tile, outline);
         onProgress?.(++packed, tiles.length);
-        // Encoding a JPEG a second time would only blur it.
-        const isReady = isOpaque(picture) && (await sharp(original).metadata()).format === 'jpeg';
-        return { name, bytes: isReady ? original : await encodeTile(picture, JPEG) };
+        // Encoding a WebP a second time would only blur it.
+        const isReady = isOpaque(picture) && (await sharp(original).metadata()).format === 'webp';
+        return { name, bytes: isReady ? original : await encodeTile(picture, WEBP) };
     };
 
     const crop = async (zoomsOut: number, sidePx: number): Promise<Sharp> => {
@@ -102,7 +103,7 @@ export async function packSheet(
         ...intoParts(tiles, tileFile).map((part) => () => Promise.all(part.map(pack))),
     ];
     return writePackage(
-        join(out, `${order.id}.zip`),
+        join(out, `${options.id}.zip`),
         {
             ...described,
             kind: 'sheet',

@@ -1,5 +1,5 @@
 import { type Outline, type Tile } from '@hachure/core';
-import sharp, { type JpegOptions, type Sharp } from 'sharp';
+import sharp, { type Sharp, type WebpOptions } from 'sharp';
 import { Pen, type Picture } from '../drawing/Pen';
 import { type Frame, TILE_PX, tileBox } from '../geometry/frame';
 import type { Box } from '../geometry/plane';
@@ -51,10 +51,9 @@ export function isOpaque({ pixels }: Picture): boolean {
     return true;
 }
 
-/** JPEG where the picture is opaque, and otherwise PNG. */
-export function encodeTile(picture: Picture, jpeg: JpegOptions): Promise<Buffer> {
-    const image = toSharp(picture);
-    return isOpaque(picture)
-        ? image.jpeg({ ...jpeg, quantisationTable: 3, trellisQuantisation: true }).toBuffer()
-        : image.png({ palette: true, dither: 0, effort: 2 }).toBuffer();
+/** WebP. It halves colour's resolution; `smartSubsample` keeps thin lines from turning grey. */
+export function encodeTile(picture: Picture, options: WebpOptions): Promise<Buffer> {
+    return toSharp(picture)
+        .webp({ smartSubsample: true, ...options })
+        .toBuffer();
 }

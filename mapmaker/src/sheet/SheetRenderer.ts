@@ -27,8 +27,7 @@ export interface Sheet {
     seaFromTerrain: boolean;
 }
 
-/** Colour is kept for every pixel, or contours and streams would turn grey. */
-const JPEG = { quality: 68, chromaSubsampling: '4:4:4' };
+const WEBP = { quality: 60 };
 /** Things this far outside a frame can still reach into it. */
 const OVERHANG_PX = 40;
 /** SRTM's sea is exactly 0 m, and Terrain 50's a little lower. */
@@ -53,7 +52,7 @@ export class SheetRenderer {
                 name: tileFile(tile),
                 bytes: await encodeTile(
                     trimmed(tileFrom(picture, frame, tile), tile, outline),
-                    JPEG,
+                    WEBP,
                 ),
             })),
         );

@@ -5,7 +5,7 @@ it.each([
     [{ class: 'path', subclass: 'bridleway' }, 'bridleway'],
     [{ class: 'path', subclass: 'footway' }, 'path'],
     [{ class: 'minor', subclass: 'residential' }, 'street'],
-    [{ class: 'trunk', brunnel: 'tunnel' }, 'tunnel'],
+    [{ class: 'trunk', brunnel: 'tunnel' }, 'primary'],
     [{ class: 'rail', service: 'siding' }, undefined],
     [{ class: 'abandoned' }, undefined],
     [{ class: 'minor_construction' }, undefined],

@@ -7,13 +7,15 @@ import { lightOn } from '../../terrain/light';
 import { shapesOf } from '../../sources/areas';
 import type { Scene } from '../Scene';
 import { PALETTES, SHADING } from '../style/palette';
-import { terrainStyle } from '../style/terrain';
+import { type TerrainStyle, terrainStyle } from '../style/terrain';
 
 const ICE_LINE = '#5fa6d6';
 const INDEX_WEIGHT = 2.1;
 
-function contourLines({ heights, look }: Scene): { lines: Line[]; widthPx: number }[] {
-    const { contours, hachures } = terrainStyle(look);
+function contourLines(
+    { heights }: Scene,
+    { contours, hachures }: TerrainStyle,
+): { lines: Line[]; widthPx: number }[] {
     if (!contours) return [];
     return contoursOf(heights, contours.intervalM).map(({ heightM, rings }) => {
         const isIndex = heightM % contours.indexM === 0;
@@ -29,11 +31,11 @@ function contourLines({ heights, look }: Scene): { lines: Line[]; widthPx: numbe
 }
 
 /** The shape of the ground: contours, hachures and shading, all in blue on ice. */
-export function paintRelief(scene: Scene): void {
+export function paintRelief(scene: Scene, style = terrainStyle(scene.look)): void {
     const { pen, heights, look } = scene;
     const palette = PALETTES[look.scale];
-    const { hachures, exaggeration } = terrainStyle(look);
-    const contours = contourLines(scene);
+    const { hachures, exaggeration } = style;
+    const contours = contourLines(scene, style);
     const strokes = hachures ? hachuresOf(heights, hachures.dropM, hachures.spacingPx) : [];
     const drawRelief = (on: Pen, colour: string, strokeColour: string) => {
         for (const { lines, widthPx } of contours) on.curve(lines, { colour, widthPx });

@@ -9,7 +9,7 @@ import { paintRelief } from './relief';
 
 const SMALLEST_POND_PX2 = 5;
 
-function paintWays({ pen, look, ways }: Scene, kinds: LineSymbol[]): void {
+export function paintWays({ pen, look, ways }: Scene, kinds: LineSymbol[]): void {
     for (const pass of ['under', 'over'] as const) {
         for (const kind of kinds) {
             const stroke = wayStyle(kind, look)?.[pass];
@@ -22,7 +22,7 @@ function paintWays({ pen, look, ways }: Scene, kinds: LineSymbol[]): void {
     }
 }
 
-function paintWater(scene: Scene): void {
+export function paintWater(scene: Scene): void {
     paintWays(scene, WATERCOURSES);
     const shapes = shapesOf(scene, 'lake', 'sea').filter(
         (rings) => areaOf(rings) > SMALLEST_POND_PX2,

@@ -18,6 +18,7 @@ export function symbolOf({ kind, structure }: Way): LineSymbol {
 }
 
 const CASING = '#4a443f';
+const CASINGS_ZOOM = 11;
 const UNDERLAY = '#fffdf5a8';
 
 const ROAD_COLOURS = { secondary: '#f7a941', primary: '#ee6a5c', motorway: '#4f93dc' };
@@ -26,12 +27,12 @@ const ROAD_COLOURS = { secondary: '#f7a941', primary: '#ee6a5c', motorway: '#4f9
 const WIDTHS_PX: Record<LineSymbol, ByZoom<number>> = {
     ditch: { 14: 1, 15: 1.4 },
     stream: { 11: 0.5, 12: 0.8, 13: 1.15, 14: 1.6, 15: 2.2 },
-    river: { 9: 1, 11: 1.5, 12: 2, 13: 2.8, 14: 4, 15: 6 },
+    river: { 0: 1, 11: 1.5, 12: 2, 13: 2.8, 14: 4, 15: 6 },
     wall: { 14: 1 },
     fence: { 14: 1 },
     hedge: { 14: 1 },
     cliff: { 14: 1 },
-    border: { 9: 2, 13: 3 },
+    border: { 0: 0.8, 5: 1.3, 9: 2, 13: 3 },
     ferry: { 12: 1.5, 14: 2 },
     tunnel: { 11: 1.5, 13: 2.5, 15: 3.5 },
     track: { 13: 1.5, 14: 2, 15: 2.8 },
@@ -42,10 +43,10 @@ const WIDTHS_PX: Record<LineSymbol, ByZoom<number>> = {
     street: { 13: 1.8, 14: 3.6, 15: 7 },
     lane: { 11: 1.2, 12: 2, 13: 3.2, 14: 5, 15: 8 },
     tertiary: { 10: 1.2, 11: 1.8, 12: 2.8, 13: 4.2, 14: 6.5, 15: 10 },
-    secondary: { 9: 1.2, 10: 1.8, 11: 2.6, 12: 3.6, 13: 5, 14: 7.5, 15: 11 },
-    primary: { 9: 2, 10: 2.6, 11: 3.4, 12: 4.6, 13: 6.2, 14: 9, 15: 13 },
-    motorway: { 9: 2.6, 10: 3.2, 11: 4, 12: 5, 13: 7, 14: 9, 15: 13 },
-    railway: { 9: 1.4, 12: 2, 13: 2.2, 14: 2.6, 15: 3.4 },
+    secondary: { 8: 0.8, 9: 1.2, 10: 1.8, 11: 2.6, 12: 3.6, 13: 5, 14: 7.5, 15: 11 },
+    primary: { 6: 1, 8: 1.5, 9: 2, 10: 2.6, 11: 3.4, 12: 4.6, 13: 6.2, 14: 9, 15: 13 },
+    motorway: { 5: 1.2, 6: 1.6, 7: 2, 8: 2.3, 9: 2.6, 10: 3.2, 11: 4, 12: 5, 13: 7, 14: 9, 15: 13 },
+    railway: { 7: 0.7, 8: 1, 9: 1.4, 12: 2, 13: 2.2, 14: 2.6, 15: 3.4 },
     lift: { 12: 1, 14: 1.4, 15: 1.8 },
 };
 
@@ -63,7 +64,10 @@ export function wayStyle(kind: LineSymbol, look: Look): WayStyle | undefined {
         dashPx: dash.length > 0 ? dash.map((widths) => widths * widthPx) : undefined,
     });
     const cased = (over: Stroke, colour = CASING): WayStyle => ({
-        under: { colour, widthPx: widthPx + Math.min(2.8, 0.7 + widthPx * 0.35) },
+        under:
+            look.zoom < CASINGS_ZOOM
+                ? undefined
+                : { colour, widthPx: widthPx + Math.min(2.8, 0.7 + widthPx * 0.35) },
         over,
     });
     const lifted = (over: Stroke): WayStyle => ({
