@@ -28,6 +28,8 @@ export { splitPart, ZIP_HEADER_BYTES } from './mapPackage/zipEntries';
 export * from './places/NameIndex';
 export { queryKeys, searchKey } from './places/searchKey';
 export * from './records';
+export * from './routes/stops';
+export * from './routes/timeEstimate';
 export { ascentM } from './tracks/ascent';
 export * from './tracks/heightProfile';
 export * from './tracks/lines';
