@@ -21,6 +21,7 @@ import { ZOOMS } from '../sheet/style/look';
 import { openSources, type SourcePaths } from '../sources/Sources';
 import {
     editionOption,
+    hillsOption,
     outOption,
     position,
     productId,
@@ -76,9 +77,9 @@ async function drawOne(
     const file = `${productIdOf(extent, options.scale)}.zip`;
     if (options.resume && existsSync(join(options.out, file))) return true;
     const found = await renderPool.checkSources(extent);
-    if ('lacks' in found) {
-        if (options.sheet) throw new InputError(`Cannot draw ${title}: ${found.lacks}.`);
-        console.error(`Skipped ${title}: ${found.lacks}.`);
+    if ('problem' in found) {
+        if (options.sheet) throw new InputError(`Cannot draw ${title}: ${found.problem}.`);
+        console.error(`Skipped ${title}: ${found.problem}.`);
         return false;
     }
     const terrainCredit = options.terrainCredit ?? TERRAIN_CREDITS[gridNamed(extent.grid).country];
@@ -118,6 +119,7 @@ export const drawCommand = new Command('draw')
     .description('draw sheets from vector tiles and terrain')
     .requiredOption('--vectors <mbtiles>', 'vector tiles in the OpenMapTiles schema')
     .requiredOption('--terrain <geotiff>', 'heights in metres')
+    .addOption(hillsOption())
     .option('--sheet <squares>', 'one sheet: NY20, 32TLR38, or corner to corner, NY10:NY21')
     .addOption(
         new Option('--region <squares>', 'every sheet from corner to corner: HL02:TW50').conflicts([

@@ -36,6 +36,10 @@ export function outOption(): Option {
     return new Option('--out <folder>', 'where to write').makeOptionMandatory();
 }
 
+export function hillsOption(): Option {
+    return new Option('--hills <csv>', 'the Database of British and Irish Hills, for second names');
+}
+
 export function editionOption(): Option {
     return new Option('--edition <number>', 'raise it each time a map is published again')
         .argParser(wholeNumber(1, 1_000_000))

@@ -1,4 +1,4 @@
-import { bboxContains, bboxesMeet, bboxOf, type Landmark } from '@hachure/core';
+import { bboxContains, bboxesMeet, bboxOf, type Landmark, type SourceGap } from '@hachure/core';
 import { polygonContains } from 'd3-polygon';
 import { toPixel, toWorld } from '../geometry/frame';
 import { boxAround, boxesMeet, boxOf, grown, type Point } from '../geometry/plane';
@@ -10,7 +10,8 @@ import { withSurroundings } from './importance';
 import { landmarksOf } from './landmarks';
 
 /** What the sources hold for a sheet, or why it cannot be drawn. */
-export type SourceReport = { lacks: string } | { landmarks: Landmark[]; seaFromTerrain: boolean };
+export type SourceReport =
+    { problem: string } | { landmarks: Landmark[]; lacks: SourceGap[]; seaFromTerrain: boolean };
 
 const CHECK_ZOOM = 11;
 /** Piers and skerries may lie off the terrain, or below sea level. More than this share may not. */
@@ -26,7 +27,7 @@ export async function checkSources(
     if (!outline.every(([lon, lat]) => bboxContains(bounds, { lon, lat }))) {
         const how = bboxesMeet(bounds, bboxOf(outline)) ? 'partly outside' : 'outside';
         return {
-            lacks: `it lies ${how} the vector tiles, which cover ${vectors.bounds!.join(', ')}`,
+            problem: `it lies ${how} the vector tiles, which cover ${vectors.bounds!.join(', ')}`,
         };
     }
 
@@ -44,7 +45,7 @@ export async function checkSources(
             .map(({ rings }) => rings[0]![0]!),
         ...features.spots.filter(({ kind }) => kind === 'summit').map(({ at }) => at),
     ].filter(isOnSheet);
-    if (land.length === 0) return { lacks: 'the vector tiles show no land there' };
+    if (land.length === 0) return { problem: 'the vector tiles show no land there' };
 
     const frame = { zoom: CHECK_ZOOM, box: boxOf(outlinePixels(outline, CHECK_ZOOM)) };
     const heights = await resample(terrain, frame, 2, 0);
@@ -55,10 +56,15 @@ export async function checkSources(
     );
     const isCommon = (test: (heightM: number) => boolean) =>
         heightsM.filter(test).length > land.length * STRAY_SHARE;
-    if (isCommon(Number.isNaN)) return { lacks: 'the terrain does not cover it' };
+    if (isCommon(Number.isNaN)) return { problem: 'the terrain does not cover it' };
 
+    const hasCrags = features.ways.some(({ kind }) => kind === 'cliff');
+    const gaps: SourceGap[] = hasCrags
+        ? ['rights_of_way', 'walls']
+        : ['rights_of_way', 'crags', 'walls'];
     return {
         landmarks: landmarksOf(features, isOnSheet),
+        lacks: vectors.hasWalkingDetail ? [] : gaps,
         // Without a coastline, ground below sea level is taken for sea, unless people live on it.
         seaFromTerrain: !vectors.hasSea && !isCommon((heightM) => heightM <= 0),
     };

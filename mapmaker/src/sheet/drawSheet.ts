@@ -5,6 +5,7 @@ import {
     type Landmark,
     type Manifest,
     type PackageFile,
+    type SourceGap,
     type Tile,
     tileFile,
 } from '@hachure/core';
@@ -24,6 +25,7 @@ import { ZOOMS } from './style/look';
 
 export interface SheetOptions extends Sheet {
     landmarks: Landmark[];
+    lacks: SourceGap[];
     /** The folder that the package goes in. */
     out: string;
     edition: number;
@@ -86,6 +88,7 @@ export function drawSheet(
             tile_size_px: 512,
             attribution: options.attribution,
             landmarks,
+            lacks: options.lacks,
         },
         inOrder(jobs, 2 * availableParallelism()),
     );

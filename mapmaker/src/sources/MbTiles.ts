@@ -6,6 +6,8 @@ import { accessSync } from 'node:fs';
 export class MbTiles {
     readonly format: string | undefined;
     readonly bounds: Bbox | undefined;
+    /** The vector layers that the file declares. */
+    readonly layers: string[];
     readonly minZoom: number;
     readonly maxZoom: number;
     private readonly db: Database.Database;
@@ -18,6 +20,8 @@ export class MbTiles {
         const metadata = query<string>('SELECT value FROM metadata WHERE name = ?');
         this.format = metadata.get('format');
         this.bounds = metadata.get('bounds')?.split(',').map(Number) as Bbox | undefined;
+        const json: { vector_layers?: { id: string }[] } = JSON.parse(metadata.get('json') || '{}');
+        this.layers = json.vector_layers?.map(({ id }) => id) ?? [];
         this.minZoom = query<number>('SELECT min(zoom_level) FROM tiles').get() ?? NaN;
         this.maxZoom = query<number>('SELECT max(zoom_level) FROM tiles').get() ?? NaN;
         if (Number.isNaN(this.maxZoom)) throw new Error('it holds no tiles');

@@ -1,9 +1,12 @@
+import { readHills } from './hills';
 import { TerrainSource } from './TerrainSource';
 import { VectorSource } from './VectorSource';
 
 export interface SourcePaths {
     vectors: string;
     terrain: string;
+    /** A table of hills, for their second names. */
+    hills?: string;
 }
 
 export interface Sources {
@@ -13,7 +16,10 @@ export interface Sources {
 
 export async function openSources(paths: SourcePaths): Promise<Sources> {
     return {
-        vectors: await VectorSource.open(paths.vectors),
+        vectors: await VectorSource.open(
+            paths.vectors,
+            paths.hills ? await readHills(paths.hills) : [],
+        ),
         terrain: await TerrainSource.open(paths.terrain),
     };
 }

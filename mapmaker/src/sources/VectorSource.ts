@@ -5,6 +5,7 @@ import type { Box } from '../geometry/plane';
 import { InputError, reading } from '../InputError';
 import { decodeTile } from './decodeTile';
 import type { Features } from './features';
+import { type Hill, withHillNames } from './hills';
 import { MbTiles } from './MbTiles';
 
 /** Shallower tiles leave out paths and buildings. */
@@ -18,9 +19,12 @@ export class VectorSource {
     private seaFound?: boolean;
     private readonly cache = new LRUCache<string, Features>({ maxSize: CACHE_BYTES });
 
-    private constructor(private readonly file: MbTiles) {}
+    private constructor(
+        private readonly file: MbTiles,
+        private readonly hills: Hill[],
+    ) {}
 
-    static open(path: string): Promise<VectorSource> {
+    static open(path: string, hills: Hill[] = []): Promise<VectorSource> {
         return reading(path, 'vector MBTiles', () => {
             const file = new MbTiles(path);
             if (file.format !== 'pbf') {
@@ -29,12 +33,17 @@ export class VectorSource {
             if (file.maxZoom < FULL_DETAIL_ZOOM) {
                 throw new Error(`it stops at zoom ${file.maxZoom}, short of ${FULL_DETAIL_ZOOM}.`);
             }
-            return new VectorSource(file);
+            return new VectorSource(file, hills);
         });
     }
 
     get bounds(): Bbox | undefined {
         return this.file.bounds;
+    }
+
+    /** Whether our tilemaker profile made the tiles: no other has this layer. */
+    get hasWalkingDetail(): boolean {
+        return this.file.layers.includes('barrier');
     }
 
     /** Everything in the tiles that a box, in world units, touches. */
@@ -62,6 +71,7 @@ export class VectorSource {
         if (!bytes?.length) return cached;
         try {
             const features = decodeTile(bytes, tile);
+            features.spots = features.spots.map((spot) => withHillNames(spot, this.hills));
             this.cache.set(key, features, { size: bytes.length });
             return features;
         } catch {
