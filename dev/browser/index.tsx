@@ -3,19 +3,19 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../app/src/App';
 import { sha256 } from '../../app/src/native/crypto';
 import { watchForeground } from '../../app/src/native/foreground';
-import { openSqlite } from '../../app/src/native/sqlite';
 import { createServices } from '../../app/src/services/createServices';
 import { controlServer, type Setup } from './controlServer';
 import { simulation } from './simulation';
 import { browserMapView } from './map/browserMapView';
 import { DevPanel } from './panel/DevPanel';
 import { browserDevice } from './standIns/browserDevice';
+import { browserSqlite } from './standIns/browserSqlite';
 import { backgroundFixes } from './standIns/sensors';
 import { walkUpScafellPike } from './walker';
 
 async function main() {
     const setup = (await controlServer.get<Setup>('/setup')).data;
-    const sqlite = openSqlite();
+    const sqlite = browserSqlite();
     // A browser's flush to disk is slow, and a tab has no battery to go flat.
     await sqlite.exec('PRAGMA synchronous = OFF');
     const services = createServices(

@@ -76,6 +76,7 @@ export class TestPhone {
             secrets: life.guard(this.secrets),
             sqlite: life.guard(this.sqlite),
             sha256,
+            reserveBytes: 0,
             mapboxToken: null,
             newId: randomUUID,
             openBundled: tinyBasicMap,

@@ -1,4 +1,5 @@
 import BetterSqlite from 'better-sqlite3';
+import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import type { Sqlite } from '../../app/src/ports/Sqlite';
 
 /** The addon's errors come from outside Jest's sandbox, where they are not `instanceof Error`. */
@@ -10,13 +11,26 @@ async function rethrowing<Result>(work: () => Result): Promise<Result> {
     }
 }
 
-export function nodeSqlite(path: string): Sqlite & { database: BetterSqlite.Database } {
-    const database = new BetterSqlite(path);
+export function nodeSqlite(path: string): Sqlite & { readonly database: BetterSqlite.Database } {
+    const asidePath = path.replace(/\.db$/, '.damaged.db');
+    let database = new BetterSqlite(path);
     return {
         exec: (script) => rethrowing(() => void database.exec(script)),
         run: (sql, ...values) => rethrowing(() => database.prepare(sql).run(values)),
         all: <Row>(sql: string, ...values: unknown[]) =>
             rethrowing(() => database.prepare(sql).all(values) as Row[]),
-        database,
+        asidePath: async () => asidePath,
+        async setAside(header) {
+            database.close();
+            for (const suffix of ['-wal', '']) {
+                rmSync(asidePath + suffix, { force: true });
+                if (existsSync(path + suffix)) renameSync(path + suffix, asidePath + suffix);
+            }
+            writeFileSync(asidePath, header, { flag: 'r+' });
+            database = new BetterSqlite(path);
+        },
+        get database() {
+            return database;
+        },
     };
 }

@@ -11,17 +11,19 @@ import { systemClock } from '../ports/Clock';
 import type { Device } from '../ports/Device';
 import { compass } from './compass';
 import { sha256 } from './crypto';
+import { nativeSqlite } from './databaseFile';
 import { nativeFiles, openForReading } from './files';
 import { watchForeground } from './foreground';
 import { gps } from './gps';
 import { network } from './network';
 import { pickFile } from './picker';
 import { shareGpx } from './share';
-import { openSqlite } from './sqlite';
 
 /** By default a locked iPhone refuses reads, and a recording can relaunch the app in a pocket. */
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 const AWAKE_TAG = 'hachure';
+/** Enough to record 24 hours at a fix a second, and then save it. */
+const RESERVE_BYTES = 40_000_000;
 
 export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
     return {
@@ -37,8 +39,9 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
             setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
             removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
         },
-        sqlite: openSqlite(),
+        sqlite: nativeSqlite(),
         sha256,
+        reserveBytes: RESERVE_BYTES,
         mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN || null,
         newId: randomUUID,
         async openBundled(name) {

@@ -8,9 +8,11 @@ import { AccountScreen } from '../components/Account/AccountScreen';
 import { DeletionScreen } from '../components/Account/DeletionScreen';
 import { SignInScreen } from '../components/Account/SignInScreen';
 import { useSignInFlow } from '../components/Account/useSignInFlow';
+import { ScreenBoundary } from '../components/Common/ScreenBoundary';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
+import { RepairNotice } from '../components/Launch/RepairNotice';
 import { LegendScreen } from '../components/Legend/LegendScreen';
 import { DetailScreen } from '../components/Library/DetailScreen';
 import { LibraryScreen } from '../components/Library/LibraryScreen';
@@ -41,6 +43,7 @@ function TabScreens() {
     const { isTablet } = useFrame();
     return (
         <Tab.Navigator
+            screenLayout={({ children }) => <ScreenBoundary isTab>{children}</ScreenBoundary>}
             tabBar={(props) => !isTablet && <TabBar {...props} />}
             screenOptions={{ headerShown: false, sceneStyle: !isTablet && styles.underTabBar }}
         >
@@ -56,7 +59,10 @@ function PageScreens() {
     useSignInFlow();
 
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+            screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+            screenOptions={{ headerShown: false }}
+        >
             <Stack.Screen name="Tabs" component={TabScreens} />
             <Stack.Screen name="Product" component={ProductScreen} />
             <Stack.Screen name="Legend" component={LegendScreen} />
@@ -103,6 +109,7 @@ export function Navigator() {
                         </Drawer.Navigator>
                     </Portal.Host>
                 </PromptProvider>
+                <RepairNotice />
             </Portal.Host>
             <Notices />
         </NavigationContainer>

@@ -34,6 +34,8 @@ export interface Device {
     secrets: KeyValues;
     sqlite: Sqlite;
     sha256: Sha256;
+    /** Disk space to hold back for when the rest is full, in whole megabytes. */
+    reserveBytes: number;
     mapboxToken: string | null;
     newId(): string;
     openBundled(name: BundledFile): Promise<OpenFile>;

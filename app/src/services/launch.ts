@@ -1,6 +1,7 @@
-import { loadPreferences, savePreferences } from './preferences';
 import type { BuiltServices } from './createServices';
 import { checkMaps, loadMaps } from './maps/startMaps';
+import { loadPreferences, savePreferences } from './preferences';
+import { refillReserve } from './refillReserve';
 import { refreshOnReconnect } from './refreshOnReconnect';
 import { Startup } from './Startup';
 import { feedRecorder } from './walking/feedRecorder';
@@ -15,7 +16,7 @@ export function createStartup(services: BuiltServices) {
             loadMaps(services),
         ]);
 
-    return new Startup(services, loadState, {
+    return new Startup(services, () => services.reserve.use(loadState), {
         device: (signal) => watchDevice(services, signal),
         preferences: (signal) => savePreferences(services, signal),
         location: () => services.location.start(),
@@ -24,6 +25,7 @@ export function createStartup(services: BuiltServices) {
         sync: (signal) => services.routeSync.start(signal),
         mapChecks: (signal) => checkMaps(services, signal),
         downloads: (signal) => services.downloadQueue.start(signal),
+        reserve: (signal) => refillReserve(services, signal),
         refresh: (signal) => refreshOnReconnect(services, signal),
     });
 }

@@ -1,63 +1,73 @@
+import type { Device } from '../ports/Device';
 import type { Log } from '../ports/Log';
 import type { Sqlite, SqlValue } from '../ports/Sqlite';
-import { MIGRATIONS } from './migrations';
+import { isDatabaseDamaged } from './diskErrors';
+import { migrate } from './migrate';
 import { createMutex } from './mutex';
+import { salvage, soundHeader } from './salvage';
+import { inTransaction } from './transaction';
 
 export type Sql = Pick<Sqlite, 'run' | 'all'> & { log: Log };
 
+/** Set from before a damaged file is moved until it has been copied, in case of a kill between. */
+const SALVAGING_KEY = 'salvaging';
+
 /**
- * The app's database. Work takes turns, because there is one connection: a query sent during
- * another's transaction would join it, and be rolled back with it.
+ * The app's database. One caller runs at a time, because there is one connection: a query sent
+ * during another's transaction would join it, and be rolled back with it.
  */
 export class Database implements Sql {
     private readonly mutex = createMutex();
-    private migrated = false;
+    private isOpen = false;
 
     constructor(
-        private readonly sqlite: Sqlite,
+        private readonly device: Pick<Device, 'sqlite' | 'preferences'>,
         readonly log: Log,
+        private readonly onRepaired: (nothingLost: boolean) => void,
     ) {}
 
     run(sql: string, ...values: SqlValue[]) {
-        return this.exclusively(() => this.sqlite.run(sql, ...values));
+        return this.exclusively(() => this.device.sqlite.run(sql, ...values));
     }
 
     all<Row>(sql: string, ...values: SqlValue[]) {
-        return this.exclusively(() => this.sqlite.all<Row>(sql, ...values));
+        return this.exclusively(() => this.device.sqlite.all<Row>(sql, ...values));
     }
 
     transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-        const { run, all } = this.sqlite;
-        return this.exclusively(() => this.atomically(() => work({ run, all, log: this.log })));
+        const { sqlite } = this.device;
+        const sql = { run: sqlite.run, all: sqlite.all, log: this.log };
+        return this.exclusively(() => inTransaction(sqlite, () => work(sql)));
     }
 
+    /** Damage shows only when its page is read, so any call may have to repair it and start again. */
     private exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
-        return this.mutex(async () => {
-            if (!this.migrated) await this.migrate();
+        const attempt = async () => {
+            if (!this.isOpen) await this.open();
             return work();
-        });
+        };
+        return this.mutex(() =>
+            attempt().catch(async (error) => {
+                if (!isDatabaseDamaged(error)) throw error;
+                this.log.error('Reading the database', error);
+                this.isOpen = false;
+                await this.device.preferences.setItem(SALVAGING_KEY, 'true');
+                await this.device.sqlite.setAside(soundHeader());
+                return attempt();
+            }),
+        );
     }
 
-    private async atomically<Result>(work: () => Promise<Result>): Promise<Result> {
-        await this.sqlite.exec('BEGIN IMMEDIATE');
-        try {
-            const result = await work();
-            await this.sqlite.exec('COMMIT');
-            return result;
-        } catch (error) {
-            // On a full disk SQLite has already rolled back, and would hide the cause by saying so.
-            await this.sqlite.exec('ROLLBACK').catch(() => undefined);
-            throw error;
+    private async open(): Promise<void> {
+        const { sqlite, preferences } = this.device;
+        // Exclusive locking keeps the log's index in memory. As a file, a full disk cannot make it.
+        await sqlite.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+        if (await preferences.getItem(SALVAGING_KEY)) {
+            this.onRepaired(await salvage(sqlite));
+            await preferences.removeItem(SALVAGING_KEY);
         }
-    }
-
-    private async migrate(): Promise<void> {
-        await this.sqlite.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
-        const [stored] = await this.sqlite.all<{ user_version: number }>('PRAGMA user_version');
-        for (let version = stored!.user_version; version < MIGRATIONS.length; version++) {
-            const script = `${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`;
-            await this.atomically(() => this.sqlite.exec(script));
-        }
-        this.migrated = true;
+        await sqlite.exec('PRAGMA foreign_keys = ON');
+        await migrate(sqlite);
+        this.isOpen = true;
     }
 }

@@ -5,3 +5,9 @@ export function isDiskFull(error: unknown): boolean {
         String(error),
     );
 }
+
+export function isDatabaseDamaged(error: unknown): boolean {
+    return /disk image is malformed|malformed database schema|not a database|unsupported file format/.test(
+        String(error),
+    );
+}

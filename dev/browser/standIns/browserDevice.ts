@@ -48,6 +48,7 @@ export async function browserDevice(
         },
         preferences: AsyncStorage,
         secrets: AsyncStorage,
+        reserveBytes: 0,
         mapboxToken: simulation.get().mapboxToken,
         newId: () => crypto.randomUUID(),
         openBundled,

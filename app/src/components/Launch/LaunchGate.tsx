@@ -5,6 +5,7 @@ import { useServices } from '../../providers/services';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Text } from '../Common/Text';
+import { ShareDiagnostics } from '../Settings/ShareDiagnostics';
 import { useStyles } from './style';
 
 /** Holds the splash screen until the app has read what it needs to show the map. */
@@ -29,6 +30,7 @@ export function LaunchGate({ waiting, children }: PropsWithChildren<{ waiting: b
                 <Card title="Hachure could not start" style={styles.failure}>
                     <Text tone="muted">{failure}</Text>
                     <Button label="Try again" onPress={begin} />
+                    <ShareDiagnostics look="plain" />
                 </Card>
             )}
         </View>

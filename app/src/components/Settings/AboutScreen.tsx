@@ -5,6 +5,7 @@ import { useAppSelector } from '../../providers/services';
 import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
 import { Text } from '../Common/Text';
+import { ShareDiagnostics } from './ShareDiagnostics';
 import { useStyles } from './style';
 
 const LOCATION_DATA = [
@@ -12,6 +13,10 @@ const LOCATION_DATA = [
     'Routes, tracks and waypoints leave it only when you sync or export them. They travel encrypted, and no other account can see them.',
     'Searching for a place sends what you typed to our server. Grid references are worked out here.',
     'To have your data removed from our server, choose Request data deletion in Account.',
+];
+
+const DIAGNOSTICS = [
+    'Hachure keeps a short log of its errors on this device. It holds no position, address or password, and leaves only if you share it.',
 ];
 
 const SEARCH_CREDITS = [
@@ -44,6 +49,10 @@ export function AboutScreen() {
                     </View>
                 </Card>
                 <Card title="Your location data">{paragraphs(LOCATION_DATA)}</Card>
+                <Card title="If something goes wrong">
+                    {paragraphs(DIAGNOSTICS)}
+                    <ShareDiagnostics look="quiet" />
+                </Card>
                 <Card title="Data credits">{paragraphs([...mapCredits, ...SEARCH_CREDITS])}</Card>
             </Column>
         </Page>
