@@ -1,107 +1,26 @@
 import {
-    type Credentials,
-    emailRule,
     type Entitlement,
     type MapProduct,
-    newPasswordRule,
-    type PasswordReset,
-    PUSH_MAX_WRITES,
     type Receipt,
     type SheetManifest,
     sheetOf,
-    type User,
-    type Write,
 } from '@hachure/core';
-import { randomInt, randomUUID } from 'node:crypto';
-import { type Api, ApiError, type Edition } from '../../app/src/ports/Api';
-import { FakeCloud } from './FakeCloud';
-
-/** `lost_reply` is a timeout after the server has done the work. */
-export type ApiFault = 'timeout' | 'lost_reply' | 401 | 507 | undefined;
-
-interface Account {
-    user: User;
-    password: string;
-    resetCode: string | null;
-    cloud: FakeCloud;
-    owned: Map<string, string>;
-}
-
-function refuse(code: ApiError['code']): never {
-    throw new ApiError(code, `Refused: ${code}`);
-}
+import { randomUUID } from 'node:crypto';
+import { type Api, type Edition } from '../../app/src/ports/Api';
+import { type Account, FakeAccounts, refuse } from './FakeAccounts';
 
 /** Hachure's server, in memory. It passes the same contract suite as the real one. */
-export class FakeApi implements Api {
-    faultFor: (call: keyof Api) => ApiFault = () => undefined;
-    pageSize = 500;
-    private readonly accounts = new Map<string, Account>();
-    private readonly sessions = new Map<string, Account>();
+export class FakeApi extends FakeAccounts implements Api {
     private readonly manifests = new Map<string, SheetManifest>();
     private readonly sales = new Map<string, { product_id: string; holder?: Account }>();
 
     publish = (manifest: SheetManifest) => void this.manifests.set(manifest.id, manifest);
-    mailedCode = (email: string) => this.accounts.get(email)?.resetCode;
 
     sell(product_id: string): Receipt {
         const proof = randomUUID();
         this.sales.set(proof, { product_id });
         return { store: 'apple', product_id, proof };
     }
-
-    signUp = ({ email, password }: Credentials) =>
-        this.answer('signUp', () => {
-            if (this.find(email)) refuse('email_taken');
-            if (!newPasswordRule.safeParse(password).success) refuse('invalid');
-            const user = {
-                id: randomUUID(),
-                email: emailRule.parse(email),
-                created_at: new Date().toISOString(),
-                deletion_requested_at: null,
-            };
-            this.accounts.set(user.email, {
-                user,
-                password,
-                resetCode: null,
-                cloud: new FakeCloud(),
-                owned: new Map(),
-            });
-            return this.openSession(this.find(email)!);
-        });
-
-    signIn = ({ email, password }: Credentials) =>
-        this.answer('signIn', () => {
-            const account = this.find(email);
-            return account?.password === password
-                ? this.openSession(account)
-                : refuse('wrong_credentials');
-        });
-
-    signOut = (token: string) =>
-        this.answerFor(token, 'signOut', () => void this.sessions.delete(token));
-
-    requestReset = (email: string) =>
-        this.answer('requestReset', () => {
-            const account = this.find(email);
-            if (account) account.resetCode = String(randomInt(1e7, 1e8));
-        });
-
-    confirmReset = ({ email, code, password }: PasswordReset) =>
-        this.answer('confirmReset', () => {
-            const account = this.find(email);
-            if (account?.resetCode !== code) refuse('bad_reset_code');
-            for (const [token, holder] of this.sessions)
-                if (holder === account) this.sessions.delete(token);
-            return this.openSession(Object.assign(account, { password, resetCode: null }));
-        });
-
-    account = (token: string) => this.answerFor(token, 'account', ({ user }) => user);
-
-    requestDeletion = (token: string) =>
-        this.answerFor(token, 'requestDeletion', ({ user }) => {
-            user.deletion_requested_at ??= new Date().toISOString();
-            return user;
-        });
 
     catalogue = (known: string | null) =>
         this.answer('catalogue', () => {
@@ -152,24 +71,6 @@ export class FakeApi implements Api {
             };
         });
 
-    push = (token: string, writes: Write[]) =>
-        this.answerFor(token, 'push', (account) => {
-            const cloud = this.cloudOf(account);
-            return writes.length > PUSH_MAX_WRITES
-                ? refuse('too_large')
-                : overWire(writes).map((write) => cloud.store(write));
-        });
-
-    pull = (token: string, since: string | null) =>
-        this.answerFor(token, 'pull', (account) =>
-            this.cloudOf(account).page(since, this.pageSize),
-        );
-
-    private cloudOf = ({ user, cloud }: Account) =>
-        user.deletion_requested_at ? refuse('deletion_requested') : cloud;
-    private find = (email: string) =>
-        this.accounts.get(emailRule.safeParse(email).data ?? refuse('invalid'));
-
     private product(id: string): MapProduct {
         return {
             ...sheetOf(this.manifests.get(id)!),
@@ -185,31 +86,4 @@ export class FakeApi implements Api {
             product: this.product(product_id),
         };
     }
-
-    private openSession(account: Account) {
-        const token = randomUUID();
-        this.sessions.set(token, account);
-        return { token, user: account.user };
-    }
-
-    private answerFor<Result>(
-        token: string,
-        call: keyof Api,
-        work: (account: Account) => Result,
-    ): Promise<Result> {
-        return this.answer(call, () => work(this.sessions.get(token) ?? refuse('signed_out')));
-    }
-
-    private async answer<Result>(call: keyof Api, work: () => Result): Promise<Result> {
-        const fault = this.faultFor(call);
-        if (fault === 'timeout') throw new ApiError('unreachable');
-        if (typeof fault === 'number') refuse(fault === 401 ? 'signed_out' : 'storage_full');
-        const result = work();
-        if (fault === 'lost_reply') throw new ApiError('unreachable');
-        return overWire(result);
-    }
-}
-
-function overWire<Value>(value: Value): Value {
-    return value && JSON.parse(JSON.stringify(value));
 }
