@@ -9,12 +9,13 @@ import { watchDevice } from './watchDevice';
 
 /** What the app loads at launch, and the services that it then starts, in this order. */
 export function createStartup(services: BuiltServices) {
-    const loadState = () =>
-        Promise.all([
-            loadPreferences(services),
-            services.session.load().then(() => services.entitlements.load()),
-            loadMaps(services),
-        ]);
+    // One step at a time, so that a failure leaves nothing running to race the next try.
+    async function loadState() {
+        await loadPreferences(services);
+        await services.session.load();
+        await services.entitlements.load();
+        await loadMaps(services);
+    }
 
     return new Startup(services, () => services.reserve.use(loadState), {
         device: (signal) => watchDevice(services, signal),
