@@ -2,6 +2,7 @@
 import { PUSH_MAX_WRITES } from '@hachure/core';
 import { randomUUID } from 'node:crypto';
 import { FakeApi } from './fakes/FakeApi';
+import { until } from './support/until';
 import { newRoute, newTrack, newWaypoint } from './support/walks';
 import { realWorld } from './support/world';
 
@@ -78,11 +79,9 @@ describe.each(Object.entries(SERVERS))('%s', (_, open) => {
     test('a reset code works once, and ends other sessions', async () => {
         await api.requestReset('nobody@example.com');
         await api.requestReset(credentials.email);
-        while (!server.mailedCode(credentials.email))
-            await new Promise((resume) => setTimeout(resume, 10));
         const reset = {
             email: credentials.email,
-            code: server.mailedCode(credentials.email),
+            code: await until(() => server.mailedCode(credentials.email)),
             password: 'and far away',
         };
         await api.confirmReset(reset);

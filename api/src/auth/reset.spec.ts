@@ -1,5 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
 import { type SpecBackend, startSpecBackend } from '../../../dev/server/specBackend';
+import { until } from '../../../test/support/until';
 
 let backend: SpecBackend;
 beforeAll(async () => (backend = await startSpecBackend()));
@@ -15,7 +15,7 @@ async function mailedCode(email: string): Promise<string> {
     const mail = backend.mailbox.newestFirst;
     const countBefore = mail.length;
     await post('/auth/reset', { email }).expect(204);
-    while (mail.length === countBefore) await setTimeout(10);
+    await until(() => mail.length > countBefore);
     expect(mail[0].to).toBe(email);
     return /\d{8}/.exec(mail[0].text)[0];
 }

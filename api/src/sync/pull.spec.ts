@@ -1,6 +1,6 @@
-import { setTimeout } from 'node:timers/promises';
 import { type SpecBackend, type SpecUser, startSpecBackend } from '../../../dev/server/specBackend';
 import { aRoute, aTrack, aWaypoint, pull, push, writeOf } from '../../../dev/server/specRecords';
+import { until } from '../../../test/support/until';
 
 let backend: SpecBackend;
 let user: SpecUser;
@@ -10,6 +10,8 @@ afterAll(() => backend.close());
 
 const ADD_WAYPOINTS = `INSERT INTO waypoints (user_id, name, lat, lon)
     SELECT $1, 'Cairn ' || n, 54, -3 FROM generate_series(1, $2) n`;
+const WAITING_FOR_A_LOCK = `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 async function pagesAfter(cursor: string | null = null) {
     const pages = [await pull(user, cursor)];
@@ -52,7 +54,7 @@ describe('pulling', () => {
         await backend.operator.database.transaction(async (slow) => {
             await slow.query(ADD_WAYPOINTS, [user.id, 1]);
             pushed = push(user, writeOf(aRoute()));
-            await setTimeout(100);
+            await until(async () => (await backend.sql(WAITING_FOR_A_LOCK)).length);
             early = await pull(user);
         });
         await pushed;
