@@ -37,7 +37,7 @@ export class ResetService implements BeforeApplicationShutdown {
 
     /** Sets the password and ends every session. */
     async confirm({ email, code, password }: PasswordReset): Promise<UserEntity> {
-        // The try is spent before the code is compared, so guesses made at once all count.
+        // The try is counted before the code is compared, so that parallel guesses all count.
         const [[issued]]: [{ user_id: string; code_hash: string }[]] = await this.database.query(
             `UPDATE reset_codes SET tries_left = tries_left - 1 FROM users
              WHERE users.id = user_id AND email = $1 AND tries_left > 0 AND expires_at > now()
@@ -50,11 +50,11 @@ export class ResetService implements BeforeApplicationShutdown {
         const { user_id, code_hash } = issued;
         const password_hash = await this.hasher.hash(password);
         return this.database.transaction(async (manager) => {
-            const [, spentCount] = await manager.query(
+            const [, deletedCount] = await manager.query(
                 'DELETE FROM reset_codes WHERE user_id = $1 AND code_hash = $2',
                 [user_id, code_hash],
             );
-            if (spentCount === 0) throw badCode();
+            if (deletedCount === 0) throw badCode();
             await manager.update(UserEntity, user_id, { password_hash });
             await manager.delete(SessionEntity, { user_id });
             return manager.findOneByOrFail(UserEntity, { id: user_id });

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import bcrypt from 'bcrypt';
 import { Settings } from '../config/settings';
 
-/** Hashes passwords and reset codes. Keyboards differ in how they compose "é", so that is evened. */
+/** Hashes passwords and reset codes, normalised because keyboards compose "é" in two ways. */
 @Injectable()
 export class SecretHasher {
     constructor(private readonly settings: Settings) {}
@@ -11,7 +11,7 @@ export class SecretHasher {
         return bcrypt.hash(secret.normalize(), this.settings.bcryptCost);
     }
 
-    /** Takes as long with nothing to compare against, so that timing tells nobody who has an account. */
+    /** Hashes even when there is no stored hash, so that timing does not show who has an account. */
     async matches(secret: string, hash: string | undefined): Promise<boolean> {
         if (hash) return bcrypt.compare(secret.normalize(), hash);
         await this.hash(secret);

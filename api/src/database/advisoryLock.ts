@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
 
-/** Waits until no other transaction, on any instance, is at the named work. */
-export async function advisoryLock(transaction: EntityManager, work: string): Promise<void> {
-    await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [work]);
+/** Takes a named lock, shared by all instances, until the transaction ends. */
+export async function advisoryLock(transaction: EntityManager, name: string): Promise<void> {
+    await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
 }

@@ -21,7 +21,7 @@ export const STATUS_OF: Record<ErrorCode, number> = {
     storage_full: 507,
 };
 
-/** A request turned down on purpose, in words fit to show to whoever made it. */
+/** A refusal, with a message that the app can show as it is. */
 export class ApiException extends Error implements ErrorBody {
     constructor(
         readonly code: ErrorCode,

@@ -8,8 +8,8 @@ const POSTGRES_DISK_FULL = '53100';
 
 type Failure = Error & { status?: number; code?: string };
 
-/** Puts into our words what Nest, Express and PostgreSQL turn down before we do. */
-function explain(failure: Failure): ApiException | undefined {
+/** Gives our code and message to the errors that Nest, Express and PostgreSQL raise. */
+function toApiException(failure: Failure): ApiException | undefined {
     if (failure instanceof ApiException) return failure;
     if (failure.code === POSTGRES_DISK_FULL) {
         return new ApiException(
@@ -37,7 +37,8 @@ export class ApiExceptionFilter implements ExceptionFilter {
 
     catch(failure: Failure, host: ArgumentsHost): void {
         const response = host.switchToHttp().getResponse<Response>();
-        const { code, message, fields } = explain(failure) ?? this.admit(failure, response);
+        const { code, message, fields } =
+            toApiException(failure) ?? this.logUnexpected(failure, response);
         if (response.headersSent) return void response.destroy();
 
         // A file's headers may be set already.
@@ -47,7 +48,7 @@ export class ApiExceptionFilter implements ExceptionFilter {
         response.json({ code, message, fields });
     }
 
-    private admit(failure: Failure, response: Response): ApiException {
+    private logUnexpected(failure: Failure, response: Response): ApiException {
         // PostgreSQL's messages can quote a value, which might be somebody's position.
         const { code, stack } = failure;
         const cause = failure instanceof QueryFailedError ? `SQLSTATE ${code}` : stack;

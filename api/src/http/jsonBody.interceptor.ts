@@ -13,7 +13,7 @@ const USUAL_LIMIT_BYTES = 64_000;
 
 export const BodyLimitBytes = Reflector.createDecorator<number>();
 
-/** Reads the body only once the guards have passed, so a stranger cannot make us hold a large one. */
+/** Parses the body after the guards have run, so that a refused request is never buffered. */
 export class JsonBodyInterceptor implements NestInterceptor {
     async intercept(context: ExecutionContext, next: CallHandler) {
         await readJsonBody(context);
@@ -21,7 +21,7 @@ export class JsonBodyInterceptor implements NestInterceptor {
     }
 }
 
-/** Harmless to call twice. */
+/** A second call gives the body that the first one parsed. */
 export async function readJsonBody(context: ExecutionContext): Promise<Record<string, unknown>> {
     const request = context.switchToHttp().getRequest<Request>();
     const limit = new Reflector().get(BodyLimitBytes, context.getHandler()) ?? USUAL_LIMIT_BYTES;

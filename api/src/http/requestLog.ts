@@ -3,7 +3,7 @@ import type { Request, RequestHandler } from 'express';
 
 const logger = new Logger('Request');
 
-/** The pattern that matched, never the address itself: a search can say where somebody is. */
+/** The route's pattern, never the URL, whose query may hold a position. */
 export function routeOf(request: Request): string {
     return `${request.method} ${request.route?.path ?? '(no route)'}`;
 }

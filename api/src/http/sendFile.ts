@@ -1,6 +1,6 @@
 import type { Response } from 'express';
 
-/** A part goes in four reads, where Node's usual size would take sixty-four. */
+/** Node's default of 64 kB would take 64 reads for one 4 MB part. */
 const READ_BYTES = 1 << 20;
 
 /** Sends a file, with ranges and conditional requests. A client that hangs up is no failure. */

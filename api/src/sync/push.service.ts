@@ -5,13 +5,13 @@ import { ApiException } from '../http/ApiException';
 import { writeIdRule, writeSchema } from './interfaces/sync.dto';
 import { RecordRepository } from './record.repository';
 
-const answerable = z.object({ write_id: writeIdRule });
+const withWriteId = z.object({ write_id: writeIdRule });
 
-function isAnswerable(write: unknown): write is z.infer<typeof answerable> {
-    return answerable.safeParse(write).success;
+function hasWriteId(write: unknown): write is z.infer<typeof withWriteId> {
+    return withWriteId.safeParse(write).success;
 }
 
-function explain({ issues: [issue] }: z.ZodError): string {
+function firstFault({ issues: [issue] }: z.ZodError): string {
     return `${issue!.message} (${z.core.toDotPath(issue!.path)})`;
 }
 
@@ -24,7 +24,7 @@ export class PushService {
         if (Array.isArray(writes) && writes.length > PUSH_MAX_WRITES) {
             throw new ApiException('too_large', `A push takes at most ${PUSH_MAX_WRITES} writes.`);
         }
-        if (!Array.isArray(writes) || !writes.every(isAnswerable)) {
+        if (!Array.isArray(writes) || !writes.every(hasWriteId)) {
             const message = 'Send a list of writes, each with a write_id';
             throw new ApiException('invalid', message, { writes: message });
         }
@@ -34,7 +34,7 @@ export class PushService {
             results.push(
                 write
                     ? await this.store(userId, write)
-                    : { write_id: sent.write_id, status: 'refused', message: explain(error) },
+                    : { write_id: sent.write_id, status: 'refused', message: firstFault(error) },
             );
         }
         return results;
@@ -48,7 +48,7 @@ export class PushService {
 
         const [server] = await this.records.read(userId, kind, { id: record.id });
         if (!server) throw new Error('A record was removed while it was being written');
-        // The row remembers this very write: only our earlier reply was lost.
+        // The same write_id means a repeat of a write whose reply was lost.
         if (server.write_id === write_id)
             return { write_id, status: 'stored', version: server.version };
         return { write_id, status: 'conflict', server };
