@@ -4,7 +4,13 @@ import type { TilePoint } from '../geo/tiles';
 export const PLACES_ZOOM = 8;
 
 /** A places file is a JSON list of these, largest first. */
-export type PlaceRow = [name: string, lon: number, lat: number, population: number];
+export type PlaceRow = [
+    name: string,
+    lon: number,
+    lat: number,
+    population: number,
+    heightM?: number | null,
+];
 
 export function placesFile({ x, y }: TilePoint): string {
     return `places/${x}/${y}`;

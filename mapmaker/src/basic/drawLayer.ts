@@ -16,16 +16,18 @@ import { frameFor, intoBlocks, tilesUnder } from '../package/coverage';
 import { encodeTile, tileFrom } from '../package/tileImages';
 import { intoParts, writePackage } from '../package/writePackage';
 import type { OnProgress } from '../sheet/drawSheet';
-import type { BasicLayer } from './layers';
+import type { BasicLayer, TileStyle } from './layers';
 import { letterAtlas } from './names';
 import { paintGround } from './paintGround';
-import { paintRoutes } from './paintRoutes';
 import { placesFiles } from './places';
+import { posterise } from './posterise';
 import type { Atlas } from './sources/Atlas';
 
 const ATTRIBUTION =
-    '© OpenStreetMap contributors, Natural Earth, GeoNames, NASA SRTM, ' +
-    'The Database of British and Irish Hills';
+    '© OpenStreetMap contributors, © OpenMapTiles, © EuroGeographics, Natural Earth, GeoNames, ' +
+    'NASA SRTM, Scripps SRTM30_PLUS, The Database of British and Irish Hills, Office for ' +
+    'National Statistics, Parcs nationaux de France. Contains OS data © Crown copyright and ' +
+    'database right 2013 and 2021';
 
 /** Zoomed out this far, one screen shows the neighbouring countries too. */
 const OVERVIEW_ZOOM = 6;
@@ -45,21 +47,19 @@ function labelsOn(tiles: Tile[], atlas: Atlas): Label[] {
 
 async function drawBlock(
     atlas: Atlas,
-    layer: BasicLayer,
+    { ground, webp }: TileStyle,
     block: Tile[],
     labels: Label[],
 ): Promise<PackageFile[]> {
     const pen = new Pen(frameFor(block));
-    await paintGround(pen, atlas, layer.isGround);
-    if (!layer.isGround) paintRoutes(pen, atlas);
+    if (ground) await paintGround(pen, atlas, ground === 'soft');
     paintLabels(pen, labels);
     const picture = pen.picture();
+    if (!ground) posterise(picture);
     return Promise.all(
         block.map(async (tile) => ({
             name: tileFile(tile),
-            bytes: await encodeTile(tileFrom(picture, pen.frame, tile), {
-                quality: layer.jpegQuality,
-            }),
+            bytes: await encodeTile(tileFrom(picture, pen.frame, tile), { effort: 6, ...webp }),
         })),
     );
 }
@@ -79,10 +79,11 @@ export function drawLayer(
     async function* contents() {
         let drawn = 0;
         for (const tiles of tilesByZoom) {
-            const labels = layer.isGround ? [] : labelsOn(tiles, atlas);
+            const style = layer.tileStyle(tiles[0]!.z);
+            const labels = style.isLettered ? labelsOn(tiles, atlas) : [];
             for (const part of intoParts(tiles, tileFile)) {
                 const blocks = intoBlocks(part).map((block) =>
-                    drawBlock(atlas, layer, block, labels),
+                    drawBlock(atlas, style, block, labels),
                 );
                 yield (await Promise.all(blocks)).flat();
                 onProgress?.((drawn += part.length), tilesByZoom.flat().length);

@@ -1,5 +1,22 @@
 import type { Outline } from '@hachure/core';
+import type { WebpOptions } from 'sharp';
 import { cornersOf } from '../geometry/plane';
+
+export interface TileStyle {
+    /** `soft` leaves out the lines and most of the shading. With none, the tile is transparent. */
+    ground: 'detailed' | 'soft' | null;
+    isLettered: boolean;
+    webp: WebpOptions;
+}
+
+const LETTERED: TileStyle = { ground: 'detailed', isLettered: true, webp: { quality: 40 } };
+const NAMES_ONLY: TileStyle = {
+    ground: null,
+    isLettered: true,
+    webp: { lossless: true, effort: 4 },
+};
+const GROUND_ONLY: TileStyle = { ground: 'detailed', isLettered: false, webp: { quality: 55 } };
+const SOFT_GROUND: TileStyle = { ground: 'soft', isLettered: false, webp: { quality: 80 } };
 
 export interface BasicLayer {
     file: string;
@@ -8,12 +25,11 @@ export interface BasicLayer {
     /** Every tile that this touches is drawn whole. */
     outline: Outline;
     zooms: [min: number, max: number];
-    /** Ground is shown greatly enlarged, so it has no lettering and no fine lines. */
-    isGround: boolean;
+    tileStyle(zoom: number): TileStyle;
     hasPlaces?: boolean;
-    jpegQuality: number;
 }
 
+const DEEPEST_ZOOM = 10;
 const WORLD: Outline = cornersOf([-180, -85.05, 180, 85.05]);
 
 // Clockwise from Shetland, taking in Corsica, Ireland and St Kilda.
@@ -33,8 +49,7 @@ export const BASIC_LAYERS: BasicLayer[] = [
         name: 'The world',
         outline: WORLD,
         zooms: [0, 4],
-        isGround: false,
-        jpegQuality: 66,
+        tileStyle: () => LETTERED,
     },
     {
         file: 'world-ground.zip',
@@ -42,26 +57,24 @@ export const BASIC_LAYERS: BasicLayer[] = [
         name: 'The world, without names',
         outline: WORLD,
         zooms: [4, 4],
-        isGround: true,
-        jpegQuality: 72,
+        tileStyle: () => SOFT_GROUND,
     },
     {
         file: 'atlas.zip',
         id: 'basic.atlas',
         name: 'Britain and France',
         outline: BRITAIN_AND_FRANCE,
-        zooms: [5, 9],
-        isGround: false,
-        jpegQuality: 62,
+        zooms: [5, DEEPEST_ZOOM],
+        // The deepest names lie over the ground, so that the app can enlarge that without them.
+        tileStyle: (zoom) => (zoom < DEEPEST_ZOOM ? LETTERED : NAMES_ONLY),
     },
     {
         file: 'atlas-ground.zip',
         id: 'basic.atlas.ground',
         name: 'Britain and France, without names',
         outline: BRITAIN_AND_FRANCE,
-        zooms: [9, 9],
-        isGround: true,
+        zooms: [DEEPEST_ZOOM, DEEPEST_ZOOM],
+        tileStyle: () => GROUND_ONLY,
         hasPlaces: true,
-        jpegQuality: 80,
     },
 ];

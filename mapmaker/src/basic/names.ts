@@ -1,6 +1,6 @@
 import polylabel from 'polylabel';
 import { toPixel, toPixels, toWorld } from '../geometry/frame';
-import { boxAround, type Point } from '../geometry/plane';
+import { boxAround, multiples, type Point, ringsContain, towards } from '../geometry/plane';
 import { split } from '../groups';
 import { beside, over, rowsOf } from '../lettering/atPoint';
 import type { LabelLayout } from '../lettering/LabelLayout';
@@ -8,11 +8,11 @@ import type { Type } from '../lettering/type';
 import { atZoom } from '../sheet/style/look';
 import { FACES, SMALLEST_PX } from '../sheet/style/names';
 import { dotSymbol, summitSymbol } from '../sheet/style/symbols';
-import { FRENCH_SUMMITS } from './frenchSummits';
+import { PARKS_ZOOM } from './paintGround';
 import type { Atlas } from './sources/Atlas';
-import type { Hill } from './sources/hills';
-import { type Shape, spanOf } from './sources/shapes';
-import type { Town } from './sources/towns';
+import { largestParts, type Shape, spanOf } from './sources/shapes';
+import type { Summit } from './sources/summits';
+import type { Settlement } from './sources/towns';
 
 /** The importance that a town needs to be named at all, and to be named in bold. */
 const LEAST_IMPORTANCE = {
@@ -33,19 +33,22 @@ const BOLD_IMPORTANCE = {
     7: 140_000,
     8: 70_000,
     9: 30_000,
+    10: 12_000,
 };
 /** The clear space round a town's name, from the smallest rank of town to the largest. */
-const MARGINS_PX = { 0: [16, 9, 3, 3], 6: [26, 15, 4, 3], 8: [28, 17, 12, 6] };
-const LEAST_DROP_M = { 6: 900, 7: 600, 8: 420, 9: 190 };
+const MARGINS_PX = { 0: [16, 9, 3, 3], 6: [26, 15, 4, 3], 8: [28, 17, 12, 6], 9: [30, 22, 16, 8] };
+const LEAST_DROP_M = { 6: 900, 7: 600, 8: 420, 9: 220, 10: 90 };
+/** A hill is named before the villages if its height times its drop comes to this. */
+const MAIN_HILL_M2 = { 7: 1_200_000, 8: 550_000, 9: 330_000, 10: 200_000 };
 const RANGES = ['Range/mtn', 'Plateau', 'Desert', 'Island group'];
 
-function nameTowns(layout: LabelLayout, zoom: number, towns: Town[]): void {
+function nameTowns(layout: LabelLayout, zoom: number, towns: Settlement[]): void {
     const bold = atZoom(BOLD_IMPORTANCE, zoom)!;
     for (const { name, importance, isCapital, at: position } of towns) {
         const at = toPixel(toWorld(position), zoom);
         if (!layout.holds(boxAround(at, 0))) continue;
         const rank = [bold / 10, bold, bold * 8].filter((least) => importance >= least).length;
-        const sizePx = zoom < 5 ? 21 : [21, 23, 25, 30][rank]!;
+        const sizePx = zoom < 5 ? 21 : [20, 23, 25, 30][rank]!;
         const type = { ...(rank < 2 ? FACES.hamlet : FACES.town), sizePx };
         const mark = { symbol: dotSymbol(9 + rank * 1.5, isCapital ? '#d9372e' : '#ffffff'), at };
         layout.place(beside(mark, rowsOf(name, type, 16)), {
@@ -54,16 +57,12 @@ function nameTowns(layout: LabelLayout, zoom: number, towns: Town[]): void {
     }
 }
 
-function nameHills(
-    layout: LabelLayout,
-    zoom: number,
-    hills: Omit<Hill, 'dropM'>[],
-    marginPx: number,
-): void {
-    const type = { ...FACES.ground, sizePx: SMALLEST_PX + 2 };
+function nameHills(layout: LabelLayout, zoom: number, hills: Summit[], marginPx: number): void {
+    const type = { ...FACES.summit, sizePx: SMALLEST_PX };
     for (const { name, heightM, at } of hills) {
         const mark = { symbol: summitSymbol(12), at: toPixel(at, zoom) };
-        const height = rowsOf(String(heightM), { ...type, sizePx: SMALLEST_PX });
+        if (!layout.holds(boxAround(mark.at, 0))) continue;
+        const height = rowsOf(String(heightM), { ...FACES.height, sizePx: SMALLEST_PX - 2 });
         layout.place(beside(mark, [...rowsOf(name, type, 18), ...height]), { marginPx });
     }
 }
@@ -76,19 +75,12 @@ function nameAreas(
     type: Type,
     textOf: (tags: Shape['tags']) => string,
 ): void {
-    const largestParts = new Map(
-        shapes
-            .filter(
-                ({ tags }) =>
-                    tags.name &&
-                    Number(tags.min_label) <= zoom + 0.3 &&
-                    zoom <= Number(tags.max_label),
-            )
-            .sort((a, b) => spanOf(a) - spanOf(b))
-            .map((shape) => [shape.tags, shape]),
+    const named = shapes.filter(
+        ({ tags }) =>
+            tags.name && Number(tags.min_label) <= zoom + 0.3 && zoom <= Number(tags.max_label),
     );
     const rankOf = ({ tags }: Shape) => Number(tags.min_label);
-    for (const { tags, line } of [...largestParts.values()].sort(
+    for (const { tags, line } of largestParts(named).sort(
         (a, b) => rankOf(a) - rankOf(b) || spanOf(b) - spanOf(a),
     )) {
         const [x, y] = tags.label_x
@@ -103,9 +95,33 @@ function nameAreas(
     }
 }
 
+/** Names each national park near the middle of its largest part. */
+function nameParks(layout: LabelLayout, zoom: number, parks: Shape[]): void {
+    const type: Type = {
+        ...FACES.wood,
+        face: 'boldItalic',
+        halo: undefined,
+        sizePx: 2 * zoom + 7,
+        trackingPx: 1,
+    };
+    for (const { tags, line } of largestParts(parks)) {
+        const ring = toPixels(line, zoom);
+        const middle = polylabel([ring], 2).slice() as Point;
+        const rows =
+            tags.country === 'GB'
+                ? [...rowsOf(tags.name!, type, 20), ...rowsOf('National Park', type)]
+                : rowsOf(tags.name!, type);
+        // Outwards from the middle, in a spiral.
+        const places = multiples(1, 0, 200)
+            .map((step) => towards(middle, step, step))
+            .filter((at) => ringsContain([ring], at));
+        layout.placeFirst(places.map((at) => over(at, rows)[0]!));
+    }
+}
+
 /** Letters one whole zoom of the basic map. */
 export function letterAtlas(layout: LabelLayout, atlas: Atlas, zoom: number): void {
-    const towns = atlas.towns.filter(
+    const towns = atlas.settlements.filter(
         ({ importance }) => importance >= (atZoom(LEAST_IMPORTANCE, zoom) ?? Infinity),
     );
     const townsOf = (from: number, to: number) => {
@@ -114,10 +130,17 @@ export function letterAtlas(layout: LabelLayout, atlas: Atlas, zoom: number): vo
             ({ importance }) => importance >= from * bold && importance < to * bold,
         );
     };
-    const hills = atlas.hills.filter(
+    const hills = atlas.summits.filter(
         ({ dropM }) => dropM >= (atZoom(LEAST_DROP_M, zoom) ?? Infinity),
     );
-    const [mountains, lesserHills] = split(hills, ({ dropM }) => dropM >= LEAST_DROP_M[6]);
+    const [mountains, lesserHills] = split(
+        hills,
+        ({ dropM, heightM }) => dropM >= Math.max(LEAST_DROP_M[6], heightM * 0.7),
+    );
+    const [mainHills, minorHills] = split(
+        lesserHills,
+        ({ dropM, heightM }) => dropM * heightM >= (atZoom(MAIN_HILL_M2, zoom) ?? Infinity),
+    );
     const regions = (...kinds: string[]) =>
         atlas.regions.filter(({ tags }) => kinds.includes(tags.featurecla!));
     const countries = atlas.countries.filter(
@@ -150,13 +173,15 @@ export function letterAtlas(layout: LabelLayout, atlas: Atlas, zoom: number): vo
         36,
     );
     if (zoom < 2) nameAreas(layout, zoom, regions('Continent'), land, capitals);
-    if (zoom >= 6) nameHills(layout, zoom, [...FRENCH_SUMMITS, ...mountains], 5);
+    nameHills(layout, zoom, mountains, 10);
     if (zoom >= 4) nameTowns(layout, zoom, townsOf(1, Infinity));
     if (zoom >= 2 && zoom <= 5) nameAreas(layout, zoom, countries, land, capitals);
     if (zoom < 4) nameTowns(layout, zoom, townsOf(1, Infinity));
     nameAreas(layout, zoom, atlas.seaNames, sea, inEnglish);
+    nameHills(layout, zoom, mainHills, 22);
     nameTowns(layout, zoom, townsOf(0.1, 1));
+    if (zoom >= PARKS_ZOOM) nameParks(layout, zoom, atlas.parks);
     if (zoom >= 3 && zoom <= 7) nameAreas(layout, zoom, regions(...RANGES), range, inEnglish);
-    nameHills(layout, zoom, lesserHills, 26);
     nameTowns(layout, zoom, townsOf(0, 0.1));
+    nameHills(layout, zoom, minorHills, 18);
 }

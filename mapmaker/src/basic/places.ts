@@ -17,10 +17,17 @@ export function placesFiles(towns: Town[], outline: Outline): PackageFile[] {
         name,
         at: [lon, lat],
         population,
+        heightM,
     } of towns.toSorted((a, b) => b.population - a.population)) {
         if (!outlineContains(outline, { lon, lat })) continue;
         const file = placesFile(tilesIn([lon, lat, lon, lat], PLACES_ZOOM)[0]!);
-        const row: PlaceRow = [name, Number(lon.toFixed(4)), Number(lat.toFixed(4)), population];
+        const row: PlaceRow = [
+            name,
+            Number(lon.toFixed(4)),
+            Number(lat.toFixed(4)),
+            population,
+            heightM,
+        ];
         addTo(rowsByFile, file, row);
     }
     return [...rowsByFile].map(([name, rows]) => ({

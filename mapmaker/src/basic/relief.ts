@@ -1,54 +1,61 @@
-import { type Frame, toPixel, worldM, worldPx } from '../geometry/frame';
-import { boxAround, boxesMeet, clamp, distance, grown, multiples } from '../geometry/plane';
+import { type Frame, fromPixel, worldM, worldPx } from '../geometry/frame';
+import { grown } from '../geometry/plane';
 import { atZoom } from '../sheet/style/look';
-import type { HeightGrid } from '../terrain/HeightGrid';
-import { resample } from '../terrain/resample';
+import { HeightGrid } from '../terrain/HeightGrid';
+import { type Raster, resample } from '../terrain/resample';
 import type { Atlas } from './sources/Atlas';
-import type { Hill } from './sources/hills';
 
-const HILLS_ZOOM = 5;
-const HILL_GRADIENT = 0.2;
-const ROUNDED_TOP_M = 250;
-/** Slopes that come within this height of each other are blended, so that no crease shows. */
-const BLEND_M = 90;
+const STEP_PX = 2;
+/** From these zooms, a pixel is small enough to show what the finer terrain adds. */
+const REGIONAL_ZOOM = 5;
+const BRITISH_ZOOM = 8;
+/** The world's relief comes as JPEG, whose noise would show in the shading. */
+const WORLD_BLUR_M = 1500;
 
-/** The relief is too coarse to show single hills, so each listed summit is built up on it. */
-function raise(field: HeightGrid, zoom: number, { at, heightM }: Hill): void {
-    const postM = (worldM(at) / worldPx(zoom)) * field.stepPx;
-    const gradient = HILL_GRADIENT * clamp(heightM / 700, 0.3, 1.2);
-    const reach = Math.ceil(heightM / gradient / postM);
-    const top = toPixel(at, zoom);
-    if (!boxesMeet(boxAround(top, 2 * reach * field.stepPx), field.box)) return;
+export interface Relief {
+    /** From the finest source that each place has. */
+    heights: HeightGrid;
+    /** The world's relief alone, which also has the sea's depths. */
+    depths: HeightGrid;
+    /** Only the ground that is surveyed finely enough for contours. */
+    surveyed?: HeightGrid;
+}
 
-    const [x, y] = [(top[0] - field.box[0]) / field.stepPx, (top[1] - field.box[1]) / field.stepPx];
-    const span = (middle: number, count: number) =>
-        multiples(1, Math.max(0, middle - reach), Math.min(count - 1, middle + reach));
-    const columns = span(x, field.columns);
-    for (const row of span(y, field.rows)) {
-        for (const column of columns) {
-            const awayM = Math.hypot(distance([column, row], [x, y]) * postM, ROUNDED_TOP_M);
-            const hillM = heightM - awayM * gradient;
-            if (hillM <= 0) continue;
-            const groundM = field.post(column, row);
-            const blendM = Math.min(BLEND_M, hillM);
-            const nearM = Math.max(0, blendM - Math.abs(hillM - groundM));
-            field.values[row * field.columns + column] =
-                Math.max(hillM, groundM) + nearM ** 2 / (4 * blendM);
-        }
+/** Resampling carries a raster's edge on for ever. This makes unknown what lies beyond it. */
+function cropToRaster(grid: HeightGrid, zoom: number, raster: Raster): void {
+    const cellAt = (column: number, row: number) =>
+        raster.cellAt(fromPixel(grid.pointOf(column, row), zoom));
+    const outside = (length: number, cellOf: (post: number) => number, cells: number) =>
+        Array.from({ length }, (_, post) => cellOf(post) < 0 || cellOf(post) > cells);
+    // The raster is in degrees, so its columns and rows run the same way as the grid's.
+    const columns = outside(grid.columns, (column) => cellAt(column, 0)[0], raster.width);
+    const rows = outside(grid.rows, (row) => cellAt(0, row)[1], raster.height);
+    for (const index of grid.values.keys()) {
+        if (columns[index % grid.columns] || rows[Math.floor(index / grid.columns)])
+            grid.values[index] = NaN;
     }
 }
 
-/** The heights and depths under a frame, as the relief has them. */
-export function broadRelief(atlas: Atlas, { zoom, box }: Frame): Promise<HeightGrid> {
+export async function reliefUnder(atlas: Atlas, { zoom, box }: Frame): Promise<Relief> {
     const pixelM = worldM([0, 0.35]) / worldPx(zoom);
-    return resample(
-        atZoom(atlas.relief, zoom)!,
-        { zoom, box: grown(box, 8) },
-        zoom < 9 ? 2 : 4,
-        Math.max(1500, pixelM * 1.2),
-    );
-}
+    const sample = (raster: Raster, leastBlurM: number) =>
+        resample(raster, { zoom, box: grown(box, 8) }, STEP_PX, Math.max(leastBlurM, pixelM * 1.3));
 
-export function addHills(atlas: Atlas, field: HeightGrid, zoom: number): void {
-    if (zoom >= HILLS_ZOOM) for (const hill of atlas.hills) raise(field, zoom, hill);
+    const depths = await sample(atZoom(atlas.worldRelief, zoom)!, WORLD_BLUR_M);
+    const heights = new HeightGrid(zoom, depths.box, STEP_PX);
+    const overlay = ({ values }: HeightGrid) =>
+        values.forEach((heightM, index) => {
+            if (!Number.isNaN(heightM)) heights.values[index] = heightM;
+        });
+    overlay(depths);
+    if (zoom < REGIONAL_ZOOM) return { heights, depths };
+
+    const regional = await sample(atlas.regionalTerrain, atlas.regionalTerrain.cellM / 3);
+    cropToRaster(regional, zoom, atlas.regionalTerrain);
+    overlay(regional);
+    if (zoom < BRITISH_ZOOM) return { heights, depths };
+
+    const surveyed = await sample(atlas.britishTerrain, 0);
+    overlay(surveyed);
+    return { heights, depths, surveyed };
 }

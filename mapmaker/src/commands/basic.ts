@@ -1,4 +1,4 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { mkdir } from 'node:fs/promises';
 import { drawLayer } from '../basic/drawLayer';
 import { BASIC_LAYERS } from '../basic/layers';
@@ -11,10 +11,16 @@ export const basicCommand = new Command('basic')
     .argument('<sources>', 'the folder in which the source packages are unpacked')
     .addOption(outOption())
     .addOption(editionOption())
-    .action(async (sources: string, options: { out: string; edition: number }) => {
+    .addOption(
+        new Option('--only <files...>', 'draw just these packages').choices(
+            BASIC_LAYERS.map(({ file }) => file),
+        ),
+    )
+    .action(async (sources: string, options: { out: string; edition: number; only?: string[] }) => {
         const atlas = await readAtlas(sources);
         await mkdir(options.out, { recursive: true });
         for (const layer of BASIC_LAYERS) {
+            if (options.only && !options.only.includes(layer.file)) continue;
             console.log(summaryOf(await drawLayer(atlas, layer, options, progressOf(layer.file))));
         }
     });

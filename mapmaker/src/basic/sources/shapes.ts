@@ -1,4 +1,4 @@
-import type { Geometry } from 'geojson';
+import type { FeatureCollection, Geometry } from 'geojson';
 import { polygon as clipRing } from 'lineclip';
 import { readFile } from 'node:fs/promises';
 import { read } from 'shapefile';
@@ -49,9 +49,14 @@ function shapesFrom(geometry: Geometry | null, tags: Shape['tags']): Shape[] {
 }
 
 export function readGeoJson(path: string): Promise<Shape[]> {
-    return reading(path, 'GeoJSON', async () =>
-        shapesFrom(JSON.parse(await readFile(path, 'utf8')), {}),
-    );
+    return reading(path, 'GeoJSON', async () => {
+        const json: FeatureCollection | Geometry = JSON.parse(await readFile(path, 'utf8'));
+        return json.type === 'FeatureCollection'
+            ? json.features.flatMap(({ geometry, properties }) =>
+                  shapesFrom(geometry, { ...properties }),
+              )
+            : shapesFrom(json, {});
+    });
 }
 
 export function readShapefile(stem: string): Promise<Shape[]> {
@@ -71,6 +76,12 @@ export function readShapefile(stem: string): Promise<Shape[]> {
 
 export function spanOf({ box: [left, top, right, bottom] }: Shape): number {
     return Math.hypot(right - left, bottom - top);
+}
+
+/** The largest shape of each feature. */
+export function largestParts(shapes: Shape[]): Shape[] {
+    const smallestFirst = shapes.toSorted((a, b) => spanOf(a) - spanOf(b));
+    return [...new Map(smallestFirst.map((shape) => [shape.tags, shape])).values()];
 }
 
 function surroundings({ zoom, box }: Frame): Box {

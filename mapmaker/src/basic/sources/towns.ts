@@ -3,13 +3,17 @@ import { readFile } from 'node:fs/promises';
 import type { LonLat } from '../../geometry/frame';
 import { reading } from '../../InputError';
 
-export interface Town {
+export interface Settlement {
     name: string;
     at: LonLat;
-    population: number;
-    isCapital: boolean;
+    isCapital?: boolean;
     /** Its population, counted for more if it is a seat of government. */
     importance: number;
+}
+
+export interface Town extends Settlement {
+    population: number;
+    heightM: number | null;
 }
 
 // prettier-ignore
@@ -45,6 +49,7 @@ const WALKING_CENTRES = [
     'Llanberis',
     'Chamonix-Mont-Blanc',
 ];
+const UNKNOWN_HEIGHT = '-9999';
 const ENGLISH_NAMES: Record<string, string> = { Gaillimh: 'Galway' };
 
 function importanceOf({ name, code, country, population }: Row): number {
@@ -69,6 +74,7 @@ export async function readTowns(path: string): Promise<Town[]> {
             name: ENGLISH_NAMES[row.name] ?? row.name,
             at: [Number(row.lon), Number(row.lat)],
             population: Number(row.population),
+            heightM: row.dem === UNKNOWN_HEIGHT ? null : Number(row.dem),
             isCapital: row.code === 'PPLC',
             importance: importanceOf(row),
         }))
