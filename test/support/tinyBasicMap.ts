@@ -2,7 +2,7 @@ import { type BasicManifest, hashPart, MANIFEST_FILE, PACKAGE_FORMAT } from '@ha
 import { sha256 } from '@hachure/core/node';
 import { strToU8, zipSync } from 'fflate';
 import type { Device } from '../../app/src/ports/Device';
-import { BASIC_IDS } from '../../app/src/services/maps/folders';
+import { BASIC_IDS } from '../../app/src/services/maps/basicLayers';
 
 /** A basic map of one tile, so that a test's launch has next to nothing to unpack. */
 export const tinyBasicMap: Device['openBundled'] = async (name) => {

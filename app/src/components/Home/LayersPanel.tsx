@@ -8,7 +8,8 @@ import { BASIC_MAP, layerChosen } from '../../reducer/map.reducer';
 import { formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { covers } from '../../services/maps/covers';
-import { BASIC_IDS, mapFolder } from '../../services/maps/folders';
+import { BASIC_IDS } from '../../services/maps/basicLayers';
+import { mapFolder } from '../../services/maps/folders';
 import { Button, ButtonRow } from '../Common/Button';
 import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
@@ -19,12 +20,12 @@ import { BottomPanel } from '../Prompts/Overlays';
 import { useStyles } from './style';
 
 /** About what the atlas's deepest zoom comes to on a phone. */
-const BASIC_SCALE = 1_000_000;
+const BASIC_SCALE = 500_000;
 
 function BasicThumbnail() {
     const path = useAppSelector(({ installs: { tileSources }, map }) => {
         const { centre } = map.saved.restingCamera;
-        const mount = [tileSources[BASIC_IDS.atlas], tileSources[BASIC_IDS.world]].find(
+        const mount = [tileSources[BASIC_IDS.atlasGround], tileSources[BASIC_IDS.world]].find(
             (basic) => basic && covers(basic, centre),
         );
         const [tile] = tilesIn(

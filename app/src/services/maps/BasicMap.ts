@@ -4,7 +4,8 @@ import { type TileSource, tileSourcesChanged } from '../../reducer/installs.redu
 import { Document } from '../../storage/Document';
 import { withYields } from '../yieldToUi';
 import type { Context } from '../Context';
-import { BACKDROP_FILE, BASIC_IDS, STAGING_FOLDER } from './folders';
+import { BASIC_IDS } from './basicLayers';
+import { BACKDROP_FILE, STAGING_FOLDER } from './folders';
 import type { Inspector } from './Inspector';
 import type { Installer } from './Installer';
 import { tileSourceOf } from './tileSourceOf';

@@ -16,7 +16,8 @@ import {
 } from '@hachure/core';
 import type { Files } from '../../ports/Files';
 import { covers, type Footprint } from './covers';
-import { BASIC_IDS, mapFolder } from './folders';
+import { BASIC_IDS } from './basicLayers';
+import { mapFolder } from './folders';
 import { spacedOut } from './spacedOut';
 
 /** Further out than this, only every tenth line is drawn. */

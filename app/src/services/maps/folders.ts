@@ -1,5 +1,3 @@
-export { BASIC_IDS } from './basicLayers';
-
 export const MAPS_FOLDER = 'maps';
 /** Where unfinished work is kept. It is emptied at every launch. */
 export const STAGING_FOLDER = 'staging';
