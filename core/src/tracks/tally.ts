@@ -1,13 +1,17 @@
 import { distanceM } from '../geo/position';
 import type { TrackFigures, TrackPoint } from '../records';
 import { type Climb, climbTo, NO_CLIMB } from './ascent';
+import { isAccurateFix } from './fixRules';
 
-const FIX_MAX_ERROR_M = 50;
 const MOVING_ABOVE_M_PER_S = 0.5;
+
+type Segments = readonly (readonly TrackPoint[])[];
 
 /** A track's sums so far. It is plain data, so it can be stored as JSON and carried on from. */
 export interface Tally {
     readonly distanceM: number;
+    /** Leaves out pauses and gaps, but not standing still. */
+    readonly timeMs: number;
     readonly movingMs: number;
     readonly maxSpeedMPerS: number;
     readonly climb: Climb;
@@ -17,15 +21,12 @@ export interface Tally {
 
 export const EMPTY_TALLY: Tally = {
     distanceM: 0,
+    timeMs: 0,
     movingMs: 0,
     maxSpeedMPerS: 0,
     climb: NO_CLIMB,
     last: null,
 };
-
-export function isAccurateFix({ acc_m }: Pick<TrackPoint, 'acc_m'>): boolean {
-    return (acc_m ?? 0) <= FIX_MAX_ERROR_M;
-}
 
 /** The tally after one more fix, in constant time. An inaccurate fix changes nothing. */
 export function tallyFix(tally: Tally, fix: TrackPoint): Tally {
@@ -36,6 +37,7 @@ export function tallyFix(tally: Tally, fix: TrackPoint): Tally {
     const stepMPerS = stepMs > 0 ? (stepM * 1000) / stepMs : 0;
     return {
         distanceM: tally.distanceM + stepM,
+        timeMs: tally.timeMs + Math.max(0, stepMs),
         movingMs: tally.movingMs + (stepMPerS > MOVING_ABOVE_M_PER_S ? stepMs : 0),
         // The receiver's own speed does not leap when a position does.
         maxSpeedMPerS: Math.max(tally.maxSpeedMPerS, fix.speed_ms ?? stepMPerS),
@@ -44,7 +46,7 @@ export function tallyFix(tally: Tally, fix: TrackPoint): Tally {
     };
 }
 
-/** The tally after a pause, a kill or a loss of signal: nothing is summed up to the next fix. */
+/** The tally after a pause or a gap: nothing is summed up to the next fix. */
 export function tallyGap(tally: Tally): Tally {
     return { ...tally, climb: { ...tally.climb, referenceM: null }, last: null };
 }
@@ -58,8 +60,17 @@ export function tallyFigures(tally: Tally): TrackFigures {
     };
 }
 
-export function trackFigures(segments: readonly (readonly TrackPoint[])[]): TrackFigures {
+/** Null until some time has passed. */
+export function averageSpeedMPerS({ distanceM, timeMs }: Tally): number | null {
+    return timeMs > 0 ? (distanceM * 1000) / timeMs : null;
+}
+
+export function tallySegments(segments: Segments): Tally {
     let tally = EMPTY_TALLY;
     for (const segment of segments) tally = tallyGap(segment.reduce(tallyFix, tally));
-    return tallyFigures(tally);
+    return tally;
+}
+
+export function trackFigures(segments: Segments): TrackFigures {
+    return tallyFigures(tallySegments(segments));
 }
