@@ -2,8 +2,10 @@ import { Command } from 'commander';
 import { availableParallelism } from 'node:os';
 import { basicCommand } from './commands/basic';
 import { drawCommand } from './commands/draw';
+import { enrichCommand } from './commands/enrich';
 import { legendCommand } from './commands/legend';
 import { packCommand } from './commands/pack';
+import { routeCommand } from './commands/route';
 import { verifyCommand } from './commands/verify';
 import { isInputError } from './InputError';
 
@@ -14,7 +16,9 @@ new Command('mapmaker')
     .description("Draws, packs and checks Hachure's map packages.")
     .addCommand(drawCommand)
     .addCommand(packCommand)
+    .addCommand(enrichCommand)
     .addCommand(verifyCommand)
+    .addCommand(routeCommand)
     .addCommand(basicCommand)
     .addCommand(legendCommand)
     .parseAsync()

@@ -15,6 +15,8 @@ export interface OpenPackage {
     manifest: Manifest;
     /** The part's files, not yet verified. */
     readPart(part: Part): Promise<PackageFile[]>;
+    /** One file, not verified. Null if the package has none of that name. */
+    readFile(name: string): Promise<Uint8Array | null>;
 }
 
 const ESCAPING_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
@@ -74,6 +76,14 @@ export async function openPackage(zip: RandomAccess): Promise<OpenPackage> {
                 files.push({ name: entry.name, bytes: await readZipEntry(zip, entry) });
             }
             return files;
+        },
+        async readFile(name) {
+            const id = partOf(name);
+            const part = manifest.parts.find((part) => part.id === id);
+            const entry = part && entriesByPart.get(part.id)?.find((entry) => entry.name === name);
+            if (!entry) return null;
+            if (entry.sizeBytes > part.length_bytes) throw new PackageError('oversized', name);
+            return readZipEntry(zip, entry);
         },
     };
 }

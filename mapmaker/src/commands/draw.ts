@@ -14,6 +14,7 @@ import {
 } from '../grid/extent';
 import { gridNamed } from '../grid/Grid';
 import { InputError } from '../InputError';
+import { withSourceCredits } from '../package/credits';
 import { inOrder } from '../package/inOrder';
 import { drawSheet, type SheetOptions } from '../sheet/drawSheet';
 import { type RenderPool, withRenderPool } from '../sheet/renderPool';
@@ -21,13 +22,13 @@ import { ZOOMS } from '../sheet/style/look';
 import { openSources, type SourcePaths } from '../sources/Sources';
 import {
     editionOption,
-    hillsOption,
     outOption,
     position,
     productId,
     scale,
     someText,
     wholeNumber,
+    withSourceOptions,
 } from './options';
 import { progressOf, summaryOf } from './report';
 
@@ -36,7 +37,7 @@ interface Options
         SourcePaths,
         Pick<
             SheetOptions,
-            'out' | 'edition' | 'heights' | 'id' | 'name' | 'maxZoom' | 'previewAt'
+            'out' | 'edition' | 'enrich' | 'heights' | 'id' | 'name' | 'maxZoom' | 'previewAt'
         > {
     sheet?: string;
     region?: string;
@@ -46,11 +47,6 @@ interface Options
     threads: number;
 }
 
-const VECTOR_CREDIT = '© OpenStreetMap contributors, © OpenMapTiles';
-const TERRAIN_CREDITS = {
-    GB: 'Contains OS data © Crown copyright and database right',
-    FR: 'Heights from NASA SRTM',
-};
 /** One sheet has jobs enough for about this many threads. */
 const THREADS_A_SHEET = 4;
 
@@ -82,15 +78,15 @@ async function drawOne(
         console.error(`Skipped ${title}: ${found.problem}.`);
         return false;
     }
-    const terrainCredit = options.terrainCredit ?? TERRAIN_CREDITS[gridNamed(extent.grid).country];
-    const order = {
+    const { country } = gridNamed(extent.grid);
+    const sheet = {
         ...options,
         ...found,
         extent,
-        attribution: `${VECTOR_CREDIT}. ${terrainCredit}.`,
+        attribution: withSourceCredits('', country, options.terrainCredit),
     };
     await mkdir(options.out, { recursive: true });
-    console.log(summaryOf(await drawSheet(renderPool, order, progressOf(title))));
+    console.log(summaryOf(await drawSheet(renderPool, sheet, progressOf(title))));
     return true;
 }
 
@@ -115,11 +111,8 @@ async function draw(options: Options): Promise<void> {
     });
 }
 
-export const drawCommand = new Command('draw')
+export const drawCommand = withSourceOptions(new Command('draw'))
     .description('draw sheets from vector tiles and terrain')
-    .requiredOption('--vectors <mbtiles>', 'vector tiles in the OpenMapTiles schema')
-    .requiredOption('--terrain <geotiff>', 'heights in metres')
-    .addOption(hillsOption())
     .option('--sheet <squares>', 'one sheet: NY20, 32TLR38, or corner to corner, NY10:NY21')
     .addOption(
         new Option('--region <squares>', 'every sheet from corner to corner: HL02:TW50').conflicts([
@@ -144,11 +137,7 @@ export const drawCommand = new Command('draw')
         'the middle of the previews (default: the first landmark)',
         position,
     )
-    .option(
-        '--terrain-credit <text>',
-        'default: Ordnance Survey in Britain, SRTM in France',
-        someText,
-    )
+    .option('--no-enrich', 'pictures and landmarks only: no names, heights or paths')
     .option('--no-heights', 'leave out the heights from which routes get their ascent')
     .option('--max-zoom <zoom>', 'stop early, for a quick proof', wholeNumber(9, 15))
     .option(

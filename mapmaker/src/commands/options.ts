@@ -1,5 +1,5 @@
 import { PRODUCT_ID_PATTERN, type Scale } from '@hachure/core';
-import { InvalidArgumentError, Option } from 'commander';
+import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { LonLat } from '../geometry/frame';
 
 export function wholeNumber(least: number, most: number) {
@@ -36,8 +36,17 @@ export function outOption(): Option {
     return new Option('--out <folder>', 'where to write').makeOptionMandatory();
 }
 
-export function hillsOption(): Option {
-    return new Option('--hills <csv>', 'the Database of British and Irish Hills, for second names');
+/** Adds the options that name the data from which a sheet is drawn or enriched. */
+export function withSourceOptions(command: Command): Command {
+    return command
+        .requiredOption('--vectors <mbtiles>', 'vector tiles in the OpenMapTiles schema')
+        .requiredOption('--terrain <geotiff>', 'heights in metres')
+        .option('--hills <csv>', 'the Database of British and Irish Hills, for second names')
+        .option(
+            '--terrain-credit <text>',
+            'default: Ordnance Survey in Britain, SRTM in France',
+            someText,
+        );
 }
 
 export function editionOption(): Option {

@@ -1,4 +1,4 @@
-import type { Manifest } from '@hachure/core';
+import { carries, type Manifest } from '@hachure/core';
 
 const CLEAR_LINE = '\r\x1b[K';
 
@@ -14,7 +14,13 @@ export function progressOf(title: string): (done: number, total: number) => void
     };
 }
 
-export function summaryOf({ id, name, version, min_zoom, max_zoom, size_bytes }: Manifest): string {
+export function summaryOf(manifest: Manifest): string {
+    const { id, name, version, min_zoom, max_zoom, size_bytes } = manifest;
     const size = `${(size_bytes / 1e6).toFixed(1)} MB`;
-    return `${id} "${name}", edition ${version}, zoom ${min_zoom} to ${max_zoom}, ${size}`;
+    const carried = (['names', 'heights', 'paths'] as const).filter((kind) =>
+        carries(manifest, kind),
+    );
+    const extras =
+        carried.length > 0 ? `, with ${new Intl.ListFormat('en-GB').format(carried)}` : '';
+    return `${id} "${name}", edition ${version}, zoom ${min_zoom} to ${max_zoom}, ${size}${extras}`;
 }

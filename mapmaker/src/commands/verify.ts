@@ -4,7 +4,9 @@ import { checkPackage } from '../package/checkPackage';
 import { summaryOf } from './report';
 
 export const verifyCommand = new Command('verify')
-    .description('check that packages are whole, and that every tile in them can be drawn')
+    .description(
+        'check that packages are whole, and that their tiles, names, heights and paths can be read',
+    )
     .argument('<packages...>', 'zip files')
     .action(async (paths: string[]) => {
         for (const path of paths) {

@@ -1,6 +1,7 @@
 import { type PackageFile, type Scale, type Tile, tileFile } from '@hachure/core';
 import { LRUCache } from 'lru-cache';
 import { Pen, type Picture } from '../drawing/Pen';
+import { type EnrichTask, runEnrichTask } from '../enrich/tasks';
 import { type Frame, type LonLat, worldBox } from '../geometry/frame';
 import { boxesMeet, boxOf, cornersOf, grown } from '../geometry/plane';
 import { type Extent, outlineOf, squaresIn } from '../grid/extent';
@@ -11,7 +12,6 @@ import { PAGE_PX, previewFiles, previewFrame, THUMBNAIL_CROP_PX } from '../packa
 import { encodeTile, tileFrom, toSharp, trimmed } from '../package/tileImages';
 import type { Sources } from '../sources/Sources';
 import { ringsBelow } from '../terrain/contours';
-import { heightsFor } from '../terrain/heights';
 import { resample } from '../terrain/resample';
 import { letteringSideM, letterSquare } from './names/letterSquare';
 import { paintGrid } from './paint/grid';
@@ -40,7 +40,7 @@ export class SheetRenderer {
     constructor(private readonly sources: Sources) {}
 
     checkSources(extent: Extent): Promise<SourceReport> {
-        return checkSources(this.sources, extent);
+        return checkSources(this.sources, outlineOf(extent));
     }
 
     async tiles(sheet: Sheet, block: Tile[]): Promise<PackageFile[]> {
@@ -58,8 +58,8 @@ export class SheetRenderer {
         );
     }
 
-    heights(block: Tile[]): Promise<PackageFile[]> {
-        return Promise.all(block.map((tile) => heightsFor(this.sources.terrain, tile)));
+    enrich(task: EnrichTask): Promise<PackageFile[]> {
+        return runEnrichTask(this.sources, task);
     }
 
     async previews(sheet: Sheet, zoom: number, focus?: LonLat): Promise<PackageFile[]> {

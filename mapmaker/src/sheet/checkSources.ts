@@ -1,8 +1,14 @@
-import { bboxContains, bboxesMeet, bboxOf, type Landmark, type SourceGap } from '@hachure/core';
+import {
+    bboxContains,
+    bboxesMeet,
+    bboxOf,
+    type Landmark,
+    type Outline,
+    type SourceGap,
+} from '@hachure/core';
 import { polygonContains } from 'd3-polygon';
 import { toPixel, toWorld } from '../geometry/frame';
 import { boxAround, boxesMeet, boxOf, grown, type Point } from '../geometry/plane';
-import { type Extent, outlineOf } from '../grid/extent';
 import { outlinePixels } from '../package/coverage';
 import type { Sources } from '../sources/Sources';
 import { resample } from '../terrain/resample';
@@ -20,9 +26,8 @@ const BOUNDS_TOLERANCE_DEG = 0.002;
 
 export async function checkSources(
     { vectors, terrain }: Sources,
-    extent: Extent,
+    outline: Outline,
 ): Promise<SourceReport> {
-    const outline = outlineOf(extent);
     const bounds = grown(vectors.bounds ?? bboxOf(outline), BOUNDS_TOLERANCE_DEG);
     if (!outline.every(([lon, lat]) => bboxContains(bounds, { lon, lat }))) {
         const how = bboxesMeet(bounds, bboxOf(outline)) ? 'partly outside' : 'outside';

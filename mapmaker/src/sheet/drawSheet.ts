@@ -1,16 +1,14 @@
 import {
     bboxOf,
-    HEIGHTS_ZOOM,
-    heightsFile,
     type Landmark,
     type Manifest,
-    type PackageFile,
     type SourceGap,
     type Tile,
     tileFile,
 } from '@hachure/core';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { enrichTasks } from '../enrich/tasks';
 import type { LonLat } from '../geometry/frame';
 import { multiples } from '../geometry/plane';
 import { codeOf, outlineOf, productIdOf } from '../grid/extent';
@@ -30,6 +28,8 @@ export interface SheetOptions extends Sheet {
     out: string;
     edition: number;
     attribution: string;
+    /** Whether it carries names, paths and, unless `heights` is false, heights. */
+    enrich: boolean;
     heights: boolean;
     id?: string;
     name?: string;
@@ -60,15 +60,12 @@ export function drawSheet(
         onProgress?.((drawn += block.length), tiles.length);
         return files;
     };
-    const byBlock =
-        (make: (block: Tile[]) => Promise<PackageFile[]>) => (part: Tile[]) => async () =>
-            (await Promise.all(intoBlocks(part).map(make))).flat();
+    const drawPart = async (part: Tile[]) => (await Promise.all(intoBlocks(part).map(draw))).flat();
+    const tasks = enrichTasks(outline).filter(({ kind }) => options.heights || kind !== 'heights');
     const jobs = [
         () => renderPool.previews(options, Math.min(maxZoom, deepestZoom - 1), focus),
-        ...intoParts(tiles, tileFile).map(byBlock(draw)),
-        ...intoParts(options.heights ? tilesUnder(outline, HEIGHTS_ZOOM) : [], heightsFile).map(
-            byBlock((block) => renderPool.heights(block)),
-        ),
+        ...(options.enrich ? tasks : []).map((task) => () => renderPool.enrich(task)),
+        ...intoParts(tiles, tileFile).map((part) => () => drawPart(part)),
     ];
 
     return writePackage(

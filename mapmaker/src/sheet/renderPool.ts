@@ -30,7 +30,7 @@ export async function withRenderPool<Result>(
         return await work({
             checkSources: job('checkSources'),
             tiles: job('tiles'),
-            heights: job('heights'),
+            enrich: job('enrich'),
             previews: job('previews'),
         });
     } finally {

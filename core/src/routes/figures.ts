@@ -1,0 +1,39 @@
+import { distanceM } from '../geo/position';
+import type { RoutePoint } from '../records';
+import { ascentM } from '../tracks/ascent';
+
+/** A shorter stretch without heights can hide no climb worth mentioning. */
+const UNKNOWN_STRETCH_M = 110;
+
+export interface RouteFigures {
+    distance_m: number;
+    /** Null, like the descent, unless heights are known in two places. */
+    ascent_m: number | null;
+    descent_m: number | null;
+    ascent_partial: boolean;
+}
+
+/** The figures of a line that has had its heights filled in, as far as they are known. */
+export function routeFigures(line: RoutePoint[]): RouteFigures {
+    const heightsM: number[] = [];
+    let distance_m = 0;
+    let unknownM = 0;
+    let hasGap = false;
+    line.forEach((to, index) => {
+        const from = line[index - 1] ?? to;
+        const stepM = distanceM(from, to);
+        distance_m += stepM;
+        if (from.ele === null || to.ele === null) unknownM += stepM;
+        hasGap ||= unknownM > UNKNOWN_STRETCH_M;
+        if (to.ele === null) return;
+        heightsM.push(to.ele);
+        unknownM = 0;
+    });
+    const isKnown = heightsM.length > 1;
+    return {
+        distance_m,
+        ascent_m: isKnown ? ascentM(heightsM) : null,
+        descent_m: isKnown ? ascentM(heightsM.map((heightM) => -heightM)) : null,
+        ascent_partial: isKnown && hasGap,
+    };
+}

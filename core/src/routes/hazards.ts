@@ -1,0 +1,109 @@
+import { distanceM, type Position, positionBetween } from '../geo/position';
+import type { Pause } from '../mapPackage/SheetFiles';
+import { nearestPoints } from '../paths/nearestPoints';
+import { ACCESS, EDGE_HAZARDS, hazardNameOf, isOnIce, toPathUnits } from '../paths/PathCell';
+import type { PathNetwork } from '../paths/PathNetwork';
+import { lineDistanceM, pointsAlong } from '../tracks/lines';
+import type { GroundHeights } from './GroundHeights';
+
+const STEP_M = 25;
+const SAMPLES_MAX = 20_000;
+/** A line that was recorded or drawn by hand is on a path if it is this near. */
+const ON_PATH_M = 25;
+const STEEP_GROUND_DEG = 35;
+/** Less than this is a line brushing past the foot of a hazard. */
+const HAZARD_MIN_M = 30;
+/** Stretches of one hazard with less than this between them count as one. */
+const JOINED_GAP_M = 50;
+
+export interface Ground {
+    paths: PathNetwork;
+    heights: GroundHeights;
+}
+
+export interface Hazard {
+    /** `steep` is very steep ground away from any path. */
+    kind: 'scramble' | 'glacier' | 'steep';
+    name?: string;
+}
+
+export interface HazardStretch extends Hazard {
+    /** How far along the route it starts. */
+    start_m: number;
+    length_m: number;
+    points: Position[];
+}
+
+export interface HazardReport {
+    stretches: HazardStretch[];
+    /** How much of the route lies where no sheet has paths, so scrambles and ice cannot be seen. */
+    unchecked_m: number;
+}
+
+const TITLES = { scramble: 'Scramble', glacier: 'Glacier', steep: 'Very steep ground' };
+
+export function hazardTitle({ kind, name }: Hazard): string {
+    return name ? `${TITLES[kind]}: ${name}` : TITLES[kind];
+}
+
+/** Each hazard once, in the order met, with the length of all its stretches. */
+export function hazardTotals(stretches: HazardStretch[]) {
+    const totals = new Map<string, { title: string; start_m: number; length_m: number }>();
+    for (const stretch of stretches) {
+        const title = hazardTitle(stretch);
+        const total = totals.get(title) ?? { title, start_m: stretch.start_m, length_m: 0 };
+        totals.set(title, { ...total, length_m: total.length_m + stretch.length_m });
+    }
+    return [...totals.values()];
+}
+
+async function hazardAt({ paths, heights }: Ground, at: Position): Promise<Hazard | null> {
+    const near = await nearestPoints(paths, at, ON_PATH_M, ACCESS.walk | ACCESS.cycle);
+    // A rough line between a crest and the easy path below it may mean either, so it gets the warning.
+    const risky = near.find(
+        ({ cell, edge, offM }) => cell.hazards[edge] && offM <= 2 * near[0]!.offM,
+    );
+    if (risky) {
+        const { cell, edge } = risky;
+        return { kind: EDGE_HAZARDS[cell.hazards[edge]!]!, name: hazardNameOf(cell, edge) };
+    }
+    if (near.length > 0) return null;
+    const units = toPathUnits(at);
+    const [cell] = await paths.cellsNear(units, 0);
+    if (cell && isOnIce(cell, units)) return { kind: 'glacier' };
+    return ((await heights.slopeDeg(at)) ?? 0) >= STEEP_GROUND_DEG ? { kind: 'steep' } : null;
+}
+
+/** The dangerous ground that the sheets know of under any line. Finding none does not make it safe. */
+export async function hazardsAlong(
+    ground: Ground,
+    points: Position[],
+    pause?: Pause,
+): Promise<HazardReport> {
+    const line = pointsAlong(points, Math.max(STEP_M, lineDistanceM(points) / SAMPLES_MAX));
+    const found: (Hazard & { first: number; last: number; startM: number; endM: number })[] = [];
+    let unchecked_m = 0;
+    for (let last = 1, endM = 0; last < line.length; last++) {
+        const startM = endM;
+        endM += distanceM(line[last - 1]!, line[last]!);
+        const middle = positionBetween(line[last - 1]!, line[last]!, 0.5);
+        if (!ground.paths.covers(middle)) unchecked_m += endM - startM;
+        if (last % 10 === 0) await pause?.();
+        const hazard = await hazardAt(ground, middle);
+        if (!hazard) continue;
+        const before = found.at(-1);
+        const carriesOn =
+            before &&
+            hazardTitle(before) === hazardTitle(hazard) &&
+            startM - before.endM < JOINED_GAP_M;
+        if (carriesOn) Object.assign(before, { last, endM });
+        else found.push({ ...hazard, first: last - 1, last, startM, endM });
+    }
+    const stretches = found.map(({ first, last, startM, endM, ...hazard }) => ({
+        ...hazard,
+        start_m: startM,
+        length_m: endM - startM,
+        points: line.slice(first, last + 1),
+    }));
+    return { stretches: stretches.filter(({ length_m }) => length_m >= HAZARD_MIN_M), unchecked_m };
+}
