@@ -13,6 +13,7 @@ const config: ExpoConfig = {
     version,
     platforms: ['ios', 'android'],
     orientation: 'default',
+    userInterfaceStyle: 'automatic',
     icon: './assets/images/icon.png',
     ios: {
         bundleIdentifier: APP_ID,
@@ -51,10 +52,12 @@ const config: ExpoConfig = {
             },
         ],
         ['expo-sensors', { motionPermission: 'Hachure checks whether this device has a compass.' }],
-        // It also limits Android's backups to preferences, which leaves the maps out.
-        ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
         ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+        // iOS 27 stops an app at launch if it has no scene manifest.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         './plugins/withoutBackup.js',
+        './plugins/withAndroidBackup.js',
     ],
 };
 

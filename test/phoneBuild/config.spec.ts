@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { execFileSync } from 'node:child_process';
+import withAndroidBackup from '../../app/plugins/withAndroidBackup';
 import withoutBackup from '../../app/plugins/withoutBackup';
 import { secureAddress } from '../../app/src/services/api/secureAddress';
+import { scratchFolders } from '../support/scratch';
 import { expo, ROOT } from './expo';
 
+const scratch = scratchFolders();
 let plist, manifest;
 beforeAll(() => {
     const config = JSON.parse(
@@ -38,14 +41,36 @@ test('Android has what recording needs, and neither background location nor acti
     expect(names.filter((name) => /BACKGROUND|ACTIVITY|STORAGE/.test(name))).toEqual([]);
 });
 
-test("Android takes the map view's key from the environment, and backs up no files", () => {
+test("Android takes the map view's key from the environment", () => {
     const [application] = manifest.application;
     expect(application['meta-data']).toContainEqual({
         $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'a-key' },
     });
-    expect(application.$['android:dataExtractionRules']).toBe(
-        '@xml/secure_store_data_extraction_rules',
-    );
+});
+
+test('Android backs up records and settings, and neither maps nor secrets', async () => {
+    const platformProjectRoot = scratch();
+    await withAndroidBackup({}).mods.android.dangerous({
+        modRequest: { platformProjectRoot },
+        mods: {},
+    });
+    function pathsIn(attribute) {
+        const name = manifest.application[0].$[attribute].slice(1);
+        const xml = readFileSync(`${platformProjectRoot}/app/src/main/res/${name}.xml`, 'utf8');
+        return [...xml.matchAll(/<include .*path="(.*)"/g)].map(([, path]) => path);
+    }
+    const kept = ['SQLite/hachure.db', 'SQLite/hachure.db-wal', 'RKStorage'];
+    expect(pathsIn('android:fullBackupContent')).toEqual(kept);
+    expect(pathsIn('android:dataExtractionRules')).toEqual([...kept, ...kept]);
+});
+
+test("iOS has a scene manifest, and follows the system's theme", () => {
+    expect(plist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+        UIWindowSceneSessionRoleApplication: [
+            { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+    });
+    expect(plist.UIUserInterfaceStyle).toBe('Automatic');
 });
 
 test("the backup plugin marks the maps' folder, once, in Expo's own app delegate", async () => {
