@@ -11,14 +11,22 @@ const selectStayAwake = createSelector(
 );
 
 /** Tells redux of the network and of whether the app is in view, and keeps the screen on. */
-export async function watchDevice({ device, store }: Context, signal: AbortSignal): Promise<void> {
+export async function watchDevice(context: Context, signal: AbortSignal): Promise<void> {
+    const { device, store, reportFailure } = context;
     const show = (changes: Partial<State['device']>) => store.dispatch(deviceChanged(changes));
+    const readConnection = async () => show({ connection: await device.network.current() });
     const cancels = [
         device.network.watch((connection) => show({ connection })),
         device.watchForeground((inForeground) => show({ inForeground })),
         watch(store, selectStayAwake, device.keepAwake),
+        // Android tells a hidden app that there is no network, and sends no event on its return.
+        watch(
+            store,
+            (state) => state.device.inForeground,
+            (inForeground) => inForeground && reportFailure(readConnection()),
+        ),
     ];
     for (const cancel of cancels) onAbort(signal, cancel);
     device.keepAwake(selectStayAwake(store.getState()));
-    show({ connection: await device.network.current() });
+    await readConnection();
 }

@@ -1,0 +1,15 @@
+import { fakePhones } from '../../../test/support/fakePhones';
+import { deviceChanged } from '../reducer/device.reducer';
+
+const { newPhone } = fakePhones();
+
+test('the network is read again on each return to the app, with no event from the system', async () => {
+    const phone = await newPhone();
+    phone.setForeground(false);
+    phone.app.store.dispatch(deviceChanged({ connection: 'offline' }));
+
+    phone.setForeground(true);
+
+    await phone.until(() => phone.state.device.connection !== 'offline');
+    expect(phone.state.device.connection).toBe('wifi');
+});
