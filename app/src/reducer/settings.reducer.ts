@@ -8,9 +8,9 @@ export const GPS_INTERVAL_MAX_S = 30;
 export const settingsSchema = z.object({
     grid: z.enum(['osgb', 'latlon', 'utm']).catch('osgb'),
     grid_figures: z.literal([6, 8, 10]).catch(10),
-    units: z.enum(['metric', 'imperial']).catch('metric'),
+    units: z.enum(['metric', 'mixed', 'imperial']).catch('metric'),
     hand: z.enum(['left', 'right']).catch('right'),
-    theme: z.enum(['light', 'dark', 'contrast']).catch('light'),
+    theme: z.enum(['light', 'dark', 'system', 'contrast']).catch('light'),
     wifi_only: z.boolean().catch(true),
     gps_interval_s: z.int().min(GPS_INTERVAL_MIN_S).max(GPS_INTERVAL_MAX_S).catch(5),
     true_north: z.boolean().catch(false),

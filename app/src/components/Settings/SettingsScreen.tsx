@@ -30,11 +30,13 @@ const FIGURES = [
 ] as const;
 const UNITS = [
     ['metric', 'km and metres'],
+    ['mixed', 'Miles and metres'],
     ['imperial', 'Miles and feet'],
 ] as const;
 const THEMES = [
     ['light', 'Light'],
     ['dark', 'Dark'],
+    ['system', 'Follow system'],
     ['contrast', 'High contrast'],
 ] as const;
 const HANDS = [

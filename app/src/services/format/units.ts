@@ -31,11 +31,14 @@ function unitSystem(long: Unit, short: Unit, height: Unit, speedName: string, ar
 }
 
 const METRE = { name: 'm', metres: 1 };
+const MILE = { name: 'mi', metres: 1609.344 };
 
 export const UNITS = {
     metric: unitSystem({ name: 'km', metres: 1000 }, METRE, METRE, 'km/h', 'km²'),
+    /** As British walkers have it: miles to go, and heights and pacing in the map's metres. */
+    mixed: unitSystem(MILE, METRE, METRE, 'mph', 'sq\u00a0mi'),
     imperial: unitSystem(
-        { name: 'mi', metres: 1609.344 },
+        MILE,
         { name: 'yd', metres: 0.9144 },
         { name: 'ft', metres: 0.3048 },
         'mph',
