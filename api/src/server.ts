@@ -14,8 +14,11 @@ import { ApiExceptionFilter } from './http/apiException.filter';
 import { requestLog } from './http/requestLog';
 import { ValidationPipe } from './http/validation';
 
-/** Longer than proxies keep an idle connection, so that they never reuse one we have closed. */
-const KEEP_ALIVE_MS = 65_000;
+/** Some load balancers keep an idle connection for 600 s, and must not reuse one that we have closed. */
+const KEEP_ALIVE_MS = 620_000;
+/** An upload or a download is closed when it stalls. One that is only slow gets an hour to arrive. */
+const STALL_MS = 60_000;
+const UPLOAD_MAX_MS = 3_600_000;
 const IDLE_SWEEP_MS = 100;
 
 export interface RunningServer {
@@ -51,6 +54,8 @@ export async function startServer(
 
     const server = app.getHttpServer();
     server.keepAliveTimeout = KEEP_ALIVE_MS;
+    server.timeout = STALL_MS;
+    server.requestTimeout = UPLOAD_MAX_MS;
     await app.listen(settings.port, settings.host).catch(async (error) => {
         await app.close();
         throw error;

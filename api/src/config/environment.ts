@@ -25,6 +25,7 @@ const storageVariables = Joi.object({
 
 const serverVariables = storageVariables
     .append({
+        DATABASE_TIMEOUT_S: count.default(25),
         HOST: text,
         PORT: port.default(3100),
         TLS_CERT_FILE: file,
@@ -77,6 +78,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     const env = check(serverVariables, { ...environment });
     return {
         ...readStorageSettings(environment),
+        databaseSilenceMs: env.DATABASE_TIMEOUT_S * 1000,
         host: env.HOST ?? (env.TLS_CERT_FILE ? '0.0.0.0' : '127.0.0.1'),
         port: env.PORT,
         tls: env.TLS_CERT_FILE && { cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE },

@@ -24,6 +24,8 @@ export interface SmtpSettings {
 export abstract class StorageSettings {
     abstract databaseUrl: string;
     abstract databaseConnections: number;
+    /** After this much silence a connection is closed. The operator's long imports have no limit. */
+    abstract databaseSilenceMs?: number;
     abstract mapsDir: string;
 }
 
