@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
+import { days } from '@nestjs/throttler';
 import { InjectRepository } from '@nestjs/typeorm';
 import { IsNull, LessThan, Repository } from 'typeorm';
 import { ApiException } from '../http/ApiException';
@@ -7,7 +8,6 @@ import { UserEntity } from './interfaces/user.entity';
 
 /** Long enough for the account's other devices to hear of it, and safely inside the promised 30. */
 const PURGE_AFTER_DAYS = 28;
-const DAY_MS = 86_400_000;
 
 @Injectable()
 export class AccountService {
@@ -21,11 +21,15 @@ export class AccountService {
         throw new ApiException('email_taken', message, { email: message });
     }
 
+    findById(id: string): Promise<UserEntity | null> {
+        return this.users.findOneBy({ id });
+    }
+
     findByEmail(email: string): Promise<UserEntity | null> {
         return this.users.findOneBy({ email });
     }
 
-    /** Asking again does not put the date back. */
+    /** Its sessions stay until the purge, though only to be answered with 410. */
     async requestDeletion(id: string): Promise<UserEntity> {
         await this.users.update(
             { id, deletion_requested_at: IsNull() },
@@ -37,7 +41,7 @@ export class AccountService {
     /** Everything of a user's goes with the row, except purchases, which are left with no holder. */
     @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
     async purge(): Promise<void> {
-        const due = new Date(Date.now() - PURGE_AFTER_DAYS * DAY_MS);
+        const due = new Date(Date.now() - days(PURGE_AFTER_DAYS));
         await this.users.delete({ deletion_requested_at: LessThan(due) });
     }
 }

@@ -33,19 +33,50 @@ async function tablesThatMention({ id }: SpecUser): Promise<string[]> {
 }
 
 describe('a deletion request', () => {
-    it('flags the account once, and stops its sync', async () => {
+    it('has every call on the account refused with 410, from every device', async () => {
         const { calls, email, password } = await backend.signUp();
+        await backend.grant(email, 'gb.25k.ny20');
+        const signIn = (password) => backend.guest.post('/auth/signin').send({ email, password });
+        const tablet = backend.bearing((await signIn(password)).body.token);
         const { body: flagged } = await calls.post('/account/deletion').expect(200);
         expect(flagged.deletion_requested_at).toMatch(/Z$/);
-        await calls.post('/account/deletion').expect(200, flagged);
 
-        expect((await calls.get('/sync/pull').expect(410)).body.code).toBe('deletion_requested');
-        await calls.post('/sync/push').send({ writes: [] }).expect(410);
-        const again = await backend.guest.post('/auth/signin').send({ email, password });
-        expect(again.body.user).toEqual(flagged);
+        for (const device of [calls, tablet]) {
+            for (const path of [
+                '/account',
+                '/sync/pull',
+                '/maps/entitlements',
+                '/maps/gb.25k.ny20/download',
+            ])
+                expect((await device.get(path).expect(410)).body.code).toBe('deletion_requested');
+            for (const path of ['/account/deletion', '/sync/push', '/maps/purchases'])
+                await device.post(path).expect(410);
+        }
+        await signIn(password).expect(410);
+        await signIn('a wrong guess').expect(401);
     });
 
-    it("removes all that is the account's within 30 days, and frees its receipts", async () => {
+    it('frees its receipts at once', async () => {
+        const [leaver, heir] = [await backend.signUp(), await backend.signUp()];
+        const receipt = backend.store.sell('gb.25k.ny20', { appAccountToken: leaver.id });
+        await leaver.calls.post('/maps/purchases').send(receipt).expect(200);
+        await leaver.calls.post('/account/deletion');
+        await heir.calls.post('/maps/purchases').send(receipt).expect(200);
+        await letDaysPass(29);
+        await heir.calls.get('/maps/gb.25k.ny20/download').expect(200);
+    });
+
+    it('can be learnt of with no token, before the purge and after it', async () => {
+        const { calls, id } = await backend.signUp();
+        const status = () => backend.guest.get(`/account/${id}/status`);
+        await status().expect(204);
+        await calls.post('/account/deletion');
+        await status().expect(410);
+        await letDaysPass(29);
+        await status().expect(410);
+    });
+
+    it("removes all that is the account's within 30 days", async () => {
         const [leaver, stayer] = [await backend.signUp(), await backend.signUp()];
         const receipt = backend.store.sell('gb.25k.ny20', { appAccountToken: leaver.id });
         await leaver.calls.post('/maps/purchases').send(receipt).expect(200);
@@ -54,10 +85,11 @@ describe('a deletion request', () => {
         await leaver.calls.post('/account/deletion');
 
         await letDaysPass(1);
-        expect(await tablesThatMention(leaver)).toHaveLength(7);
+        expect(await tablesThatMention(leaver)).toEqual(
+            expect.arrayContaining(['users', 'purchases', 'routes', 'tracks', 'waypoints']),
+        );
         await letDaysPass(28);
         expect(await tablesThatMention(leaver)).toEqual([]);
         expect((await pull(stayer)).changes).toHaveLength(1);
-        await stayer.calls.post('/maps/purchases').send(receipt).expect(200);
     });
 });

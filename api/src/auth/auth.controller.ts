@@ -1,5 +1,5 @@
 import type { SessionGrant } from '@hachure/core';
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller, Ip, Post } from '@nestjs/common';
 import { Answers, Refuses } from '../http/openApi';
 import { RateLimited } from '../rateLimit/rateLimit.guard';
 import { SessionEntity } from '../session/interfaces/session.entity';
@@ -27,16 +27,16 @@ export class AuthController {
     @RateLimited()
     @Answers('Make an account and sign in to it', sessionGrantSchema)
     @Refuses('invalid', 'email_taken')
-    signUp(@Body() credentials: SignUpDto): Promise<SessionGrant> {
-        return this.auth.signUp(credentials);
+    signUp(@Body() credentials: SignUpDto, @Ip() ip: string): Promise<SessionGrant> {
+        return this.auth.signUp(credentials, ip);
     }
 
     @Post('signin')
-    @RateLimited()
+    @RateLimited({ sharedLimitFactor: 10 })
     @Answers('Sign in', sessionGrantSchema)
     @Refuses('invalid', 'wrong_credentials')
-    signIn(@Body() credentials: SignInDto): Promise<SessionGrant> {
-        return this.auth.signIn(credentials);
+    signIn(@Body() credentials: SignInDto, @Ip() ip: string): Promise<SessionGrant> {
+        return this.auth.signIn(credentials, ip);
     }
 
     @Post('signout')
@@ -58,7 +58,7 @@ export class AuthController {
     @RateLimited()
     @Answers('Set a new password, end all other sessions and sign in', sessionGrantSchema)
     @Refuses('invalid', 'bad_reset_code')
-    async confirmReset(@Body() reset: PasswordResetDto): Promise<SessionGrant> {
-        return this.auth.openSession(await this.resets.confirm(reset));
+    async confirmReset(@Body() reset: PasswordResetDto, @Ip() ip: string): Promise<SessionGrant> {
+        return this.auth.openSession(await this.resets.confirm(reset), ip);
     }
 }

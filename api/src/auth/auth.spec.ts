@@ -74,6 +74,21 @@ describe('signing up and in', () => {
         await backend.bearing(other.body.token).get('/account').expect(200);
     });
 
+    it('ends a session after 180 idle days, but not one that is in use', async () => {
+        const { calls, id } = await backend.signUp();
+        const callAfter = async (days: number) => {
+            await backend.sql(
+                'UPDATE sessions SET used_at = used_at - make_interval(days => $2) WHERE user_id = $1',
+                id,
+                days,
+            );
+            return (await calls.get('/account')).status;
+        };
+        expect([await callAfter(179), await callAfter(179), await callAfter(181)]).toEqual([
+            200, 200, 401,
+        ]);
+    });
+
     it('takes a token from a well-formed header only', async () => {
         const { token } = await backend.signUp();
         await backend.guest.get(`/account?access_token=${token}`).expect(401);

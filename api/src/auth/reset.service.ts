@@ -3,6 +3,7 @@ import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/comm
 import { randomInt } from 'node:crypto';
 import { DataSource } from 'typeorm';
 import { UserEntity } from '../account/interfaces/user.entity';
+import { refuseIfDeleted } from '../account/refuseIfDeleted';
 import { ApiException } from '../http/ApiException';
 import { MailService } from '../mail/mail.service';
 import { SessionEntity } from '../session/interfaces/session.entity';
@@ -55,6 +56,8 @@ export class ResetService implements BeforeApplicationShutdown {
                 [user_id, code_hash],
             );
             if (deletedCount === 0) throw badCode();
+            // Ending a closed account's sessions would keep the reason from its devices.
+            refuseIfDeleted(await manager.findOneBy(UserEntity, { id: user_id }));
             await manager.update(UserEntity, user_id, { password_hash });
             await manager.delete(SessionEntity, { user_id });
             return manager.findOneByOrFail(UserEntity, { id: user_id });

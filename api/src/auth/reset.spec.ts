@@ -68,6 +68,13 @@ describe('resetting a password', () => {
         await confirm(first.email, code).expect(400);
     });
 
+    it('does not reopen a closed account, whose devices still learn why', async () => {
+        const { email, calls } = await backend.signUp();
+        await calls.post('/account/deletion');
+        await confirm(email, await mailedCode(email)).expect(410);
+        await calls.get('/account').expect(410);
+    });
+
     it('answers alike for an unknown address, and mails nothing', async () => {
         await post('/auth/reset', { email: 'stranger@example.com' }).expect(204);
         // Stopping waits for mail that is on its way.

@@ -11,6 +11,7 @@ export const STATUS_OF: Record<ErrorCode, number> = {
     stale_edition: 409,
     purchase_pending: 409,
     receipt_held: 409,
+    server_restored: 409,
     deletion_requested: 410,
     too_large: 413,
     bad_range: 416,

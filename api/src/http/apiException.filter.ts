@@ -11,7 +11,7 @@ type Failure = Error & { status?: number; code?: string };
 /** Gives our code and message to the errors that Nest, Express and PostgreSQL raise. */
 function toApiException(failure: Failure): ApiException | undefined {
     if (failure instanceof ApiException) return failure;
-    if (failure.code === POSTGRES_DISK_FULL) {
+    if (failure.code === POSTGRES_DISK_FULL || failure.code === 'ENOSPC') {
         return new ApiException(
             'storage_full',
             'The server has no room just now. Try again later.',
@@ -51,7 +51,7 @@ export class ApiExceptionFilter implements ExceptionFilter {
     private logUnexpected(failure: Failure, response: Response): ApiException {
         // PostgreSQL's messages can quote a value, which might be somebody's position.
         const { code, stack } = failure;
-        const cause = failure instanceof QueryFailedError ? `SQLSTATE ${code}` : stack;
+        const cause = failure instanceof QueryFailedError && code ? `SQLSTATE ${code}` : stack;
         this.logger.error(`${routeOf(response.req)}: ${cause}`);
         return new ApiException(
             'server_error',

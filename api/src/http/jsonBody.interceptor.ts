@@ -9,14 +9,14 @@ import { json, type Request } from 'express';
 import { promisify } from 'node:util';
 import { ApiException } from './ApiException';
 
-const USUAL_LIMIT_BYTES = 64_000;
+const LIMIT_BYTES = 64_000;
 
-export const BodyLimitBytes = Reflector.createDecorator<number>();
+export const ReadsOwnBody = Reflector.createDecorator<boolean>();
 
 /** Parses the body after the guards have run, so that a refused request is never buffered. */
 export class JsonBodyInterceptor implements NestInterceptor {
     async intercept(context: ExecutionContext, next: CallHandler) {
-        await readJsonBody(context);
+        if (!new Reflector().get(ReadsOwnBody, context.getHandler())) await readJsonBody(context);
         return next.handle();
     }
 }
@@ -24,10 +24,9 @@ export class JsonBodyInterceptor implements NestInterceptor {
 /** A second call gives the body that the first one parsed. */
 export async function readJsonBody(context: ExecutionContext): Promise<Record<string, unknown>> {
     const request = context.switchToHttp().getRequest<Request>();
-    const limit = new Reflector().get(BodyLimitBytes, context.getHandler()) ?? USUAL_LIMIT_BYTES;
     // Express would take in the whole of an oversized body before refusing it.
-    if (Number(request.get('Content-Length')) > limit) throw new PayloadTooLargeException();
-    await promisify(json({ limit }))(request, request.res!);
+    if (Number(request.get('Content-Length')) > LIMIT_BYTES) throw new PayloadTooLargeException();
+    await promisify(json({ limit: LIMIT_BYTES }))(request, request.res!);
     if (Array.isArray(request.body)) throw new ApiException('invalid', 'Send a JSON object.', {});
     return (request.body ??= {});
 }

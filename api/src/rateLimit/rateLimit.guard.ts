@@ -1,4 +1,5 @@
 import { applyDecorators, type ExecutionContext, Injectable, UseGuards } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
 import { ThrottlerGuard, type ThrottlerLimitDetail } from '@nestjs/throttler';
 import type { Response } from 'express';
 import { Refuses } from '../http/openApi';
@@ -16,7 +17,16 @@ class RateLimitGuard extends ThrottlerGuard {
     }
 }
 
-/** Limits a call both by where it comes from and by the e-mail address that it names. */
-export function RateLimited() {
-    return applyDecorators(UseGuards(RateLimitGuard), Refuses('too_many_tries'));
+export const SharedLimitFactor = Reflector.createDecorator<number>();
+
+/**
+ * Limits a call both by its IP address and by the e-mail address that it names. All the IP addresses
+ * that the account has never used share `sharedLimitFactor` times the tries that one of them has.
+ */
+export function RateLimited({ sharedLimitFactor = 1 } = {}) {
+    return applyDecorators(
+        SharedLimitFactor(sharedLimitFactor),
+        UseGuards(RateLimitGuard),
+        Refuses('too_many_tries'),
+    );
 }

@@ -8,6 +8,7 @@ import {
 } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import type { Response } from 'express';
+import { refuseIfDeleted } from '../account/refuseIfDeleted';
 import { Refuses } from '../http/openApi';
 import { ApiException } from '../http/ApiException';
 import type { SessionEntity } from './interfaces/session.entity';
@@ -21,14 +22,20 @@ class SessionGuard implements CanActivate {
         const response = context.switchToHttp().getResponse<Response>();
         // Only from the header: proxies log addresses.
         const token = /^Bearer (\S+)$/i.exec(response.req.get('Authorization') ?? '')?.[1];
-        response.locals.session = token && (await this.sessions.find(token));
-        if (!response.locals.session) throw new ApiException('signed_out', 'Sign in to continue.');
+        const session = token && (await this.sessions.use(token));
+        if (!session) throw new ApiException('signed_out', 'Sign in to continue.');
+        refuseIfDeleted(session.user);
+        response.locals.session = session;
         return true;
     }
 }
 
 export function SignedIn() {
-    return applyDecorators(UseGuards(SessionGuard), ApiBearerAuth(), Refuses('signed_out'));
+    return applyDecorators(
+        UseGuards(SessionGuard),
+        ApiBearerAuth(),
+        Refuses('signed_out', 'deletion_requested'),
+    );
 }
 
 export function sessionOf(context: ExecutionContext): SessionEntity {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { type SpecBackend, type SpecUser, startSpecBackend } from '../../../dev/server/specBackend';
 import { aRoute, aTrack, aWaypoint, pull, push, writeOf } from '../../../dev/server/specRecords';
 import { until } from '../../../test/support/until';
@@ -47,6 +48,21 @@ describe('pulling', () => {
             JSON.stringify(record.segments),
         );
         expect(got === sent).toBe(true);
+    });
+
+    it('leaves out what the same run pushed, unless it has been edited since', async () => {
+        const run = { run_id: randomUUID() };
+        await user.calls
+            .post('/sync/push')
+            .query(run)
+            .send({ writes: [writeOf(aRoute()), writeOf(aTrack())] });
+        await push(user, writeOf(aWaypoint()));
+        await backend.sql("UPDATE routes SET name = 'Replanned' WHERE user_id = $1", user.id);
+        const { body: page } = await user.calls.get('/sync/pull').query(run);
+        expect(namesIn([page, await pull(user, page.cursor)])).toEqual([
+            ['Cairn', 'Replanned'],
+            [],
+        ]);
     });
 
     it('misses nothing behind a slow transaction', async () => {

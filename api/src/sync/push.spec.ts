@@ -1,4 +1,5 @@
-import { PUSH_MAX_WRITES } from '@hachure/core';
+import { GZIPPED_JSON_TYPE, PUSH_MAX_BYTES, PUSH_MAX_WRITES } from '@hachure/core';
+import { gzipSync } from 'node:zlib';
 import { type SpecBackend, type SpecUser, startSpecBackend } from '../../../dev/server/specBackend';
 import { aRoute, aTrack, aWaypoint, pull, push, writeOf } from '../../../dev/server/specRecords';
 
@@ -83,6 +84,7 @@ describe('a push', () => {
         ['A name has 1 to 60', aRoute({ name: 'x'.repeat(61) })],
         ['A name has', aRoute({ name: 'a\0b' })],
         ['at most 2000 points', aRoute({}, 2001)],
+        ['Each stop has', aRoute({ stops: [{ index: 0 }] })],
         ['record.lat', aWaypoint({ lat: 91 })],
         ['record.id', aWaypoint({ id: 'seven' })],
         ['ISO 8601', aTrack({ started_at: '2026-02-30T00:00:00Z' })],
@@ -107,6 +109,75 @@ describe('a push', () => {
     ])('is refused whole as %s', async (code, body) => {
         expect((await user.calls.post('/sync/push').send(body)).body.code).toBe(code);
         expect((await pull(user)).changes).toEqual([]);
+    });
+
+    it.each([
+        [{ 'Content-Type': GZIPPED_JSON_TYPE }],
+        [{ 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' }],
+    ])('may be gzipped, as %j, within the same limits', async (headers) => {
+        const send = async (bytes: Buffer) =>
+            (
+                await user.calls
+                    .post('/sync/push')
+                    .set(headers)
+                    .serialize(() => bytes)
+                    .send({})
+            ).body;
+        const gzipped = gzipSync(JSON.stringify({ writes: [writeOf(aTrack({}, 30_000))] }));
+        expect(statuses((await send(gzipped)).results)).toEqual(['stored']);
+        expect((await send(gzipped.subarray(0, -100))).code).toBe('invalid');
+        expect((await send(gzipSync('{"writes": ['))).code).toBe('invalid');
+        expect((await send(gzipSync(Buffer.alloc(PUSH_MAX_BYTES + 1, ' ')))).code).toBe(
+            'too_large',
+        );
+        expect((await send(gzipSync(`[${'{},'.repeat(3e6)}{}]`))).code).toBe('too_large');
+    });
+
+    it('sends only the conflicting copies that fit a reply, and has the rest sent again', async () => {
+        const tracks = Array.from({ length: 4 }, () => aTrack({}, 4000));
+        await push(user, ...tracks.map((track) => writeOf(track)));
+        const stale = tracks.map((track) => writeOf(track, null, { deleted: true, segments: [] }));
+        const retry = { status: 'refused', retry: true };
+        expect(await push(user, ...stale, writeOf(aWaypoint()))).toMatchObject([
+            { status: 'conflict' },
+            { status: 'conflict' },
+            retry,
+            retry,
+            { status: 'stored' },
+        ]);
+        expect(statuses(await push(user, ...stale.slice(2)))).toEqual(['conflict', 'conflict']);
+    });
+
+    it("keeps a route's stops through a write that has none, until it is deleted", async () => {
+        const stops = [{ index: 0, lat: 54.4, lon: -3.2, leg: 'walk', name: 'Seathwaite' }];
+        const route = aRoute();
+        async function write(base: string | null, edits: object) {
+            await push(user, writeOf(route, base, edits));
+            return (await pull(user)).changes[0];
+        }
+        const planned = await write(null, { stops, ascent_partial: true });
+        const renamed = await write(planned.version, { name: 'Renamed' });
+        expect(renamed.record).toMatchObject({ name: 'Renamed', stops, ascent_partial: true });
+        expect((await write(renamed.version, { deleted: true })).record).not.toHaveProperty(
+            'stops',
+        );
+    });
+
+    it("answers 507 past the account's quota, which a deletion frees", async () => {
+        await backend.sql('UPDATE users SET quota_bytes = 15000 WHERE id = $1', user.id);
+        const [first, second] = [aTrack({}, 100), writeOf(aTrack({}, 100))];
+        const [{ version }] = await push(user, writeOf(first));
+        const writes = [second, writeOf(first, version, { deleted: true })];
+        const { body } = await user.calls.post('/sync/push').send({ writes }).expect(507);
+        expect(body).toEqual({
+            code: 'storage_full',
+            message: expect.stringMatching('account is full'),
+        });
+        expect(statuses(await push(user, ...writes))).toEqual(['stored', 'stored']);
+        expect(statuses(await push(await backend.signUp(), writeOf(first), second))).toEqual([
+            'stored',
+            'stored',
+        ]);
     });
 
     it("answers 507 when PostgreSQL's disk is full", async () => {

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { SessionModule } from '../session/session.module';
 import { ENTITY_OF } from './interfaces/record.entity';
+import { MemoryBudget } from './memoryBudget';
 import { PullService } from './pull.service';
 import { PushService } from './push.service';
 import { RecordRepository } from './record.repository';
@@ -10,6 +11,6 @@ import { SyncController } from './sync.controller';
 @Module({
     imports: [TypeOrmModule.forFeature(Object.values(ENTITY_OF)), SessionModule],
     controllers: [SyncController],
-    providers: [PullService, PushService, RecordRepository],
+    providers: [MemoryBudget, PullService, PushService, RecordRepository],
 })
 export class SyncModule {}

@@ -9,6 +9,7 @@ export type ErrorCode =
     | 'stale_edition' // 409
     | 'purchase_pending' // 409: the store has not taken the money yet
     | 'receipt_held' // 409: by another account
+    | 'server_restored' // 409, with `fields.restored_to`
     | 'deletion_requested' // 410
     | 'too_large' // 413
     | 'bad_range' // 416

@@ -25,10 +25,22 @@ export type ServerCopy = SyncItem & {
 export type WriteResult =
     | { write_id: string; status: 'stored'; version: string }
     | { write_id: string; status: 'conflict'; server: ServerCopy }
-    | { write_id: string; status: 'refused'; message: string };
+    /** `retry` marks a conflict whose copy the reply had no room for. Send the write again. */
+    | { write_id: string; status: 'refused'; message: string; retry?: true };
 
 export const PUSH_MAX_WRITES = 200;
 export const PUSH_MAX_BYTES = 64_000_000;
+
+/** Marks a gzipped push. React Native on Android drops `Content-Encoding` from a binary body. */
+export const GZIPPED_JSON_TYPE = 'application/gzip';
+
+/** The query of both `/sync/push` and `/sync/pull`. */
+export interface SyncParams {
+    /** Random. A pull leaves out what was pushed with the same id. */
+    run_id?: string;
+    /** The newest version that the device holds, by which the server can tell that it was restored. */
+    newest_version?: string;
+}
 
 /** The body of `POST /sync/push`. */
 export interface Push {

@@ -1,7 +1,10 @@
 import type { User } from '@hachure/core';
+import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { component } from '../../http/openApi';
 import type { UserEntity } from './user.entity';
+
+export class AccountParams extends createZodDto(z.object({ id: z.guid() })) {}
 
 export const userSchema = component<User>(
     'User',

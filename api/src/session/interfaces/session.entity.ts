@@ -9,6 +9,10 @@ export class SessionEntity {
     @Column('uuid')
     user_id!: string;
 
+    /** To within a day, so that most requests write nothing. */
+    @Column('timestamptz')
+    used_at!: Date;
+
     @ManyToOne(() => UserEntity)
     @JoinColumn({ name: 'user_id' })
     user!: UserEntity;

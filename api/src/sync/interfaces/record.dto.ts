@@ -1,4 +1,5 @@
 import {
+    LEG_MODES,
     NAME_MAX_CHARS,
     type Route,
     ROUTE_MAX_POINTS,
@@ -14,6 +15,8 @@ export const timeRule = z.iso
 
 const name = z
     .string()
+    // jsonb refuses half of a surrogate pair, as is left when a name is cut short.
+    .overwrite((text) => Buffer.from(text).toString())
     .regex(
         new RegExp(`^[^\\0]{1,${NAME_MAX_CHARS}}$`, 'u'),
         `A name has 1 to ${NAME_MAX_CHARS} characters`,
@@ -32,6 +35,17 @@ function line<Points>(points: z.ZodType<Points>, message: string) {
     }, points);
 }
 
+export const stopsRule = z
+    .array(
+        z.object({
+            ...position,
+            index: z.int().min(0),
+            leg: z.enum(LEG_MODES),
+            name: name.optional(),
+        }),
+    )
+    .max(ROUTE_MAX_POINTS);
+
 const route = component<Route>(
     'Route',
     z.object({
@@ -40,8 +54,10 @@ const route = component<Route>(
             z.array(z.object({ ...position, ele: reading })).max(ROUTE_MAX_POINTS),
             `A route has at most ${ROUTE_MAX_POINTS} points, each with lat, lon and ele`,
         ),
+        stops: line(stopsRule, 'Each stop has an index, lat, lon and leg').optional(),
         distance_m: amount,
         ascent_m: amount.nullable(),
+        ascent_partial: z.boolean().optional(),
         origin: z.enum(['phone', 'desktop']),
     }),
 );

@@ -1,5 +1,14 @@
-import type { NamedRecord, Route, RoutePoint, Track, TrackPoint, Waypoint } from '@hachure/core';
+import type {
+    NamedRecord,
+    Route,
+    RoutePoint,
+    RouteStop,
+    Track,
+    TrackPoint,
+    Waypoint,
+} from '@hachure/core';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { stopsRule } from './record.dto';
 
 const readAs = <Stored>(from: (stored: Stored) => unknown) => ({
     transformer: { from, to: (value: unknown) => value },
@@ -11,6 +20,10 @@ const isoText = readAs((time: Date | null) => time?.toISOString() ?? null);
 const tidyPoints = readAs((points: RoutePoint[]) =>
     points.map(({ lat, lon, ele }) => ({ lat, lon, ele: typeof ele === 'number' ? ele : null })),
 );
+
+/** Stops that SQL has left malformed are dropped: the line stands without them. */
+const validStops = readAs((stops: unknown) => stopsRule.safeParse(stops).data);
+const absentIfNull = readAs((value: unknown) => value ?? undefined);
 
 export abstract class RecordEntity implements NamedRecord {
     @PrimaryColumn('uuid')
@@ -34,6 +47,9 @@ export abstract class RecordEntity implements NamedRecord {
 
     @Column('text', { nullable: true })
     write_id!: string | null;
+
+    @Column('uuid', { nullable: true })
+    run_id!: string | null;
 }
 
 @Entity('routes')
@@ -41,11 +57,17 @@ class RouteEntity extends RecordEntity implements Route {
     @Column('jsonb', tidyPoints)
     points!: RoutePoint[];
 
+    @Column('jsonb', { ...validStops, nullable: true })
+    stops?: RouteStop[];
+
     @Column('float8')
     distance_m!: number;
 
     @Column('float8', { nullable: true })
     ascent_m!: number | null;
+
+    @Column('boolean', { ...absentIfNull, nullable: true })
+    ascent_partial?: boolean;
 
     @Column('text')
     origin!: Route['origin'];

@@ -13,8 +13,21 @@ import { recordWith, timeRule } from './record.dto';
 
 export const writeIdRule = z.string().regex(/^[ -~]{1,100}$/);
 
+export class SyncQuery extends createZodDto(
+    z.object({
+        run_id: z
+            .guid()
+            .toLowerCase()
+            .optional()
+            .describe('A pull leaves out what was pushed with the same id'),
+        newest_version: timeRule.optional().describe('The newest version that the device holds'),
+    }),
+) {}
+
 export class PullQuery extends createZodDto(
-    z.object({ since: z.union([timeRule, z.literal('')], 'That is not a cursor').optional() }),
+    SyncQuery.schema.extend({
+        since: z.union([timeRule, z.literal('')], 'That is not a cursor').optional(),
+    }),
 ) {}
 
 export const writeSchema = component<Write>(
@@ -41,7 +54,11 @@ export const pushResultsSchema = component<PushResults>(
             z.discriminatedUnion('status', [
                 result.extend({ status: z.literal('stored'), version: timeRule }),
                 result.extend({ status: z.literal('conflict'), server: serverCopy }),
-                result.extend({ status: z.literal('refused'), message: z.string() }),
+                result.extend({
+                    status: z.literal('refused'),
+                    message: z.string(),
+                    retry: z.literal(true).optional(),
+                }),
             ]),
         ),
     }),
