@@ -23,8 +23,8 @@ export interface Context {
     reportFailure(work: Promise<unknown>): void;
 }
 
-export function createContext(device: Device): Context {
-    const store = createStore();
+export function createContext(device: Device, getServices: () => unknown): Context {
+    const store = createStore(getServices);
     const log = new DeviceLog(device.preferences, device.clock);
 
     function errorMessage(error: unknown): string {

@@ -21,8 +21,8 @@ import { RouteSync } from './sync/RouteSync';
 import { Recorder } from './walking/Recorder';
 import { LocationService } from './walking/LocationService';
 
-function buildServices(device: Device) {
-    const context = createContext(device);
+function buildServices(device: Device, getServices: () => unknown) {
+    const context = createContext(device, getServices);
     const session = new Session(context);
     const entitlements = new Entitlements(context, session);
 
@@ -62,7 +62,7 @@ export type BuiltServices = ReturnType<typeof buildServices>;
 
 /** Builds all of the app's logic on a device. Nothing runs until `startup` is asked. */
 export function createServices(device: Device) {
-    const services = buildServices(device);
+    const services: BuiltServices = buildServices(device, () => services);
     return { ...services, startup: createStartup(services) };
 }
 

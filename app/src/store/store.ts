@@ -4,7 +4,6 @@ import { accountSlice } from '../reducer/account.reducer';
 import { deviceSlice } from '../reducer/device.reducer';
 import { draftSlice } from '../reducer/draft.reducer';
 import { installsSlice } from '../reducer/installs.reducer';
-import { librarySlice } from '../reducer/library.reducer';
 import { mapSlice } from '../reducer/map.reducer';
 import { noticeSlice } from '../reducer/notice.reducer';
 import { positionSlice } from '../reducer/position.reducer';
@@ -12,27 +11,36 @@ import { recordingSlice } from '../reducer/recording.reducer';
 import { settingsSlice } from '../reducer/settings.reducer';
 import { shopSlice } from '../reducer/shop.reducer';
 import { syncSlice } from '../reducer/sync.reducer';
+import { queries } from './queries';
 
 const reducer = combineSlices(
     accountSlice,
     deviceSlice,
     draftSlice,
     installsSlice,
-    librarySlice,
     mapSlice,
     noticeSlice,
     positionSlice,
+    queries,
     recordingSlice,
     settingsSlice,
     shopSlice,
     syncSlice,
 );
 
-export function createStore() {
+/** Queries read through the services, which are built after the store. */
+export function createStore(getServices?: () => unknown) {
     return configureStore({
         reducer,
-        // Both checks walk the whole state on every action, and the catalogue alone is megabytes.
-        middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+        middleware: (defaults) =>
+            defaults({
+                thunk: { extraArgument: getServices },
+                // Both walk the whole state on every action, and the catalogue alone is megabytes.
+                immutableCheck: false,
+                serializableCheck: false,
+            }).concat(queries.middleware),
+        // By default a query's result waits for an animation frame before it is shown.
+        enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     });
 }
 

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
-import type { Services } from '../../services/createServices';
+import { useGuestRecordsQuery } from '../../queries/library.queries';
 import { formatCount } from '../../services/format/quantities';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
@@ -12,14 +12,11 @@ import { Icon } from '../Common/Icon';
 import { Column, Page } from '../Common/Page';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
-import { useLibrary } from '../Common/useLibrary';
 import { usePrompts } from '../Prompts/usePrompts';
 import { SyncReport } from '../Sync/SyncReport';
 import { useSync } from '../Sync/useSync';
 import { useStyles } from './style';
 import { useOfferAttach } from './useSignInFlow';
-
-const readKeptApart = ({ account }: Services) => account.guestRecords('local');
 
 function SignedIn({ user }: { user: User }) {
     const styles = useStyles();
@@ -27,7 +24,7 @@ function SignedIn({ user }: { user: User }) {
     const { account, store } = useServices();
     const { attempt, confirm } = usePrompts();
     const sync = useSync();
-    const keptApart = useLibrary(readKeptApart) ?? [];
+    const keptApart = useGuestRecordsQuery('local').data ?? [];
     const offerAttach = useOfferAttach();
     const expired = useAppSelector((state) => state.account.expired);
 

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector } from '../../providers/services';
+import { useWaypointsQuery } from '../../queries/library.queries';
 import { pinChanged } from '../../reducer/map.reducer';
 import { Button } from '../Common/Button';
 import { RowCard } from '../Common/Card';
@@ -13,7 +14,6 @@ import { SearchBox } from '../Common/Input';
 import { List } from '../Common/List';
 import { Page } from '../Common/Page';
 import { Status } from '../Common/Status';
-import { useWaypoints } from '../Common/useLibrary';
 import { type SearchResult, fromPlace, fromReference, fromWaypoints } from './searchResults';
 import { useStyles } from './style';
 import { usePlaces } from './usePlaces';
@@ -41,7 +41,7 @@ export function FindScreen() {
     const results = typeof answer === 'object' ? answer : null;
     const findings = [
         ...('at' in query ? [fromReference(query.at, settings)] : []),
-        ...fromWaypoints(useWaypoints() ?? [], text, settings),
+        ...fromWaypoints(useWaypointsQuery().data?.sound ?? [], text, settings),
         ...(results?.places.map(fromPlace) ?? []),
     ];
 

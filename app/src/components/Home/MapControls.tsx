@@ -11,7 +11,7 @@ import { ControlColumn } from './ControlColumn';
 import { DownloadPill, OfferPill, TargetPill } from './Pills';
 import { Readout } from './Readout';
 import { ScaleBar } from './ScaleBar';
-import { ShownPill } from './Shown';
+import { ShownPill, WaypointsErrorPill } from './Shown';
 import { useStyles } from './style';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -60,6 +60,7 @@ export function MapControls() {
                     <SyncPill />
                     <ShownPill kind="route" />
                     <ShownPill kind="track" />
+                    <WaypointsErrorPill />
                     <OfferPill />
                 </View>
                 <View style={styles.foot}>

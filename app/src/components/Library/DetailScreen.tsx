@@ -3,27 +3,30 @@ import type { Pages } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
 import { useServices } from '../../providers/services';
+import { useRecordQuery } from '../../queries/library.queries';
 import { shownChanged } from '../../reducer/map.reducer';
 import { formatMoment } from '../../services/format/dates';
 import { formatDuration } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { exportGpx } from '../../services/library/gpxFiles';
-import type { Summary } from '../../storage/records';
+import type { Summary } from '../../storage/summaries';
 import { Button, ButtonRow, SquareButton } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
 import { Column, Page } from '../Common/Page';
+import { QueryState } from '../Common/QueryState';
 import { Text } from '../Common/Text';
-import { useRecord } from '../Common/useLibrary';
 import { useUnits } from '../Common/useUnits';
 import { InsetMap } from '../Map/InsetMap';
 import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { CoverageCard } from './CoverageCard';
+import { DamagedRecord } from './DamagedRecord';
 import { ItemOnMap } from './ItemOnMap';
 import { ProfileCard } from './ProfileCard';
 import { type LineItem, RecordFigures } from './RecordFigures';
 import { SyncBadge } from './SyncBadge';
+import { useDeleteRecord } from './useDeleteRecord';
 
 function useHistory(item: LineItem): string {
     const units = useUnits();
@@ -45,18 +48,11 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const { library, store } = services;
 
     const { height } = useFrame();
-    const { askName, attempt, confirm, menu } = usePrompts();
+    const { askName, menu } = usePrompts();
+    const remove = useDeleteRecord(summary);
     const openEditor = useOpenEditor();
     const exporting = useTask('It could not be exported', () => exportGpx(services, item));
 
-    async function remove() {
-        const message = summary.server_version
-            ? 'It will go from your other devices too, when they sync.'
-            : 'It cannot be brought back.';
-        if (!(await confirm({ title: `Delete ${name}?`, message, yes: 'Delete', danger: true })))
-            return;
-        await attempt('It could not be deleted', () => library.remove(id).then(go.back));
-    }
     function showOnMap() {
         store.dispatch(shownChanged({ [item.kind]: id }));
         if (sketch) go.map({ bbox: sketch.bbox });
@@ -117,16 +113,20 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
 }
 
 export function DetailScreen({ route }: NativeStackScreenProps<Pages, 'Detail'>) {
-    const opened = useRecord(route.params.id);
-    if (opened && opened.item.kind !== 'waypoint')
+    const query = useRecordQuery(route.params.id);
+    const opened = query.currentData;
+    if (opened?.item && opened.item.kind !== 'waypoint')
         return <Detail summary={opened.summary} item={opened.item} />;
     return (
-        <Page title="">
-            {opened === null ? (
-                <EmptyState icon="delete-outline" title="This has been deleted" />
-            ) : (
-                <EmptyState icon="busy" title="Opening" />
-            )}
+        <Page title={opened?.summary.name ?? ''}>
+            <Column>
+                {opened === undefined && <QueryState query={query} what="it" />}
+                {opened === null && (
+                    <EmptyState icon="delete-outline" title="This has been deleted" />
+                )}
+                {opened?.item === null && <DamagedRecord summary={opened.summary} />}
+                {opened?.item && <EmptyState icon="check" title="This waypoint is on the map" />}
+            </Column>
         </Page>
     );
 }

@@ -13,7 +13,7 @@ import { memo, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useMapView } from '../../providers/services';
 import { spacedOut } from '../../services/maps/spacedOut';
-import { simplifiedLines } from '../../storage/records';
+import { simplifiedLines } from '../../storage/sketch';
 import { useTheme } from '../../theme/theme';
 import { CasedLine } from '../Map/CasedLine';
 import { EndMark } from '../Map/EndMark';

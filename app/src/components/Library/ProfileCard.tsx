@@ -1,12 +1,13 @@
 import { heightProfile } from '@hachure/core';
-import { useCallback } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useServices } from '../../providers/services';
+import { useHeightsQuery } from '../../queries/routes.queries';
 import { useTheme } from '../../theme/theme';
 import { Card } from '../Common/Card';
+import { QueryState } from '../Common/QueryState';
 import { Text } from '../Common/Text';
-import { useLoaded } from '../Common/useLoaded';
 import { useUnits } from '../Common/useUnits';
 import type { LineItem } from './RecordFigures';
 import { useStyles } from './style';
@@ -19,17 +20,17 @@ export function ProfileCard({ item }: { item: LineItem }) {
     const styles = useStyles();
     const units = useUnits();
     const { colors } = useTheme();
-    const { terrain } = useServices();
-    const profile = useLoaded(
-        useCallback(async () => {
-            const lines =
-                item.kind === 'track'
-                    ? item.record.segments
-                    : [(await terrain.heightsAlong(item.record.points)) ?? []];
-            return heightProfile(lines, SAMPLES);
-        }, [item, terrain]),
+    const heights = useHeightsQuery(item.kind === 'route' ? item.record.points : skipToken);
+    const profile = useMemo(
+        () =>
+            heightProfile(
+                item.kind === 'track' ? item.record.segments : [heights.data ?? []],
+                SAMPLES,
+            ),
+        [item, heights.data],
     );
-    if (!profile) return null;
+    if (heights.error) return <QueryState query={heights} what="the heights" />;
+    if (heights.isLoading) return null;
     if (profile.length === 0) {
         return (
             <Card title="Height profile">

@@ -1,21 +1,21 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
+import { useListQuery, useWaypointsQuery } from '../../queries/library.queries';
 import { selectUnsavedDraft } from '../../reducer/draft.reducer';
-import type { Services } from '../../services/createServices';
 import { formatDay } from '../../services/format/dates';
 import { formatCount } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { importGpx } from '../../services/library/gpxFiles';
 import { LIST_PAGE } from '../../services/library/Library';
-import type { Summary } from '../../storage/records';
+import type { Summary } from '../../storage/summaries';
 import { LinkButton } from '../Common/Button';
 import { RowCard } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
 import { IconDisc } from '../Common/Icon';
 import { List } from '../Common/List';
-import { useLibrary } from '../Common/useLibrary';
+import { QueryState } from '../Common/QueryState';
 import { useUnits } from '../Common/useUnits';
 import type { LineKind } from '../Map/CasedLine';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
@@ -76,6 +76,22 @@ function DraftRow() {
     );
 }
 
+/** They have no position, so the map cannot offer them for deletion. */
+function DamagedWaypoints() {
+    const go = useGo();
+    return useWaypointsQuery().data?.damaged.map((summary) => (
+        <RowCard
+            key={summary.id}
+            picture={<IconDisc name="flag-variant" />}
+            title={summary.name}
+            detail={formatDay(summary.updated_at)}
+            onPress={() => go.page('Detail', { id: summary.id })}
+        >
+            <SyncBadge summary={summary} />
+        </RowCard>
+    ));
+}
+
 export function RecordList({ kind }: { kind: LineKind }) {
     const styles = useStyles();
     const go = useGo();
@@ -84,9 +100,8 @@ export function RecordList({ kind }: { kind: LineKind }) {
     const openEditor = useOpenEditor();
     const startRecording = useStartRecording();
     const [count, setCount] = useState(LIST_PAGE);
-    const summaries = useLibrary(
-        useCallback(({ library }: Services) => library.newest(kind, count), [kind, count]),
-    );
+    const query = useListQuery({ kind, count });
+    const summaries = query.error ? undefined : query.data;
     const importing = useTask('Nothing was imported', async () => {
         const imported = await importGpx(services);
         if (!imported) return;
@@ -98,6 +113,7 @@ export function RecordList({ kind }: { kind: LineKind }) {
         <>
             <SyncReport />
             {kind === 'route' && <DraftRow />}
+            {kind === 'route' && <DamagedWaypoints />}
             <View style={styles.links}>
                 {kind === 'route' ? (
                     <LinkButton icon="plus" label="New route" onPress={() => openEditor()} />
@@ -113,7 +129,13 @@ export function RecordList({ kind }: { kind: LineKind }) {
             items={summaries ?? []}
             renderRow={(summary) => <RecordRow summary={summary} />}
             header={header}
-            empty={summaries && <EmptyState {...EMPTY[kind]} />}
+            empty={
+                summaries ? (
+                    <EmptyState {...EMPTY[kind]} />
+                ) : (
+                    <QueryState query={query} what={`your ${kind}s`} />
+                )
+            }
             onEndReached={() => summaries?.length === count && setCount(count * 2)}
         />
     );

@@ -4,7 +4,7 @@ import { Image, type ImageStyle, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAppSelector } from '../../providers/services';
 import { thumbnailTiles } from '../../services/maps/thumbnailTiles';
-import type { Sketch } from '../../storage/records';
+import type { Sketch } from '../../storage/sketch';
 import { useTheme } from '../../theme/theme';
 import { THUMBNAIL, useStyles as useCommonStyles } from '../Common/style';
 import { LINE_LOOKS, type LineKind } from '../Map/CasedLine';

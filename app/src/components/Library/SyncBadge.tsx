@@ -1,5 +1,6 @@
 import { dotted } from '../../services/format/text';
-import type { Summary, SyncState } from '../../storage/records';
+import { DAMAGED } from '../../services/library/Library';
+import type { Summary, SyncState } from '../../storage/summaries';
 import { Status, type StatusProps } from '../Common/Status';
 
 const BADGES: Record<SyncState, StatusProps> = {
@@ -11,6 +12,8 @@ const BADGES: Record<SyncState, StatusProps> = {
 
 export function SyncBadge({ summary }: { summary: Summary }) {
     const badge = BADGES[summary.sync_state];
+    if (summary.damaged || summary.refusal === DAMAGED)
+        return <Status icon="file-alert-outline" tone="danger" text={DAMAGED} />;
     if (summary.refusal)
         return (
             <Status icon="cloud-alert" tone="danger" text={dotted(badge.text, summary.refusal)} />

@@ -1,10 +1,10 @@
 // What the app draws at walking zooms, where there is no sheet and the basic map has no lettering.
-import { useCallback, useMemo } from 'react';
-import { useMapView, useServices } from '../../providers/services';
-import { gridBetween, namesBetween } from '../../services/maps/bareGround';
+import { useMemo } from 'react';
+import { useMapView } from '../../providers/services';
+import { useNamesBetweenQuery } from '../../queries/maps.queries';
+import { gridBetween } from '../../services/maps/bareGround';
 import { useTheme } from '../../theme/theme';
 import { Text } from '../Common/Text';
-import { useLoaded } from '../Common/useLoaded';
 import { useScene } from './scene';
 import { useStyles } from './style';
 
@@ -21,11 +21,8 @@ export function KilometreGrid() {
 export function PlaceNames() {
     const styles = useStyles();
     const { Marker } = useMapView();
-    const { files } = useServices().device;
     const { view, sheets } = useScene();
-    const names = useLoaded(
-        useCallback(() => namesBetween(sheets, view, files), [sheets, view, files]),
-    );
+    const names = useNamesBetweenQuery({ sheets, view }).data;
     return names?.map(({ name, ...at }) => (
         <Marker key={`${name} ${at.lon}`} at={at}>
             <Text type="tag" tone="mapInk" numberOfLines={1} style={styles.placeName}>

@@ -1,11 +1,11 @@
 import { bboxContains } from '@hachure/core';
 import { View } from 'react-native';
 import { useAppSelector, useMapView } from '../../providers/services';
+import { useWaypointsQuery } from '../../queries/library.queries';
 import type { Pin } from '../../reducer/map.reducer';
 import { spacedOut } from '../../services/maps/spacedOut';
 import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
-import { useWaypoints } from '../Common/useLibrary';
 import { useScene } from '../Map/scene';
 import { PIN, useStyles } from './style';
 
@@ -27,10 +27,8 @@ export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'panelOpen'>): v
     const { view } = useScene();
     const pin = useAppSelector((state) => state.map.pin);
     const target = useAppSelector((state) => state.map.saved.target);
-    const inView =
-        useWaypoints()?.filter(
-            (waypoint) => !waypoint.deleted && bboxContains(view.bbox, waypoint),
-        ) ?? [];
+    const waypoints = useWaypointsQuery().data?.sound ?? [];
+    const inView = waypoints.filter((waypoint) => bboxContains(view.bbox, waypoint));
     return (
         <>
             {target && (

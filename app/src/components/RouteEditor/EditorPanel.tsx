@@ -1,15 +1,15 @@
 import { ascentM, lineDistanceM, ROUTE_MAX_POINTS } from '@hachure/core';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useFrame } from '../../providers/FrameProvider';
 import { useServices } from '../../providers/services';
+import { useHeightsQuery } from '../../queries/routes.queries';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { formatWhole } from '../../services/format/quantities';
 import type { Draft } from '../../storage/drafts';
 import { Button, ButtonRow } from '../Common/Button';
 import { Text } from '../Common/Text';
-import { useLoaded } from '../Common/useLoaded';
 import { RecordFigures } from '../Library/RecordFigures';
 import { usePrompts } from '../Prompts/usePrompts';
 import { PointList, type PointListProps } from './PointList';
@@ -30,10 +30,10 @@ export function EditorPanel({
 }: { draft: Draft } & Pick<PointListProps, 'onShow'>) {
     const styles = useStyles();
     const { isLandscape, height } = useFrame();
-    const { terrain, drafts, store } = useServices();
+    const { drafts, store } = useServices();
     const { askName } = usePrompts();
     const [listed, setListed] = useState(false);
-    const heights = useLoaded(useCallback(() => terrain.heightsAlong(points), [terrain, points]));
+    const heights = useHeightsQuery(points).data;
     const record = {
         points,
         distance_m: lineDistanceM(points),

@@ -1,22 +1,15 @@
 import type { Sheet } from '@hachure/core';
-import { useCallback } from 'react';
 import { useAppSelector } from '../../providers/services';
-import type { Services } from '../../services/createServices';
-import { routesServedBy, selectCompleteSheets } from '../../services/routes/coverage';
+import { useRoutesServedQuery } from '../../queries/routes.queries';
+import { selectCompleteSheets } from '../../services/routes/coverage';
 import { Status } from '../Common/Status';
-import { useLibrary } from '../Common/useLibrary';
 import { useUnits } from '../Common/useUnits';
 
 /** Names the user's routes that lack this sheet. */
 export function RoutesCompleted({ sheet }: { sheet: Sheet }) {
     const units = useUnits();
-    const installed = useAppSelector(selectCompleteSheets);
-    const served = useLibrary(
-        useCallback(
-            ({ library }: Services) => routesServedBy(sheet, installed, library),
-            [sheet, installed],
-        ),
-    );
+    const installedIds = useAppSelector(selectCompleteSheets).map(({ id }) => id);
+    const served = useRoutesServedQuery({ sheet, installedIds }).currentData;
     return served?.map(({ id, name, coveredM, missingM }) => {
         const part = coveredM < missingM ? `${units.distance(coveredM)} of ` : '';
         return (

@@ -1,18 +1,21 @@
 import { PREVIEW_FILE, type Sheet, THUMBNAIL_FILE } from '@hachure/core';
-import { useCallback } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { Image, View } from 'react-native';
 import { useAppSelector, useServices } from '../../providers/services';
+import { useImageUriQuery } from '../../queries/maps.queries';
 import { mapFolder } from '../../services/maps/folders';
 import { Icon } from '../Common/Icon';
 import { useStyles as useCommonStyles } from '../Common/style';
-import { useLoaded } from '../Common/useLoaded';
 import { useStyles } from './style';
 
 const FILES = { preview: PREVIEW_FILE, thumbnail: THUMBNAIL_FILE };
 
+/** Undefined until it is read. Null if there is no such picture, or it cannot be read. */
 export function useImageUri(path: string | null) {
-    const { files } = useServices().device;
-    return useLoaded(useCallback(async () => (path ? files.imageUri(path) : null), [files, path]));
+    const { currentData, isError } = useImageUriQuery(path ?? skipToken, {
+        refetchOnMountOrArgChange: true,
+    });
+    return path === null || isError ? null : currentData;
 }
 
 /** A sheet's picture from the device if it is there, and otherwise from the server. */

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { formatWhole } from '../../services/format/quantities';
-import type { Totals } from '../../services/library/statistics';
+import type { Totals } from '../../storage/visibleRecords';
 import { useTheme } from '../../theme/theme';
 import { FONTS } from '../../theme/typography';
 import { Card } from '../Common/Card';

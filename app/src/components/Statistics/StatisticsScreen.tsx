@@ -1,19 +1,18 @@
-import { type PeriodKind, statisticsPeriod } from '@hachure/core';
+import type { PeriodKind } from '@hachure/core';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../providers/services';
-import type { Services } from '../../services/createServices';
+import { useStatisticsQuery } from '../../queries/library.queries';
 import { formatPeriod } from '../../services/format/dates';
-import { statisticsFor, type Totals } from '../../services/library/statistics';
+import type { Totals } from '../../storage/visibleRecords';
 import { IconButton } from '../Common/Button';
 import { EmptyState } from '../Common/EmptyState';
 import { Icon } from '../Common/Icon';
 import { Column, Page } from '../Common/Page';
+import { QueryState } from '../Common/QueryState';
 import { TabStrip } from '../Common/TabStrip';
 import { Text } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
-import { useLibrary } from '../Common/useLibrary';
 import { useUnits } from '../Common/useUnits';
 import { ChartCard } from './ChartCard';
 import { measuresIn } from './measures';
@@ -24,18 +23,12 @@ const TABS = { Week: 'week', Month: 'month', Year: 'year' } as const;
 
 function PeriodTab({ kind }: { kind: PeriodKind }) {
     const styles = useStyles();
-    const { clock } = useServices().device;
     const measures = measuresIn(useUnits());
     const [periodsBack, setPeriodsBack] = useState(0);
     const [charted, setCharted] = useState<keyof Totals>('distance_m');
-    const period = useMemo(
-        () => statisticsPeriod(kind, periodsBack, new Date(clock.nowMs())),
-        [kind, periodsBack, clock],
-    );
-    const statistics = useLibrary(
-        useCallback((services: Services) => statisticsFor(services, period), [period]),
-    );
-    if (!statistics) return null;
+    const query = useStatisticsQuery({ kind, periodsBack });
+    const statistics = query.data;
+    if (!statistics || query.error) return <QueryState query={query} what="your statistics" />;
     return (
         <Column>
             <View style={styles.stepper}>
@@ -45,7 +38,7 @@ function PeriodTab({ kind }: { kind: PeriodKind }) {
                     onPress={() => setPeriodsBack(periodsBack + 1)}
                 />
                 <Text type="row" tone="link" style={styles.period}>
-                    {formatPeriod(kind, period)}
+                    {formatPeriod(kind, statistics.period)}
                 </Text>
                 <IconButton
                     label={`Later ${kind}`}

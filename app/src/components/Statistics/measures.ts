@@ -1,6 +1,6 @@
 import { formatDuration, formatWhole } from '../../services/format/quantities';
 import type { Units } from '../../services/format/units';
-import type { Totals } from '../../services/library/statistics';
+import type { Totals } from '../../storage/visibleRecords';
 import type { IconName } from '../Common/Icon';
 
 export interface Measure {

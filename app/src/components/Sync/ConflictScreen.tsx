@@ -1,55 +1,41 @@
 import { type Bbox, bboxOf, outlineOf, type SyncItem } from '@hachure/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { Pages } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
-import type { Services } from '../../services/createServices';
+import { useConflictQuery } from '../../queries/library.queries';
 import { formatMoment } from '../../services/format/dates';
 import { bestReference } from '../../services/format/references';
 import { dotted } from '../../services/format/text';
-import { resolveConflict } from '../../services/sync/merge';
-import { sketchOf } from '../../storage/records';
-import { readConflictCopy } from '../../storage/syncTables';
+import type { ConflictSide } from '../../services/sync/merge';
+import { sketchOf } from '../../storage/sketch';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
 import { Column, Page } from '../Common/Page';
+import { QueryState } from '../Common/QueryState';
 import { Text } from '../Common/Text';
-import { useLibrary } from '../Common/useLibrary';
+import { DamagedRecord } from '../Library/DamagedRecord';
 import { ItemOnMap } from '../Library/ItemOnMap';
 import { RecordFigures } from '../Library/RecordFigures';
 import { InsetMap } from '../Map/InsetMap';
-import { usePrompts } from '../Prompts/usePrompts';
+import { usePrompts, useTask } from '../Prompts/usePrompts';
 
 const SIDES = { mine: 'This device', theirs: 'Another device' };
 
 interface Version {
-    side: keyof typeof SIDES;
+    side: ConflictSide;
     item: SyncItem;
 }
 
-async function readConflict({ library, database }: Services, id: string) {
-    const opened = await library.open(id);
-    const conflictCopy = opened && (await readConflictCopy(database, opened.summary));
-    if (!conflictCopy) return null;
-    const versions: Version[] = [
-        { side: 'mine', item: opened.item },
-        { side: 'theirs', item: conflictCopy },
-    ];
-    versions.sort(
-        (a, b) => Date.parse(b.item.record.updated_at) - Date.parse(a.item.record.updated_at),
-    );
-    // Both maps show the same ground, so that the difference is plain.
-    const ground = versions.flatMap(({ item }) =>
+/** Both maps show the same ground, so that the difference is plain. */
+function bboxOfBoth(items: SyncItem[]): Bbox | null {
+    const corners = items.flatMap((item) =>
         item.kind === 'waypoint' ? outlineOf([item.record]) : (sketchOf(item)?.lines.flat() ?? []),
     );
-    return {
-        key: opened.summary.key,
-        kind: conflictCopy.kind,
-        versions,
-        bbox: ground.length > 0 ? bboxOf(ground) : null,
-    };
+    return corners.length > 0 ? bboxOf(corners) : null;
 }
 
 function VersionCard({
@@ -91,48 +77,70 @@ function VersionCard({
     );
 }
 
-export function ConflictScreen({ route, navigation }: NativeStackScreenProps<Pages, 'Conflict'>) {
-    const { id } = route.params;
-    const { library, routeSync } = useServices();
+function Versions({ mine, theirs }: Record<ConflictSide, SyncItem>) {
+    const go = useGo();
+    const { routeSync } = useServices();
     const { attempt, confirm } = usePrompts();
-    const conflict = useLibrary(
-        useCallback((services: Services) => readConflict(services, id), [id]),
-    );
+    const bbox = useMemo(() => bboxOfBoth([mine, theirs]), [mine, theirs]);
+    const versions: Version[] = [
+        { side: 'mine', item: mine },
+        { side: 'theirs', item: theirs },
+    ];
+    if (Date.parse(theirs.record.updated_at) > Date.parse(mine.record.updated_at))
+        versions.reverse();
 
-    async function keep(key: number, side: Version['side']) {
-        if (
-            !(await confirm({
-                title: 'Keep this one?',
-                message: 'The other version will go, from all your devices.',
-                yes: 'Keep',
-            }))
-        )
-            return;
+    async function keep(side: ConflictSide) {
+        const message = 'The other version will go, from all your devices.';
+        if (!(await confirm({ title: 'Keep this one?', message, yes: 'Keep' }))) return;
         await attempt('Your choice was not saved', async () => {
-            await library.change((sql) => resolveConflict(sql, key, side));
-            navigation.goBack();
+            await routeSync.resolveConflict(mine.record.id, side);
+            go.back();
             void routeSync.run('unasked');
         });
     }
 
     return (
+        <>
+            <Text tone="muted">
+                This {mine.kind} was changed in two places. Keep one. The later is first.
+            </Text>
+            {versions.map((version) => (
+                <VersionCard
+                    key={version.side}
+                    {...version}
+                    bbox={bbox}
+                    onKeep={() => keep(version.side)}
+                />
+            ))}
+        </>
+    );
+}
+
+function Conflict({ id }: { id: string }) {
+    const { routeSync } = useServices();
+    const fetching = useTask('It could not be fetched', () => routeSync.fetchAgain(id));
+    const query = useConflictQuery(id);
+    if (query.currentData === undefined) return <QueryState query={query} what="the versions" />;
+    if (query.currentData === null) return <EmptyState icon="check" title="This is settled" />;
+    const { summary, mine, theirs } = query.currentData;
+    if (!mine) return <DamagedRecord summary={summary} />;
+    if (theirs) return <Versions mine={mine} theirs={theirs} />;
+    return (
+        <EmptyState
+            icon="file-alert-outline"
+            title="The other version is damaged"
+            message="It cannot be read from this device’s storage. The copy on your account is not affected."
+        >
+            <Button label="Fetch it from your account" {...fetching} />
+        </EmptyState>
+    );
+}
+
+export function ConflictScreen({ route }: NativeStackScreenProps<Pages, 'Conflict'>) {
+    return (
         <Page title="Two versions">
             <Column>
-                {conflict === null && <EmptyState icon="check" title="This is settled" />}
-                {conflict && (
-                    <Text tone="muted">
-                        This {conflict.kind} was changed in two places. Keep one. The later is
-                        first.
-                    </Text>
-                )}
-                {conflict?.versions.map((version) => (
-                    <VersionCard
-                        key={version.side}
-                        {...version}
-                        bbox={conflict.bbox}
-                        onKeep={() => keep(conflict.key, version.side)}
-                    />
-                ))}
+                <Conflict id={route.params.id} />
             </Column>
         </Page>
     );

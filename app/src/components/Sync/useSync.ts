@@ -1,14 +1,11 @@
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
+import { useConflictsQuery } from '../../queries/library.queries';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import type { Services } from '../../services/createServices';
-import { useLibrary } from '../Common/useLibrary';
 import { describeCounts } from './syncMessages';
 
-const readConflicts = ({ library }: Services) => library.conflicts();
-
-export const useConflicts = () => useLibrary(readConflicts) ?? [];
+export const useConflicts = () => useConflictsQuery().data ?? [];
 
 /** Route Sync, for a button to spread. */
 export function useSync() {

@@ -1,17 +1,18 @@
 import type { SessionGrant } from '@hachure/core';
+import { z } from 'zod';
 import { ApiError } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { targetChosen } from '../../reducer/map.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { Document } from '../../storage/Document';
 import { moveDraft } from '../../storage/drafts';
-import { findSummaries } from '../../storage/records';
 import {
-    countUnsynced,
-    deleteConflictCopy,
-    removeFromOutbox,
-    UNSYNCED,
-} from '../../storage/syncTables';
+    attachGuestRecords,
+    type GuestState,
+    keepGuestRecordsLocal,
+    moveRecordsToGuest,
+} from '../../storage/recordOwners';
+import { countUnsynced, findUnsynced } from '../../storage/syncTables';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { Library } from '../library/Library';
@@ -39,7 +40,11 @@ export class Account {
         }
         if (before && before.id !== grant.user.id) await this.signOut();
         // The same address with a new id: the old account was purged before this device heard.
-        const knownId = new Document<string>(this.context.database, `user_id/${grant.user.email}`);
+        const knownId = new Document(
+            this.context.database,
+            `user_id/${grant.user.email}`,
+            z.string(),
+        );
         const oldId = await knownId.read();
         if (oldId && oldId !== grant.user.id) await this.release(oldId);
         await knownId.write(grant.user.id);
@@ -58,15 +63,15 @@ export class Account {
         this.context.store.dispatch(targetChosen(null));
     }
 
-    /** What is on no account: `pending` until the user is asked, `local` once kept apart. */
-    guestRecords(state: 'pending' | 'local') {
-        return findSummaries(this.context.database, UNSYNCED, null, state);
+    guestRecords(state: GuestState) {
+        return findUnsynced(this.context.database, null, state);
     }
 
-    async decideGuestRecords(state: 'pending' | 'local', attach: boolean): Promise<void> {
-        const standing = attach ? [this.session.userId, 'pending'] : [null, 'local'];
-        const update = `UPDATE records SET user_id = ?, sync_state = ? WHERE ${UNSYNCED}`;
-        await this.library.change((sql) => sql.run(update, ...standing, null, state));
+    decideGuestRecords(state: GuestState, attach: boolean): Promise<void> {
+        const { userId } = this.session;
+        return this.library.change((sql) =>
+            attach && userId ? attachGuestRecords(sql, state, userId) : keepGuestRecordsLocal(sql),
+        );
     }
 
     async unsyncedCount(): Promise<number> {
@@ -98,23 +103,11 @@ export class Account {
         );
     }
 
-    /** The records become the guest's. New ids part them from their twins on other devices. */
+    /** The account's records and draft become the guest's. */
     private release(userId: string): Promise<void> {
         return this.library.change(async (sql) => {
-            await sql.run('DELETE FROM records WHERE user_id = ? AND deleted', userId);
             await moveDraft(sql, userId, null);
-            for (const summary of await findSummaries(sql, 'user_id = ?', userId)) {
-                const id = this.context.device.newId();
-                await removeFromOutbox(sql, summary);
-                await deleteConflictCopy(sql, summary);
-                await sql.run(
-                    `UPDATE records SET id = ?, brief = json_set(brief, '$.id', ?), user_id = NULL,
-                    sync_state = 'local', server_version = NULL, refusal = NULL WHERE key = ?`,
-                    id,
-                    id,
-                    summary.key,
-                );
-            }
+            await moveRecordsToGuest(sql, userId, this.context.device.newId);
         });
     }
 }

@@ -1,9 +1,18 @@
 import type { SessionGrant, User } from '@hachure/core';
+import { z } from 'zod';
 import { ApiError, isApiError } from '../../ports/Api';
 import { sessionChanged, signInWanted } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { Document } from '../../storage/Document';
+import { queries } from '../../store/queries';
 import type { Context } from '../Context';
+
+const userSchema = z.object({
+    id: z.string(),
+    email: z.string(),
+    created_at: z.string(),
+    deletion_requested_at: z.string().nullable(),
+});
 
 const secretKey = ({ id }: User) => `token.${id}`;
 
@@ -20,7 +29,7 @@ export class Session {
     private readonly savedUser: Document<User>;
 
     constructor(private readonly context: Context) {
-        this.savedUser = new Document(context.database, 'user');
+        this.savedUser = new Document(context.database, 'user', userSchema);
     }
 
     get userId(): string | null {
@@ -89,8 +98,12 @@ export class Session {
     }
 
     private setCurrent(current: Current): void {
+        const { store } = this.context;
+        const previousUserId = this.userId;
         this.current = current;
-        this.context.store.dispatch(
+        // One account's records must not stay on another's screen, even while they are read again.
+        if (this.userId !== previousUserId) store.dispatch(queries.util.resetApiState());
+        store.dispatch(
             sessionChanged({ user: current?.user ?? null, expired: current?.token === null }),
         );
     }

@@ -1,27 +1,38 @@
-import { type Bbox, type RecordKind, type Route, type SyncItem } from '@hachure/core';
-import { libraryChanged } from '../../reducer/library.reducer';
+import type { Bbox, Period, RecordKind, Route, SyncItem } from '@hachure/core';
 import type { Sql } from '../../storage/Database';
 import {
     eraseRecord,
-    findSummaries,
+    itemOf,
     readItem,
-    type Summary,
+    type RecordRef,
+    type RecordTransaction,
     writeItem,
 } from '../../storage/records';
-import { isInOutbox, saveConflictCopy, UNSYNCED } from '../../storage/syncTables';
+import type { Summary } from '../../storage/summaries';
+import {
+    findUnsynced,
+    isInOutbox,
+    readConflictCopy,
+    saveConflictCopy,
+} from '../../storage/syncTables';
+import { findNewest, findRoutesNear, findVisible, trackTotals } from '../../storage/visibleRecords';
+import { recordsChanged } from '../../store/queries';
 import type { Session } from '../account/Session';
 import type { Context } from '../Context';
+import { UserError } from '../errors';
+import { statisticsOf } from './statistics';
 
-type Stamps = 'id' | 'updated_at' | 'deleted';
-type Unstamped<Item> = Item extends SyncItem
-    ? { kind: Item['kind']; record: Omit<Item['record'], Stamps> }
+type GeneratedField = 'id' | 'updated_at' | 'deleted';
+type Unsaved<Item> = Item extends SyncItem
+    ? { kind: Item['kind']; record: Omit<Item['record'], GeneratedField> }
     : never;
-export type NewItem = Unstamped<SyncItem>;
+export type NewItem = Unsaved<SyncItem>;
+
+/** More work for the same transaction. */
+type Alongside = (sql: Sql) => Promise<void>;
 
 export const LIST_PAGE = 30;
-
-/** A guest's records show to everyone. A deletion that is in dispute has to show, to be settled. */
-const VISIBLE = `(user_id IS NULL OR user_id = ?) AND (NOT deleted OR sync_state = 'conflict')`;
+export const DAMAGED = 'Damaged on this device';
 
 /** The routes, tracks and waypoints that whoever is using the app may see. */
 export class Library {
@@ -30,39 +41,42 @@ export class Library {
         private readonly session: Session,
     ) {}
 
-    newest<Kind extends RecordKind>(kind: Kind, count = -1) {
-        return this.find<Kind>('kind = ? ORDER BY dated_ms DESC LIMIT ?', kind, count);
+    newest<Kind extends RecordKind>(kind: Kind, count?: number) {
+        return findNewest(this.context.database, this.session.userId, kind, count);
     }
 
     conflicts() {
-        return findSummaries(this.context.database, UNSYNCED, this.session.userId, 'conflict');
+        return findUnsynced(this.context.database, this.session.userId, 'conflict');
     }
 
-    routesNear([west, south, east, north]: Bbox) {
-        const edge = (index: number) => `brief ->> '$.sketch.bbox[${index}]'`;
-        const meets = `${edge(0)} <= ? AND ${edge(1)} <= ? AND ${edge(2)} >= ? AND ${edge(3)} >= ?`;
-        return this.find<'route'>(
-            `kind = 'route' AND ${meets} ORDER BY dated_ms DESC LIMIT 50`,
-            east,
-            north,
-            west,
-            south,
-        );
+    /** The server's side of a conflict. Null if it is damaged. */
+    conflictCopy(summary: Summary) {
+        return readConflictCopy(this.context.database, summary);
     }
 
-    summary(id: string): Promise<Summary | undefined> {
-        return this.byId(this.context.database, id);
+    routesNear(bbox: Bbox) {
+        return findRoutesNear(this.context.database, this.session.userId, bbox);
     }
 
-    open(id: string): Promise<{ summary: Summary; item: SyncItem } | null> {
+    async statistics(period: Period) {
+        const totals = await trackTotals(this.context.database, this.session.userId, period.bars);
+        return statisticsOf(period, totals);
+    }
+
+    summary(id: string, sql: Sql = this.context.database): Promise<Summary | null> {
+        return findVisible(sql, this.session.userId, id);
+    }
+
+    /** Null if there is no such record. Its `item` is null if it is damaged. */
+    open(id: string): Promise<{ summary: Summary; item: SyncItem | null } | null> {
         return this.context.database.transaction(async (sql) => {
-            const summary = await this.byId(sql, id);
-            return summary ? { summary, item: await readItem(sql, summary) } : null;
+            const summary = await this.summary(id, sql);
+            return summary && { summary, item: await readItem(sql, summary) };
         });
     }
 
-    /** Adds them all or none, along with whatever `alongside` does. Gives their ids. */
-    add(items: NewItem[], alongside?: (sql: Sql) => Promise<void>): Promise<string[]> {
+    /** Adds them all or none, and gives their ids. */
+    add(items: NewItem[], alongside?: Alongside): Promise<string[]> {
         return this.change(async (sql) => {
             const ids = items.map(() => this.context.device.newId());
             for (const [index, item] of items.entries()) await this.write(sql, ids[index]!, item);
@@ -72,26 +86,23 @@ export class Library {
     }
 
     /** Saves an edit that began from `basedOn`, never over one that a sync has brought since. */
-    replace(
-        basedOn: Route,
-        item: NewItem,
-        alongside?: (sql: Sql) => Promise<void>,
-    ): Promise<string> {
+    replace(basedOn: Route, item: NewItem, alongside?: Alongside): Promise<string> {
         return this.change(async (sql) => {
             let { id } = basedOn;
-            const now = await this.byId(sql, id);
-            const saved = now && (await readItem(sql, now));
+            const current = await this.summary(id, sql);
+            const saved = current && (await readItem(sql, current));
             const redrawn =
                 saved?.kind === 'route' &&
                 JSON.stringify(saved.record.points) !== JSON.stringify(basedOn.points);
-            if (saved && now.sync_state === 'synced' && (redrawn || now.name !== basedOn.name)) {
-                await saveConflictCopy(sql, now, {
-                    ...saved,
-                    version: now.server_version!,
-                    write_id: null,
-                });
-            } else if (redrawn) {
-                // A third version cannot join the dispute, so it becomes a route of its own.
+            if (
+                saved &&
+                current.sync_state === 'synced' &&
+                (redrawn || current.name !== basedOn.name)
+            ) {
+                const version = current.server_version!;
+                await saveConflictCopy(sql, current, { ...saved, version, write_id: null });
+            } else if (redrawn || (current && !saved)) {
+                // A conflict holds two sound versions, so any other edit is saved as a new route.
                 id = this.context.device.newId();
             }
             await this.write(sql, id, item);
@@ -102,71 +113,49 @@ export class Library {
 
     rename(id: string, name: string): Promise<void> {
         return this.change(async (sql) => {
-            const summary = await this.byId(sql, id);
+            const summary = await this.summary(id, sql);
             if (!summary) return;
-            const { kind, record } = await readItem(sql, summary);
-            await this.write(
-                sql,
-                id,
-                { kind, record: { ...record, name } } as NewItem,
-                record.deleted,
-            );
+            const item = await readItem(sql, summary);
+            if (!item) throw new UserError(DAMAGED, `A damaged ${summary.kind} cannot be changed.`);
+            const renamed = { ...item, record: { ...item.record, name } } as NewItem;
+            await this.write(sql, id, renamed, summary.deleted);
         });
     }
 
+    /** Works on a full disk. */
     remove(id: string): Promise<void> {
-        return this.change(async (sql) => {
-            const summary = await this.byId(sql, id);
+        const remove = async (sql: RecordTransaction) => {
+            const summary = await this.summary(id, sql);
             if (!summary) return;
             const serverMayHaveIt =
                 summary.server_version !== null ||
                 summary.sync_state === 'conflict' ||
                 (await isInOutbox(sql, summary));
-            if (!serverMayHaveIt) return eraseRecord(sql, summary);
-            const item = await readItem(sql, summary);
-            if (item.kind === 'route') item.record.points = [];
-            if (item.kind === 'track') item.record.segments = [];
-            await this.write(sql, id, item, true);
-        });
+            if (serverMayHaveIt) await this.write(sql, id, itemOf(summary, []), true);
+            else await eraseRecord(sql, summary);
+        };
+        return this.context.reserve.use(() => this.change(remove));
     }
 
-    /** Runs a transaction, and then has the screens read the library again. */
-    async change<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    /** Runs a transaction, and then refreshes the queries of the records that it wrote. */
+    async change<Result>(work: (sql: RecordTransaction) => Promise<Result>): Promise<Result> {
+        const { database, store } = this.context;
+        const changed: RecordRef[] = [];
         await this.session.load();
-        const result = await this.context.database.transaction(work);
-        this.context.store.dispatch(libraryChanged());
+        const result = await database.transaction((sql) => work({ ...sql, changed }));
+        if (changed.length > 0) store.dispatch(recordsChanged(changed));
         return result;
     }
 
-    private async write(
-        sql: Sql,
-        id: string,
-        { kind, record }: NewItem,
-        deleted = false,
-    ): Promise<void> {
+    private async write(sql: RecordTransaction, id: string, item: NewItem, deleted = false) {
         const updated_at = new Date(this.context.device.clock.nowMs()).toISOString();
-        const metadata = (await this.byId(sql, id)) ?? {
+        const record = { ...item.record, id, updated_at, deleted };
+        const metadata = (await this.summary(id, sql)) ?? {
             user_id: this.session.userId,
             sync_state: 'pending' as const,
             server_version: null,
         };
         const sync_state = metadata.sync_state === 'synced' ? 'pending' : metadata.sync_state;
-        await writeItem(sql, { kind, record: { ...record, id, updated_at, deleted } } as SyncItem, {
-            ...metadata,
-            sync_state,
-        });
-    }
-
-    private async byId(sql: Sql, id: string): Promise<Summary | undefined> {
-        return (await findSummaries(sql, `${VISIBLE} AND id = ?`, this.session.userId, id))[0];
-    }
-
-    private find<Kind extends RecordKind>(condition: string, ...values: (string | number)[]) {
-        return findSummaries<Kind>(
-            this.context.database,
-            `${VISIBLE} AND ${condition}`,
-            this.session.userId,
-            ...values,
-        );
+        await writeItem(sql, { kind: item.kind, record } as SyncItem, { ...metadata, sync_state });
     }
 }

@@ -4,7 +4,6 @@ import { fakePhones } from '../../../../test/support/fakePhones';
 import { dataPath, describeWithData } from '../../../../test/support/sharedData';
 import { newTrack, wander } from '../../../../test/support/walks';
 import { exportGpx, importGpx } from './gpxFiles';
-import { statisticsFor } from './statistics';
 
 const { newPhone, scratch } = fakePhones();
 let phone;
@@ -74,14 +73,14 @@ test('statistics put each track on its local day, across the new year, and leave
     const ids = await phone.app.library.add(starts.map((start) => newTrack('Walk', 101, +start)));
     await phone.app.library.remove(ids[3]);
     const now = new Date(2027, 0, 7);
-    const week = await statisticsFor(phone.app, statisticsPeriod('week', 1, now));
+    const week = await phone.app.library.statistics(statisticsPeriod('week', 1, now));
     expect(week.bars.map(({ tracks }) => tracks)).toEqual([1, 0, 0, 0, 0, 0, 1]);
     expect(week.totals).toMatchObject({
         tracks: 2,
         moving_s: 200,
         distance_m: expect.closeTo(258, -1),
     });
-    expect((await statisticsFor(phone.app, statisticsPeriod('year', 0, now))).totals.tracks).toBe(
-        1,
-    );
+    expect(
+        (await phone.app.library.statistics(statisticsPeriod('year', 0, now))).totals.tracks,
+    ).toBe(1);
 });

@@ -2,14 +2,16 @@ import { PUSH_MAX_WRITES, type WriteResult } from '@hachure/core';
 import { isApiError } from '../../ports/Api';
 import { selectUserId, signInWanted } from '../../reducer/account.reducer';
 import { NO_COUNTS, syncChanged, type SyncCounts } from '../../reducer/sync.reducer';
-import type { Sql } from '../../storage/Database';
-import { findSummaries, readItem } from '../../storage/records';
+import { readItem, type RecordTransaction } from '../../storage/records';
+import type { Summary } from '../../storage/summaries';
 import {
-    countUnsynced,
     addToOutbox,
-    readOutbox,
+    clearRefusals,
+    countUnsynced,
+    findPushable,
     type OutboxEntry,
-    UNSYNCED,
+    readOutbox,
+    saveRefusal,
 } from '../../storage/syncTables';
 import { createMutex } from '../../storage/mutex';
 import { watch } from '../../store/store';
@@ -17,8 +19,15 @@ import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
 import { yieldToUi } from '../yieldToUi';
 import type { Context } from '../Context';
-import type { Library } from '../library/Library';
-import { applyWriteResult, applyServerCopy } from './merge';
+import { UserError } from '../errors';
+import { DAMAGED, type Library } from '../library/Library';
+import {
+    applyServerCopy,
+    applyWriteResult,
+    type ConflictSide,
+    forgetServerCopy,
+    resolveConflict,
+} from './merge';
 
 /** Small enough to get through on a weak signal. Long tracks go last, and alone. */
 const BATCH_CHARS = 500_000;
@@ -65,6 +74,28 @@ export class RouteSync {
         return this.mutex(() => this.runNow(prompted));
     }
 
+    async resolveConflict(id: string, kept: ConflictSide): Promise<void> {
+        await this.library.change(async (sql) => {
+            const local = await this.library.summary(id, sql);
+            if (local) await resolveConflict(sql, local, kept);
+        });
+    }
+
+    /** Replaces a damaged record, or the damaged side of a conflict, with the server's copy. */
+    fetchAgain(id: string): Promise<void> {
+        const { device, store } = this.context;
+        return this.mutex(async () => {
+            await device.preferences.removeItem(`sync/${this.session.userId}`);
+            await this.library.change(async (sql) => {
+                const local = await this.library.summary(id, sql);
+                if (local) await forgetServerCopy(sql, local);
+            });
+            await this.runNow('asked');
+            const { failure } = store.getState().sync;
+            if (failure) throw new UserError('It will come with the next sync', failure);
+        });
+    }
+
     private async runNow(prompted: Prompted): Promise<void> {
         const { store } = this.context;
         const { userId } = this.session;
@@ -96,42 +127,45 @@ export class RouteSync {
 
     private async push(run: Run): Promise<void> {
         const { database } = this.context;
-        await database.run(
-            `UPDATE records SET refusal = NULL WHERE ${UNSYNCED} AND refusal NOT NULL`,
-            run.userId,
-            'pending',
-        );
+        await this.library.change((sql) => clearRefusals(sql, run.userId));
         this.count('toSend', await countUnsynced(database, run.userId, 'pending'));
         for (;;) {
-            const batch = await database.transaction((sql) => this.nextBatch(sql, run.userId));
-            if (batch.length === 0) return;
-            await this.send(run, batch);
+            const batch = await this.library.change((sql) => this.nextBatch(sql, run.userId));
+            if (batch === null) return;
+            if (batch.length > 0) await this.send(run, batch);
         }
     }
 
-    /** A write that had no answer goes again, unchanged, before any later edit of its record. */
-    private async nextBatch(sql: Sql, userId: string): Promise<OutboxEntry[]> {
+    /** Null when nothing is left to push. */
+    private async nextBatch(sql: RecordTransaction, userId: string): Promise<OutboxEntry[] | null> {
+        const pushable = await findPushable(sql, userId, PUSH_MAX_WRITES);
         const batch: OutboxEntry[] = [];
         let sizeChars = 0;
-        for (const summary of await findSummaries(
-            sql,
-            `${UNSYNCED} AND refusal IS NULL ORDER BY moving_s LIMIT ?`,
-            userId,
-            'pending',
-            PUSH_MAX_WRITES,
-        )) {
-            const stamp = {
-                write_id: this.context.device.newId(),
-                base_version: summary.server_version,
-            };
-            const next =
-                (await readOutbox(sql, summary)) ??
-                (await addToOutbox(sql, summary, { ...(await readItem(sql, summary)), ...stamp }));
-            sizeChars += next.sizeChars;
+        for (const summary of pushable) {
+            // A write that had no answer goes again, unchanged, before any later edit of its record.
+            const entry = (await readOutbox(sql, summary)) ?? (await this.enqueue(sql, summary));
+            if (!entry) continue;
+            sizeChars += entry.sizeChars;
             if (batch.length > 0 && sizeChars > BATCH_CHARS) break;
-            batch.push(next);
+            batch.push(entry);
         }
-        return batch;
+        return pushable.length > 0 ? batch : null;
+    }
+
+    /** A damaged record is refused here, so that it never replaces the server's sound copy. */
+    private async enqueue(sql: RecordTransaction, summary: Summary): Promise<OutboxEntry | null> {
+        const item = await readItem(sql, summary);
+        if (!item) {
+            await saveRefusal(sql, summary, DAMAGED);
+            this.count('refused', 1);
+            return null;
+        }
+        const write_id = this.context.device.newId();
+        return addToOutbox(sql, summary, {
+            ...item,
+            write_id,
+            base_version: summary.server_version,
+        });
     }
 
     private async send(run: Run, batch: OutboxEntry[]): Promise<void> {
@@ -155,7 +189,7 @@ export class RouteSync {
         }
         await this.library.change(async (sql) => {
             for (const [index, sent] of batch.entries())
-                await applyWriteResult(sql, sent, results[index]!);
+                await applyWriteResult(sql, run.userId, sent, results[index]!);
         });
         this.count('sent', results.filter(({ status }) => status === 'stored').length);
         this.count('refused', results.filter(({ status }) => status === 'refused').length);
@@ -169,7 +203,7 @@ export class RouteSync {
                 device.api.pull(token, cursor.last_pulled_at),
             );
             let changed = 0;
-            const applyPage = async (sql: Sql) => {
+            const applyPage = async (sql: RecordTransaction) => {
                 for (const copy of page.changes)
                     changed += Number(
                         await yieldToUi().then(() => applyServerCopy(sql, run.userId, copy)),

@@ -4,8 +4,6 @@ import { scratchFolders } from '../../../../test/support/scratch';
 import { TestPhone } from '../../../../test/support/TestPhone';
 import { newRoute, newTrack, newWaypoint } from '../../../../test/support/walks';
 import { realWorld } from '../../../../test/support/world';
-import { readConflictCopy } from '../../storage/syncTables';
-import { resolveConflict } from './merge';
 
 const world = realWorld();
 const scratch = scratchFolders();
@@ -66,12 +64,13 @@ async function play(history, phones: TestPhone[], loseNextReply) {
         },
         async choose(phone, pick) {
             for (const mine of await phone.app.library.conflicts()) {
-                const theirs = (await readConflictCopy(phone.app.database, mine)).record;
+                const theirs = (await phone.app.library.conflictCopy(mine)).record;
                 const [kept, dropped] = pick % 2 ? [mine, theirs] : [theirs, mine];
                 if (!dropped.deleted) standing.delete(dropped.name);
                 if (kept === mine && !mine.deleted) standing.set(mine.name, mine.id);
-                await phone.app.library.change((sql) =>
-                    resolveConflict(sql, mine.key, kept === mine ? 'mine' : 'theirs'),
+                await phone.app.routeSync.resolveConflict(
+                    mine.id,
+                    kept === mine ? 'mine' : 'theirs',
                 );
                 seen.conflicts++;
             }

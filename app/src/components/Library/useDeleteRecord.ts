@@ -1,0 +1,18 @@
+import { useGo } from '../../navigation/useGo';
+import { useServices } from '../../providers/services';
+import type { Summary } from '../../storage/summaries';
+import { usePrompts } from '../Prompts/usePrompts';
+
+/** Asks, deletes the record, and leaves its page. */
+export function useDeleteRecord({ id, name, server_version }: Summary) {
+    const go = useGo();
+    const { library } = useServices();
+    const { attempt, confirm } = usePrompts();
+    const message = server_version
+        ? 'It will go from your account and your other devices too, when they sync.'
+        : 'It cannot be brought back.';
+    return async () => {
+        if (await confirm({ title: `Delete ${name}?`, message, yes: 'Delete', danger: true }))
+            await attempt('It could not be deleted', () => library.remove(id).then(go.back));
+    };
+}

@@ -1,0 +1,81 @@
+import { type PeriodKind, type RecordKind, statisticsPeriod } from '@hachure/core';
+import type { GuestState } from '../storage/recordOwners';
+import type { Summary } from '../storage/summaries';
+import { fromServices, listTag, queries, recordTag } from '../store/queries';
+
+type LineKind = Exclude<RecordKind, 'waypoint'>;
+
+const KINDS: RecordKind[] = ['route', 'track', 'waypoint'];
+
+/** Under every kind, since a record that has not arrived yet has none. */
+const tagsOfId = (_data: unknown, _error: unknown, id: string) =>
+    KINDS.map((kind) => recordTag({ kind, id }));
+
+export const libraryQueries = queries.injectEndpoints({
+    endpoints: (build) => ({
+        list: build.query<Summary<LineKind>[], { kind: LineKind; count: number }>({
+            queryFn: fromServices(({ library }, { kind, count }) => library.newest(kind, count)),
+            providesTags: (_data, _error, { kind }) => [listTag(kind)],
+        }),
+        waypoints: build.query({
+            queryFn: fromServices(async ({ library }, _: void) => {
+                const waypoints = await library.newest('waypoint');
+                return {
+                    sound: waypoints.filter(({ damaged, deleted }) => !damaged && !deleted),
+                    damaged: waypoints.filter(({ damaged }) => damaged),
+                };
+            }),
+            providesTags: [listTag('waypoint')],
+        }),
+        summary: build.query({
+            queryFn: fromServices(({ library }, id: string) => library.summary(id)),
+            providesTags: tagsOfId,
+        }),
+        record: build.query({
+            // Immer and structural sharing would each walk every point. Immer skips what is frozen.
+            queryFn: fromServices(async ({ library }, id: string) =>
+                Object.freeze(await library.open(id)),
+            ),
+            structuralSharing: false,
+            providesTags: tagsOfId,
+        }),
+        conflicts: build.query({
+            queryFn: fromServices(({ library }, _: void) => library.conflicts()),
+            providesTags: KINDS.map(listTag),
+        }),
+        conflict: build.query({
+            queryFn: fromServices(async ({ library }, id: string) => {
+                const opened = await library.open(id);
+                if (opened?.summary.sync_state !== 'conflict') return null;
+                const theirs = await library.conflictCopy(opened.summary);
+                return Object.freeze({ summary: opened.summary, mine: opened.item, theirs });
+            }),
+            structuralSharing: false,
+            providesTags: tagsOfId,
+        }),
+        guestRecords: build.query({
+            queryFn: fromServices(({ account }, state: GuestState) => account.guestRecords(state)),
+            providesTags: KINDS.map(listTag),
+        }),
+        statistics: build.query({
+            queryFn: fromServices(
+                ({ library, device }, at: { kind: PeriodKind; periodsBack: number }) => {
+                    const today = new Date(device.clock.nowMs());
+                    return library.statistics(statisticsPeriod(at.kind, at.periodsBack, today));
+                },
+            ),
+            providesTags: [listTag('track')],
+        }),
+    }),
+});
+
+export const {
+    useListQuery,
+    useWaypointsQuery,
+    useSummaryQuery,
+    useRecordQuery,
+    useConflictsQuery,
+    useConflictQuery,
+    useGuestRecordsQuery,
+    useStatisticsQuery,
+} = libraryQueries;
