@@ -14,7 +14,7 @@ import { useStyles } from './style';
 
 const SAMPLES = 120;
 /** A flat walk should look flat, not have its few metres stretched to fill the card. */
-const LEAST_RANGE_M = 60;
+const MIN_RANGE_M = 60;
 
 export function ProfileCard({ item }: { item: LineItem }) {
     const styles = useStyles();
@@ -45,8 +45,8 @@ export function ProfileCard({ item }: { item: LineItem }) {
 
     const heightsM = profile.map(({ ele }) => ele);
     const floorM = Math.floor(Math.min(...heightsM) / 10) * 10;
-    const ceilingM = Math.max(floorM + LEAST_RANGE_M, Math.ceil(Math.max(...heightsM) / 10) * 10);
-    const ridge = `M${heightsM.map((heightM, index) => `${index} ${(2 + (96 * (ceilingM - heightM)) / (ceilingM - floorM)).toFixed(1)}`).join('L')}`;
+    const ceilingM = Math.max(floorM + MIN_RANGE_M, Math.ceil(Math.max(...heightsM) / 10) * 10);
+    const outline = `M${heightsM.map((heightM, index) => `${index} ${(2 + (96 * (ceilingM - heightM)) / (ceilingM - floorM)).toFixed(1)}`).join('L')}`;
     const label = (text: string) => (
         <Text type="label" tone="muted">
             {text}
@@ -71,9 +71,9 @@ export function ProfileCard({ item }: { item: LineItem }) {
                         width="100%"
                         height={110}
                     >
-                        <Path d={`${ridge}V100H0Z`} fill={colors.teal} opacity={0.25} />
+                        <Path d={`${outline}V100H0Z`} fill={colors.teal} opacity={0.25} />
                         <Path
-                            d={ridge}
+                            d={outline}
                             fill="none"
                             stroke={colors.teal}
                             strokeWidth={2.5}

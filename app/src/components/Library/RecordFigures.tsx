@@ -6,9 +6,9 @@ import { useUnits } from '../Common/useUnits';
 
 export type LineItem = Exclude<SyncItem, { kind: 'waypoint' }>;
 
-type Figured = Pick<Route, 'distance_m' | 'ascent_m' | 'points'> | TrackFigures;
+type WithFigures = Pick<Route, 'distance_m' | 'ascent_m' | 'points'> | TrackFigures;
 
-export function RecordFigures({ record }: { record: Figured }) {
+export function RecordFigures({ record }: { record: WithFigures }) {
     const units = useUnits();
     const { distance_m, ascent_m } = record;
     return (

@@ -17,9 +17,9 @@ const AXES = {
 };
 
 /** An empty day still shows, so that the week keeps its shape. */
-const STUB_PT = 3;
+const EMPTY_BAR_PT = 3;
 
-const brief = (value: number) =>
+const formatValue = (value: number) =>
     value >= 100 ? formatWhole(value) : String(Number(value.toFixed(1)));
 
 export function ChartCard({
@@ -36,7 +36,7 @@ export function ChartCard({
     const { key, label, unit } = measure;
     const title = unit ? `${label}, ${unit.name}` : label;
     // A week has room for a figure on each bar. Longer periods get an axis instead.
-    const figured = kind === 'week';
+    const showsValues = kind === 'week';
     const data = bars.map((bar) => ({
         start: bar.start.toISOString(),
         value: bar[key] / (unit?.size ?? 1),
@@ -45,10 +45,10 @@ export function ChartCard({
         .filter((bar) => bar[key] > 0)
         .map((bar) => `${format(bar.start, AXES[kind].spoken)}, ${measure.format(bar[key])}`);
     const isLabelled = (value: number) =>
-        figured ? value > 0 : unit !== null || Number.isInteger(value);
+        showsValues ? value > 0 : unit !== null || Number.isInteger(value);
     return (
         <Card title={title}>
-            <Measured style={[styles.chart, figured && styles.withoutAxis]}>
+            <Measured style={[styles.chart, showsValues && styles.withoutAxis]}>
                 {({ width }) => (
                     <BarChart
                         data={data}
@@ -63,20 +63,20 @@ export function ChartCard({
                             <Rect
                                 key={barKey}
                                 x={x}
-                                y={baselineY - Math.max(height, STUB_PT)}
+                                y={baselineY - Math.max(height, EMPTY_BAR_PT)}
                                 width={barWidth}
-                                height={Math.max(height, STUB_PT)}
-                                rx={value > 0 ? barWidth / 5 : STUB_PT / 2}
+                                height={Math.max(height, EMPTY_BAR_PT)}
+                                rx={value > 0 ? barWidth / 5 : EMPTY_BAR_PT / 2}
                                 fill={value > 0 ? colors.teal : colors.rule}
                             />
                         )}
                         legend={false}
-                        showValuesOnTopOfBars={figured}
-                        showYAxisLabels={!figured}
-                        showHorizontalGridLines={!figured}
+                        showValuesOnTopOfBars={showsValues}
+                        showYAxisLabels={!showsValues}
+                        showHorizontalGridLines={!showsValues}
                         labelStrategy={kind === 'month' ? 'auto' : 'show'}
                         formatXLabel={(start) => format(start, AXES[kind].tick)}
-                        formatYLabel={(value) => (isLabelled(value) ? brief(value) : '')}
+                        formatYLabel={(value) => (isLabelled(value) ? formatValue(value) : '')}
                         theme={{
                             background: 'transparent',
                             plotBackground: 'transparent',
