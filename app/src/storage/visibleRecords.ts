@@ -12,7 +12,8 @@ export interface Totals {
     ascent_m: number;
 }
 
-const OWNED = '(user_id IS NULL OR user_id = ?)';
+/** Signed out, the comparison is NULL, and a closed account's `local` records show too. */
+const OWNED = `(user_id IS NULL OR ifnull(user_id = ?, sync_state = 'local'))`;
 /** A deleted record shows while it is in conflict, so that the user can choose a version. */
 const VISIBLE = `${OWNED} AND (NOT deleted OR sync_state = 'conflict')`;
 
