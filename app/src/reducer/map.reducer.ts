@@ -85,6 +85,10 @@ export const mapSlice = createSlice({
         layerChosen(state, { payload }: PayloadAction<string>) {
             state.saved.chosenLayer = payload;
         },
+        /** A sheet that has just been installed must not stay hidden by "basic map only". */
+        sheetAdded(state, { payload: id }: PayloadAction<string>) {
+            if (state.saved.chosenLayer === BASIC_MAP) state.saved.chosenLayer = id;
+        },
         welcomeDismissed(state) {
             state.saved.welcomed = true;
         },
@@ -100,5 +104,6 @@ export const {
     targetChosen,
     shownChanged,
     layerChosen,
+    sheetAdded,
     welcomeDismissed,
 } = mapSlice.actions;

@@ -1,17 +1,10 @@
 import type { Device } from '../ports/Device';
-import { PartRecords } from '../storage/PartRecords';
 import { Account } from './account/Account';
 import { Session } from './account/Session';
 import { createContext } from './Context';
 import { createStartup } from './launch';
 import { Library } from './library/Library';
-import { BasicMap } from './maps/BasicMap';
-import { DownloadQueue } from './maps/DownloadQueue';
-import { Inspector } from './maps/Inspector';
-import { Installer } from './maps/Installer';
-import { MyMaps } from './maps/MyMaps';
-import { InstalledMaps } from './maps/InstalledMaps';
-import { SideLoader } from './maps/SideLoader';
+import { createMapServices } from './maps/createMapServices';
 import { Drafts } from './routes/Drafts';
 import { Terrain } from './routes/Terrain';
 import { Catalogue } from './shop/Catalogue';
@@ -25,12 +18,7 @@ function buildServices(device: Device, getServices: () => unknown) {
     const context = createContext(device, getServices);
     const session = new Session(context);
     const entitlements = new Entitlements(context, session);
-
-    const partRecords = new PartRecords(context.database, device.clock);
-    const installer = new Installer(context, partRecords);
-    const inspector = new Inspector(context, partRecords);
-    const installedMaps = new InstalledMaps(context, partRecords, installer, inspector);
-    const myMaps = new MyMaps(context, installedMaps);
+    const maps = createMapServices(context, session, entitlements);
 
     const library = new Library(context, session);
     const recorder = new Recorder(context, library);
@@ -39,10 +27,9 @@ function buildServices(device: Device, getServices: () => unknown) {
 
     return {
         ...context,
+        ...maps,
         session,
         entitlements,
-        partRecords,
-        myMaps,
         library,
         terrain,
         account,
@@ -50,11 +37,8 @@ function buildServices(device: Device, getServices: () => unknown) {
         drafts: new Drafts(context, library, terrain),
         location: new LocationService(context),
         recorder,
-        basicMap: new BasicMap(context, installer, inspector),
-        downloadQueue: new DownloadQueue(context, session, installedMaps),
-        sideLoader: new SideLoader(context, installedMaps, installer, entitlements),
         catalogue: new Catalogue(context),
-        purchases: new Purchases(context, session, account, entitlements, myMaps),
+        purchases: new Purchases(context, session, account, entitlements, maps.myMaps),
     };
 }
 

@@ -10,6 +10,8 @@ import type { Context } from '../Context';
 import { cloudSource } from './cloudSource';
 import { waitReasonOf, selectConditions, selectUnderWay, stoppedState } from './mapStatus';
 import type { InstalledMaps } from './InstalledMaps';
+import type { MapLocks } from './MapLocks';
+import type { SheetInstaller } from './SheetInstaller';
 import { hasSpaceFor } from './space';
 
 /** The waits between tries that get nowhere. Any progress starts the list again. */
@@ -36,6 +38,8 @@ export class DownloadQueue {
         private readonly context: Context,
         private readonly session: Session,
         private readonly installedMaps: InstalledMaps,
+        private readonly locks: MapLocks,
+        private readonly sheetInstaller: SheetInstaller,
     ) {}
 
     start(signal: AbortSignal): void {
@@ -53,7 +57,7 @@ export class DownloadQueue {
 
         const stop = new AbortController();
         this.running = { id, stop };
-        const turn = this.installedMaps.whenFree(id, async (takenOver) => {
+        const turn = this.locks.whenFree(id, async (takenOver) => {
             takenOver.addEventListener('abort', () => stop.abort());
             if (!takenOver.aborted && !stop.signal.aborted)
                 await this.download(this.installedMaps.get(id)!, stop.signal);
@@ -96,7 +100,7 @@ export class DownloadQueue {
         const { device } = this.context;
         const id = map.product_id;
         await this.installedMaps.change(id, { state: 'downloading' });
-        await this.installedMaps.inspect(id, 'glance');
+        await this.sheetInstaller.inspect(id, 'glance');
 
         for (
             let tries = 0, triesWithoutProgress = 0;
@@ -111,7 +115,7 @@ export class DownloadQueue {
                 const manifest = await this.session.call(prompted, (token) =>
                     device.api.manifest(token, id, signal),
                 );
-                await this.installedMaps.install(cloudSource(device, this.session, manifest), {
+                await this.sheetInstaller.install(cloudSource(device, this.session, manifest), {
                     signal,
                     oneAtATime: tries > 0,
                     onPartInstalled: () => void (triesWithoutProgress = 0),

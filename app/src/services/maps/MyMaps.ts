@@ -7,6 +7,8 @@ import { isBasicId, mapFolder, MAPS_FOLDER } from './folders';
 import type { Inspection } from './Inspector';
 import { isUnderWay, stoppedState } from './mapStatus';
 import type { InstalledMaps } from './InstalledMaps';
+import type { MapLocks } from './MapLocks';
+import type { SheetInstaller } from './SheetInstaller';
 import { requireSpace } from './space';
 
 /** Where a map stands after the app was killed while working on it. */
@@ -21,6 +23,8 @@ export class MyMaps {
     constructor(
         private readonly context: Context,
         private readonly installedMaps: InstalledMaps,
+        private readonly locks: MapLocks,
+        private readonly sheetInstaller: SheetInstaller,
     ) {}
 
     /** Mounts all but the `unsettled`, which wait for `recover`. */
@@ -34,7 +38,7 @@ export class MyMaps {
 
     async recover(maybeUnflushed: string[]): Promise<void> {
         const check = (id: string) =>
-            this.installedMaps.whenFree(id, async () => {
+            this.locks.whenFree(id, async () => {
                 await this.repairIfDamaged(id, 'recent').finally(() =>
                     this.installedMaps.publishTileSources([this.installedMaps.get(id)!]),
                 );
@@ -52,7 +56,7 @@ export class MyMaps {
         for (const id of ids) {
             const map = this.installedMaps.get(id);
             if (isBasicId(id) || map?.state === 'downloading') continue;
-            await this.installedMaps.whenFree(id, async () => {
+            await this.locks.whenFree(id, async () => {
                 if (this.installedMaps.get(id)) await this.repairIfDamaged(id, 'glance');
                 else await device.files.remove(mapFolder(id));
             });
@@ -84,20 +88,20 @@ export class MyMaps {
 
     /** A first install goes whole. An update leaves the map that was there. */
     cancel(id: string): Promise<void> {
-        return this.installedMaps.takeOver(id, async () => {
+        return this.locks.preempt(id, async () => {
             const map = this.installedMaps.get(id);
-            if (map?.version === 0) await this.installedMaps.erase(id);
+            if (map?.version === 0) await this.sheetInstaller.erase(id);
             else if (map && isUnderWay(map))
                 await this.installedMaps.change(id, { state: stoppedState(map) });
         });
     }
 
     delete(id: string): Promise<void> {
-        return this.installedMaps.takeOver(id, () => this.installedMaps.erase(id));
+        return this.locks.preempt(id, () => this.sheetInstaller.erase(id));
     }
 
     repair(id: string): Promise<void> {
-        return this.installedMaps.takeOver(id, async () => {
+        return this.locks.preempt(id, async () => {
             if (await this.repairIfDamaged(id, 'full')) return;
             this.context.store.dispatch(
                 noticeShown(`Every file of ${this.installedMaps.get(id)?.sheet.name} is sound.`),
@@ -106,7 +110,7 @@ export class MyMaps {
     }
 
     private async repairIfDamaged(id: string, inspection: Inspection): Promise<boolean> {
-        await this.installedMaps.inspect(id, inspection);
+        await this.sheetInstaller.inspect(id, inspection);
         const map = this.installedMaps.get(id);
         if (!map?.damaged) return false;
         if (!isUnderWay(map)) await this.queue(map.sheet, false);

@@ -14,6 +14,8 @@ import { UserError } from '../errors';
 import type { Entitlements } from '../shop/Entitlements';
 import { type Installer, Stopped } from './Installer';
 import type { InstalledMaps } from './InstalledMaps';
+import type { MapLocks } from './MapLocks';
+import type { SheetInstaller } from './SheetInstaller';
 import { requireSpace } from './space';
 
 /** Installs a package from a file that the user picks. It needs no network. */
@@ -21,6 +23,8 @@ export class SideLoader {
     constructor(
         private readonly context: Context,
         private readonly installedMaps: InstalledMaps,
+        private readonly locks: MapLocks,
+        private readonly sheetInstaller: SheetInstaller,
         private readonly installer: Installer,
         private readonly entitlements: Entitlements,
     ) {}
@@ -50,14 +54,14 @@ export class SideLoader {
                     : `Sign in to the account that bought ${manifest.name}, then import it again.`,
             );
         }
-        await this.installedMaps.takeOver(manifest.id, (signal) =>
+        await this.locks.preempt(manifest.id, (signal) =>
             this.install({ manifest, readPart }, signal),
         );
         return sheetOf(manifest);
     }
 
     private async install(
-        source: OpenPackage & { manifest: SheetManifest },
+        source: Pick<OpenPackage, 'readPart'> & { manifest: SheetManifest },
         signal: AbortSignal,
     ): Promise<void> {
         const { manifest } = source;
@@ -77,7 +81,7 @@ export class SideLoader {
         });
         try {
             if (before) await this.validate(source, signal);
-            await this.installedMaps.install(source, { signal });
+            await this.sheetInstaller.install(source, { signal });
         } catch (error) {
             const { bytes_done, damaged } = this.installedMaps.get(id)!;
             if (before)
@@ -87,18 +91,18 @@ export class SideLoader {
                     damaged,
                     ...(damaged && { state: 'failed' }),
                 });
-            else await this.installedMaps.erase(id);
+            else await this.sheetInstaller.erase(id);
             throw error;
         }
     }
 
     /** Reads all that would be written, first, so that a bad file changes no tile of a good map. */
     private async validate(
-        { manifest, readPart }: OpenPackage,
+        { manifest, readPart }: Omit<OpenPackage, 'readFile'>,
         signal: AbortSignal,
     ): Promise<void> {
         // With no signal, importing the same file again is the only way to repair a map.
-        await this.installedMaps.inspect(manifest.id, 'full');
+        await this.sheetInstaller.inspect(manifest.id, 'full');
         for (const part of await this.installer.partsNeeded(manifest)) {
             if (signal.aborted) throw new Stopped();
             const contents = await readPart(part);
