@@ -10,7 +10,7 @@ import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useStat
 import type { MapHandle, SurfaceProps } from '../../ports/MapView';
 import { useAppSelector, useMapView, useServices } from '../../providers/services';
 import type { MapRequest } from '../../reducer/map.reducer';
-import { stackLayers } from '../../services/maps/layerStack';
+import { type Scene, stackLayers } from '../../services/maps/layerStack';
 import { Measured } from '../Common/Measured';
 import { KilometreGrid, PlaceNames } from './BareGround';
 import { SceneContext } from './scene';
@@ -31,6 +31,7 @@ interface LayeredMapProps extends Partial<Omit<SurfaceProps, 'ref' | 'layers' | 
     /** For the shop, where grid lines would pass for the edges of sheets. */
     gridless?: boolean;
     chosenLayer?: string | null;
+    underSheets?: Scene['underSheets'];
     /** Controls laid over the map. Like its children, they can `useScene`. */
     overlay?: ReactNode;
 }
@@ -55,6 +56,7 @@ function SizedMap({
     opensOn,
     gridless,
     chosenLayer = null,
+    underSheets,
     overlay,
     onMove,
     children,
@@ -94,9 +96,10 @@ function SizedMap({
                 view,
                 rootUri: files.rootUri,
                 mapboxToken: usableToken,
+                underSheets,
             }),
         };
-    }, [camera, size, tileSources, chosenLayer, files, usableToken]);
+    }, [camera, size, tileSources, chosenLayer, files, usableToken, underSheets]);
 
     function follow(next: Camera, atRest: boolean) {
         if (atRest || hasStrayed(camera, next, size)) setCamera(next);

@@ -19,6 +19,8 @@ export interface Scene {
     rootUri: string;
     /** Null where there is none, or no connection to use it on. */
     mapboxToken: string | null;
+    /** More layers, to lie between the basic map and the installed sheets. */
+    underSheets?: { layers: TileLayer[]; credit: string };
 }
 
 export interface Stack {
@@ -62,7 +64,7 @@ function sheetsInView({
 
 /** Merges the basic map and the installed sheets into the list of layers that a map view draws. */
 export function stackLayers(scene: Scene): Stack {
-    const { rootUri, mapboxToken } = scene;
+    const { rootUri, mapboxToken, underSheets } = scene;
     const { basic, bare } = basicLayers(scene);
     const { sheets, outlined } = sheetsInView(scene);
 
@@ -87,13 +89,18 @@ export function stackLayers(scene: Scene): Stack {
         urlTemplate: `https://api.mapbox.com/styles/v1/mapbox/outdoors-v12/tiles/256/{z}/{x}/{y}@2x?access_token=${mapboxToken}`,
         tileSizePx: 512,
     };
-    const credits = [...basic, ...sheets].map((source) => source.attribution).reverse();
+    const credits = [
+        ...basic.map(({ attribution }) => attribution),
+        ...(underSheets ? [underSheets.credit] : []),
+        ...sheets.map(({ attribution }) => attribution),
+    ].reverse();
 
     return {
         layers: [
             backdrop,
             ...basic.flatMap(layersOf),
             ...(online ? [mapbox] : []),
+            ...(underSheets?.layers ?? []),
             ...sheets.flatMap(layersOf),
         ],
         basic,

@@ -23,11 +23,9 @@ export async function hasSpaceFor(context: Context, map: InstalledMap): Promise<
     return (await measureFreeBytes(context)) >= remainingBytes(map.size_bytes, map) + SPARE_BYTES;
 }
 
-/** Refuses, showing the sum, unless these maps fit as well as those already queued. */
-export async function requireSpace(
-    context: Context,
-    wanted: { id: string; size_bytes: number }[],
-): Promise<void> {
+type Wanted = { id: string; size_bytes: number }[];
+
+async function spaceFor(context: Context, wanted: Wanted) {
     const freeBytes = await measureFreeBytes(context);
     const { maps } = context.store.getState().installs;
     const ids = new Set(wanted.map(({ id }) => id));
@@ -38,7 +36,23 @@ export async function requireSpace(
     const queuedBytes = Object.values(maps)
         .filter((map) => isUnderWay(map) && !ids.has(map.product_id))
         .reduce((sum, map) => sum + remainingBytes(map.size_bytes, map), 0);
-    const neededBytes = wantedBytes + queuedBytes + SPARE_BYTES;
+    return {
+        freeBytes,
+        wantedBytes,
+        queuedBytes,
+        neededBytes: wantedBytes + queuedBytes + SPARE_BYTES,
+    };
+}
+
+/** How much must be cleared for these maps to fit as well as those already queued. */
+export async function missingBytes(context: Context, wanted: Wanted): Promise<number> {
+    const { neededBytes, freeBytes } = await spaceFor(context, wanted);
+    return Math.max(0, neededBytes - freeBytes);
+}
+
+/** Refuses, showing the sum, unless these maps fit as well as those already queued. */
+export async function requireSpace(context: Context, wanted: Wanted): Promise<void> {
+    const { freeBytes, wantedBytes, queuedBytes, neededBytes } = await spaceFor(context, wanted);
     if (freeBytes >= neededBytes) return;
 
     const terms = [
