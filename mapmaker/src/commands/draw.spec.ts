@@ -28,7 +28,7 @@ beforeAll(async () => {
     [region] = await Promise.all([
         draw({ region: 'NY10:NY30', out: apart, threads: 2 }),
         draw({ sheet: 'NY10:NY20', id: 'both', 'no-heights': true }),
-        draw({ sheet: 'ny 20', 'max-zoom': 14 }),
+        draw({ sheet: 'ny 20', summit: 'The Pikes@54.45,-3.1', 'max-zoom': 14 }),
     ]);
     west = unpack(join(apart, 'gb.25k.ny10.zip'));
     east = unpack(join(apart, 'gb.25k.ny20.zip'));
@@ -59,7 +59,14 @@ it('resumes a region without drawing its finished sheets again', async () => {
 it('describes a sheet for the shop, and names it after its landmarks', async () => {
     const { manifest, files } = east;
     expect(manifest).toMatchObject({ code: 'NY20', country: 'GB', scale: 25000, min_zoom: 10 });
-    expect(manifest.landmarks).toHaveLength(10);
+    expect(manifest.landmarks).toHaveLength(20);
+    expect(manifest.lacks).toEqual(['rights_of_way', 'crags', 'walls']);
+    expect(alone.manifest.landmarks.at(-1)).toEqual({
+        name: 'The Pikes',
+        kind: 'summit',
+        lat: 54.45,
+        lon: -3.1,
+    });
     expect(manifest.name).toContain(manifest.landmarks[0].name);
     expect(manifest.attribution).toContain('OpenStreetMap');
     expect(await sharp(files[PREVIEW_FILE]).metadata()).toMatchObject({

@@ -1,4 +1,4 @@
-import type { Scale } from '@hachure/core';
+import type { Landmark, Scale } from '@hachure/core';
 import { Command, Option } from 'commander';
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
@@ -27,6 +27,7 @@ import {
     productId,
     scale,
     someText,
+    summits,
     wholeNumber,
     withSourceOptions,
 } from './options';
@@ -42,6 +43,7 @@ interface Options
     sheet?: string;
     region?: string;
     scale: Scale;
+    summit?: Landmark[];
     terrainCredit?: string;
     resume?: boolean;
     threads: number;
@@ -82,6 +84,7 @@ async function drawOne(
     const sheet = {
         ...options,
         ...found,
+        landmarks: [...found.landmarks, ...(options.summit ?? [])],
         extent,
         attribution: withSourceCredits('', country, options.terrainCredit),
     };
@@ -120,6 +123,7 @@ export const drawCommand = withSourceOptions(new Command('draw'))
             'id',
             'name',
             'previewAt',
+            'summit',
         ]),
     )
     .addOption(
@@ -137,6 +141,7 @@ export const drawCommand = withSourceOptions(new Command('draw'))
         'the middle of the previews (default: the first landmark)',
         position,
     )
+    .option('--summit <name@lat,lon>', 'a landmark that the data lacks (may be repeated)', summits)
     .option('--no-enrich', 'pictures and landmarks only: no names, heights or paths')
     .option('--no-heights', 'leave out the heights from which routes get their ascent')
     .option('--max-zoom <zoom>', 'stop early, for a quick proof', wholeNumber(9, 15))

@@ -1,4 +1,4 @@
-import { PRODUCT_ID_PATTERN, type Scale } from '@hachure/core';
+import { PRODUCT_ID_PATTERN, type Landmark, type Scale } from '@hachure/core';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { LonLat } from '../geometry/frame';
 
@@ -30,6 +30,13 @@ export function position(text: string): LonLat {
     const [lat = NaN, lon = NaN] = text.split(',').map(Number);
     if (Math.abs(lat) <= 85 && Math.abs(lon) <= 180) return [lon, lat];
     throw new InvalidArgumentError('Give a latitude and a longitude, as in 54.45,-3.21.');
+}
+
+/** Adds one more `NAME@LAT,LON` to those given so far. */
+export function summits(text: string, earlier: Landmark[] = []): Landmark[] {
+    const [name = '', at = ''] = text.split('@');
+    const [lon, lat] = position(at);
+    return [...earlier, { name: someText(name), kind: 'summit', lat, lon }];
 }
 
 export function outOption(): Option {

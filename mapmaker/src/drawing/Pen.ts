@@ -6,6 +6,8 @@ export interface Stroke {
     colour: string;
     widthPx: number;
     dashPx?: number[];
+    /** Round ends turn dashes of no length into dots. */
+    cap?: 'round';
 }
 
 /** RGBA, in rows from the top. */
@@ -109,10 +111,10 @@ export class Pen {
         return [x - this.frame.box[0], y - this.frame.box[1]];
     }
 
-    private setStroke({ colour, widthPx, dashPx }: Stroke): void {
+    private setStroke({ colour, widthPx, dashPx, cap }: Stroke): void {
         this.ctx.strokeStyle = colour;
         this.ctx.lineWidth = widthPx;
-        this.ctx.lineCap = dashPx ? 'butt' : 'round';
+        this.ctx.lineCap = cap ?? (dashPx ? 'butt' : 'round');
         this.ctx.setLineDash(dashPx ?? []);
     }
 

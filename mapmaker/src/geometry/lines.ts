@@ -1,5 +1,9 @@
 import { between, distance, type Line, type Point } from './plane';
 
+export function lengthOf(line: Line): number {
+    return line.slice(1).reduce((sum, to, index) => sum + distance(line[index]!, to), 0);
+}
+
 /** Points an even `step` apart along the line, from its start. */
 export function resampled(line: Line, step: number): Line {
     const points: Line = [];

@@ -14,11 +14,12 @@ export const SWATCH = { widthPx: 168, heightPx: 96 };
 export interface Swatch extends Partial<Features> {
     /** By pixels right of and below the middle. Without it, the ground is bare paper. */
     heightM?: (x: number, y: number) => number;
+    country?: Look['country'];
     labels?: Label[];
     draw?: (pen: Pen) => void;
 }
 
-const LOOK: Look = { country: 'GB', scale: 25000, zoom: 15 };
+const LOOK = { scale: 25000, zoom: 15 } as const;
 /** Anywhere in Britain will do: the latitude only settles the size of a pixel. */
 export const MIDDLE = toPixel(toWorld([-3, 54.5]), LOOK.zoom).map(Math.round) as Point;
 
@@ -35,7 +36,13 @@ export const PATCH: Line = multiples(1, 0, 60).map((step) => {
 });
 
 /** Paints a swatch with the painters of the sheets themselves, so the two cannot drift apart. */
-export function paintSwatch({ heightM, labels = [], draw, ...features }: Swatch): Picture {
+export function paintSwatch({
+    heightM,
+    country = 'GB',
+    labels = [],
+    draw,
+    ...features
+}: Swatch): Picture {
     const [across, down] = [SWATCH.widthPx / 2, SWATCH.heightPx / 2];
     const box: Box = [...offset(-across, -down), ...offset(across, down)];
     const heights = new HeightGrid(LOOK.zoom, grown(box, 40), 4);
@@ -47,7 +54,15 @@ export function paintSwatch({ heightM, labels = [], draw, ...features }: Swatch)
         heights.values[index] = heightM?.(x - MIDDLE[0], y - MIDDLE[1]) ?? PAPER_HEIGHT_M;
     });
     const pen = new Pen({ zoom: LOOK.zoom, box });
-    paintScene({ areas: [], ways: [], spots: [], ...features, pen, heights, look: LOOK });
+    paintScene({
+        areas: [],
+        ways: [],
+        spots: [],
+        ...features,
+        pen,
+        heights,
+        look: { ...LOOK, country },
+    });
     draw?.(pen);
     paintLabels(pen, labels);
     return pen.picture();

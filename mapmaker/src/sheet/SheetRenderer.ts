@@ -2,7 +2,7 @@ import { type PackageFile, type Scale, type Tile, tileFile } from '@hachure/core
 import { LRUCache } from 'lru-cache';
 import { Pen, type Picture } from '../drawing/Pen';
 import { type EnrichTask, runEnrichTask } from '../enrich/tasks';
-import { type Frame, type LonLat, worldBox } from '../geometry/frame';
+import type { Frame, LonLat } from '../geometry/frame';
 import { boxesMeet, boxOf, cornersOf, grown } from '../geometry/plane';
 import { type Extent, outlineOf, squaresIn } from '../grid/extent';
 import { gridNamed } from '../grid/Grid';
@@ -16,8 +16,8 @@ import { resample } from '../terrain/resample';
 import { letteringSideM, letterSquare } from './names/letterSquare';
 import { paintGrid } from './paint/grid';
 import { paintScene } from './paint/scene';
-import { inPixels } from './Scene';
-import type { Look } from './style/look';
+import { featuresToDraw } from './featuresToDraw';
+import { atZoom, type Look } from './style/look';
 import { terrainStyle } from './style/terrain';
 import { type SourceReport, checkSources } from './checkSources';
 
@@ -27,7 +27,8 @@ export interface Sheet {
     seaFromTerrain: boolean;
 }
 
-const WEBP = { quality: 60 };
+/** The finer contours of the shallower zooms need more, to keep their colour. */
+const WEBP_QUALITY = { 0: 66, 15: 46 };
 /** Things this far outside a frame can still reach into it. */
 const OVERHANG_PX = 40;
 /** SRTM's sea is exactly 0 m, and Terrain 50's a little lower. */
@@ -50,10 +51,9 @@ export class SheetRenderer {
         return Promise.all(
             block.map(async (tile) => ({
                 name: tileFile(tile),
-                bytes: await encodeTile(
-                    trimmed(tileFrom(picture, frame, tile), tile, outline),
-                    WEBP,
-                ),
+                bytes: await encodeTile(trimmed(tileFrom(picture, frame, tile), tile, outline), {
+                    quality: atZoom(WEBP_QUALITY, tile.z),
+                }),
             })),
         );
     }
@@ -80,7 +80,7 @@ export class SheetRenderer {
         const { stepPx, blurM } = terrainStyle(look);
         const heights = await resample(this.sources.terrain, reach, stepPx, blurM);
         const labels = await this.labelsIn(sheet.extent, frame, look);
-        const features = inPixels(this.sources.vectors.featuresIn(worldBox(reach)), frame.zoom);
+        const features = await featuresToDraw(this.sources, reach);
         if (sheet.seaFromTerrain) {
             features.areas.push({ kind: 'sea', rings: ringsBelow(heights, SEA_LEVEL_M) });
         }

@@ -13,11 +13,18 @@ import {
     grown,
     ringsContain,
 } from '../geometry/plane';
-import type { Features, Spot } from '../sources/features';
+import type { Features, Spot, SpotKind } from '../sources/features';
 import { shapesOf } from '../sources/areas';
 
 /** How far to look for a higher summit. */
 const ISOLATION_LIMIT_M = 2500;
+const AMENITY_REACH_M = 600;
+const AMENITIES: SpotKind[] = ['pub', 'campsite', 'hostel', 'parking', 'station', 'church'];
+const SETTLEMENTS: SpotKind[] = ['city', 'town', 'village', 'suburb', 'hamlet'];
+
+export interface Settlement extends Spot {
+    amenityKinds: number;
+}
 
 export interface Summit extends Spot {
     /** The distance to a higher summit, which tells a mountain from a knoll on its shoulder. */
@@ -46,6 +53,19 @@ export function summitsOf({ spots }: Features): Summit[] {
             return { ...summit, isolationM: Math.min(ISOLATION_LIMIT_M, ...distancesM) };
         })
         .sort((a, b) => score(b) - score(a));
+}
+
+/** Those with most for a walker nearby come first, which tells a valley's base from a few houses. */
+export function settlementsOf({ spots }: Features): Settlement[] {
+    const amenities = spots.filter(({ kind }) => AMENITIES.includes(kind));
+    return spots
+        .filter(({ kind }) => SETTLEMENTS.includes(kind))
+        .map((spot) => {
+            const reach = AMENITY_REACH_M / worldM(spot.at);
+            const near = amenities.filter(({ at }) => distance(at, spot.at) < reach);
+            return { ...spot, amenityKinds: new Set(near.map(({ kind }) => kind)).size };
+        })
+        .sort((a, b) => b.amenityKinds - a.amenityKinds);
 }
 
 interface Piece {

@@ -1,14 +1,16 @@
 // Dangerous paths that no tag marks, found from the ground that they cross.
 import { toPixel, toPixels, worldM } from '../geometry/frame';
 import { between, boxOf, distance, type Line, multiples } from '../geometry/plane';
+import { gradientOf } from '../terrain/hachures';
 import { type Raster, resample } from '../terrain/resample';
 import { coverTest } from './areas';
 import { type Features, type Hazard, isPath, type Way } from './features';
 
-export const STEEP_PATH_DEG = 40;
-const STEEP_PATH = Math.tan((STEEP_PATH_DEG * Math.PI) / 180);
+const STEEP_PATH = gradientOf(40);
 /** The gradient is measured along the path, over this length, so zigzags count as easy. */
 const WINDOW_M = 50;
+/** In the Alps, what is mapped as a path above this height is a mountaineers' route. */
+const SNOW_LINE_M = 3200;
 /** A hazard starts and ends within this distance of where it should. */
 const STEP_M = 15;
 /** Heights are sampled every 2 pixels of this zoom: about 25 m. */
@@ -49,7 +51,7 @@ export function markGlacierPaths(features: Features): Way[] {
 
 function steepSegments(line: Line, heightsM: number[]): boolean[] {
     const lengthsM = line.slice(1).map((to, index) => distance(line[index]!, to) * worldM(to));
-    const steep = lengthsM.map(() => false);
+    const steep = lengthsM.map((_, index) => heightsM[index]! > SNOW_LINE_M);
     for (const start of lengthsM.keys()) {
         let [end, runM] = [start, 0];
         while (runM < WINDOW_M && end < lengthsM.length) runM += lengthsM[end++]!;
@@ -59,7 +61,7 @@ function steepSegments(line: Line, heightsM: number[]): boolean[] {
     return steep;
 }
 
-/** The ways, with each very steep stretch of an ungraded path cut out and marked as a scramble. */
+/** The ways, with each very steep or very high stretch of ungraded path marked as a scramble. */
 export async function markSteepPaths(ways: Way[], terrain: Raster): Promise<Way[]> {
     const isUngraded = ({ kind, sacScale, hazard, structure, steps }: Way) =>
         kind === 'path' && !(sacScale ?? hazard ?? structure ?? steps);

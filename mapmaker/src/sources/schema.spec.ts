@@ -1,4 +1,4 @@
-import { areaKind, nameOf, spotKind, wayKind } from './schema';
+import { areaKind, nameOf, namesOf, spotKind, wayKind } from './schema';
 
 it.each([
     [{ class: 'track', subclass: 'bridleway' }, 'bridleway'],
@@ -28,4 +28,19 @@ it.each([
     ['Chamonix-Mont-Blanc', 'Chamonix-Mont-Blanc'],
 ])('letters "%s" as "%s"', (name, lettered) => {
     expect(nameOf({ 'name:latin': name })).toBe(lettered);
+});
+
+it('keeps second names, each once, but not a qualifier in brackets', () => {
+    const tags = { name: 'Yr Wyddfa (summit)', 'name:en': 'Snowdon', alt_name: 'Snowdon;Y Wyddfa' };
+    expect(namesOf(tags)).toEqual({ name: 'Yr Wyddfa', otherNames: ['Snowdon', 'Y Wyddfa'] });
+});
+
+it.each([
+    ['mountain_peak', { class: 'saddle' }, 'pass'],
+    ['place', { class: 'locality', name: 'Esk Hause' }, 'pass'],
+    ['poi', { class: 'tourism', subclass: 'information', name: 'Col du Brévent' }, 'pass'],
+    ['poi', { class: 'aerialway', subclass: 'station', name: 'Col de Balme' }, 'liftStation'],
+    ['place', { class: 'hamlet', name: 'Scots Gap' }, 'hamlet'],
+])('takes the %s %j for a %s', (layer, tags, kind) => {
+    expect(spotKind(layer, tags)).toBe(kind);
 });

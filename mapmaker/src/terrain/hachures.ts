@@ -1,38 +1,48 @@
-import {
-    between,
-    clamp,
-    type Line,
-    multiples,
-    type Point,
-    scatter,
-    towards,
-} from '../geometry/plane';
+import { between, type Line, multiples, type Point, scatter, towards } from '../geometry/plane';
 import type { HeightGrid } from './HeightGrid';
 import { lightOn } from './light';
 
 export const STEEP_DEG = 38;
-export const STEEP = Math.tan((STEEP_DEG * Math.PI) / 180);
-/** Strokes are at their heaviest from this gradient, about 54°. */
-const SHEER = 1.4;
+export const SHEER_DEG = 48;
+export const STEEP = gradientOf(STEEP_DEG);
+/** Strokes reach their full weight where the gradient is this much above their least. */
+const FULL_WEIGHT_GRADIENT = 0.6;
+
+export interface HachureStyle {
+    fromDeg: number;
+    /** The height between rows of strokes. */
+    dropM: number;
+    spacingPx: number;
+    longestPx: number;
+    widestPx: number;
+}
+
+export function gradientOf(slopeDeg: number): number {
+    return Math.tan((slopeDeg * Math.PI) / 180);
+}
 
 /** A wedge that hangs down the fall line, heavier on sheer ground and in shadow. */
 function hachure(
     heights: HeightGrid,
     top: Point,
-    lengthPx: number,
-    spacingPx: number,
+    rowPx: number,
+    { fromDeg, longestPx, widestPx }: HachureStyle,
 ): Line | null {
     const gradient = heights.gradientAt(top);
-    const slope = Math.hypot(...gradient);
-    if (!(slope >= STEEP)) return null;
-    const sheerness = clamp((slope - STEEP) / (SHEER - STEEP), 0, 1);
+    const excess = Math.hypot(...gradient) - gradientOf(fromDeg);
+    if (!(excess >= 0)) return null;
+    const sheerness = Math.min(1, excess / FULL_WEIGHT_GRADIENT);
     const chance = scatter(Math.round(top[0]), Math.round(top[1]));
     const downRad = Math.atan2(-gradient[1], -gradient[0]);
-    const halfWidthPx = spacingPx * (0.13 + 0.17 * sheerness) * (1 - 0.25 * lightOn(gradient, 1));
+    const halfWidthPx = widestPx * (0.22 + 0.28 * sheerness) * (1 - 0.25 * lightOn(gradient, 1));
     return [
         towards(top, downRad + Math.PI / 2, halfWidthPx),
         towards(top, downRad - Math.PI / 2, halfWidthPx),
-        towards(top, downRad, lengthPx * (0.3 + 0.6 * Math.sqrt(sheerness) + 0.4 * chance)),
+        towards(
+            top,
+            downRad,
+            Math.min(1.3 * rowPx, longestPx) * (0.3 + 0.45 * Math.sqrt(sheerness) + 0.25 * chance),
+        ),
     ];
 }
 
@@ -41,7 +51,8 @@ function hachure(
  * contours. A stroke starts wherever a row crosses a lattice fixed to the world, which spaces them
  * evenly without any regard to where the frame begins.
  */
-export function hachuresOf(heights: HeightGrid, dropM: number, spacingPx: number): Line[] {
+export function hachuresOf(heights: HeightGrid, style: HachureStyle): Line[] {
+    const { dropM, spacingPx } = style;
     const [left, top, right, bottom] = heights.box;
     const xs = multiples(spacingPx, left, right);
     const strokes: Line[] = [];
@@ -53,8 +64,8 @@ export function hachuresOf(heights: HeightGrid, dropM: number, spacingPx: number
         const gradient = heights.gradientAt(start);
         const alignment = Math.abs(gradient[axis]) / Math.hypot(...gradient);
         if (alignment < Math.SQRT1_2) return;
-        const lengthPx = (dropM / Math.abs(toM - fromM)) * spacingPx * alignment;
-        const stroke = hachure(heights, start, lengthPx, spacingPx);
+        const rowPx = (dropM / Math.abs(toM - fromM)) * spacingPx * alignment;
+        const stroke = hachure(heights, start, rowPx, style);
         if (stroke) strokes.push(stroke);
     };
     for (const y of multiples(spacingPx, top, bottom)) {

@@ -9,8 +9,9 @@ import { SWATCH, useStyles } from './style';
 
 const ROWS = groups.flatMap(({ entries }) => entries).length;
 const CAUTIONS = [
-    'A drawn path or track is not a right of way, and may be faint or missing on the ground.',
-    'Crags, scree, walls, fences and access land are not shown. Steep ground is worked out from the terrain, and small cliffs can be missed.',
+    'Green marks rights of way in England and Wales, as OpenStreetMap records them. It is not the legal record. A red path may or may not be one, and any path may be faint on the ground.',
+    'Not every scramble or small cliff is marked, and access land is not shown.',
+    'Some sheets have no rights of way, crags or walls. Their page in the shop says so.',
 ];
 
 /** mapmaker draws the swatches with the sheets' own code, as one tall picture. */

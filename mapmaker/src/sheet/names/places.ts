@@ -1,15 +1,23 @@
 import { alone, beside, nudged, over, type Row, rowsOf } from '../../lettering/atPoint';
 import type { LabelLayout } from '../../lettering/LabelLayout';
-import type { FacilityKind, Spot } from '../../sources/features';
+import { type FacilityKind, isPath, type Spot, type Way } from '../../sources/features';
 import type { Summit } from '../importance';
 import { atZoom, BUILDINGS_ZOOM, type ByZoom, detailZoom, type Look } from '../style/look';
 import { FACES, FACILITIES, type NamedKind, NAMES, SMALLEST_PX } from '../style/names';
-import { dotSymbol, FACILITY_SYMBOLS, summitSymbol } from '../style/symbols';
+import {
+    dotSymbol,
+    FACILITY_SYMBOLS,
+    OPENING_SYMBOLS,
+    PASS_SYMBOL,
+    summitSymbol,
+} from '../style/symbols';
 
 /** A summit, a farm and a moor often share a name. Once is enough within about a screen. */
 export const SAME_NAME_APART_PX = 600;
 /** Stands for a settlement until its buildings are drawn. */
 const DOT = dotSymbol(10, '#ffffff');
+const PASS_SIZES_PX = { 13: 21, 14: 23, 15: 26 };
+const OPENINGS_ZOOM = 15;
 const MOUNTAIN_ISOLATION_M = 1000;
 const LEAST_ISOLATION_M = { 0: 2400, 11: 1200, 12: 700, 13: 300, 14: 0 };
 /** Lesser names go only where there is room to spare. */
@@ -69,6 +77,20 @@ export function nameSummits(layout: LabelLayout, look: Look, summits: Summit[]):
     }
 }
 
+export function namePasses(layout: LabelLayout, look: Look, spots: Spot[]): void {
+    const sizePx = atZoom(PASS_SIZES_PX, detailZoom(look));
+    if (!sizePx) return;
+    for (const { kind, name, at, heightM } of spots) {
+        if (kind !== 'pass' || !name) continue;
+        const rows = rowsOf(name, { ...FACES.pass, sizePx });
+        const heightRows = rowsOf(String(heightM), { ...FACES.height, sizePx: SMALLEST_PX });
+        const choices = heightM
+            ? beside({ symbol: PASS_SYMBOL, at }, [...rows, ...heightRows])
+            : over(at, rows);
+        layout.place(choices, { key: name, apartPx: SAME_NAME_APART_PX });
+    }
+}
+
 export function markFacilities(
     layout: LabelLayout,
     look: Look,
@@ -96,5 +118,18 @@ export function markFacilities(
                     apartPx: 130,
                 });
         }
+    }
+}
+
+/** Gates and stiles, where a walker passes through them. Those on drives would only be clutter. */
+export function markOpenings(layout: LabelLayout, look: Look, spots: Spot[], ways: Way[]): void {
+    if (look.zoom < OPENINGS_ZOOM) return;
+    const walked = ways.filter(
+        (way) => way.rightOfWay || (isPath(way) && way.access !== 'private'),
+    );
+    const onPaths = new Set(walked.flatMap(({ line }) => line.map(String)));
+    for (const { kind, at } of spots) {
+        if ((kind !== 'gate' && kind !== 'stile') || !onPaths.has(String(at))) continue;
+        layout.place([alone({ symbol: OPENING_SYMBOLS[kind], at })]);
     }
 }

@@ -1,8 +1,7 @@
-import type { SKRSContext2D } from '@napi-rs/canvas';
 import {
-    boxAround,
-    boxesMeet,
+    type Box,
     boxOf,
+    grown,
     type Line,
     multiples,
     type Point,
@@ -11,23 +10,35 @@ import {
 } from '../../geometry/plane';
 import { shapesOf } from '../../sources/areas';
 import type { Scene } from '../Scene';
-import { detailZoom } from '../style/look';
-import { PALETTES, WATER_LINE } from '../style/palette';
+import { PALETTES } from '../style/palette';
+import { patternOf } from '../style/patterns';
 
-const ORNAMENT_ZOOM = 14;
-const ORNAMENT_ROW_PX = 26;
+/** In the order of drawing. */
+const COVERS = [
+    'town',
+    'fields',
+    'scrub',
+    'sand',
+    'marsh',
+    'wood',
+    'conifers',
+    'scree',
+    'rock',
+] as const;
 
 /** Staggered, slightly irregular places within the shapes, on a lattice fixed to the world. */
-function patternPoints(shapes: Line[][]): Point[] {
+function patternPoints(shapes: Line[][], spacingPx: number, within: Box): Point[] {
     const points = new Map<string, Point>();
     for (const rings of shapes) {
-        const [left, top, right, bottom] = boxOf(rings.flat()).map((px) => px / ORNAMENT_ROW_PX);
-        for (const row of multiples(1, top! - 1, bottom!)) {
-            for (const column of multiples(1, left! - 1, right!)) {
+        const [left, top, right, bottom] = boxOf(rings.flat()).map(
+            (px, side) => (side < 2 ? Math.max : Math.min)(px, within[side]!) / spacingPx,
+        ) as Box;
+        for (const row of multiples(1, top - 1, bottom)) {
+            for (const column of multiples(1, left - 1, right)) {
                 if ((row + column) % 2) continue;
                 const at: Point = [
-                    (column + scatter(column, row) * 0.6) * ORNAMENT_ROW_PX,
-                    (row + scatter(row, column) * 0.6) * ORNAMENT_ROW_PX,
+                    (column + scatter(column, row) * 0.7) * spacingPx,
+                    (row + scatter(row, column) * 0.7) * spacingPx,
                 ];
                 if (ringsContain(rings, at)) points.set(`${column} ${row}`, at);
             }
@@ -36,44 +47,28 @@ function patternPoints(shapes: Line[][]): Point[] {
     return [...points.values()];
 }
 
-function tree(ctx: SKRSContext2D): void {
-    ctx.arc(0, -2, 3.6, Math.PI / 2, Math.PI * 2.5);
-    ctx.lineTo(0, 5.5);
-}
-
-function tuft(ctx: SKRSContext2D): void {
-    ctx.moveTo(-7, 3);
-    ctx.lineTo(7, 3);
-    for (const lean of [-1, 0, 1]) {
-        ctx.moveTo(lean * 2.5, 0.5);
-        ctx.lineTo(lean * 4.5, Math.abs(lean) * 1.5 - 5);
-    }
-}
-
-/** The ground's colour: by height, then by what grows or stands on it. */
+/** The ground's colour: by height, then by what grows or lies on it. */
 export function paintCover(scene: Scene): void {
     const { pen, heights, look } = scene;
     const palette = PALETTES[look.scale];
     pen.drawStretched(
         ...heights.coloured((column, row) => palette.heights(heights.post(column, row))),
     );
-    for (const kind of ['town', 'fields', 'sand', 'marsh', 'wood'] as const) {
+    for (const kind of COVERS) {
+        const shapes = shapesOf(scene, kind);
         const colour = palette[kind];
-        if (colour) for (const rings of shapesOf(scene, kind)) pen.fill(rings, colour);
-    }
+        if (colour) for (const rings of shapes) pen.fill(rings, colour);
 
-    const drawPattern = (shapes: Line[][], ornament: typeof tree, colour: string) => {
-        for (const at of patternPoints(shapes)) {
-            if (!boxesMeet(boxAround(at, ORNAMENT_ROW_PX), pen.frame.box)) continue;
+        const pattern = patternOf(kind, look);
+        if (!pattern) continue;
+        const { spacingPx, ink, draw } = pattern;
+        for (const at of patternPoints(shapes, spacingPx, grown(pen.frame.box, spacingPx))) {
             pen.at(at, 0, (ctx) => {
-                ctx.strokeStyle = colour;
-                ctx.lineWidth = 1.2;
+                ctx.strokeStyle = ctx.fillStyle = ink;
+                ctx.lineWidth = 1.3;
                 ctx.beginPath();
-                ornament(ctx);
-                ctx.stroke();
+                draw(ctx, scatter(Math.round(at[0]), Math.round(at[1])));
             });
         }
-    };
-    if (detailZoom(look) >= ORNAMENT_ZOOM) drawPattern(shapesOf(scene, 'wood'), tree, palette.tree);
-    if (look.zoom >= ORNAMENT_ZOOM) drawPattern(shapesOf(scene, 'marsh'), tuft, WATER_LINE);
+    }
 }

@@ -4,7 +4,7 @@ import { boxOf, cornersOf, grown, multiples, type Point } from '../../geometry/p
 import { SQUARE_M } from '../../grid/extent';
 import type { Grid, GridPoint } from '../../grid/Grid';
 import { atZoom } from '../style/look';
-import { GRID } from '../style/palette';
+import { GRID_LINE } from '../style/palette';
 
 export const KM = 1000;
 const WIDTHS_PX = { 12: 0.6, 13: 0.9, 14: 1.2, 15: 1.5 };
@@ -15,7 +15,7 @@ export function gridToPixel(grid: Grid, point: GridPoint, zoom: number): Point {
 
 export function gridStroke(zoom: number): Stroke | undefined {
     const widthPx = atZoom(WIDTHS_PX, zoom);
-    return widthPx ? { colour: `${GRID}90`, widthPx } : undefined;
+    return widthPx ? { colour: GRID_LINE, widthPx } : undefined;
 }
 
 export function paintGrid(pen: Pen, grid: Grid): void {

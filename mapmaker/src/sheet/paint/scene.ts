@@ -3,24 +3,14 @@ import { shapesOf } from '../../sources/areas';
 import type { Scene } from '../Scene';
 import { BUILDINGS_ZOOM } from '../style/look';
 import { PALETTES, WATER, WATER_LINE } from '../style/palette';
-import { type LineSymbol, symbolOf, WATERCOURSES, WAY_ORDER, wayStyle } from '../style/ways';
+import { BARRIERS, WATERCOURSES } from '../style/ways';
 import { paintCover } from './cover';
 import { paintRelief } from './relief';
+import { paintTransport, paintWays } from './ways';
+
+export { paintWays };
 
 const SMALLEST_POND_PX2 = 5;
-
-export function paintWays({ pen, look, ways }: Scene, kinds: LineSymbol[]): void {
-    for (const pass of ['under', 'over'] as const) {
-        for (const kind of kinds) {
-            const stroke = wayStyle(kind, look)?.[pass];
-            if (!stroke) continue;
-            pen.stroke(
-                ways.filter((way) => symbolOf(way) === kind).map(({ line }) => line),
-                stroke,
-            );
-        }
-    }
-}
 
 export function paintWater(scene: Scene): void {
     paintWays(scene, WATERCOURSES);
@@ -49,8 +39,6 @@ export function paintScene(scene: Scene): void {
     paintRelief(scene);
     paintWater(scene);
     paintBuildings(scene);
-    paintWays(
-        scene,
-        WAY_ORDER.filter((kind) => !WATERCOURSES.includes(kind)),
-    );
+    paintWays(scene, BARRIERS);
+    paintTransport(scene);
 }

@@ -13,6 +13,7 @@ export const FACES = {
     hamlet: { face: 'regular', colour: INK },
     summit: { face: 'serif', colour: INK },
     height: { face: 'regular', colour: '#3d3833' },
+    pass: { face: 'boldItalic', colour: INK },
     ground: { face: 'italic', colour: '#43382e' },
     water: { face: 'boldItalic', colour: WATER_NAME, trackingPx: 0.6 },
     wood: { face: 'italic', colour: '#245c25', halo: '#e4f2d4c0' },

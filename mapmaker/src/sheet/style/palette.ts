@@ -10,6 +10,30 @@ export const WATER_LINE = '#2f8cc9';
 export const WATER_NAME = '#135f9c';
 export const FACILITY = '#1b5aa6';
 export const GRID = '#0f7fc4';
+export const GRID_LINE = '#0084e898';
+export const TREE_INK = '#5c9a50';
+export const ROCK_INK = '#756e69';
+
+/** The same at both scales. */
+export const PATH_INKS = {
+    rightOfWay: '#087a38',
+    permissive: '#d96c00',
+    private: '#7d7873',
+    other: '#c81c28',
+    scramble: '#1d1a18',
+    glacier: '#1440a8',
+    hazardBand: '#ffe266',
+    trail: { GB: '#087a38', FR: '#b0127a' },
+    trailBand: '#f9addf',
+};
+
+/** Multiplied over the ground by its gradient, which greys it from about 38°. */
+export const STEEP_TINT = ramp(
+    [0, '#ffffff'],
+    [0.72, '#ffffff'],
+    [0.84, '#ecebed'],
+    [1.5, '#dddde3'],
+);
 
 /** Multiplied over the ground by its light: cool in shadow, clear in the sun, as in Swiss maps. */
 export const SHADING = ramp(
@@ -30,17 +54,20 @@ const DETAILED = {
         [1800, '#fdfaea'],
         [2800, '#f5f1ec'],
     ),
-    fields: '#e9f5cd' as string | null,
+    fields: '#eff8d7' as string | null,
     town: '#f3e8dc',
     sand: '#fcefc0',
     marsh: '#e6f3e6' as string | null,
     wood: '#c6e3ab',
-    tree: '#5c9a50',
+    conifers: '#bbdeab',
+    scrub: '#e0efc4',
+    scree: '#f4f0e8',
+    rock: '#e4e0dc',
     glacier: '#f3fbff',
     building: '#8a7a70',
-    contour: '#c8894c',
-    rock: '#554e4a',
-    path: '#c01f2a',
+    // More orange than it ends up: WebP takes some colour out of thin lines.
+    contour: '#dc8638',
+    hachure: '#554e4a',
 };
 
 export type Palette = typeof DETAILED;
@@ -63,9 +90,9 @@ export const PALETTES: Record<Scale, Palette> = {
         marsh: null,
         town: '#efd0c2',
         wood: '#b4db9a',
+        conifers: '#b4db9a',
         building: '#96695a',
-        contour: '#b97c48',
-        rock: '#5e4a3e',
-        path: '#5b1f73',
+        contour: '#c97a3a',
+        hachure: '#5e4a3e',
     },
 };

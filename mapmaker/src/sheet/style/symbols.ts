@@ -37,6 +37,21 @@ export function dotSymbol(sizePx: number, colour: string): MapSymbol {
     return symbol(sizePx, [DISC, INK], [CENTRE, colour]);
 }
 
+export const PASS_SYMBOL = symbol(9, [DISC, INK]);
+
+export const OPENING_SYMBOLS = {
+    gate: symbol(
+        15,
+        ['M-10-7H10V7H-10z', INK],
+        ['M-7.5-4.8H4L-7.5 2.6zM7.5 4.8H-4L7.5-2.6z', '#ffffff'],
+    ),
+    stile: symbol(
+        15,
+        ['M-7-10h3v4h8v-4h3V10h-3V6h-8v4h-3z', INK],
+        ['M-4-3.2h8v6.4h-8z', '#ffffff'],
+    ),
+};
+
 export const FACILITY_SYMBOLS: Record<FacilityKind, MapSymbol> = {
     station: dotSymbol(21, '#e23b34'),
     liftStation: dotSymbol(12, '#ffffff'),

@@ -1,3 +1,4 @@
+import { type HachureStyle, SHEER_DEG, STEEP_DEG } from '../../terrain/hachures';
 import { atZoom, type ByZoom, type Look } from './look';
 
 export interface TerrainStyle {
@@ -7,7 +8,7 @@ export interface TerrainStyle {
     blurM: number;
     exaggeration: number;
     contours?: { intervalM: number; indexM: number; widthPx: number };
-    hachures?: { dropM: number; spacingPx: number };
+    hachures?: HachureStyle;
 }
 
 const every = (intervalM: number, indexM: number, widthPx: number) => ({
@@ -34,10 +35,17 @@ const CONTOURS: Record<`${Look['country']} ${Look['scale']}`, ByZoom<TerrainStyl
     'FR 50000': { 12: every(100, 500, 0.55), 13: every(50, 250, 0.7), 14: every(20, 100, 0.8) },
 };
 
-const HACHURES: ByZoom<TerrainStyle['hachures']> = {
-    13: { dropM: 100, spacingPx: 4 },
-    14: { dropM: 50, spacingPx: 5 },
-    15: { dropM: 25, spacingPx: 7 },
+const HACHURES: Record<Look['country'], ByZoom<HachureStyle>> = {
+    GB: {
+        13: { fromDeg: STEEP_DEG, dropM: 100, spacingPx: 4, longestPx: 14, widestPx: 2.4 },
+        14: { fromDeg: STEEP_DEG, dropM: 50, spacingPx: 5, longestPx: 18, widestPx: 3 },
+        15: { fromDeg: STEEP_DEG, dropM: 25, spacingPx: 7, longestPx: 20, widestPx: 4 },
+    },
+    // Whole Alpine mountainsides are steep, so there only the sheer faces get strokes, in fewer rows.
+    FR: {
+        14: { fromDeg: SHEER_DEG, dropM: 100, spacingPx: 7, longestPx: 18, widestPx: 2 },
+        15: { fromDeg: SHEER_DEG, dropM: 100, spacingPx: 10, longestPx: 34, widestPx: 2.8 },
+    },
 };
 
 const EXAGGERATION: ByZoom<number> = { 0: 1.7, 11: 1.45, 12: 1.2, 13: 1, 14: 0.8, 15: 0.7 };
@@ -51,6 +59,6 @@ export function terrainStyle({ country, scale, zoom }: Look): TerrainStyle {
         blurM: Math.max(atZoom(BLUR_M, zoom)!, LEAST_BLUR_M[country]),
         exaggeration: atZoom(EXAGGERATION, zoom)! * (country === 'FR' ? 0.7 : 1),
         contours: atZoom(CONTOURS[`${country} ${scale}`], zoom),
-        hachures: atZoom(HACHURES, zoom),
+        hachures: atZoom(HACHURES[country], zoom),
     };
 }
