@@ -86,7 +86,7 @@ async function drawOne(
         ...found,
         landmarks: [...found.landmarks, ...(options.summit ?? [])],
         extent,
-        attribution: withSourceCredits('', country, options.terrainCredit),
+        attribution: withSourceCredits('', country, options.terrainCredit, options.hills),
     };
     await mkdir(options.out, { recursive: true });
     console.log(summaryOf(await drawSheet(renderPool, sheet, progressOf(title))));

@@ -11,7 +11,8 @@ const LONG_M = 2500;
 const JOIN_M = 3;
 /** Bridleways, rights of way, named paths and ways up mountains count this many times over. */
 const KNOWN_WEIGHT = 4;
-const SUMMIT_M = 60;
+/** Ways up a mountain often merge this far short of its summit. */
+const SUMMIT_M = 400;
 const HEADING_OVER_M = 40;
 
 interface End {
