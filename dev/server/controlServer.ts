@@ -7,7 +7,8 @@ import { allowLocalOrigins } from './crossOrigin';
 import { DESKTOP_ACTIONS } from './desktop';
 import { publishNextEdition } from './editions';
 import type { Mailbox } from './mailbox';
-import type { Sample } from './samples';
+import { ISLAND_SHEET, islandPackage, islandPosition } from './madeUpIsland';
+import { publishAtSamplePrice, type Sample } from './samples';
 import { LOGINS } from './seed/logins';
 
 interface DeskOptions {
@@ -58,6 +59,13 @@ export async function startControlServer({
     control.post('/editions', async ({ body }, response) => {
         const { version } = await publishNextEdition(operator, String(body.product_id));
         response.json({ version });
+    });
+    control.post('/island', async (_request, response) => {
+        const published = await operator.catalogue.list();
+        if (!published.some(({ id }) => id === ISLAND_SHEET.id)) {
+            await publishAtSamplePrice(operator, await islandPackage());
+        }
+        response.json({ ...ISLAND_SHEET, centre: islandPosition([0, 0]) });
     });
     control.post('/desktop/routes', async ({ body }, response) => {
         const act = DESKTOP_ACTIONS.get(body.action);

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { OPEN_DATA_DIR } from '../../test/support/openDataDir';
 import { databaseNameOf, devDatabaseUrl, ensureDatabase } from './database';
 import { importFoundPlaces } from './places';
 import { LOGINS } from './seed/logins';
@@ -49,13 +50,13 @@ async function main(): Promise<void> {
         databaseUrl,
         dataDir: join(DEV_DIR, '../.data', databaseNameOf(databaseUrl)),
         samplesDir: join(DEV_DIR, 'maps'),
+        openDataDir: OPEN_DATA_DIR,
         withPlaces: true,
         host: LAN_HOST,
         apiPort: Number(process.env.DEV_API_PORT || 3100),
         deskPort: Number(process.env.DEV_DESK_PORT || 3101),
     });
-    const openDataDir = process.env.HACHURE_DATA_DIR;
-    if (openDataDir) await importFoundPlaces(backend.operator, openDataDir);
+    if (OPEN_DATA_DIR) await importFoundPlaces(backend.operator, OPEN_DATA_DIR);
     console.log(directions(backend));
 
     const app = startApp(backend.controlUrl);

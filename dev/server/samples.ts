@@ -5,6 +5,7 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { publishAsEdition, withSheet } from './editions';
+import { enrichedSample } from './enrichedSample';
 
 export interface Sample {
     id: string;
@@ -25,12 +26,14 @@ export async function publishSamples(
     operator: OperatorContext,
     samplesDir: string,
     dataDir: string,
+    openDataDir?: string,
 ) {
     const files = existsSync(samplesDir) ? await readdir(samplesDir) : [];
     const published = await operator.catalogue.list();
     const samples: Sample[] = [];
     for (const file of files.filter((name) => name.endsWith('.zip')).sort()) {
-        const zipPath = join(samplesDir, file);
+        const plainPath = join(samplesDir, file);
+        const zipPath = openDataDir ? await enrichedSample(plainPath, openDataDir) : plainPath;
         const manifest = await withSheet(zipPath, async (manifest) => manifest);
         const current = published.find(({ id }) => id === manifest.id);
         const stamp = hash('sha256', JSON.stringify(manifest));

@@ -16,6 +16,8 @@ export interface BackendOptions {
     dataDir: string;
     /** A folder of packages to put on sale. None are unless it is given. */
     samplesDir?: string;
+    /** Holds `geodata/`, from which the samples get their names, heights and paths. */
+    openDataDir?: string;
     /** Loads the bundled gazetteer, which takes seconds. Sheets' landmarks are always there. */
     withPlaces?: boolean;
     host?: string;
@@ -55,7 +57,9 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
     };
     const operator = await openOperatorContext(settings);
     onClose(operator.close);
-    const samples = samplesDir ? await publishSamples(operator, samplesDir, dataDir) : [];
+    const samples = samplesDir
+        ? await publishSamples(operator, samplesDir, dataDir, options.openDataDir)
+        : [];
     if (options.withPlaces) await operator.gazetteer.loadBundledOnce();
 
     let api: RunningServer | undefined;

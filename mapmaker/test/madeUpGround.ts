@@ -21,10 +21,10 @@ export function rollingFells(eastingM: number, northingM: number): number {
     return 450 + 380 * Math.cos(eastingM / 420) * Math.cos(northingM / 640);
 }
 
-type Feature = [layer: string, type: 1 | 2 | 3, tags: object, line: Line];
+export type Feature = [layer: string, type: 1 | 2 | 3, tags: object, line: Line];
 
 /** The same things in every 2 km square, so that some fall on or across every sheet's edge. */
-function* furniture([westM, southM, eastM, northM]: Box): Generator<Feature> {
+function* repeatedFeatures([westM, southM, eastM, northM]: Box): Generator<Feature> {
     for (const n of multiples(2000, southM, northM - 1000)) {
         for (const e of multiples(2000, westM + 1000, eastM - 1000)) {
             const named = (kind: string) => ({ 'name:latin': `${kind} ${e / 1000} ${n / 1000}` });
@@ -57,9 +57,9 @@ function* furniture([westM, southM, eastM, northM]: Box): Generator<Feature> {
     }
 }
 
-function writeVectors(path: string, boxM: Box): void {
+function writeVectors(path: string, boxM: Box, features: Iterable<Feature>): void {
     const tiles = new Map<number, Record<string, { features: unknown[] }>>();
-    for (const [layer, type, tags, line] of furniture(boxM)) {
+    for (const [layer, type, tags, line] of features) {
         const points = line.map(grid.toLonLat).map(toWorld);
         const [left, top, right, bottom] = boxOf(points).map((edge) =>
             Math.floor(edge * ACROSS),
@@ -85,7 +85,12 @@ function writeVectors(path: string, boxM: Box): void {
         CREATE TABLE tiles (zoom_level, tile_column, tile_row, tile_data,
             PRIMARY KEY (zoom_level, tile_column, tile_row));`);
     const bounds = boxOf(cornersOf(boxM).map(grid.toLonLat)).join();
-    db.prepare("INSERT INTO metadata VALUES ('format', 'pbf'), ('bounds', ?)").run(bounds);
+    const ids = new Set([...tiles.values()].flatMap(Object.keys));
+    const json = JSON.stringify({ vector_layers: [...ids].map((id) => ({ id })) });
+    db.prepare("INSERT INTO metadata VALUES ('format', 'pbf'), ('bounds', ?), ('json', ?)").run(
+        bounds,
+        json,
+    );
     const insert = db.prepare('INSERT INTO tiles VALUES (14, ?, ?, ?)');
     for (const [key, layers] of tiles) {
         insert.run(
@@ -122,9 +127,14 @@ function writeTerrain(
 }
 
 /** Writes vector tiles and terrain for invented country, laid out on the National Grid. */
-export function writeMadeUpGround(folder: string, boxM = TWO_SHEETS, heightM = rollingFells) {
+export function writeMadeUpGround(
+    folder: string,
+    boxM = TWO_SHEETS,
+    heightM = rollingFells,
+    features: Iterable<Feature> = repeatedFeatures(boxM),
+) {
     const paths = { vectors: join(folder, 'ground.mbtiles'), terrain: join(folder, 'ground.tif') };
-    writeVectors(paths.vectors, boxM);
+    writeVectors(paths.vectors, boxM, features);
     writeTerrain(paths.terrain, boxM, heightM);
     return paths;
 }

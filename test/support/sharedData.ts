@@ -1,17 +1,15 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
-
-/** The folder that holds `geodata/` and `reference/`: other people's data, which is not committed. */
-const DATA_DIR = process.env.HACHURE_DATA_DIR;
+import { OPEN_DATA_DIR } from './openDataDir';
 
 export function dataPath(...parts: string[]): string {
-    if (!DATA_DIR) throw new Error('Call dataPath inside describeWithData.');
-    return join(DATA_DIR, ...parts);
+    if (!OPEN_DATA_DIR) throw new Error('Call dataPath inside describeWithData.');
+    return join(OPEN_DATA_DIR, ...parts);
 }
 
 /** `describe`, for specs that read `dataPath`. Without the data, `specs` is never called. */
 export function describeWithData(title: string, specs: () => void): void {
-    if (DATA_DIR) describe(title, specs);
+    if (OPEN_DATA_DIR) describe(title, specs);
     else skip(title, 'HACHURE_DATA_DIR is not set');
 }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { mapRequested } from '../../../app/src/reducer/map.reducer';
 import type { Services } from '../../../app/src/services/createServices';
 import { controlServer, type Setup } from '../controlServer';
 import { ActionButton } from './ActionButton';
@@ -25,6 +26,12 @@ export function ServerControls({ setup, services }: { setup: Setup; services: Se
     const [sampleId, setSampleId] = useState(setup.samples[0]?.id);
     const publish = async () =>
         `Edition ${(await controlServer.post('/editions', { product_id: sampleId })).data.version} is out.`;
+    async function publishIsland(): Promise<string> {
+        const { name, centre } = (await controlServer.post('/island')).data;
+        await services.catalogue.refresh();
+        services.store.dispatch(mapRequested({ centre, zoom: 12 }));
+        return `${name} is in the shop.`;
+    }
     async function onDesktop(action: 'add' | 'edit'): Promise<string> {
         const email = services.store.getState().account.user?.email;
         return email
@@ -50,6 +57,7 @@ export function ServerControls({ setup, services }: { setup: Setup; services: Se
                     Save its package, to side-load
                 </a>
             </p>
+            <ActionButton label="Draw and publish a made-up sheet" run={publishIsland} />
 
             <h2>Accounts</h2>
             {setup.logins.map(({ email, password, note }) => (
