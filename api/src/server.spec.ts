@@ -68,6 +68,23 @@ describe('the service', () => {
         expect([oversized.code, strangers.code]).toEqual(['too_large', 'signed_out']);
     });
 
+    it('closes a download that the client has stopped reading', async () => {
+        const { email, token } = await backend.signUp();
+        const { manifest } = await backend.publishNoise({ tileBytes: 400_000 });
+        await backend.grant(email, manifest.id);
+        const server = backend.runningApp().getHttpServer();
+        const [usualMs, accepted] = [server.timeout, once(server, 'connection')];
+        server.timeout = usualMs / 30;
+
+        const options = { headers: { Authorization: `Bearer ${token}` }, agent: false };
+        const call = request(`${backend.apiUrl}/maps/${manifest.id}/download`, options).end();
+        const [[socket], [{ statusCode }]] = await Promise.all([accepted, once(call, 'response')]);
+        await once(socket, 'close');
+        call.destroy();
+        server.timeout = usualMs;
+        expect([statusCode, socket.bytesWritten < manifest.size_bytes]).toEqual([200, true]);
+    });
+
     it('logs no token, password, address or position, even of a failure', async () => {
         const { calls, token, password, email } = await backend.signUp();
         await calls.get('/places?q=54.4321');

@@ -33,6 +33,14 @@ const privateByDefault: RequestHandler = (_request, response, next) => {
     next();
 };
 
+/** A request that is waiting for its turn here has not stalled. */
+const closeIfStalled: RequestHandler = (request, response, next) => {
+    response.on('timeout', () => {
+        if (!request.complete || response.headersSent) request.socket.destroy();
+    });
+    next();
+};
+
 export async function startServer(
     settings: Settings,
     ...middleware: RequestHandler[]
@@ -45,7 +53,7 @@ export async function startServer(
         logger: false,
     });
     app.set('trust proxy', settings.proxyHops);
-    app.use(requestLog, helmet(), privateByDefault, ...middleware);
+    app.use(requestLog, closeIfStalled, helmet(), privateByDefault, ...middleware);
     app.use(compression({ level: zlib.Z_BEST_SPEED }));
     app.useGlobalInterceptors(new JsonBodyInterceptor());
     app.useGlobalPipes(new ValidationPipe());

@@ -11,7 +11,12 @@ export class MailService {
 
     constructor({ smtp, mailFrom }: Settings) {
         this.transport = createTransport(
-            { ...smtp, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS },
+            {
+                ...smtp,
+                connectionTimeout: SMTP_TIMEOUT_MS,
+                greetingTimeout: SMTP_TIMEOUT_MS,
+                socketTimeout: SMTP_TIMEOUT_MS,
+            },
             { from: mailFrom },
         );
     }
