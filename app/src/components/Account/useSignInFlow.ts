@@ -42,12 +42,12 @@ export function useSignInFlow(): void {
     }, [mustSignIn, store, go]);
 
     // At launch too, in case the app was killed before the question was answered.
-    const arrive = useEffectEvent(async (justNow: boolean) => {
+    const afterSignIn = useEffectEvent(async (justNow: boolean) => {
         await offerAttach('pending');
         if (justNow) await routeSync.run('unasked');
     });
     useEffect(() => {
-        if (signedIn) reportFailure(arrive(!wasSignedIn.current));
+        if (signedIn) reportFailure(afterSignIn(!wasSignedIn.current));
         wasSignedIn.current = signedIn;
     }, [signedIn, reportFailure]);
 }

@@ -40,7 +40,7 @@ export function SyncReport() {
     );
 }
 
-/** The same in brief, on the map, while there is something to say. */
+/** On the map: the progress of a sync, or else the first conflict. */
 export function SyncPill() {
     const go = useGo();
     const sync = useAppSelector((state) => state.sync);

@@ -7,7 +7,7 @@ import { describeCounts } from './syncMessages';
 
 export const useConflicts = () => useConflictsQuery().data ?? [];
 
-/** Route Sync, for a button to spread. */
+/** The props of a Route Sync button. */
 export function useSync() {
     const go = useGo();
     const { routeSync, library, store } = useServices();
@@ -21,7 +21,7 @@ export function useSync() {
             });
         await routeSync.run('asked');
         const state = store.getState();
-        // Otherwise the sign-in screen, or the news of a deletion, is already saying what happened.
+        // Otherwise the sign-in screen, or the deletion notice, already says what happened.
         if (!selectSignedIn(state)) return;
         const outcome =
             (await library.conflicts()).length > 0

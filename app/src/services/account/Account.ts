@@ -20,7 +20,7 @@ import type { Recorder } from '../walking/Recorder';
 import { suggestTrackName } from '../walking/trackName';
 import type { Session } from './Session';
 
-/** Whose the records on this device are, as people sign in, sign out and leave for good. */
+/** Signing in, signing out and deleting the account, and what each does to local records. */
 export class Account {
     constructor(
         private readonly context: Context,
@@ -32,21 +32,21 @@ export class Account {
     async signIn(grant: SessionGrant): Promise<void> {
         const before = this.context.store.getState().account.user;
         if (grant.user.deletion_requested_at) {
-            await this.release(grant.user.id);
+            await this.moveToGuest(grant.user.id);
             throw new UserError(
                 'Account closed',
                 'This account is being deleted. Its address can be used again within 30 days.',
             );
         }
         if (before && before.id !== grant.user.id) await this.signOut();
-        // The same address with a new id: the old account was purged before this device heard.
+        // The same address with a new id: the old account was purged without this device knowing.
         const knownId = new Document(
             this.context.database,
             `user_id/${grant.user.email}`,
             z.string(),
         );
         const oldId = await knownId.read();
-        if (oldId && oldId !== grant.user.id) await this.release(oldId);
+        if (oldId && oldId !== grant.user.id) await this.moveToGuest(oldId);
         await knownId.write(grant.user.id);
         await this.session.begin(grant);
     }
@@ -85,7 +85,7 @@ export class Account {
         await this.leaveDeleted(id);
     }
 
-    /** Hears whether another device has asked for the account's deletion. */
+    /** Checks whether another device has asked for the account's deletion. */
     async refresh(): Promise<void> {
         const { store, device } = this.context;
         if (!selectSignedIn(store.getState())) return;
@@ -96,7 +96,7 @@ export class Account {
     }
 
     async leaveDeleted(userId: string): Promise<void> {
-        await this.release(userId);
+        await this.moveToGuest(userId);
         if (this.session.userId === userId) await this.session.end();
         this.context.store.dispatch(
             noticeShown('Your account is being deleted. What is on this device stays here.'),
@@ -104,7 +104,7 @@ export class Account {
     }
 
     /** The account's records and draft become the guest's. */
-    private release(userId: string): Promise<void> {
+    private moveToGuest(userId: string): Promise<void> {
         return this.library.change(async (sql) => {
             await moveDraft(sql, userId, null);
             await moveRecordsToGuest(sql, userId, this.context.device.newId);

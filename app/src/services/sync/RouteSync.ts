@@ -104,7 +104,7 @@ export class RouteSync {
         let failure: unknown = null;
         store.dispatch(syncChanged({ phase: 'pushing', counts: NO_COUNTS, failure: null }));
         try {
-            // A server that cannot take changes can still give them.
+            // Pull even if the push failed for one of these reasons.
             await this.push(run).catch((error) =>
                 isApiError(error, 'storage_full', 'server_error', 'unreachable')
                     ? (failure = error)
@@ -175,7 +175,7 @@ export class RouteSync {
             results = await this.call(run, (token) => this.context.device.api.push(token, writes));
         } catch (error) {
             if (!isApiError(error, 'too_large', 'invalid')) throw error;
-            // One bad record must not hold up the rest, so halve the batch until it stands alone.
+            // One bad record must not hold up the rest, so halve the batch to isolate it.
             const half = batch.length >> 1;
             if (half > 0)
                 return this.send(run, batch.slice(0, half)).then(() =>

@@ -36,22 +36,22 @@ const histories = (numRuns: number, seed: number) =>
  * end every device must hold exactly the names that no user edited, deleted or chose against.
  */
 async function play(history, phones: TestPhone[], loseNextReply) {
-    const standing = new Map<string, string>();
+    const liveNames = new Map<string, string>();
     const seen = { conflicts: 0, kills: 0 };
     let serial = 0;
-    const held = (phone) =>
+    const stored = (phone) =>
         phone.query(
             `SELECT id, brief ->> 'name' AS name, sync_state FROM records WHERE NOT deleted ORDER BY key`,
         );
     const sync = (phone) => phone.app.routeSync.run('unasked');
 
     async function change(phone, pick, deleting = false) {
-        const records = held(phone);
+        const records = stored(phone);
         if (records.length === 0) return;
         const { id, name } = records[pick % records.length];
-        standing.delete(name);
+        liveNames.delete(name);
         if (deleting) return phone.app.library.remove(id);
-        standing.set(`v${++serial}`, id);
+        liveNames.set(`v${++serial}`, id);
         await phone.app.library.rename(id, `v${serial}`);
     }
     const acts = {
@@ -60,14 +60,14 @@ async function play(history, phones: TestPhone[], loseNextReply) {
         delete: (phone, pick) => change(phone, pick, true),
         async add(phone, pick) {
             const name = `v${++serial}`;
-            standing.set(name, (await phone.app.library.add([NEW_ITEMS[pick % 3](name)]))[0]);
+            liveNames.set(name, (await phone.app.library.add([NEW_ITEMS[pick % 3](name)]))[0]);
         },
         async choose(phone, pick) {
             for (const mine of await phone.app.library.conflicts()) {
                 const theirs = (await phone.app.library.conflictCopy(mine)).record;
                 const [kept, dropped] = pick % 2 ? [mine, theirs] : [theirs, mine];
-                if (!dropped.deleted) standing.delete(dropped.name);
-                if (kept === mine && !mine.deleted) standing.set(mine.name, mine.id);
+                if (!dropped.deleted) liveNames.delete(dropped.name);
+                if (kept === mine && !mine.deleted) liveNames.set(mine.name, mine.id);
                 await phone.app.routeSync.resolveConflict(
                     mine.id,
                     kept === mine ? 'mine' : 'theirs',
@@ -107,25 +107,25 @@ async function play(history, phones: TestPhone[], loseNextReply) {
 
     for (const { device, act, pick } of history) await acts[act](phones[device], pick);
 
-    const unsettled = () =>
+    const anyUnsynced = () =>
         phones.some(
             (phone) => phone.query(`SELECT 1 FROM records WHERE sync_state != 'synced'`).length > 0,
         );
-    for (let round = 0; round < 10 && unsettled(); round++) {
+    for (let round = 0; round < 10 && anyUnsynced(); round++) {
         for (const phone of phones)
             await sync(phone)
                 .then(() => acts.choose(phone, serial + round))
                 .then(() => sync(phone));
     }
-    const expected = [...standing].map(([name, id]) => `${id} ${name} synced`).sort();
+    const expected = [...liveNames].map(([name, id]) => `${id} ${name} synced`).sort();
     for (const phone of phones) {
         await sync(phone);
         expect({
             history,
-            held: held(phone)
+            stored: stored(phone)
                 .map((record) => Object.values(record).join(' '))
                 .sort(),
-        }).toEqual({ history, held: expected });
+        }).toEqual({ history, stored: expected });
         await phone.kill();
     }
     return seen;
