@@ -12,7 +12,7 @@ import type { Compass } from '../ports/Sensors';
 const RELIABLE_ACCURACY = 2;
 const NO_TRUE_HEADING = -1;
 const RESTART_AFTER_MS = 1000;
-const IOS_TURNS_DEG = {
+const IOS_ROTATIONS_DEG = {
     [Orientation.UNKNOWN]: 0,
     [Orientation.PORTRAIT_UP]: 0,
     [Orientation.LANDSCAPE_RIGHT]: 90,
@@ -21,20 +21,20 @@ const IOS_TURNS_DEG = {
 };
 
 /** How far the top of the screen is, clockwise, from the top of the device, which sensors go by. */
-async function watchScreenTurn(listener: (turnDeg: number) => void) {
+async function watchScreenRotation(listener: (turnDeg: number) => void) {
     if (Platform.OS === 'android') {
         // "Landscape" will not do here: many Android tablets have their top on a long edge.
         DeviceMotion.setUpdateInterval(250);
         return DeviceMotion.addListener(({ orientation }) => listener(orientation));
     }
-    listener(IOS_TURNS_DEG[await getOrientationAsync()]);
+    listener(IOS_ROTATIONS_DEG[await getOrientationAsync()]);
     return addOrientationChangeListener(({ orientationInfo }) =>
-        listener(IOS_TURNS_DEG[orientationInfo.orientation]),
+        listener(IOS_ROTATIONS_DEG[orientationInfo.orientation]),
     );
 }
 
 /** iOS ends a watch for good at its first error, and a magnet near the phone is enough for that. */
-async function keepWatchingHeading(listener: (reading: LocationHeadingObject) => void) {
+async function watchHeadingWithRestarts(listener: (reading: LocationHeadingObject) => void) {
     let last: LocationHeadingObject | undefined;
     let restart: ReturnType<typeof setTimeout> | undefined;
     const start = () => watchHeadingAsync((reading) => listener((last = reading)), recover);
@@ -61,12 +61,12 @@ export const compass: Compass = {
         let report: (() => void) | undefined;
         const turned = (deg: number) => (deg + turnDeg + 720) % 360;
 
-        const screen = await watchScreenTurn((deg) => {
+        const screen = await watchScreenRotation((deg) => {
             if (deg === turnDeg) return;
             turnDeg = deg;
             report?.();
         });
-        const sensor = await keepWatchingHeading(({ magHeading, trueHeading, accuracy }) => {
+        const sensor = await watchHeadingWithRestarts(({ magHeading, trueHeading, accuracy }) => {
             // Only -1 means unknown: where north lies to the west, Android gives other negatives.
             report = () =>
                 listener({

@@ -35,9 +35,9 @@ function toFix({ timestamp, coords }: Location.LocationObject): Fix {
 }
 
 /** Call at the top level of an entry point: a background launch renders nothing. */
-export function defineLocationTask(take: (fixes: Fix[]) => Promise<void>): void {
+export function defineLocationTask(onFixes: (fixes: Fix[]) => Promise<void>): void {
     defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
-        take(data?.locations?.map(toFix) ?? []),
+        onFixes(data?.locations?.map(toFix) ?? []),
     );
 }
 

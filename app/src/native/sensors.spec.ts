@@ -20,8 +20,8 @@ jest.mock('expo-sensors', () => ({
 
 async function fixOn(os: string, coords) {
     jest.replaceProperty(Platform, 'OS', os);
-    const take = jest.fn();
-    defineLocationTask(take);
+    const onFixes = jest.fn();
+    defineLocationTask(onFixes);
     await defineTask.mock.lastCall[1]({
         data: {
             locations: [
@@ -32,7 +32,7 @@ async function fixOn(os: string, coords) {
             ],
         },
     });
-    return take.mock.lastCall[0][0];
+    return onFixes.mock.lastCall[0][0];
 }
 
 async function headingOn(os: string, reading) {

@@ -37,12 +37,12 @@ function HeadingCard() {
     const { headingDeg, name, bearingDeg } = useAppSelector(selectNorth);
     const { hasCompass, heading, fix } = useAppSelector((state) => state.position);
     const target = useAppSelector((state) => state.map.saved.target);
-    const doubtful = heading?.reliable === false;
+    const isUnreliable = heading?.reliable === false;
     const reading = (
         <View role="group" aria-label="Heading" style={styles.reading}>
             <SteadyText
                 type="display"
-                tone={doubtful ? 'danger' : 'text'}
+                tone={isUnreliable ? 'danger' : 'text'}
                 text={headingDeg === null ? NO_VALUE : formatBearing(headingDeg)}
             />
             {headingDeg !== null && (
@@ -71,7 +71,7 @@ function HeadingCard() {
             >
                 {reading}
             </Rose>
-            {doubtful && <Status urgent icon="alert-circle" tone="danger" text={CALIBRATE} />}
+            {isUnreliable && <Status urgent icon="alert-circle" tone="danger" text={CALIBRATE} />}
         </Card>
     );
 }

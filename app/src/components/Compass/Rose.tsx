@@ -21,7 +21,7 @@ function ticks(stepDeg: number, innerRadius: number): string {
     }).join('');
 }
 
-const Card = memo(function Card({ targetDeg }: { targetDeg: number | null }) {
+const Dial = memo(function Dial({ targetDeg }: { targetDeg: number | null }) {
     const { colors } = useTheme();
     return (
         <Svg {...CANVAS}>
@@ -58,7 +58,7 @@ const Card = memo(function Card({ targetDeg }: { targetDeg: number | null }) {
     );
 });
 
-/** The turning card. Its children stay upright in the middle. */
+/** The rotating dial. Its children stay upright in the middle. */
 export function Rose({
     headingDeg,
     targetDeg,
@@ -66,19 +66,19 @@ export function Rose({
 }: PropsWithChildren<{ headingDeg: number; targetDeg: number | null }>) {
     const styles = useStyles();
     const { colors } = useTheme();
-    // It counts on past 360, so that the card swings through north and not the long way round.
-    const woundDeg = useRef(headingDeg);
+    // It counts on past 360, so that the dial turns through north and not the long way round.
+    const unwrappedDeg = useRef(headingDeg);
     const shownDeg = useSharedValue(headingDeg);
     useEffect(() => {
-        woundDeg.current += turnDeg(woundDeg.current, headingDeg);
-        shownDeg.set(withTiming(woundDeg.current, { duration: SWING_MS }));
+        unwrappedDeg.current += turnDeg(unwrappedDeg.current, headingDeg);
+        shownDeg.set(withTiming(unwrappedDeg.current, { duration: SWING_MS }));
     }, [headingDeg, shownDeg]);
     const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${-shownDeg.get()}deg` }] }));
 
     return (
         <View style={[styles.dial, useFrame().isShort && styles.shortDial]}>
             <Animated.View aria-hidden testID="rose" style={[styles.layer, turning]}>
-                <Card targetDeg={targetDeg && Math.round(targetDeg)} />
+                <Dial targetDeg={targetDeg && Math.round(targetDeg)} />
             </Animated.View>
             <Svg {...CANVAS} style={styles.layer}>
                 <Path d="M0 -143L-9 -158H9Z" fill={colors.good} />

@@ -3,7 +3,7 @@ import { useServices } from '../../providers/services';
 import { centredOnUserChanged } from '../../reducer/map.reducer';
 import { usePrompts } from '../Prompts/usePrompts';
 
-const OBSTACLES = {
+const ACCESS_PROBLEMS = {
     refused: ['Location is not allowed', 'Allow it for Hachure in Settings.'],
     approximate: [
         'Precise location is off',
@@ -12,7 +12,7 @@ const OBSTACLES = {
     switched_off: ['Location is switched off', 'Switch it on in Settings.'],
 } as const;
 
-/** Runs something that needs the GPS, or explains what is in the way and links to the settings. */
+/** Runs something that needs the GPS, or explains why it cannot and links to the settings. */
 export function useLocationAccess() {
     const { location, device } = useServices();
     const { attempt, confirm } = usePrompts();
@@ -20,7 +20,7 @@ export function useLocationAccess() {
         attempt('That did not work', async () => {
             const access = await location.ask();
             if (access === 'granted') return work?.();
-            const [title, remedy] = OBSTACLES[access === 'unasked' ? 'refused' : access];
+            const [title, remedy] = ACCESS_PROBLEMS[access === 'unasked' ? 'refused' : access];
             const message = `Hachure needs your location to ${purpose}. ${remedy} The map works without it.`;
             if (await confirm({ title, message, yes: 'Open Settings', no: 'Not now' }))
                 await device.gps.openSettings();
