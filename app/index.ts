@@ -13,5 +13,5 @@ import { createServices } from './src/services/createServices';
 const api = httpApi(axios.create({ baseURL: secureAddress(process.env.EXPO_PUBLIC_API_URL) }));
 const services = createServices(nativeDevice({ api, billing: noBilling }));
 
-defineLocationTask((fixes) => services.recorder.addFixes(fixes));
+defineLocationTask(services.onBackgroundFixes);
 registerRootComponent(() => createElement(App, { services, mapView: nativeMapView }));

@@ -21,7 +21,7 @@ async function main() {
     const services = createServices(
         await browserDevice(setup.api_url, { sqlite, sha256, watchForeground }),
     );
-    backgroundFixes.watch((fixes) => void services.recorder.addFixes(fixes));
+    backgroundFixes.watch((fixes) => void services.onBackgroundFixes(fixes));
     // For the console, and for browser tests to change the panel's simulation.
     Object.assign(window, { hachure: { services, simulation, walkUpScafellPike } });
     registerRootComponent(() => (

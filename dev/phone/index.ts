@@ -39,5 +39,5 @@ const services = createServices(
     nativeDevice({ api: httpApi(axios.create({ baseURL: apiUrl })), billing }),
 );
 
-defineLocationTask((fixes) => services.recorder.addFixes(fixes));
+defineLocationTask(services.onBackgroundFixes);
 registerRootComponent(() => createElement(App, { services, mapView: nativeMapView }));

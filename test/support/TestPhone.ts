@@ -52,8 +52,8 @@ export class TestPhone {
         return this.app.store.getState();
     }
 
-    /** Builds the app as a background launch does, without starting it. */
-    build(): this {
+    /** Builds the app without starting it. */
+    build(inForeground = true): this {
         const life = (this.life = new Lifetime());
         const download: Files['download'] = (request) =>
             this.files.download({
@@ -82,9 +82,13 @@ export class TestPhone {
             openBundled: tinyBasicMap,
             pickFile: () => this.openPicked(),
             keepAwake: (on) => (this.awake = on),
-            watchForeground: this.foreground.watch,
+            watchForeground: (listener) => {
+                listener(inForeground);
+                return this.foreground.watch(listener);
+            },
             ...this.overrides,
         });
+        this.gps.send = this.app.onBackgroundFixes;
         return this;
     }
 
@@ -106,6 +110,12 @@ export class TestPhone {
     async restart(): Promise<void> {
         await this.kill();
         await this.start();
+    }
+
+    /** As the system does before it hands a dead app fixes. */
+    async relaunchInBackground(): Promise<void> {
+        await this.kill();
+        this.build(false);
     }
 
     async signUp(email = `${randomUUID()}@example.com`) {

@@ -52,6 +52,9 @@ export const gps: Gps = {
             : 'granted';
     },
     ask: async () => void (await Location.requestForegroundPermissionsAsync()),
+    lacksAlways: async () =>
+        Platform.OS === 'ios' && !(await Location.getBackgroundPermissionsAsync()).granted,
+    askAlways: async () => void (await Location.requestBackgroundPermissionsAsync()),
     async openSettings() {
         const switchedOff =
             Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync());
@@ -66,24 +69,23 @@ export const gps: Gps = {
         );
         return () => subscription.remove();
     },
-    // Begun while the app is in view, this needs no "always" permission on either platform.
-    startBackground: (intervalS) =>
+    // Begun while the app is in view, this needs no "Always" permission on either platform.
+    startBackground: ({ activity, intervalS, maxDelayS }) =>
         Location.startLocationUpdatesAsync(TASK, {
             ...PRECISE,
             timeInterval: intervalS * 1000,
+            // Android runs a job for each delivery, and rations jobs from version 16.
+            deferredUpdatesInterval: maxDelayS * 1000,
             activityType: Location.ActivityType.Fitness,
-            // By default iOS stops for good when the walker stops for lunch.
+            // By default iOS stops the updates, for good, when the walker stands still.
             pausesUpdatesAutomatically: false,
             showsBackgroundLocationIndicator: true,
             foregroundService: {
-                notificationTitle: 'Recording a track',
-                notificationBody: 'Open Hachure to pause or stop.',
+                notificationTitle: activity,
+                notificationBody: 'Open Hachure to stop.',
                 killServiceOnDestroy: false,
             },
-        }).then(
-            () => true,
-            () => false,
-        ),
+        }),
     async stopBackground() {
         if (await isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
     },

@@ -17,15 +17,26 @@ export interface Fix extends Position {
 /** `approximate`: the user lets the app know only roughly where they are. */
 export type LocationAccess = 'granted' | 'unasked' | 'refused' | 'approximate' | 'switched_off';
 
+export interface BackgroundRequest {
+    /** What Android's lasting notification says that the app is doing. */
+    activity: string;
+    intervalS: number;
+    /** How long fixes may be held back while the app is out of view, to come in one batch. */
+    maxDelayS: number;
+}
+
 export interface Gps {
     access(): Promise<LocationAccess>;
     /** Shows the system's prompt, if it still may. */
     ask(): Promise<void>;
+    /** Whether "Always" is yet to be allowed, on a system that then relaunches a closed app. */
+    lacksAlways(): Promise<boolean>;
+    askAlways(): Promise<void>;
     openSettings(): Promise<void>;
     /** About a fix a second, while the app is in view. */
     watch(listener: (fix: Fix) => void): Promise<Cancel>;
-    /** Has fixes sent to the entry point's task, screen on or off. False if that is not allowed. */
-    startBackground(intervalS: number): Promise<boolean>;
+    /** Has fixes sent to the entry point's task, screen on or off. Rejects if it cannot. */
+    startBackground(request: BackgroundRequest): Promise<void>;
     stopBackground(): Promise<void>;
 }
 

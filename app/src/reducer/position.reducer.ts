@@ -6,6 +6,8 @@ interface PositionState {
     fix: Fix | null;
     /** The fix is too old to be trusted as where the walker is now. */
     stale: boolean;
+    /** The background task could not be started. */
+    screenOnOnly: boolean;
     heading: Heading | null;
     hasCompass: boolean;
 }
@@ -14,6 +16,7 @@ const initialState: PositionState = {
     access: 'unasked',
     fix: null,
     stale: false,
+    screenOnOnly: false,
     heading: null,
     hasCompass: true,
 };
@@ -26,6 +29,10 @@ export const positionSlice = createSlice({
             Object.assign(state, payload);
         },
     },
+    selectors: {
+        selectFreshFix: ({ fix, stale }) => (stale ? null : fix),
+    },
 });
 
 export const { positionChanged } = positionSlice.actions;
+export const { selectFreshFix } = positionSlice.selectors;

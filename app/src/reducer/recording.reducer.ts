@@ -11,10 +11,8 @@ export interface LiveLine {
 interface RecordingState {
     current: Recording | null;
     line: LiveLine;
-    /** Background location was refused. */
-    screenOnOnly: boolean;
-    /** Fixes are being held in memory, because the disk will not take them. */
-    cannotWrite: boolean;
+    /** Why fixes are being held in memory instead of stored. */
+    writeFailure: string | null;
     /** The name of a track that reached the time limit, until the user has been told. */
     cappedTrack: string | null;
 }
@@ -23,8 +21,7 @@ export const NO_LINE: LiveLine = { settled: [], tail: [] };
 const initialState: RecordingState = {
     current: null,
     line: NO_LINE,
-    screenOnOnly: false,
-    cannotWrite: false,
+    writeFailure: null,
     cappedTrack: null,
 };
 

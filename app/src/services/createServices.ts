@@ -1,8 +1,9 @@
 import type { Device } from '../ports/Device';
+import type { Fix } from '../ports/Sensors';
 import { Account } from './account/Account';
 import { Session } from './account/Session';
 import { createContext } from './Context';
-import { createStartup } from './launch';
+import { BACKGROUND_SERVICES, createStartup } from './launch';
 import { Library } from './library/Library';
 import { createMapServices } from './maps/createMapServices';
 import { Drafts } from './routes/Drafts';
@@ -11,8 +12,9 @@ import { Catalogue } from './shop/Catalogue';
 import { Entitlements } from './shop/Entitlements';
 import { Purchases } from './shop/Purchases';
 import { RouteSync } from './sync/RouteSync';
-import { Recorder } from './walking/Recorder';
+import { CompassService } from './walking/CompassService';
 import { LocationService } from './walking/LocationService';
+import { Recorder } from './walking/Recorder';
 
 function buildServices(device: Device, getServices: () => unknown) {
     const context = createContext(device, getServices);
@@ -21,7 +23,8 @@ function buildServices(device: Device, getServices: () => unknown) {
     const maps = createMapServices(context, session, entitlements);
 
     const library = new Library(context, session);
-    const recorder = new Recorder(context, library);
+    const location = new LocationService(context);
+    const recorder = new Recorder(context, library, location);
     const account = new Account(context, session, library, recorder);
     const terrain = new Terrain(context);
 
@@ -35,7 +38,8 @@ function buildServices(device: Device, getServices: () => unknown) {
         account,
         routeSync: new RouteSync(context, session, library, account),
         drafts: new Drafts(context, library, terrain),
-        location: new LocationService(context),
+        location,
+        compass: new CompassService(context),
         recorder,
         catalogue: new Catalogue(context),
         purchases: new Purchases(context, session, account, entitlements, maps.myMaps),
@@ -47,7 +51,13 @@ export type BuiltServices = ReturnType<typeof buildServices>;
 /** Builds all of the app's logic on a device. Nothing runs until `startup` is asked. */
 export function createServices(device: Device) {
     const services: BuiltServices = buildServices(device, () => services);
-    return { ...services, startup: createStartup(services) };
+    const startup = createStartup(services);
+
+    async function onBackgroundFixes(fixes: Fix[]): Promise<void> {
+        await startup.start([...BACKGROUND_SERVICES]);
+        await services.location.deliver(fixes);
+    }
+    return { ...services, startup, onBackgroundFixes };
 }
 
 export type Services = ReturnType<typeof createServices>;

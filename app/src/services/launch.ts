@@ -4,8 +4,11 @@ import { loadPreferences, savePreferences } from './preferences';
 import { refillReserve } from './refillReserve';
 import { refreshOnReconnect } from './refreshOnReconnect';
 import { Startup } from './Startup';
-import { feedRecorder } from './walking/feedRecorder';
+import { runRecorder } from './walking/runRecorder';
 import { watchDevice } from './watchDevice';
+
+/** All that runs when the system launches the app, with no screen, to hand it fixes. */
+export const BACKGROUND_SERVICES = ['device', 'recorder', 'location'] as const;
 
 /** What the app loads at launch, and the services that it then starts, in this order. */
 export function createStartup(services: BuiltServices) {
@@ -14,14 +17,18 @@ export function createStartup(services: BuiltServices) {
         await loadPreferences(services);
         await services.session.load();
         await services.entitlements.load();
+        await services.recorder.load();
         await loadMaps(services);
     }
 
     return new Startup(services, () => services.reserve.use(loadState), {
         device: (signal) => watchDevice(services, signal),
         preferences: (signal) => savePreferences(services, signal),
-        location: () => services.location.start(),
-        recorder: () => feedRecorder(services, services.recorder),
+        // Subscribers come before `location`, which stops a task that none of them needs.
+        recorder: (signal) => runRecorder(services, signal),
+        location: (signal) => services.location.start(signal),
+        compass: (signal) => services.compass.start(signal),
+        liveLine: () => services.recorder.redraw(),
         drafts: (signal) => services.drafts.start(signal),
         sync: (signal) => services.routeSync.start(signal),
         mapChecks: (signal) => checkMaps(services, signal),

@@ -39,9 +39,14 @@ export const gps: Gps = {
         return simulation.get().location === 'refused' ? 'refused' : 'granted';
     },
     ask: async () => localStorage.setItem(ASKED_KEY, 'yes'),
+    lacksAlways: async () => false,
+    askAlways: async () => undefined,
     openSettings: async () => alert('A phone would open its settings. Use the device panel.'),
     watch: async (listener) => fixes.watch(listener),
-    startBackground: async () => (inBackground = simulation.get().location === 'granted'),
+    async startBackground() {
+        inBackground = simulation.get().location === 'granted';
+        if (!inBackground) throw new Error('Not authorized to use background location services');
+    },
     stopBackground: async () => void (inBackground = false),
 };
 

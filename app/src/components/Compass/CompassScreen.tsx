@@ -12,14 +12,20 @@ import { Button, IconButton } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Chips } from '../Common/Chips';
 import { EmptyState } from '../Common/EmptyState';
-import { Figure, Figures, SteadyText } from '../Common/Figures';
+import { Figures, SteadyText } from '../Common/Figures';
 import { Icon } from '../Common/Icon';
 import { Column, Page } from '../Common/Page';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
-import { useUnits } from '../Common/useUnits';
 import { ReferenceRow } from '../Points/ReferenceRow';
-import { AwaitingFix, HeightAndAccuracy, StaleWarning, useFixAge } from '../Walking/OwnPosition';
+import {
+    AwaitingFix,
+    CurrentSpeed,
+    HeightAndAccuracy,
+    StaleWarning,
+    useFixAge,
+} from '../Walking/OwnPosition';
+import { useCompass } from '../Walking/useCompass';
 import { useLocationAccess } from '../Walking/useLocationAccess';
 import { useDistanceAndBearing } from '../Walking/useDistanceAndBearing';
 import { Rose } from './Rose';
@@ -77,7 +83,6 @@ function HeadingCard() {
 }
 
 function FixCards({ fix }: { fix: Fix }) {
-    const units = useUnits();
     const { text } = bestReference(
         useAppSelector((state) => state.settings),
         fix,
@@ -94,11 +99,7 @@ function FixCards({ fix }: { fix: Fix }) {
             </Card>
             <Card>
                 <Figures>
-                    <Figure
-                        ticking
-                        label={units.speedName}
-                        value={fix.speed_ms === null ? NO_VALUE : units.speedFigure(fix.speed_ms)}
-                    />
+                    <CurrentSpeed />
                     <HeightAndAccuracy fix={fix} />
                 </Figures>
             </Card>
@@ -136,6 +137,7 @@ export function CompassScreen() {
     const fix = useAppSelector((state) => state.position.fix);
     const target = useAppSelector((state) => state.map.saved.target);
     const trueNorth = useAppSelector((state) => state.settings.true_north);
+    useCompass();
     useEffect(() => reportFailure(location.ask()), [reportFailure, location]);
 
     return (

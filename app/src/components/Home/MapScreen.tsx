@@ -8,6 +8,7 @@ import { useScene } from '../Map/scene';
 import { SheetOutline } from '../Map/SheetOutline';
 import { DROPPED_PIN, PointPanel } from '../Points/PointPanel';
 import { PointsOnMap } from '../Points/PointsOnMap';
+import { useCompass } from '../Walking/useCompass';
 import { LiveTrack, WalkerOnMap } from '../Walking/WalkerOnMap';
 import { MapControls } from './MapControls';
 import { ShownLine } from './Shown';
@@ -26,6 +27,7 @@ export function MapScreen() {
     const [map, setMap] = useState<LayeredMapHandle | null>(null);
     const chosenLayer = useAppSelector((state) => state.map.saved.chosenLayer);
     useMapCamera(map);
+    useCompass();
 
     function openPoint(point: Omit<Pin, 'panelOpen'>) {
         store.dispatch(pinChanged({ ...point, panelOpen: true }));

@@ -1,9 +1,10 @@
 import { toLatLon } from '@hachure/core';
 import type { Fix } from '../../ports/Sensors';
 import { useAppSelector } from '../../providers/services';
+import { selectFreshFix } from '../../reducer/position.reducer';
 import { formatDuration } from '../../services/format/quantities';
 import { bestReference, GRID_NAMES, NO_VALUE } from '../../services/format/references';
-import { trustedHeightM } from '../../services/walking/intake';
+import { trustedHeightM } from '../../services/walking/fixes';
 import { EmptyState } from '../Common/EmptyState';
 import { Figure, Figures } from '../Common/Figures';
 import { Status } from '../Common/Status';
@@ -39,6 +40,13 @@ export function AwaitingFix() {
             message="This is quickest under open sky, and needs no phone signal."
         />
     );
+}
+
+export function CurrentSpeed() {
+    const units = useUnits();
+    const speedMPerS = useAppSelector((state) => selectFreshFix(state)?.speed_ms ?? null);
+    const value = speedMPerS === null ? NO_VALUE : units.speedFigure(speedMPerS);
+    return <Figure ticking label={`${units.speedName} now`} value={value} />;
 }
 
 export function HeightAndAccuracy({ fix }: { fix: Fix }) {

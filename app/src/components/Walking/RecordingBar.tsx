@@ -1,9 +1,9 @@
-import { isAccurateFix } from '@hachure/core';
+import { averageSpeedMPerS, isAccurateFix } from '@hachure/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { formatClock } from '../../services/format/quantities';
-import { NO_VALUE } from '../../services/format/references';
+import { elapsedMs } from '../../services/walking/recordingSteps';
 import { suggestTrackName } from '../../services/walking/trackName';
 import type { Recording } from '../../storage/recording';
 import type { State } from '../../store/store';
@@ -14,14 +14,15 @@ import { Status } from '../Common/Status';
 import { useNowMs } from '../Common/useNowMs';
 import { useUnits } from '../Common/useUnits';
 import { usePrompts } from '../Prompts/usePrompts';
+import { CurrentSpeed } from './OwnPosition';
 import { useStyles } from './style';
 
 function selectWarning({ recording, position }: State): string | null {
-    if (recording.cannotWrite)
+    if (recording.writeFailure)
         return 'The track cannot be stored. Free some space now, and keep Hachure open.';
     if (recording.current?.state !== 'recording') return null;
     if (position.access !== 'granted') return 'Location is off, so nothing is being recorded.';
-    if (recording.screenOnOnly)
+    if (position.screenOnOnly)
         return 'Background location is refused, so recording continues only while the screen is on.';
     return !position.fix || position.stale || !isAccurateFix(position.fix)
         ? 'Waiting for a good GPS signal.'
@@ -31,13 +32,8 @@ function selectWarning({ recording, position }: State): string | null {
 function RecordingFigures({ recording }: { recording: Recording }) {
     const units = useUnits();
     const nowMs = useNowMs();
-    const speedMPerS = useAppSelector(({ position }) =>
-        position.stale ? null : (position.fix?.speed_ms ?? null),
-    );
     const running = recording.state === 'recording';
-    const elapsedS =
-        (recording.elapsed_ms + (running ? Math.max(0, nowMs - recording.changed_at_ms) : 0)) /
-        1000;
+    const elapsedS = elapsedMs(recording, nowMs) / 1000;
     const { distanceM } = recording.tally;
     return (
         <Figures>
@@ -47,15 +43,11 @@ function RecordingFigures({ recording }: { recording: Recording }) {
                 label={units.long.name}
                 value={(distanceM / units.long.metres).toFixed(2)}
             />
-            <Figure
-                ticking
-                label={`${units.speedName} now`}
-                value={speedMPerS === null ? NO_VALUE : units.speedFigure(speedMPerS)}
-            />
+            <CurrentSpeed />
             <Figure
                 ticking
                 label={`${units.speedName} avg`}
-                value={units.speedFigure(distanceM / Math.max(1, elapsedS))}
+                value={units.speedFigure(averageSpeedMPerS(recording.tally) ?? 0)}
             />
         </Figures>
     );

@@ -1,124 +1,149 @@
-import { EMPTY_TALLY, tallyFigures, tallyGap } from '@hachure/core';
+import { type GpsPoint, tallyFigures } from '@hachure/core';
 import type { Fix } from '../../ports/Sensors';
 import { NO_LINE, recordingChanged } from '../../reducer/recording.reducer';
 import type { Sql } from '../../storage/Database';
-import { Document } from '../../storage/Document';
-import {
-    appendPoint,
-    clearRecording,
-    readSegments,
-    type Recording,
-    recordingDocument,
-} from '../../storage/recording';
 import { createMutex } from '../../storage/mutex';
-import { yieldToUi } from '../yieldToUi';
+import {
+    cappedTrackDocument,
+    clearRecording,
+    readPoints,
+    readRecording,
+    type Recording,
+    type RecordingStep,
+    rewindRecording,
+    segmentsOf,
+} from '../../storage/recording';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
-import { admit, endsAtMs, RESTART_GAP_MS, SIGNAL_GAP_MS } from './intake';
-import { extendLine } from './liveLine';
+import { toTrackPoint } from './fixes';
+import { drawLine, extendLine } from './liveLine';
+import type { LocationService } from './LocationService';
+import { RecordingBacklog } from './RecordingBacklog';
+import * as steps from './recordingSteps';
 import { suggestTrackName } from './trackName';
 
-const cappedDocument = (sql: Sql) => new Document<string>(sql, 'capped_track');
-
-/** Records a track. Every fix goes straight to SQLite, and none of it needs a screen. */
+/** Records a track. Fixes go straight to SQLite, and none of it needs a screen. */
 export class Recorder {
     private readonly mutex = createMutex();
+    private readonly backlog: RecordingBacklog;
     private loaded = false;
-    private hasStored = false;
-    private lastFix?: Fix;
-    private unwritten: Fix[] = [];
+    private cappedId?: string;
 
     constructor(
         private readonly context: Context,
         private readonly library: Library,
-    ) {}
-
-    start(): Promise<void> {
-        return this.exclusively(async (current, nowMs) => {
-            const interval_s = this.context.store.getState().settings.gps_interval_s;
-            const begun = { started_at_ms: nowMs, changed_at_ms: nowMs, elapsed_ms: 0 };
-            if (!current)
-                await this.update({
-                    ...begun,
-                    state: 'recording',
-                    interval_s,
-                    segment: 0,
-                    tally: EMPTY_TALLY,
-                });
-        });
+        private readonly location: LocationService,
+    ) {
+        this.backlog = new RecordingBacklog(context.database);
     }
 
-    pause(): Promise<void> {
-        return this.exclusively(async (current, nowMs) => {
-            if (current?.state !== 'recording') return;
-            const elapsed_ms = current.elapsed_ms + Math.max(0, nowMs - current.changed_at_ms);
-            await this.update({
-                ...current,
-                state: 'paused',
-                changed_at_ms: nowMs,
-                elapsed_ms,
-                tally: tallyGap(current.tally),
-            });
-        });
+    load(): Promise<void> {
+        return this.exclusively(async () => undefined);
+    }
+
+    start(): Promise<void> {
+        return this.control((current, nowMs) =>
+            current ? null : { recording: steps.newRecording(nowMs), rows: [] },
+        );
+    }
+
+    async pause(): Promise<void> {
+        await this.catchUp();
+        await this.control((current, nowMs) => current && steps.afterPause(current, nowMs));
     }
 
     resume(): Promise<void> {
+        return this.control((current, nowMs) =>
+            current?.state === 'paused' ? steps.afterResume(current, nowMs) : null,
+        );
+    }
+
+    /** Answers an interruption: the walk goes on. */
+    carryOn(): Promise<void> {
+        return this.control(
+            (current) => current && { recording: { ...current, interruption: null }, rows: [] },
+        );
+    }
+
+    /** Answers an interruption: drops whatever was recorded after it, and pauses. */
+    endAtInterruption(): Promise<void> {
         return this.exclusively(async (current, nowMs) => {
-            if (current?.state === 'paused')
-                await this.update({ ...current, state: 'recording', changed_at_ms: nowMs });
+            if (!current?.interruption) return;
+            const { segment, tally } = current.interruption;
+            const paused = steps.afterPause(current, nowMs).recording;
+            const recording = { ...paused, segment, tally, interruption: null };
+            await this.context.reserve.use(async () => {
+                await this.backlog.write();
+                await this.context.database.transaction((sql) => rewindRecording(sql, recording));
+            });
+            this.show({ current: recording, line: await drawLine(await this.keptSegments()) });
         });
     }
 
-    setInterval(interval_s: number): Promise<void> {
-        return this.exclusively(
-            async (current) => void (current && (await this.update({ ...current, interval_s }))),
-        );
-    }
-
-    /** Gives the saved track's id. */
-    save(name: string): Promise<string | undefined> {
-        return this.exclusively(async (current) =>
-            current ? this.finish(current, name) : undefined,
-        );
+    /** Gives the saved track's id. If the time limit saved it meanwhile, this renames it. */
+    async save(name: string): Promise<string | undefined> {
+        await this.catchUp();
+        return this.exclusively(async (current) => {
+            if (current) return this.finish(current, name);
+            if (this.cappedId) await this.library.rename(this.cappedId, name);
+            await this.dismissCapNotice();
+            return this.cappedId;
+        });
     }
 
     discard(): Promise<void> {
-        return this.exclusively(async () => {
-            await this.context.database.transaction(clearRecording);
-            this.show({ current: null, line: NO_LINE });
+        return this.exclusively(() => this.erase());
+    }
+
+    /** A failed write does not reject: the fixes wait in memory, and are tried with the next. */
+    addFixes(fixes: Fix[]): Promise<void> {
+        return this.exclusively(async (current, nowMs) => {
+            if (!current) return;
+            const intervalS = this.context.store.getState().settings.gps_interval_s;
+            const batch: RecordingStep = { recording: current, rows: [] };
+            for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
+                const step = steps.afterFix(batch.recording, toTrackPoint(fix), {
+                    nowMs,
+                    intervalS,
+                });
+                batch.recording = step.recording;
+                batch.rows.push(...step.rows);
+            }
+            if (batch.rows.length > 0 || batch.recording.filter.held !== current.filter.held)
+                await this.commit(batch, () => this.backlog.write());
+            else this.show({ current: batch.recording });
         });
     }
 
-    /** Never throws: fixes that cannot be written are held, and tried again with the next. */
-    async addFixes(fixes: Fix[]): Promise<void> {
-        this.unwritten.push(...fixes);
-        await this.exclusively(async (current) => {
-            // The system outlives a killed app's wishes, and would keep the GPS on for ever.
-            if (fixes.length > 0 && current?.state !== 'recording')
-                await this.context.device.gps.stopBackground();
-        }).catch(() => this.show({ cannotWrite: true }));
+    /** Applies what the passing of time alone brings: the time limit, or an interruption. */
+    checkClock(): Promise<void> {
+        return this.exclusively(async (current, nowMs) => {
+            if (!current) return;
+            if (nowMs >= steps.endsAtMs(current)) return this.cap(current);
+            const step = steps.afterSilence(current, nowMs);
+            if (step) await this.commit(step, () => this.backlog.write());
+        });
+    }
+
+    /** The whole walk, up to the newest fix. */
+    segments(): Promise<GpsPoint[][]> {
+        return this.exclusively(async (current, nowMs) =>
+            current ? this.keptSegments(steps.afterPause(current, nowMs)) : [],
+        );
     }
 
     /** Draws the walk that an earlier run of the app recorded. */
     redraw(): Promise<void> {
-        return this.exclusively(async () => {
-            let line = NO_LINE;
-            for (const segment of await readSegments(this.context.database)) {
-                for (const [index, point] of segment.entries()) {
-                    line = extendLine(line, point, index === 0);
-                    if (index % 500 === 499) await yieldToUi();
-                }
-            }
-            this.show({ line });
+        return this.exclusively(async (current) => {
+            if (current) this.show({ line: await drawLine(await this.keptSegments()) });
         });
     }
 
     async dismissCapNotice(): Promise<void> {
         this.show({ cappedTrack: null });
-        await cappedDocument(this.context.database).write(null);
+        await cappedTrackDocument(this.context.database).write(null);
     }
 
-    /** One thing at a time, each after the fixes that came before it and the time limit's check. */
     private exclusively<Result>(
         work: (current: Recording | null, nowMs: number) => Promise<Result>,
     ): Promise<Result> {
@@ -126,71 +151,84 @@ export class Recorder {
         return this.mutex(async () => {
             if (!this.loaded)
                 this.show({
-                    current: await recordingDocument(database).read(),
-                    cappedTrack: await cappedDocument(database).read(),
+                    current: await readRecording(database),
+                    cappedTrack: await cappedTrackDocument(database).read(),
                 });
             this.loaded = true;
-            await this.writeFixes();
-            const nowMs = device.clock.nowMs();
-            if (this.state.current && nowMs >= endsAtMs(this.state.current))
-                await this.cap(this.state.current);
-            return work(this.state.current, nowMs);
+            return work(this.state.current, device.clock.nowMs());
         });
     }
 
-    private async writeFixes(): Promise<void> {
-        const fixes = [...this.unwritten].sort((a, b) => a.t - b.t);
-        let { current, line } = this.state;
-        const steps: NonNullable<ReturnType<typeof admit>>[] = [];
-        for (const [index, fix] of fixes.entries()) {
-            const gapMs = steps.length > 0 || this.hasStored ? SIGNAL_GAP_MS : RESTART_GAP_MS;
-            const step =
-                current &&
-                admit(current, fix, { gapMs, previous: fixes[index - 1] ?? this.lastFix });
-            if (!step) continue;
-            line = extendLine(line, step.point, step.recording.segment !== current?.segment);
-            current = step.recording;
-            steps.push(step);
-        }
-        if (steps.length > 0) {
-            await this.context.database.transaction(async (sql) => {
-                for (const { recording, point } of steps)
-                    await appendPoint(sql, recording.segment, point);
-                await recordingDocument(sql).write(current);
-            });
-            this.hasStored = true;
-            this.show({ current, line, cannotWrite: false });
-        }
-        this.lastFix = this.unwritten.splice(0, fixes.length).at(-1) ?? this.lastFix;
+    /** A change that the user asked for, which may spend the disk's reserve. */
+    private control(change: (current: Recording | null, nowMs: number) => RecordingStep | null) {
+        return this.exclusively(async (current, nowMs) => {
+            const step = change(current, nowMs);
+            const write = () => this.context.reserve.use(() => this.backlog.write());
+            if (step) await this.commit(step, write);
+        });
     }
 
-    private async cap(recording: Recording): Promise<void> {
-        const name = suggestTrackName(recording.started_at_ms);
-        await this.finish(recording, name, (sql) => cappedDocument(sql).write(name));
+    /** Android sends the recorder one fix an interval, while the screen gets one a second. */
+    private catchUp(): Promise<void> {
+        return this.addFixes(this.location.latestFix ? [this.location.latestFix] : []);
+    }
+
+    private async commit(step: RecordingStep, write: () => Promise<void>): Promise<void> {
+        this.backlog.add(step);
+        const writeFailure = await write().then(
+            () => null,
+            (error) => this.state.writeFailure ?? this.context.errorMessage(error),
+        );
+        let { line } = this.state;
+        let segment = this.state.current?.segment;
+        for (const row of step.rows) {
+            line = extendLine(line, row, row.segment !== segment);
+            segment = row.segment;
+        }
+        this.show({ current: step.recording, line, writeFailure });
+    }
+
+    private async keptSegments(last?: RecordingStep): Promise<GpsPoint[][]> {
+        const written = await readPoints(this.context.database);
+        return segmentsOf(written.concat(this.backlog.rows, last?.rows ?? []));
+    }
+
+    private async cap(current: Recording): Promise<void> {
+        if (current.segment === 0) return this.erase();
+        const name = suggestTrackName(current.started_at_ms);
+        const notify = (sql: Sql) => cappedTrackDocument(sql).write(name);
+        this.cappedId = await this.finish(current, name, notify);
         this.show({ cappedTrack: name });
     }
 
     private async finish(
-        recording: Recording,
+        current: Recording,
         name: string,
         alongside?: (sql: Sql) => Promise<void>,
     ) {
-        const segments = await readSegments(this.context.database);
-        const started_at = new Date(recording.started_at_ms).toISOString();
-        const ended_at = new Date(
-            segments.at(-1)?.at(-1)?.t ?? recording.changed_at_ms,
-        ).toISOString();
-        const record = { name, started_at, ended_at, segments, ...tallyFigures(recording.tally) };
-        const [id] = await this.library.add([{ kind: 'track', record }], (sql) =>
-            clearRecording(sql).then(() => alongside?.(sql)),
+        const last = steps.afterPause(current, this.context.device.clock.nowMs());
+        const segments = await this.keptSegments(last);
+        const iso = (timeMs = current.started_at_ms) => new Date(timeMs).toISOString();
+        const times = { started_at: iso(), ended_at: iso(segments.at(-1)?.at(-1)?.t) };
+        const record = { name, ...times, segments, ...tallyFigures(last.recording.tally) };
+        const [id] = await this.context.reserve.use(() =>
+            this.library.add([{ kind: 'track', record }], (sql) =>
+                clearRecording(sql).then(() => alongside?.(sql)),
+            ),
         );
-        this.show({ current: null, line: NO_LINE });
+        this.reset();
         return id;
     }
 
-    private async update(current: Recording): Promise<void> {
-        await recordingDocument(this.context.database).write(current);
-        this.show({ current });
+    private async erase(): Promise<void> {
+        await this.context.reserve.use(() => this.context.database.transaction(clearRecording));
+        this.reset();
+    }
+
+    private reset(): void {
+        this.backlog.clear();
+        this.cappedId = undefined;
+        this.show({ current: null, line: NO_LINE, writeFailure: null });
     }
 
     private get state() {

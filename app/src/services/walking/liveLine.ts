@@ -1,5 +1,6 @@
 import { type Position, simplifyTo } from '@hachure/core';
-import type { LiveLine } from '../../reducer/recording.reducer';
+import { type LiveLine, NO_LINE } from '../../reducer/recording.reducer';
+import { yieldToUi } from '../yieldToUi';
 
 // iOS rebuilds a whole line on any change, so only a short tail changes with each fix.
 const TAIL_POINTS = 60;
@@ -21,4 +22,15 @@ export function extendLine(line: LiveLine, point: Position, afterGap: boolean): 
             : [...settled, kept],
         tail: nextTail,
     };
+}
+
+export async function drawLine(segments: Position[][]): Promise<LiveLine> {
+    let line = NO_LINE;
+    for (const segment of segments) {
+        for (const [index, point] of segment.entries()) {
+            line = extendLine(line, point, index === 0);
+            if (index % 500 === 499) await yieldToUi();
+        }
+    }
+    return line;
 }
