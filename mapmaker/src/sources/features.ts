@@ -1,4 +1,7 @@
+import type { Named, SpotKind } from '@hachure/core';
 import type { Line, Point } from '../geometry/plane';
+
+export type { FacilityKind, Named, SettlementKind, SpotKind } from '@hachure/core';
 
 export type AreaKind =
     | 'fields'
@@ -39,32 +42,6 @@ export type WayKind =
     /** The ground falls away on the right of the line. */
     | 'cliff';
 
-export type SettlementKind = 'city' | 'town' | 'village' | 'suburb' | 'hamlet' | 'farm';
-
-export type FacilityKind =
-    | 'station'
-    | 'hut'
-    | 'hostel'
-    | 'campsite'
-    | 'parking'
-    | 'liftStation'
-    | 'pub'
-    | 'shelter'
-    | 'viewpoint'
-    | 'church';
-
-export type SpotKind =
-    | SettlementKind
-    | FacilityKind
-    | 'summit'
-    | 'pass'
-    | 'locality'
-    | 'lake'
-    | 'glacier'
-    | 'wood'
-    | 'gate'
-    | 'stile';
-
 /** The public rights of way of England and Wales. */
 export type RightOfWay = 'footpath' | 'bridleway' | 'restrictedByway' | 'byway';
 
@@ -73,12 +50,6 @@ export type Hazard = 'scramble' | 'glacier';
 export interface Area {
     kind: AreaKind;
     rings: Line[];
-}
-
-export interface Named {
-    name?: string;
-    /** Names that are not lettered, such as Snowdon for Yr Wyddfa. */
-    otherNames?: string[];
 }
 
 /** A property that is left out is not known: most sources have few of them. */

@@ -8,8 +8,6 @@ import { paintCover } from './cover';
 import { paintRelief } from './relief';
 import { paintTransport, paintWays } from './ways';
 
-export { paintWays };
-
 const SMALLEST_POND_PX2 = 5;
 
 export function paintWater(scene: Scene): void {
