@@ -28,6 +28,8 @@ export type { RandomAccess } from './mapPackage/zipDirectory';
 export { splitPart, ZIP_HEADER_BYTES } from './mapPackage/zipEntries';
 export * from './paths';
 export * from './places/NameIndex';
+export * from './places/place';
+export * from './places/pointSchema';
 export { queryKeys, searchKey } from './places/searchKey';
 export * from './records';
 export * from './routes';

@@ -6,6 +6,7 @@ import { SessionExpiry1799400000000 } from './1799400000000-SessionExpiry';
 import { RouteStops1799400000100 } from './1799400000100-RouteStops';
 import { Quota1799400000200 } from './1799400000200-Quota';
 import { SyncHistory1799400000300 } from './1799400000300-SyncHistory';
+import { PlaceHeights1799400003000 } from './1799400003000-PlaceHeights';
 
 export const migrations = [
     Accounts1799300000000,
@@ -16,4 +17,5 @@ export const migrations = [
     RouteStops1799400000100,
     Quota1799400000200,
     SyncHistory1799400000300,
+    PlaceHeights1799400003000,
 ];

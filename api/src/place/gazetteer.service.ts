@@ -1,8 +1,10 @@
+import type { OpenPackage } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { advisoryLock } from '../database/advisoryLock';
-import type { Entry } from './interfaces/entry';
+import { type Entry, placeEntries } from './interfaces/entry';
 import { BUNDLED_SOURCE, bundledPlaces } from './sources/bundled';
+import { placesOn } from './sources/sheetNames';
 
 const BATCH_ROWS = 5000;
 
@@ -29,6 +31,14 @@ export class GazetteerService {
         );
         await this.database.query('VACUUM ANALYZE places');
         return count;
+    }
+
+    /** Replaces the names of a sheet's last edition. */
+    async loadSheet(transaction: EntityManager, sheet: OpenPackage): Promise<void> {
+        const source = `map ${sheet.manifest.id}`;
+        const entries = (await placesOn(sheet)).flatMap((place) => placeEntries(source, place));
+        await this.clear(transaction, source);
+        await insert(transaction, entries);
     }
 
     async loadWithin(transaction: EntityManager, entries: Entries): Promise<number> {

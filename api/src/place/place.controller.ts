@@ -1,7 +1,7 @@
-import type { PlaceResults } from '@hachure/core';
+import { PLACE_KINDS, type PlaceResults } from '@hachure/core';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Answers, Refuses } from '../http/openApi';
-import { PlaceQuery, placeResultsSchema } from './interfaces/place.dto';
+import { MAIN_KINDS, PlaceQuery, placeResultsSchema } from './interfaces/place.dto';
 import { SearchService } from './search.service';
 
 @Controller('places')
@@ -11,7 +11,7 @@ export class PlaceController {
     @Get()
     @Answers('Find a place or postcode in Britain or France', placeResultsSchema)
     @Refuses('invalid')
-    search(@Query() { q }: PlaceQuery): Promise<PlaceResults> {
-        return this.places.search(q);
+    search(@Query() { q, kinds }: PlaceQuery): Promise<PlaceResults> {
+        return this.places.search(q, kinds === 'all' ? PLACE_KINDS : MAIN_KINDS);
     }
 }

@@ -1,35 +1,35 @@
-import type { Place } from '@hachure/core';
+import type { FoundPlace, Place } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import type { Entry } from './interfaces/entry';
 
 /** Enough to fill a page once the sources' repeats are gone. */
 const CANDIDATES = 60;
-const COLUMNS = 'key, name, kind, county, lat, lon';
+const COLUMNS = 'key, name, kind, county, lat, lon, height_m, weight';
+const UNSPACED = "replace(key, ' ', '')";
 
-export type Match = Place & { key: string };
+export type Candidate = Place & Pick<Entry, 'key' | 'weight'>;
 
 /** Looks up search keys, which hold nothing that LIKE would take for a wildcard. Best come first. */
 @Injectable()
 export class PlaceRepository {
     constructor(private readonly database: DataSource) {}
 
-    /** Names with words that begin as the key's words do, in their order. */
-    namesMatching(key: string): Promise<Match[]> {
+    /** The likeliest names for `matchOf` to judge. Its `whole` and `start` matches are favoured. */
+    candidatesFor(key: string): Promise<Candidate[]> {
         return this.database.query(
             `SELECT ${COLUMNS} FROM places
-             WHERE NOT is_postcode AND (key LIKE $2 OR key LIKE '% ' || $2)
-             ORDER BY weight + CASE
-                WHEN key = $1 THEN 4
-                WHEN key LIKE $1 || ' %' THEN 2
-                WHEN key LIKE $1 || '%' THEN 1.5
-                ELSE 0 END DESC, name, county
+             WHERE NOT is_postcode
+                AND (${UNSPACED} LIKE $1 || '%' OR key LIKE $2 OR key LIKE '% ' || $2)
+             ORDER BY ${UNSPACED} = $1 DESC, weight + 2 * (${UNSPACED} LIKE $1 || '%')::int DESC,
+                name, county
              LIMIT ${CANDIDATES}`,
-            [key, `${key.replaceAll(' ', '% ')}%`],
+            [key.replaceAll(' ', ''), `${key.replaceAll(' ', '% ')}%`],
         );
     }
 
     /** Names whose first words are any one of these keys. */
-    namesAmong(keys: string[]): Promise<Match[]> {
+    namesAmong(keys: string[]): Promise<Candidate[]> {
         return this.database.query(
             `SELECT ${COLUMNS} FROM places WHERE NOT is_postcode AND key LIKE ANY ($1)
              ORDER BY weight DESC, name, county LIMIT ${CANDIDATES}`,
@@ -38,7 +38,7 @@ export class PlaceRepository {
     }
 
     /** Names that begin within a few edits of the key. Trigrams find them; edits rank them. */
-    namesResembling(key: string): Promise<Match[]> {
+    namesResembling(key: string): Promise<Candidate[]> {
         const maxEdits = key.length < 10 ? 2 : 3;
         // The shorter the key, the more of its trigrams a slip spoils.
         const sharedTrigrams = Math.min(0.6, 0.15 + key.length / 50);
@@ -57,7 +57,7 @@ export class PlaceRepository {
         });
     }
 
-    postcodesLike(pattern: string): Promise<Match[]> {
+    postcodesLike(pattern: string): Promise<Candidate[]> {
         return this.database.query(
             `SELECT ${COLUMNS} FROM places WHERE is_postcode AND key LIKE $1
              ORDER BY key, weight DESC, name LIMIT ${CANDIDATES}`,
@@ -74,9 +74,9 @@ export class PlaceRepository {
     }
 
     /** Where a source gave no county, takes the one that the three nearest settlements agree on. */
-    withCounties(places: Place[]): Promise<Place[]> {
-        return this.database.query(
-            `SELECT name, kind, lat, lon, coalesce(county, (
+    async withCounties(places: FoundPlace[]): Promise<FoundPlace[]> {
+        const rows: Place[] = await this.database.query(
+            `SELECT name, kind, lat, lon, height_m, coalesce(county, (
                 SELECT min(county) FROM (
                     SELECT county FROM places
                     WHERE county IS NOT NULL AND kind IN ('city', 'town', 'village')
@@ -87,5 +87,6 @@ export class PlaceRepository {
              ORDER BY ordinality`,
             [JSON.stringify(places)],
         );
+        return rows.map((place, index) => ({ ...place, match: places[index]!.match }));
     }
 }

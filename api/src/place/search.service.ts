@@ -1,33 +1,23 @@
-import { distanceM, type PlaceResults, searchKey } from '@hachure/core';
+import {
+    distinctPlaces,
+    type FoundPlace,
+    matchOf,
+    type NameMatch,
+    type Place,
+    type PlaceResults,
+    queryKeys,
+    searchKey,
+} from '@hachure/core';
 import { Injectable } from '@nestjs/common';
-import { type Match, PlaceRepository } from './place.repository';
-import { type Postcode, readPostcode } from './postcodes';
+import { type Candidate, PlaceRepository } from './place.repository';
+import { type Postcode, postcodeInAddress, readPostcode } from './postcodes';
 
 const RESULTS = 12;
-const SAME_PLACE_M = 2000;
 /** In anything shorter, two edits would match nearly everything. */
 const TYPO_MIN_CHARS = 4;
 const COUNTY_MAX_WORDS = 3;
-
-interface SearchOutcome {
-    matches: Match[];
-    caveat: PlaceResults['caveat'];
-}
-
-function isSamePlace(a: Match, b: Match): boolean {
-    if (a.kind.startsWith('postcode') && searchKey(a.name) === searchKey(b.name)) return true;
-    return (a.key === b.key || a.name === b.name) && distanceM(a, b) < SAME_PLACE_M;
-}
-
-/** Several sources may hold the same place. Only the best-ranked copy is kept. */
-function distinct(matches: Match[]): Match[] {
-    const kept: Match[] = [];
-    for (const match of matches) {
-        if (kept.length < RESULTS && !kept.some((other) => isSamePlace(other, match)))
-            kept.push(match);
-    }
-    return kept;
-}
+/** Added to a place's weight. */
+const MATCH_WEIGHTS: Record<NameMatch, number> = { whole: 4, firstWords: 2, start: 1.5, words: 0 };
 
 function withNeighboursSwapped(key: string): string[] {
     return [...key.slice(1)].map(
@@ -39,53 +29,75 @@ function withNeighboursSwapped(key: string): string[] {
 export class SearchService {
     constructor(private readonly places: PlaceRepository) {}
 
-    async search(text: string): Promise<PlaceResults> {
-        const postcode = readPostcode(text);
-        const { matches, caveat } = postcode
-            ? await this.byPostcode(postcode)
-            : { matches: await this.byName(text), caveat: null };
-        return { places: await this.places.withCounties(distinct(matches)), caveat };
+    async search(text: string, kinds: readonly Place['kind'][]): Promise<PlaceResults> {
+        const { places, caveat } = await this.byText(text);
+        const wanted = places.filter(({ kind }) => kinds.includes(kind));
+        return { places: await this.places.withCounties(distinctPlaces(wanted, RESULTS)), caveat };
     }
 
-    private async byPostcode({ key, district, isWhole }: Postcode): Promise<SearchOutcome> {
-        const matches = await this.places.postcodesLike(`${key}%`);
-        if (matches.length > 0 || !district) return { matches, caveat: null };
+    private async byText(text: string): Promise<PlaceResults> {
+        const postcode = readPostcode(text);
+        if (postcode) return this.byPostcode(postcode);
 
-        const districts = await this.places.postcodesLike(district);
+        // In "Keswick CA12 5JR" the postcode is the more exact, unless only its district is known.
+        const inAddress = postcodeInAddress(text);
+        const posted = inAddress && (await this.byPostcode(inAddress));
+        if (posted?.places.length && !posted.caveat) return posted;
+
+        for await (const places of this.searchesByName(text))
+            if (places.length > 0) return { places, caveat: null };
+        return posted ?? { places: await this.guesses(queryKeys(text).at(-1) ?? ''), caveat: null };
+    }
+
+    private async byPostcode({ key, district, isWhole }: Postcode): Promise<PlaceResults> {
+        const lookUp = async (pattern: string) =>
+            (await this.places.postcodesLike(pattern)).map((place): FoundPlace => ({
+                ...place,
+                match: key.startsWith(place.key) ? 'whole' : 'start',
+            }));
+        const places = await lookUp(`${key}%`);
+        if (places.length > 0 || !district) return { places, caveat: null };
+
+        const districts = await lookUp(district);
         if (districts.length > 0)
-            return { matches: districts, caveat: isWhole ? 'district_only' : null };
+            return { places: districts, caveat: isWhole ? 'district_only' : null };
         return {
-            matches,
+            places,
             caveat: (await this.places.hasBritishPostcodes()) ? null : 'no_british_postcodes',
         };
     }
 
-    private async byName(text: string): Promise<Match[]> {
-        for await (const matches of this.searchesFor(text)) if (matches.length > 0) return matches;
-        return [];
+    /** The results of each interpretation of the text, the most literal first. */
+    private async *searchesByName(text: string): AsyncGenerator<FoundPlace[]> {
+        for (const key of queryKeys(text)) {
+            yield this.byKey(key);
+
+            // "Newport Isle of Wight"
+            const words = key.split(' ');
+            for (let count = 1; count <= COUNTY_MAX_WORDS && count < words.length; count++) {
+                const named = await this.byKey(words.slice(0, -count).join(' '));
+                const wanted = ` ${words.slice(-count).join(' ')}`;
+                yield named.filter(({ county }) => ` ${searchKey(county ?? '')}`.includes(wanted));
+            }
+        }
     }
 
-    /** The results of each interpretation of the text, the most literal first. */
-    private async *searchesFor(text: string): AsyncGenerator<Match[]> {
-        const key = searchKey(text);
-        if (!key) return;
-        yield this.places.namesMatching(key);
+    private async byKey(key: string): Promise<FoundPlace[]> {
+        const score = ({ weight, match }: Candidate & { match: NameMatch }) =>
+            weight + MATCH_WEIGHTS[match];
+        return (await this.places.candidatesFor(key))
+            .flatMap((place) => {
+                const match = matchOf(key, [place.key]);
+                return match ? { ...place, match } : [];
+            })
+            .sort((a, b) => score(b) - score(a));
+    }
 
-        // "Newport Isle of Wight"
-        const words = key.split(' ');
-        for (let count = 1; count <= COUNTY_MAX_WORDS && count < words.length; count++) {
-            const named = await this.places.namesMatching(words.slice(0, -count).join(' '));
-            const wanted = ` ${words.slice(-count).join(' ')}`;
-            yield named.filter(({ county }) => ` ${searchKey(county ?? '')}`.includes(wanted));
-        }
-
-        // "Keswick, Lake District"
-        const name = searchKey(text.split(',')[0]!);
-        if (name && name !== key) yield this.places.namesMatching(name);
-        if (name.length < TYPO_MIN_CHARS) return;
-
-        // "Yrok", which has no trigram in common with York
-        yield this.places.namesAmong(withNeighboursSwapped(name));
-        yield this.places.namesResembling(name);
+    private async guesses(key: string): Promise<FoundPlace[]> {
+        if (key.length < TYPO_MIN_CHARS) return [];
+        // "Yrok" has no trigram in common with York.
+        const swapped = await this.places.namesAmong(withNeighboursSwapped(key));
+        const places = swapped.length > 0 ? swapped : await this.places.namesResembling(key);
+        return places.map((place) => ({ ...place, match: 'guess' }));
     }
 }

@@ -54,7 +54,7 @@ describe('searching the bundled places', () => {
 
     it('lists a landmark once, though two sheets have it', async () => {
         expect(await search('Scafell Pike')).toEqual({
-            places: [{ ...PIKE, county: 'Cumbria' }],
+            places: [{ ...PIKE, county: 'Cumbria', height_m: null, match: 'whole' }],
             caveat: null,
         });
     });

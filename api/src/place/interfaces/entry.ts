@@ -1,41 +1,51 @@
-import { type Place, type Position, searchKey } from '@hachure/core';
+import { namesIn, type Place, type Position, searchKey, settlementKind } from '@hachure/core';
 
 /** A row of the gazetteer. */
-export interface Entry extends Place {
-    /** Loading a source again replaces its rows, and no others. */
-    source: string;
+export interface Entry extends Site, Pick<Place, 'kind'> {
     key: string;
     /** How likely it is to be the one meant: 3 for a village of a thousand, 7 for London. */
     weight: number;
 }
 
 export interface Site extends Position {
+    /** Loading a source again replaces its rows, and no others. */
     source: string;
     name: string;
     county: string | null;
+    height_m?: number | null;
 }
 
-const CITY_POPULATION = 100_000;
-const TOWN_POPULATION = 2500;
 const HAMLET_POPULATION = 100;
+const WEIGHTS: Partial<Record<Place['kind'], number>> = {
+    city: 4.5,
+    town: 3.3,
+    water: 3,
+    glacier: 3,
+    pass: 3,
+    hut: 2.5,
+    village: 2.3,
+    hamlet: 2,
+    road: 0.5,
+};
+const OTHER_WEIGHT = 1.5;
 
-export function settlementAt(site: Site, population = 0): Entry {
-    const lesserKind = population >= TOWN_POPULATION ? 'town' : 'village';
-    const kind = population >= CITY_POPULATION ? 'city' : lesserKind;
+function weightOf({ kind, height_m }: Place): number {
+    if (kind !== 'summit') return WEIGHTS[kind] ?? OTHER_WEIGHT;
+    // To a walker, a hill of 1,000 m ranks with a town of 10,000.
+    return 2 + 2 * Math.log2(1 + Math.max(height_m ?? 0, 0) / 1000);
+}
+
+/** A place is filed under each of its names. */
+export function placeEntries(source: string, place: Place): Entry[] {
+    const keys = new Set(namesIn(place.name).map(searchKey).filter(Boolean));
+    return [...keys].map((key) => ({ ...place, source, key, weight: weightOf(place) }));
+}
+
+export function settlementEntry(site: Site, population = 0): Entry {
     const weight = Math.log10(Math.max(population, HAMLET_POPULATION));
-    return { ...site, key: searchKey(site.name), kind, weight };
+    return { ...site, key: searchKey(site.name), kind: settlementKind(population), weight };
 }
 
-/** To a walker, a hill of 1,000 m ranks with a town of 10,000. */
-export function summitAt(site: Site, heightM = 0): Entry {
-    const weight = 2 + 2 * Math.log2(1 + Math.max(heightM, 0) / 1000);
-    return { ...site, key: searchKey(site.name), kind: 'summit', weight };
-}
-
-export function waterAt(site: Site): Entry {
-    return { ...site, key: searchKey(site.name), kind: 'water', weight: 3 };
-}
-
-export function postcodeAt(site: Site, key: string, weight = 0): Entry {
+export function postcodeEntry(site: Site, key: string, weight = 0): Entry {
     return { key, kind: 'postcode', weight, ...site };
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Entry, postcodeAt, settlementAt } from '../interfaces/entry';
+import { type Entry, postcodeEntry, settlementEntry } from '../interfaces/entry';
 import { type FrenchPlace, locateFrenchPostcodes } from './frenchPostcodes';
 import { readPackagedList } from './packaged';
 
@@ -15,7 +15,9 @@ const COLUMN = {
     county: 11,
     commune: 13,
     population: 14,
+    height: 16,
 };
+const UNKNOWN_HEIGHT = '-9999';
 const OURS = /\t(GB|FR)\t/;
 const CIVIC_TITLES =
     /^.*(City|Borough|County|District) of |^(Sir|The) | (county borough|council)$/gi;
@@ -53,7 +55,11 @@ export async function* bundledPlaces(): AsyncGenerator<Entry> {
         const name = field('name');
         const at = { lat: Number(field('lat')), lon: Number(field('lon')) };
         const population = Number(field('population'));
-        yield settlementAt({ source: BUNDLED_SOURCE, name, county, ...at }, population);
+        const height_m = field('height') === UNKNOWN_HEIGHT ? null : Number(field('height'));
+        yield settlementEntry(
+            { source: BUNDLED_SOURCE, name, county, height_m, ...at },
+            population,
+        );
         if (country === 'FR') {
             const insee = { departement: field('county'), commune: field('commune') };
             frenchPlaces.push({ name, at, population, ...insee });
@@ -64,6 +70,6 @@ export async function* bundledPlaces(): AsyncGenerator<Entry> {
         const { postcode, name, departement, population, at } = located;
         const county = counties.get(`FR.${departement}`) ?? null;
         const site = { source: BUNDLED_SOURCE, name: `${postcode} ${name}`, county, ...at };
-        yield postcodeAt(site, postcode, Math.log10(1 + population));
+        yield postcodeEntry(site, postcode, Math.log10(1 + population));
     }
 }

@@ -1,6 +1,6 @@
 import { parseReference } from '@hachure/core';
 import { z } from 'zod';
-import { type Entry, postcodeAt } from '../interfaces/entry';
+import { type Entry, postcodeEntry } from '../interfaces/entry';
 import { readPostcode } from '../postcodes';
 import { Districts } from './Districts';
 import { readRows } from './table';
@@ -32,7 +32,7 @@ export async function* readCodePoint(paths: string[]): AsyncGenerator<Entry> {
         const source = `code-point ${key.replace(/\d.*/, '')}`;
         const site = { source, name: key.toUpperCase(), county: null, ...at };
         districts.add(district!, site);
-        yield postcodeAt(site, key);
+        yield postcodeEntry(site, key);
     }
     yield* districts.entries();
 }

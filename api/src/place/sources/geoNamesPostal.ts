@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Entry, postcodeAt, settlementAt, type Site } from '../interfaces/entry';
+import { type Entry, postcodeEntry, settlementEntry, type Site } from '../interfaces/entry';
 import { readPostcode } from '../postcodes';
 import { latitude, longitude, placeName, utf8Text } from './cells';
 import { Districts } from './Districts';
@@ -42,7 +42,7 @@ export async function* readGeoNamesPostal(paths: string[]): AsyncGenerator<Entry
         };
         if (district) districts.add(district, site);
         if (isWhole)
-            yield postcodeAt(
+            yield postcodeEntry(
                 { ...site, name: district ? key.toUpperCase() : `${key} ${site.name}` },
                 key,
             );
@@ -57,5 +57,5 @@ export async function* readGeoNamesPostal(paths: string[]): AsyncGenerator<Entry
         );
     }
     yield* districts.entries();
-    for (const village of villagesByPosition.values()) if (village) yield settlementAt(village);
+    for (const village of villagesByPosition.values()) if (village) yield settlementEntry(village);
 }

@@ -1,6 +1,5 @@
-import { searchKey } from '@hachure/core';
 import { z } from 'zod';
-import { type Entry, summitAt } from '../interfaces/entry';
+import { type Entry, placeEntries } from '../interfaces/entry';
 import { decimal, latitude, longitude, placeName, utf8Text } from './cells';
 import { readRows } from './table';
 
@@ -8,17 +7,20 @@ const format = {
     row: z.object({ name: placeName, county: utf8Text, metres: decimal, latitude, longitude }),
 };
 
-/** The Database of British and Irish Hills. "Snowdon - Yr Wyddfa" is filed under both names. */
+/** The Database of British and Irish Hills. */
 export async function* readHills(paths: string[]): AsyncGenerator<Entry> {
-    for await (const { name, county, metres, latitude: lat, longitude: lon } of readRows(
-        paths,
-        format,
-    )) {
-        const shown = name.replaceAll('[', '(').replaceAll(']', ')');
-        const summit = summitAt(
-            { source: 'hills', name: shown, county: county || null, lat, lon },
-            metres,
-        );
-        for (const key of new Set(name.split(/ - |\[/).map(searchKey))) yield { ...summit, key };
+    for await (const row of readRows(paths, format)) {
+        yield* placeEntries('hills', {
+            // Other names are in square brackets. Round ones only tell namesakes apart.
+            name: row.name
+                .replace(/ \(.*?\)/g, '')
+                .replaceAll('[', '(')
+                .replaceAll(']', ')'),
+            kind: 'summit',
+            county: row.county || null,
+            lat: row.latitude,
+            lon: row.longitude,
+            height_m: Math.round(row.metres),
+        });
     }
 }

@@ -1,14 +1,10 @@
-import type { SheetManifest } from '@hachure/core';
-import { type Entry, settlementAt, summitAt, waterAt } from '../interfaces/entry';
+import { placeOf, type SheetManifest } from '@hachure/core';
+import { type Entry, placeEntries } from '../interfaces/entry';
 
 export function landmarkSource({ id }: SheetManifest): string {
     return `map ${id}`;
 }
 
 export function landmarksOf(sheet: SheetManifest): Entry[] {
-    return sheet.landmarks.map(({ name, kind, lat, lon, height_m }) => {
-        const site = { source: landmarkSource(sheet), name, county: null, lat, lon };
-        if (kind === 'summit') return summitAt(site, height_m);
-        return kind === 'water' ? waterAt(site) : settlementAt(site);
-    });
+    return sheet.landmarks.flatMap((each) => placeEntries(landmarkSource(sheet), placeOf(each)));
 }

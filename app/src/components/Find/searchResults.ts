@@ -3,6 +3,7 @@ import type { Settings } from '../../reducer/settings.reducer';
 import { bestReference, GRID_NAMES } from '../../services/format/references';
 import { dotted, foldText } from '../../services/format/text';
 import type { IconName } from '../Common/Icon';
+import { KINDS } from './kinds';
 
 export interface SearchResult {
     id: string;
@@ -15,16 +16,6 @@ export interface SearchResult {
 }
 
 const CLOSE_ZOOM = 14.5;
-
-const KINDS: Record<Place['kind'], { label: string; icon: IconName; zoom: number }> = {
-    city: { label: 'City', icon: 'city-variant-outline', zoom: 10 },
-    town: { label: 'Town', icon: 'home-city-outline', zoom: 12 },
-    village: { label: 'Village', icon: 'home-group', zoom: 13 },
-    summit: { label: 'Summit', icon: 'image-filter-hdr', zoom: 14 },
-    water: { label: 'Water', icon: 'waves', zoom: 13 },
-    postcode: { label: 'Postcode', icon: 'mailbox-outline', zoom: 14 },
-    postcode_district: { label: 'Postcode district', icon: 'mailbox-outline', zoom: 12 },
-};
 
 export function fromReference(at: Position, settings: Settings): SearchResult {
     const { grid, text } = bestReference({ ...settings, grid_figures: 10 }, at);
