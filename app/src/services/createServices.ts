@@ -6,6 +6,7 @@ import { createContext } from './Context';
 import { BACKGROUND_SERVICES, createStartup } from './launch';
 import { Library } from './library/Library';
 import { createMapServices } from './maps/createMapServices';
+import { PlaceNames } from './places/PlaceNames';
 import { Drafts } from './routes/Drafts';
 import { Terrain } from './routes/Terrain';
 import { Catalogue } from './shop/Catalogue';
@@ -26,6 +27,7 @@ function buildServices(device: Device, getServices: () => unknown) {
     const location = new LocationService(context);
     const recorder = new Recorder(context, library, location);
     const account = new Account(context, session, library, recorder);
+    const placeNames = new PlaceNames(context);
     const terrain = new Terrain(context);
 
     return {
@@ -35,6 +37,7 @@ function buildServices(device: Device, getServices: () => unknown) {
         entitlements,
         library,
         terrain,
+        placeNames,
         account,
         routeSync: new RouteSync(context, session, library, account),
         drafts: new Drafts(context, library, terrain),
