@@ -25,6 +25,7 @@ import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { ProductScreen } from '../components/Shop/ProductScreen';
 import { StatisticsScreen } from '../components/Statistics/StatisticsScreen';
 import { ConflictScreen } from '../components/Sync/ConflictScreen';
+import { TrimScreen } from '../components/Trim/TrimScreen';
 import { useFrame } from '../providers/FrameProvider';
 import { useAppSelector } from '../providers/services';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -67,6 +68,7 @@ function PageScreens() {
             <Stack.Screen name="Product" component={ProductScreen} />
             <Stack.Screen name="Legend" component={LegendScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
+            <Stack.Screen name="Trim" component={TrimScreen} />
             <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
             <Stack.Screen name="Statistics" component={StatisticsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

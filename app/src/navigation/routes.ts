@@ -16,6 +16,7 @@ export type Pages = {
     Product: { id: string };
     Legend: undefined;
     Detail: { id: string };
+    Trim: { id: string };
     RouteEditor: undefined;
     Statistics: undefined;
     Settings: undefined;

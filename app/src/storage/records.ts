@@ -1,8 +1,9 @@
-import type { Route, SyncItem, Track } from '@hachure/core';
+import { type Route, runStepsAsync, type SyncItem, type Track } from '@hachure/core';
 import type { SqlValue } from '../ports/Sqlite';
+import { yieldToUi } from '../services/yieldToUi';
 import type { Sql } from './Database';
-import { readLines, writeLines } from './recordLines';
-import { sketchOf } from './sketch';
+import { linesOf, readLines, writeLines } from './recordLines';
+import { sketchSteps } from './sketch';
 import { type Summary, SUMMARY_JSON, type SyncMetadata } from './summaries';
 
 export type RecordRef = Pick<Summary, 'id' | 'kind'>;
@@ -42,6 +43,8 @@ export async function writeItem(
     const { points, segments, ...fields } = item.record as SyncItem['record'] &
         Partial<Route & Track>;
     const datedMs = Date.parse(fields.started_at ?? fields.updated_at);
+    const lines = linesOf(item);
+    const sketch = await runStepsAsync(sketchSteps(lines), yieldToUi);
     const [row] = await sql.all<{ key: number }>(
         `INSERT INTO records (id, user_id, kind, deleted, dated_ms, sync_state, server_version, brief)
         VALUES (?, ?, ?, ?, ?, ?, ?, ?)
@@ -50,9 +53,9 @@ export async function writeItem(
             server_version = excluded.server_version, refusal = NULL, edits = edits + 1
         RETURNING key`,
         ...[fields.id, user_id, item.kind, Number(fields.deleted), datedMs],
-        ...[sync_state, server_version, JSON.stringify({ ...fields, sketch: sketchOf(item) })],
+        ...[sync_state, server_version, JSON.stringify({ ...fields, sketch })],
     );
-    await writeLines(sql, row!.key, item);
+    await writeLines(sql, row!.key, lines);
     sql.changed.push({ id: fields.id, kind: item.kind });
 }
 

@@ -1,10 +1,13 @@
 import {
     type Bbox,
     bboxOf,
+    countPoints,
     type Outline,
     outlineOf,
     type Position,
-    simplifyTo,
+    runSteps,
+    simplifySteps,
+    type Steps,
     type SyncItem,
 } from '@hachure/core';
 import { linesOf } from './recordLines';
@@ -18,13 +21,20 @@ export interface Sketch {
 const SKETCH_POINTS = 48;
 
 /** A record's lines, sharing about this many points between them. */
-export function simplifiedLines(item: SyncItem, maxPoints: number): Position[][] {
-    const lines: Position[][] = linesOf(item).filter((line) => line.length > 0);
-    const count = lines.reduce((sum, line) => sum + line.length, 0);
-    return lines.map((line) => simplifyTo(line, Math.ceil((maxPoints * line.length) / count)));
+export function* simplifiedLines(allLines: Position[][], maxPoints: number): Steps<Position[][]> {
+    const lines = allLines.filter((line) => line.length > 0);
+    const share = maxPoints / countPoints(lines);
+    const simplified: Position[][] = [];
+    for (const line of lines) {
+        simplified.push(yield* simplifySteps(line, Math.ceil(line.length * share)));
+        if (share < 1 && lines.length > 1) yield;
+    }
+    return simplified;
 }
 
-export function sketchOf(item: SyncItem): Sketch | null {
-    const lines = simplifiedLines(item, SKETCH_POINTS).map(outlineOf);
+export function* sketchSteps(allLines: Position[][]): Steps<Sketch | null> {
+    const lines = (yield* simplifiedLines(allLines, SKETCH_POINTS)).map(outlineOf);
     return lines.length > 0 ? { bbox: bboxOf(lines.flat()), lines } : null;
 }
+
+export const sketchOf = (item: SyncItem) => runSteps(sketchSteps(linesOf(item)));

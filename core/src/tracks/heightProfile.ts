@@ -1,5 +1,6 @@
 import { distanceM } from '../geo/position';
 import type { RoutePoint } from '../records';
+import { eachPoint, runSteps, type Steps } from '../steps';
 
 export interface ProfilePoint {
     distance_m: number;
@@ -13,7 +14,11 @@ type Segments = readonly (readonly RoutePoint[])[];
  * segments has no length. Empty unless heights are known at two different distances.
  */
 export function heightProfile(segments: Segments, samples: number): ProfilePoint[] {
-    const known = knownHeights(segments);
+    return runSteps(heightProfileSteps(segments, samples));
+}
+
+export function* heightProfileSteps(segments: Segments, samples: number): Steps<ProfilePoint[]> {
+    const known = yield* knownHeights(segments);
     const startM = known[0]?.distance_m ?? 0;
     const lengthM = (known[known.length - 1]?.distance_m ?? 0) - startM;
     if (lengthM === 0) return [];
@@ -30,14 +35,12 @@ export function heightProfile(segments: Segments, samples: number): ProfilePoint
     });
 }
 
-function knownHeights(segments: Segments): ProfilePoint[] {
+function* knownHeights(segments: Segments): Steps<ProfilePoint[]> {
     const known: ProfilePoint[] = [];
     let distance_m = 0;
-    for (const segment of segments) {
-        segment.forEach((point, index) => {
-            if (index > 0) distance_m += distanceM(segment[index - 1]!, point);
-            if (point.ele !== null) known.push({ distance_m, ele: point.ele });
-        });
-    }
+    yield* eachPoint(segments, (point, previous) => {
+        if (previous) distance_m += distanceM(previous, point);
+        if (point.ele !== null) known.push({ distance_m, ele: point.ele });
+    });
     return known;
 }

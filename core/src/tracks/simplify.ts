@@ -1,7 +1,10 @@
 import { METRES_PER_DEG, type Position, RADIANS_PER_DEG } from '../geo/position';
+import { eachPoint, POINTS_PER_STEP, runSteps, type Steps } from '../steps';
 
 /** A point this near the simplified line adds nothing to it. */
 const ON_LINE_M = 0.01;
+/** Measuring a point against a leg is only arithmetic, so a step can take many more. */
+const MEASURED_PER_STEP = 20 * POINTS_PER_STEP;
 
 /** A line in metres, on a plane. */
 interface FlatLine {
@@ -25,8 +28,15 @@ export function simplifyTo<Point extends Position>(
     points: readonly Point[],
     maxPoints: number,
 ): Point[] {
+    return runSteps(simplifySteps(points, maxPoints));
+}
+
+export function* simplifySteps<Point extends Position>(
+    points: readonly Point[],
+    maxPoints: number,
+): Steps<Point[]> {
     if (points.length <= Math.max(2, maxPoints)) return [...points];
-    const line = flatten(points);
+    const line = yield* flatten(points);
     const kept = [0, points.length - 1];
     const worstLast: Stretch[] = [];
     const consider = (first: number, last: number) => {
@@ -35,23 +45,30 @@ export function simplifyTo<Point extends Position>(
     };
 
     consider(0, points.length - 1);
+    let measured = points.length;
     while (kept.length < maxPoints && worstLast.length > 0) {
+        if (measured > MEASURED_PER_STEP) {
+            yield;
+            measured = 0;
+        }
         const { first, farthest, last } = worstLast.pop()!;
         kept.push(farthest);
         consider(first, farthest);
         consider(farthest, last);
+        measured += last - first;
     }
     return kept.sort((a, b) => a - b).map((index) => points[index]!);
 }
 
-function flatten(points: readonly Position[]): FlatLine {
+function* flatten(points: readonly Position[]): Steps<FlatLine> {
     const middle = points[points.length >> 1]!;
     const metresPerDegEast = METRES_PER_DEG * Math.cos(middle.lat * RADIANS_PER_DEG);
     const xs = new Float64Array(points.length);
     const ys = new Float64Array(points.length);
-    points.forEach(({ lat, lon }, index) => {
+    let index = 0;
+    yield* eachPoint([points], ({ lat, lon }) => {
         xs[index] = lon * metresPerDegEast;
-        ys[index] = lat * METRES_PER_DEG;
+        ys[index++] = lat * METRES_PER_DEG;
     });
     return { xs, ys };
 }

@@ -3,43 +3,26 @@ import type { Pages } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
 import { useServices } from '../../providers/services';
-import { useRecordQuery } from '../../queries/library.queries';
 import { shownChanged } from '../../reducer/map.reducer';
 import { formatMoment } from '../../services/format/dates';
-import { formatDuration } from '../../services/format/quantities';
-import { dotted } from '../../services/format/text';
-import { exportGpx } from '../../services/library/gpxFiles';
+import { exportGpx } from '../../services/library/exportGpx';
 import type { Summary } from '../../storage/summaries';
 import { Button, ButtonRow, SquareButton } from '../Common/Button';
 import { Card } from '../Common/Card';
-import { EmptyState } from '../Common/EmptyState';
 import { Column, Page } from '../Common/Page';
-import { QueryState } from '../Common/QueryState';
 import { Text } from '../Common/Text';
-import { useUnits } from '../Common/useUnits';
 import { InsetMap } from '../Map/InsetMap';
 import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { CoverageCard } from './CoverageCard';
-import { DamagedRecord } from './DamagedRecord';
 import { ItemOnMap } from './ItemOnMap';
 import { ProfileCard } from './ProfileCard';
 import { type LineItem, RecordFigures } from './RecordFigures';
+import { RecordPage } from './RecordPage';
 import { SyncBadge } from './SyncBadge';
+import { TrackTimes } from './TrackTimes';
 import { useDeleteRecord } from './useDeleteRecord';
-
-function useHistory(item: LineItem): string {
-    const units = useUnits();
-    if (item.kind === 'route') return `Changed ${formatMoment(item.record.updated_at)}`;
-    const { started_at, ended_at, distance_m, max_speed_ms } = item.record;
-    const tookS = (Date.parse(ended_at ?? started_at) - Date.parse(started_at)) / 1000;
-    const pace = dotted(
-        formatDuration(tookS),
-        `${units.speed(distance_m / tookS)} on average`,
-        `${units.speed(max_speed_ms)} at most`,
-    );
-    return `Started ${formatMoment(started_at)}${tookS > 0 ? `\n${pace}` : ''}`;
-}
+import { useMakeRoute } from './useMakeRoute';
 
 function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const { id, name, sketch } = summary;
@@ -50,6 +33,7 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const { height } = useFrame();
     const { askName, menu } = usePrompts();
     const remove = useDeleteRecord(summary);
+    const makeRoute = useMakeRoute();
     const openEditor = useOpenEditor();
     const exporting = useTask('It could not be exported', () => exportGpx(services, item));
 
@@ -69,6 +53,15 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                     save: (chosen) => library.rename(id, chosen),
                 }),
         },
+        ...(item.kind === 'track' && sketch
+            ? [
+                  {
+                      label: 'Make a route',
+                      icon: 'map-marker-path',
+                      onPress: () => makeRoute(item.record),
+                  } as const,
+              ]
+            : []),
         { label: 'Delete', icon: 'delete-outline', danger: true, onPress: remove },
     ];
 
@@ -87,9 +80,13 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                 )}
                 <Card>
                     <RecordFigures record={item.record} />
-                    <Text type="detail" tone="muted">
-                        {useHistory(item)}
-                    </Text>
+                    {item.kind === 'track' ? (
+                        <TrackTimes track={item.record} />
+                    ) : (
+                        <Text type="detail" tone="muted">
+                            Changed {formatMoment(item.record.updated_at)}
+                        </Text>
+                    )}
                     <SyncBadge summary={summary} />
                     <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
                     <ButtonRow>
@@ -98,6 +95,14 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                                 look="quiet"
                                 label="Edit"
                                 onPress={() => openEditor(item.record)}
+                            />
+                        )}
+                        {item.kind === 'track' && (
+                            <Button
+                                look="quiet"
+                                label="Trim"
+                                disabled={item.record.distance_m === 0}
+                                onPress={() => go.page('Trim', { id })}
                             />
                         )}
                         <Button look="quiet" label="Export GPX" {...exporting} />
@@ -113,20 +118,10 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
 }
 
 export function DetailScreen({ route }: NativeStackScreenProps<Pages, 'Detail'>) {
-    const query = useRecordQuery(route.params.id);
-    const opened = query.currentData;
-    if (opened?.item && opened.item.kind !== 'waypoint')
-        return <Detail summary={opened.summary} item={opened.item} />;
+    const { id } = route.params;
     return (
-        <Page title={opened?.summary.name ?? ''}>
-            <Column>
-                {opened === undefined && <QueryState query={query} what="it" />}
-                {opened === null && (
-                    <EmptyState icon="delete-outline" title="This has been deleted" />
-                )}
-                {opened?.item === null && <DamagedRecord summary={opened.summary} />}
-                {opened?.item && <EmptyState icon="check" title="This waypoint is on the map" />}
-            </Column>
-        </Page>
+        <RecordPage id={id}>
+            {(summary, item) => <Detail key={id} summary={summary} item={item} />}
+        </RecordPage>
     );
 }

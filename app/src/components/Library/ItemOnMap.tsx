@@ -9,12 +9,14 @@ import {
     positionBetween,
     type SyncItem,
 } from '@hachure/core';
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useMapView } from '../../providers/services';
 import { spacedOut } from '../../services/maps/spacedOut';
+import { linesOf } from '../../storage/recordLines';
 import { simplifiedLines } from '../../storage/sketch';
 import { useTheme } from '../../theme/theme';
+import { useSteps } from '../Common/useSteps';
 import { CasedLine } from '../Map/CasedLine';
 import { EndMark } from '../Map/EndMark';
 import { useScene } from '../Map/scene';
@@ -81,10 +83,14 @@ function Ends({ start, finish }: { start: Position; finish: Position }) {
     );
 }
 
+export function useDrawnLines(item: SyncItem): Position[][] {
+    return useSteps(useCallback(() => simplifiedLines(linesOf(item), DRAWN_POINTS), [item])) ?? [];
+}
+
 /** A route or a track, with its start and finish, and a route's direction. */
 export function ItemOnMap({ item }: { item: SyncItem }) {
     const { Marker } = useMapView();
-    const lines = useMemo(() => simplifiedLines(item, DRAWN_POINTS), [item]);
+    const lines = useDrawnLines(item);
     if (item.kind === 'waypoint') {
         return (
             <Marker at={item.record}>

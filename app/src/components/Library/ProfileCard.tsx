@@ -1,6 +1,6 @@
-import { heightProfile } from '@hachure/core';
+import { heightProfileSteps } from '@hachure/core';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useHeightsQuery } from '../../queries/routes.queries';
@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/theme';
 import { Card } from '../Common/Card';
 import { QueryState } from '../Common/QueryState';
 import { Text } from '../Common/Text';
+import { useSteps } from '../Common/useSteps';
 import { useUnits } from '../Common/useUnits';
 import type { LineItem } from './RecordFigures';
 import { useStyles } from './style';
@@ -21,16 +22,18 @@ export function ProfileCard({ item }: { item: LineItem }) {
     const units = useUnits();
     const { colors } = useTheme();
     const heights = useHeightsQuery(item.kind === 'route' ? item.record.points : skipToken);
-    const profile = useMemo(
-        () =>
-            heightProfile(
-                item.kind === 'track' ? item.record.segments : [heights.data ?? []],
-                SAMPLES,
-            ),
-        [item, heights.data],
+    const profile = useSteps(
+        useCallback(
+            () =>
+                heightProfileSteps(
+                    item.kind === 'track' ? item.record.segments : [heights.data ?? []],
+                    SAMPLES,
+                ),
+            [item, heights.data],
+        ),
     );
     if (heights.error) return <QueryState query={heights} what="the heights" />;
-    if (heights.isLoading) return null;
+    if (heights.isLoading || !profile) return null;
     if (profile.length === 0) {
         return (
             <Card title="Height profile">

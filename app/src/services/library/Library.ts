@@ -1,4 +1,14 @@
-import type { Bbox, Period, RecordKind, Route, SyncItem } from '@hachure/core';
+import {
+    type Bbox,
+    measureTrack,
+    type Period,
+    type RecordKind,
+    type Route,
+    runStepsAsync,
+    type SyncItem,
+    type Track,
+    trimSegments,
+} from '@hachure/core';
 import type { Sql } from '../../storage/Database';
 import {
     eraseRecord,
@@ -20,6 +30,7 @@ import { recordsChanged } from '../../store/queries';
 import type { Session } from '../account/Session';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
+import { yieldToUi } from '../yieldToUi';
 import { statisticsOf } from './statistics';
 
 type GeneratedField = 'id' | 'updated_at' | 'deleted';
@@ -112,13 +123,15 @@ export class Library {
     }
 
     rename(id: string, name: string): Promise<void> {
-        return this.change(async (sql) => {
-            const summary = await this.summary(id, sql);
-            if (!summary) return;
-            const item = await readItem(sql, summary);
-            if (!item) throw new UserError(DAMAGED, `A damaged ${summary.kind} cannot be changed.`);
-            const renamed = { ...item, record: { ...item.record, name } } as NewItem;
-            await this.write(sql, id, renamed, summary.deleted);
+        return this.edit(id, async () => ({ name }));
+    }
+
+    /** Keeps a track's points from `first` to `last`, counting through all its segments. */
+    trim(id: string, first: number, last: number): Promise<void> {
+        return this.edit(id, ({ record }) => {
+            const { segments, started_at } = record as Track;
+            const kept = trimSegments(segments, first, last);
+            return runStepsAsync(measureTrack(kept, started_at), yieldToUi);
         });
     }
 
@@ -145,6 +158,17 @@ export class Library {
         const result = await database.transaction((sql) => work({ ...sql, changed }));
         if (changed.length > 0) store.dispatch(recordsChanged(changed));
         return result;
+    }
+
+    private edit(id: string, changesTo: (item: SyncItem) => Promise<object>): Promise<void> {
+        return this.change(async (sql) => {
+            const summary = await this.summary(id, sql);
+            if (!summary) return;
+            const item = await readItem(sql, summary);
+            if (!item) throw new UserError(DAMAGED, `A damaged ${summary.kind} cannot be changed.`);
+            const record = { ...item.record, ...(await changesTo(item)) };
+            await this.write(sql, id, { kind: item.kind, record } as NewItem, summary.deleted);
+        });
     }
 
     private async write(sql: RecordTransaction, id: string, item: NewItem, deleted = false) {

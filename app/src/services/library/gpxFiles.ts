@@ -1,12 +1,9 @@
 import {
     GPX_MAX_BYTES,
     GpxError,
-    gpxFileName,
     type ImportPlan,
     planImport,
     readGpxInSlices,
-    type SyncItem,
-    writeGpx,
 } from '@hachure/core';
 import { yieldToUi } from '../yieldToUi';
 import type { Services } from '../createServices';
@@ -62,11 +59,4 @@ export async function importGpx({ device, library }: Pick<Services, 'device' | '
     } finally {
         await file.close();
     }
-}
-
-export function exportGpx(
-    { device }: Pick<Services, 'device'>,
-    { kind, record }: SyncItem,
-): Promise<void> {
-    return device.shareGpx(gpxFileName(record.name), writeGpx({ [`${kind}s`]: [record] }));
 }

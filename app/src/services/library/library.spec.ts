@@ -3,7 +3,8 @@ import { readdirSync, truncateSync, writeFileSync } from 'node:fs';
 import { fakePhones } from '../../../../test/support/fakePhones';
 import { dataPath, describeWithData } from '../../../../test/support/sharedData';
 import { newTrack, wander } from '../../../../test/support/walks';
-import { exportGpx, importGpx } from './gpxFiles';
+import { exportGpx } from './exportGpx';
+import { importGpx } from './gpxFiles';
 
 const { newPhone, scratch } = fakePhones();
 let phone;
@@ -56,7 +57,7 @@ describeWithData('files from real programs', () => {
             phone.picked = dataPath(`reference/gpx/${name}`);
             reports[name] = (await importGpx(phone.app)).report;
         }
-        expect(Object.keys(reports)).toHaveLength(9);
+        expect(Object.keys(reports)).toHaveLength(13);
         expect(reports['osmaps-derwentwater.gpx']).toMatch(
             /^Added the route “[^”]+”\. The file gave the same walk more than once/,
         );

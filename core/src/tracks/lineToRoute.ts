@@ -1,0 +1,48 @@
+import { ROUTE_MAX_POINTS } from '../limits';
+import type { Route, RoutePoint, RouteStop } from '../records';
+import { routeFigures } from '../routes/figures';
+import { stopsOf } from '../routes/stops';
+import { eachPoint, type Steps } from '../steps';
+import { simplifySteps } from './simplify';
+
+/** All of a route that follows from its line. */
+export type MeasuredRoute = Pick<
+    Route,
+    'points' | 'stops' | 'distance_m' | 'ascent_m' | 'ascent_partial'
+>;
+
+/** So that a simplified route still has half its points to spend on its shape. */
+const SIMPLIFIED_MAX_STOPS = ROUTE_MAX_POINTS / 2;
+
+/**
+ * One route through all the segments, with a straight leg over each gap. One that is too long is
+ * simplified round its stops, whose indexes count through all the segments.
+ */
+export function* lineToRoute(
+    segments: RoutePoint[][],
+    allStops: RouteStop[] = [],
+): Steps<MeasuredRoute> {
+    const line: RoutePoint[] = [];
+    yield* eachPoint(segments, ({ lat, lon, ele }) => line.push({ lat, lon, ele }));
+    let [points, stops] = [line, allStops];
+    if (line.length > ROUTE_MAX_POINTS) {
+        const stopAt = new Map(
+            stops.slice(0, SIMPLIFIED_MAX_STOPS).map((stop) => [line[stop.index], stop]),
+        );
+        const corners = new Set(yield* simplifySteps(line, ROUTE_MAX_POINTS - stopAt.size));
+        [points, stops] = [[], []];
+        yield* eachPoint([line], (point) => {
+            const stop = stopAt.get(point);
+            if (stop) stops.push({ ...stop, index: points.length });
+            if (stop || corners.has(point)) points.push(point);
+        });
+    }
+    const { distance_m, ascent_m, ascent_partial } = routeFigures(points);
+    return {
+        points,
+        ...(stops.length > 0 && { stops: stopsOf({ points, stops }) }),
+        distance_m,
+        ascent_m,
+        ...(ascent_partial && { ascent_partial }),
+    };
+}
