@@ -49,4 +49,5 @@ export * from './wire/account';
 export * from './wire/errors';
 export * from './wire/maps';
 export * from './wire/places';
+export * from './wire/shopTiles';
 export * from './wire/sync';

@@ -12,5 +12,4 @@ export const LOCAL_SETTINGS = {
     bcryptCost: 4,
     triesPerAddress: 100_000,
     triesPerEmail: 1000,
-    acceptTestPurchases: false,
 } satisfies Partial<Settings>;

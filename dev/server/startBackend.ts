@@ -5,6 +5,7 @@ import { allowLocalOrigins } from './crossOrigin';
 import { startControlServer } from './controlServer';
 import { openLocalAppStore } from './localAppStore';
 import { openMailbox } from './mailbox';
+import { publishSampleCollection } from './sampleCollection';
 import { publishAtSamplePrice, publishSamples } from './samples';
 import { seed } from './seed/seed';
 import { LOCAL_SETTINGS, LOOPBACK } from './settings';
@@ -60,6 +61,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
     const samples = samplesDir
         ? await publishSamples(operator, samplesDir, dataDir, options.openDataDir)
         : [];
+    if (samplesDir) await publishSampleCollection(operator);
     if (options.withPlaces) await operator.gazetteer.loadBundledOnce();
 
     let api: RunningServer | undefined;

@@ -1,7 +1,7 @@
 import type { GooglePlaySettings } from '@hachure/api';
 import type { Receipt } from '@hachure/core';
 import express, { type Response } from 'express';
-import { jwtVerify } from 'jose';
+import { jwtVerify, SignJWT } from 'jose';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
@@ -19,6 +19,7 @@ function fail(response: Response, code: number, reason: string): void {
 /** Google's token service and the Play Developer API on loopback, as far as the server uses them. */
 export async function startLocalPlay() {
     const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+    const pubSubKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
     const purchases = new Map<string, Record<string, unknown>>();
     const voided: { purchaseToken: string; voidedTimeMillis: string }[] = [];
     const accessTokens = new Set<string>();
@@ -37,6 +38,12 @@ export async function startLocalPlay() {
         const token = randomUUID();
         accessTokens.add(`Bearer ${token}`);
         response.json({ access_token: token, expires_in: 3599, token_type: 'Bearer' });
+    });
+
+    google.get('/certs', (_request, response) => {
+        response.json({
+            keys: [{ ...pubSubKeys.publicKey.export({ format: 'jwk' }), kid: 'push' }],
+        });
     });
 
     google.use(({ method, headers }, response, next) => {
@@ -76,6 +83,7 @@ export async function startLocalPlay() {
     const settings: GooglePlaySettings = {
         packageName: PACKAGE_NAME,
         apiUrl,
+        keysUrl: `${apiUrl}/certs`,
         key: {
             client_email: CLIENT_EMAIL,
             private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
@@ -101,6 +109,33 @@ export async function startLocalPlay() {
         purchaseOf: ({ proof }: Receipt) => purchases.get(proof)!,
         refund({ proof }: Receipt): void {
             voided.push({ purchaseToken: proof, voidedTimeMillis: String(Date.now()) });
+        },
+        /** The request that Pub/Sub would push, with any of its token's claims replaced. */
+        async notification(event: object, claims: object = {}) {
+            const token = await new SignJWT({
+                iss: 'https://accounts.google.com',
+                aud: PACKAGE_NAME,
+                email: CLIENT_EMAIL,
+                email_verified: true,
+                exp: Math.floor(Date.now() / 1000) + 3600,
+                ...claims,
+            })
+                .setProtectedHeader({ alg: 'RS256', kid: 'push' })
+                .sign(pubSubKeys.privateKey);
+            const data = {
+                version: '1.0',
+                packageName: PACKAGE_NAME,
+                eventTimeMillis: String(Date.now()),
+                ...event,
+            };
+            const message = {
+                data: Buffer.from(JSON.stringify(data)).toString('base64'),
+                messageId: '1',
+            };
+            return {
+                token,
+                body: { message, subscription: 'projects/hachure/subscriptions/play' },
+            };
         },
         failNext(method: 'GET' | 'POST', status: number, reason: string): void {
             nextFaults.set(method, [status, reason]);

@@ -21,7 +21,6 @@ describe('settings', () => {
             triesPerEmail: 10,
             appStore: undefined,
             googlePlay: undefined,
-            acceptTestPurchases: false,
         });
     });
 

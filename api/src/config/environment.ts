@@ -45,7 +45,6 @@ const serverVariables = storageVariables
         PLAY_API_URL: text
             .uri({ scheme: 'https' })
             .default('https://androidpublisher.googleapis.com'),
-        ACCEPT_TEST_PURCHASES: Joi.boolean().empty('').default(false),
     })
     .xor('TLS_CERT_FILE', 'TLS_PROXY_HOPS')
     .and('TLS_CERT_FILE', 'TLS_KEY_FILE')
@@ -101,8 +100,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
         googlePlay: env.PLAY_PACKAGE_NAME && {
             packageName: env.PLAY_PACKAGE_NAME,
             apiUrl: env.PLAY_API_URL,
+            keysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
             key: env.PLAY_KEY_FILE,
         },
-        acceptTestPurchases: env.ACCEPT_TEST_PURCHASES,
     };
 }

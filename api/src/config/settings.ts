@@ -9,6 +9,8 @@ export interface AppStoreSettings {
 export interface GooglePlaySettings {
     packageName: string;
     apiUrl: string;
+    /** The public keys that Google signs its notifications with. */
+    keysUrl: string;
     /** A service account's key file, as Google issues it. */
     key: { client_email: string; private_key: string; token_uri: string };
 }
@@ -42,5 +44,4 @@ export abstract class Settings extends StorageSettings {
     abstract triesPerEmail: number;
     abstract appStore?: AppStoreSettings;
     abstract googlePlay?: GooglePlaySettings;
-    abstract acceptTestPurchases: boolean;
 }

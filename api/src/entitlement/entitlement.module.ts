@@ -6,11 +6,12 @@ import { EntitlementController } from './entitlement.controller';
 import { EntitlementService } from './entitlement.service';
 import { EntitlementEntity } from './interfaces/entitlement.entity';
 import { PurchaseEntity } from './interfaces/purchase.entity';
+import { TesterEntity } from './interfaces/tester.entity';
 import { LedgerService } from './ledger.service';
 
 @Module({
     imports: [
-        TypeOrmModule.forFeature([EntitlementEntity, PurchaseEntity]),
+        TypeOrmModule.forFeature([EntitlementEntity, PurchaseEntity, TesterEntity]),
         MapModule,
         SessionModule,
     ],

@@ -1,13 +1,20 @@
-import type { Entitlement } from '@hachure/core';
+import { type Entitlement, type Entitlements, type MapProduct, type Product } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Repository } from 'typeorm';
+import { hash } from 'node:crypto';
+import { Raw, Repository } from 'typeorm';
 import { ApiException } from '../http/ApiException';
 import { CatalogueService } from '../map/catalogue.service';
 import { toEntitlement } from './interfaces/entitlement.dto';
-import { EntitlementEntity, type EntitlementKey } from './interfaces/entitlement.entity';
+import { EntitlementEntity } from './interfaces/entitlement.entity';
 
-/** Says who owns what. `LedgerService` changes it. */
+/** Of several grounds for owning a sheet, the one that is reported comes first. */
+const REAL_THEN_OLDEST = { test: 'ASC', granted_at: 'ASC', product_id: 'ASC' } as const;
+
+/**
+ * Says who owns what. `LedgerService` records the products that an account holds, and its sheets
+ * are derived from those here, so that losing one product leaves whatever another gives.
+ */
 @Injectable()
 export class EntitlementService {
     constructor(
@@ -16,20 +23,65 @@ export class EntitlementService {
         private readonly catalogue: CatalogueService,
     ) {}
 
-    async list(where: EntitlementKey | Pick<EntitlementKey, 'user_id'>): Promise<Entitlement[]> {
-        const found = await this.entitlements.find({
-            where,
-            relations: { product: true },
-            order: { granted_at: 'ASC', product_id: 'ASC' },
-        });
-        return found.map(toEntitlement);
+    async list(user_id: string): Promise<Entitlements> {
+        const held = await this.heldBy(user_id);
+        const heldIds = held.map(({ product_id }) => product_id);
+        const collections = await this.catalogue.listCollections(heldIds);
+        const sheets = await this.catalogue.list([
+            ...heldIds,
+            ...collections.flatMap(({ sheet_ids }) => sheet_ids),
+        ]);
+        const unlisted = new Map(sheets.map((sheet) => [sheet.id, sheet]));
+
+        const list: Entitlements = { entitlements: [], collections: [] };
+        for (const row of held) {
+            const collection = collections.find(({ id }) => id === row.product_id);
+            if (collection) list.collections.push(toEntitlement(row, collection));
+            for (const id of collection?.sheet_ids ?? [row.product_id]) {
+                const sheet = unlisted.get(id);
+                if (sheet) list.entitlements.push(toEntitlement(row, sheet));
+                unlisted.delete(id);
+            }
+        }
+        return list;
     }
 
-    async require(key: EntitlementKey): Promise<Entitlement> {
-        const [entitlement] = await this.list(key);
-        if (entitlement) return entitlement;
-        // Throws not_found for an unknown id.
-        await this.catalogue.find(key.product_id);
-        throw new ApiException('not_owned', 'This map is not on your account');
+    /** Changes whenever `list` may have, and costs far less for an account with a whole country. */
+    async etagOf(user_id: string): Promise<string> {
+        const basis = [await this.catalogue.revision(), await this.heldBy(user_id)];
+        return `W/"${hash('sha256', JSON.stringify(basis), 'base64url')}"`;
+    }
+
+    async find<Owned extends Product>(
+        user_id: string,
+        product: Owned,
+    ): Promise<Entitlement<Owned> | null> {
+        const itsCollections = Raw(
+            (column) =>
+                `${column} IN (SELECT collection_id FROM collection_sheets WHERE sheet_id = :id)`,
+            { id: product.id },
+        );
+        const row = await this.entitlements.findOne({
+            where: [product.id, itsCollections].map((product_id) => ({ user_id, product_id })),
+            order: REAL_THEN_OLDEST,
+        });
+        return row && toEntitlement(row, product);
+    }
+
+    async require<Owned extends Product>(
+        user_id: string,
+        product: Owned,
+    ): Promise<Entitlement<Owned>> {
+        const entitlement = await this.find(user_id, product);
+        if (!entitlement) throw new ApiException('not_owned', 'This map is not on your account');
+        return entitlement;
+    }
+
+    async requireSheet(user_id: string, id: string): Promise<MapProduct> {
+        return (await this.require(user_id, await this.catalogue.find(id))).product;
+    }
+
+    private heldBy(user_id: string): Promise<EntitlementEntity[]> {
+        return this.entitlements.find({ where: { user_id }, order: REAL_THEN_OLDEST });
     }
 }

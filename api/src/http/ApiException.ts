@@ -18,6 +18,7 @@ export const STATUS_OF: Record<ErrorCode, number> = {
     receipt_refused: 422,
     too_many_tries: 429,
     server_error: 500,
+    map_unavailable: 503,
     store_unavailable: 503,
     storage_full: 507,
 };

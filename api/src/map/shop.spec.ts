@@ -4,7 +4,7 @@ import { type SpecBackend, startSpecBackend } from '../../../dev/server/specBack
 let backend: SpecBackend;
 let sheet;
 beforeAll(async () => {
-    backend = await startSpecBackend();
+    backend = await startSpecBackend({ settings: { logLevels: ['fatal'] } });
     sheet = await backend.publishNoise({ id: 'gb.25k.ny20' });
 });
 afterAll(() => backend.close());
@@ -34,6 +34,14 @@ describe('the shop', () => {
         await again().expect(304);
         await backend.sql('UPDATE map_products SET price_minor = 249');
         expect((await again().expect(200)).body.products[0].price.amount_minor).toBe(249);
+    });
+
+    it('leaves out a sheet whose row is damaged, and sells the rest', async () => {
+        await backend.publishNoise({ id: 'gb.25k.damaged', max_zoom: 10 });
+        await backend.sql(`UPDATE map_products SET sheet = '{}' WHERE id = 'gb.25k.damaged'`);
+        expect((await backend.guest.get('/maps')).body.products).toMatchObject([
+            { id: 'gb.25k.ny20' },
+        ]);
     });
 
     it.each([

@@ -7,6 +7,7 @@ import { RouteStops1799400000100 } from './1799400000100-RouteStops';
 import { Quota1799400000200 } from './1799400000200-Quota';
 import { SyncHistory1799400000300 } from './1799400000300-SyncHistory';
 import { PlaceHeights1799400003000 } from './1799400003000-PlaceHeights';
+import { Collections1799400002000 } from './1799400002000-Collections';
 
 export const migrations = [
     Accounts1799300000000,
@@ -18,4 +19,5 @@ export const migrations = [
     Quota1799400000200,
     SyncHistory1799400000300,
     PlaceHeights1799400003000,
+    Collections1799400002000,
 ];

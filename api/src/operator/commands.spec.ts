@@ -4,8 +4,8 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { type SpecBackend, startSpecBackend } from '../../../dev/server/specBackend';
 import { type SheetRecipe, writeNoiseSheet } from '../../../test/support/packages';
+import { runOperator } from '../../../test/support/runOperator';
 import { scratchFolders } from '../../../test/support/scratch';
-import { operatorCommands } from './commands';
 import { parsePrice } from './price';
 
 const scratch = scratchFolders();
@@ -13,14 +13,7 @@ let backend: SpecBackend;
 beforeAll(async () => (backend = await startSpecBackend()));
 afterAll(() => backend.close());
 
-async function operator(...words: string[]): Promise<string> {
-    const lines = [];
-    const sharedContext = async () => ({ ...backend.operator, close: async () => {} });
-    await operatorCommands(sharedContext, (line) => lines.push(line)).parseAsync(words, {
-        from: 'user',
-    });
-    return lines.join('\n');
-}
+const operator = (...words: string[]) => runOperator(backend, ...words);
 const zipOf = async (recipe: SheetRecipe) =>
     (await writeNoiseSheet(join(scratch(), 'a.zip'), recipe)).path;
 const onSale = async (id: string) =>

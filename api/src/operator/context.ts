@@ -10,6 +10,7 @@ import { EntitlementModule } from '../entitlement/entitlement.module';
 import { EntitlementService } from '../entitlement/entitlement.service';
 import { LedgerService } from '../entitlement/ledger.service';
 import { CatalogueService } from '../map/catalogue.service';
+import { CollectionService } from '../map/collection.service';
 import { MapModule } from '../map/map.module';
 import { PublisherService } from '../map/publisher.service';
 import { PackageStorage } from '../map/package.storage';
@@ -34,6 +35,7 @@ export async function openOperatorContext(settings: StorageSettings) {
     return {
         database: context.get(DataSource),
         catalogue: context.get(CatalogueService),
+        collections: context.get(CollectionService),
         publisher: context.get(PublisherService),
         packages: context.get(PackageStorage),
         entitlements: context.get(EntitlementService),

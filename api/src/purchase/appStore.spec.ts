@@ -96,9 +96,10 @@ describe('an App Store receipt', () => {
         expect([...(await owned()), ...(await owned(other))]).toHaveLength(1);
     });
 
-    it('waits for the account that it names', async () => {
+    it('goes to the account that it names, whoever sends it', async () => {
         const receipt = appStore.sell(SHEET, { appAccountToken: buyer.id.toUpperCase() });
         await redeem(receipt, await backend.signUp()).expect(409);
+        expect(await owned()).toHaveLength(1);
         await redeem(receipt).expect(200);
     });
 });

@@ -16,6 +16,7 @@ export type ErrorCode =
     | 'receipt_refused' // 422, for good
     | 'too_many_tries' // 429
     | 'server_error' // 500
+    | 'map_unavailable' // 503: the server has lost a published file
     | 'store_unavailable' // 503: not configured or not answering, so keep the receipt
     | 'storage_full'; // 507
 

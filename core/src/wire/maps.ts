@@ -89,16 +89,31 @@ export function sheetOf(manifest: SheetManifest): Sheet {
 
 /** `GET /maps` */
 export interface Catalogue {
+    /** The sheets that can be bought by themselves. */
     products: MapProduct[];
+    collections: Collection[];
+    /** The sheets that are sold only within those collections. */
+    collection_only: MapProduct[];
 }
 
-export interface Entitlement {
+/** `GET /maps/:id/offer`: what to check before charging for a product. */
+export interface Offer {
+    for_sale: boolean;
+    owned: boolean;
+}
+
+/** `POST /maps/purchases` answers with one, for a sheet or a collection. */
+export interface Entitlement<Owned extends Product = MapProduct> {
     product_id: string;
     granted_at: string;
-    product: MapProduct;
+    /** It rests on test purchases alone, and lasts while the account is listed as a tester. */
+    test: boolean;
+    product: Owned;
 }
 
 /** `GET /maps/entitlements` */
 export interface Entitlements {
+    /** One for each sheet, whether it is owned by itself or through collections. */
     entitlements: Entitlement[];
+    collections: Entitlement<Collection>[];
 }

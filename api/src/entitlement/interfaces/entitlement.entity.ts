@@ -1,6 +1,6 @@
-import { Column, Entity, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
-import { ProductEntity } from '../../map/interfaces/product.entity';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 
+/** A sheet or a collection that an account holds. */
 @Entity('entitlements')
 export class EntitlementEntity {
     @PrimaryColumn('uuid')
@@ -12,13 +12,13 @@ export class EntitlementEntity {
     @Column('timestamptz')
     granted_at!: Date;
 
-    /** Granted by the operator, so no store's refund takes it away. */
+    /** Granted by the operator, so no refund takes it away. */
     @Column('boolean')
     gift!: boolean;
 
-    @ManyToOne(() => ProductEntity)
-    @JoinColumn({ name: 'product_id' })
-    product!: ProductEntity;
+    /** It rests on test purchases alone. */
+    @Column('boolean')
+    test!: boolean;
 }
 
 export type EntitlementKey = Pick<EntitlementEntity, 'user_id' | 'product_id'>;

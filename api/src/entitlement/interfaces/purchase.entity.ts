@@ -1,7 +1,7 @@
 import type { Receipt } from '@hachure/core';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-/** A store's transaction. It is never deleted, so that an old receipt cannot undo a refund. */
+/** A vendor's transaction. It is never deleted, so that an old receipt cannot undo a refund. */
 @Entity('purchases')
 export class PurchaseEntity {
     @PrimaryColumn('text')
@@ -14,25 +14,34 @@ export class PurchaseEntity {
     @Column('uuid', { nullable: true })
     user_id!: string | null;
 
-    /** Null, like the date, where we heard of the refund and never saw the receipt. */
+    /** Null where we heard of the refund and never saw the receipt. */
     @Column('text', { nullable: true })
     product_id!: string | null;
 
+    /** Null until it is known to be paid. */
     @Column('timestamptz', { nullable: true })
     purchased_at!: Date | null;
 
     @Column('timestamptz', { nullable: true })
     revoked_at!: Date | null;
+
+    /** From Apple's sandbox or one of Play's licence testers, so no money was paid. */
+    @Column('boolean')
+    test!: boolean;
 }
 
 export type PurchaseKey = Pick<PurchaseEntity, 'store' | 'transaction_id'>;
 
-/** What a store has vouched for. */
+/** A purchase that its vendor has confirmed. */
 export interface Sale {
     key: PurchaseKey;
     productId: string;
-    purchasedAt: Date;
+    /** Null while the payment is pending. */
+    paidAt: Date | null;
     revokedAt: Date | null;
-    /** The account that the app named to the store when buying, if it named one. */
+    isTest: boolean;
+    /** The account that the app named to the vendor when buying, if it named one. */
     buyerId?: string;
+    /** Tells the vendor that it was delivered, where the vendor is waiting to hear. */
+    acknowledge?(): Promise<void>;
 }

@@ -40,17 +40,16 @@ export class AppStoreService {
     }
 
     private async readTransaction(jws: string): Promise<Sale> {
-        const { appStore, acceptTestPurchases } = this.settings;
+        const { appStore } = this.settings;
         const transaction = await this.decode(jws, signedTransaction);
-        const environments = acceptTestPurchases ? ['Production', 'Sandbox'] : ['Production'];
         if (transaction.bundleId !== appStore?.bundleId) throw refuseReceipt('wrong_app');
-        if (!environments.includes(transaction.environment)) throw refuseReceipt('test_purchase');
         if (transaction.type !== 'Non-Consumable') throw refuseReceipt('wrong_product');
         return {
             key: { store: 'apple', transaction_id: transaction.originalTransactionId },
             productId: transaction.productId,
-            purchasedAt: transaction.purchaseDate,
+            paidAt: transaction.purchaseDate,
             revokedAt: transaction.revocationDate ?? null,
+            isTest: transaction.environment !== 'Production',
             buyerId: transaction.appAccountToken,
         };
     }

@@ -22,7 +22,7 @@ const FINAL_REFUSALS: Record<string, Parameters<typeof refuseReceipt>[0]> = {
     purchaseTokenDoesNotMatchProductId: 'wrong_product',
 };
 
-const millis = z.coerce.number().pipe(z.coerce.date());
+export const millis = z.coerce.number().pipe(z.coerce.date());
 
 const productPurchase = z.object({
     purchaseState: z.enum(STATE),
@@ -40,8 +40,13 @@ const voidedPage = z.object({
     tokenPagination: z.object({ nextPageToken: z.string().optional() }).optional(),
 });
 
+export interface Refund {
+    key: PurchaseKey;
+    at: Date;
+}
+
 /** Hashed, since a token can be longer than PostgreSQL allows in an index. */
-function keyOf(purchaseToken: string): PurchaseKey {
+export function keyOf(purchaseToken: string): PurchaseKey {
     return { store: 'google', transaction_id: hash('sha256', purchaseToken) };
 }
 
@@ -50,7 +55,7 @@ export class GooglePlayService {
     private readonly logger = new Logger(GooglePlayService.name);
     private readonly client?: PlayClient;
 
-    constructor(private readonly settings: Settings) {
+    constructor(settings: Settings) {
         this.client = settings.googlePlay && new PlayClient(settings.googlePlay);
     }
 
@@ -62,13 +67,12 @@ export class GooglePlayService {
             if (error instanceof ApiException) throw error;
             const refusal = error instanceof PlayApiError && FINAL_REFUSALS[error.reason];
             if (refusal) throw refuseReceipt(refusal);
-            this.logger.warn(String(error));
-            throw vendorUnavailable('Google Play');
+            throw this.unavailable(error);
         }
     }
 
     /** Refunds and chargebacks of the last 30 days, which is as far back as Google keeps them. */
-    async *refunds(): AsyncGenerator<{ key: PurchaseKey; at: Date }> {
+    async *refunds(): AsyncGenerator<Refund> {
         if (!this.client) return;
         let token: string | undefined;
         do {
@@ -90,28 +94,26 @@ export class GooglePlayService {
         const { purchaseState: state, productId = product_id } = purchase;
 
         if (productId !== product_id) throw refuseReceipt('wrong_product');
-        if (purchase.purchaseType === TEST_PURCHASE && !this.settings.acceptTestPurchases) {
-            throw refuseReceipt('test_purchase');
-        }
-        if (state === STATE.pending) {
-            throw new ApiException(
-                'purchase_pending',
-                'Google Play is still waiting for the payment.',
-            );
-        }
-        // Google refunds whatever is not acknowledged within three days.
-        if (state === STATE.bought && purchase.acknowledgementState === UNACKNOWLEDGED) {
-            await client.call('POST', `${path}:acknowledge`).catch((fault: Error) => {
-                throw new Error(`A purchase could not be acknowledged: ${fault.message}`);
-            });
-        }
         const purchasedAt = purchase.purchaseTimeMillis ?? new Date(0);
         return {
             key: keyOf(proof),
             productId,
-            purchasedAt,
+            paidAt: state === STATE.pending ? null : purchasedAt,
             revokedAt: state === STATE.cancelled ? purchasedAt : null,
+            isTest: purchase.purchaseType === TEST_PURCHASE,
             buyerId: purchase.obfuscatedExternalAccountId,
+            // Google refunds whatever is not acknowledged within three days.
+            acknowledge: async () => {
+                if (purchase.acknowledgementState !== UNACKNOWLEDGED) return;
+                await client.call('POST', `${path}:acknowledge`).catch((error) => {
+                    throw this.unavailable(error);
+                });
+            },
         };
+    }
+
+    private unavailable(cause: unknown): ApiException {
+        this.logger.warn(String(cause));
+        return vendorUnavailable('Google Play');
     }
 }

@@ -4,7 +4,7 @@ const REASONS = {
     forged: 'The store did not issue this receipt.',
     wrong_app: 'This receipt is for another app.',
     wrong_product: 'This receipt is for another product.',
-    test_purchase: 'This receipt is from a test purchase.',
+    test_purchase: 'This is a test purchase, and the account is not listed as a tester.',
 };
 
 /** Final: the app drops the receipt. */
