@@ -107,7 +107,11 @@ describe.each(Object.entries(SERVERS))('%s', (_, open) => {
             'receipt_refused',
         );
         const granted = await api.redeem(token, receipt);
-        expect([await api.redeem(token, receipt)]).toEqual(await api.entitlements(token));
+        expect(await api.redeem(token, receipt)).toEqual(granted);
+        const owned = await api.entitlements(token, null);
+        expect(owned).toMatchObject({ products: [granted.product], collections: [] });
+        expect(await api.entitlements(token, owned.etag)).toBeNull();
+        expect(await api.offer(token, id)).toEqual({ for_sale: true, owned: true });
         expect([granted.product, await api.manifest(token, id)]).toEqual([
             products[0],
             sheet.manifest,

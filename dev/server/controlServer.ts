@@ -10,6 +10,7 @@ import type { Mailbox } from './mailbox';
 import { ISLAND_SHEET, islandPackage, islandPosition } from './madeUpIsland';
 import { publishAtSamplePrice, type Sample } from './samples';
 import { LOGINS } from './seed/logins';
+import { vendorRoutes } from './vendorRoutes';
 
 interface DeskOptions {
     host: string;
@@ -43,9 +44,7 @@ export async function startControlServer({
     control.get('/setup', (_request, response) => {
         response.json({ api_url: apiUrl, logins: LOGINS, samples });
     });
-    control.post('/store/receipts', async ({ body }, response) => {
-        response.json(store.sell((await operator.catalogue.find(String(body.product_id))).id));
-    });
+    control.use('/store', vendorRoutes(operator, store));
     control.get('/mail', (_request, response) => {
         response.json(mailbox.newestFirst);
     });

@@ -93,7 +93,7 @@ test('a forged receipt grants nothing, and a map that is not owned cannot be dow
     await openProduct(phone, 'Wasdale');
     await phone.tap('Buy for £1.99');
     await expect(phone.group('Get this map').getByRole('alert')).toContainText('did not issue');
-    expect((await calls.get('/maps/entitlements')).body).toEqual({ entitlements: [] });
+    expect((await calls.get('/maps/entitlements')).body.entitlements).toEqual([]);
     expect((await calls.get(`/maps/${WASDALE}/download`)).status).toBe(403);
 });
 
@@ -137,10 +137,10 @@ test('a shop of 8,000 sheets opens offline, nearest first, and is searched and f
     phone,
     backend,
 }) => {
-    const { products } = (await backend.guest.get('/maps')).body;
+    const { products, ...rest } = (await backend.guest.get('/maps')).body;
     const far = bigCatalogue(8000);
     await phone.page.route('**/maps', (route) =>
-        route.fulfill({ json: { products: [...far, ...products] } }),
+        route.fulfill({ json: { ...rest, products: [...far, ...products] } }),
     );
     await phone.open();
     await expect

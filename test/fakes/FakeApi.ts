@@ -1,7 +1,11 @@
 import {
     type Entitlement,
     type MapProduct,
+    matchOf,
+    namesIn,
+    placeOf,
     type Receipt,
+    searchKey,
     type SheetManifest,
     sheetOf,
 } from '@hachure/core';
@@ -23,22 +27,22 @@ export class FakeApi extends FakeAccounts implements Api {
     }
 
     catalogue = (known: string | null) =>
-        this.answer('catalogue', () => {
-            const products = [...this.manifests.keys()].map((id) => this.product(id));
-            const etag = products.map(({ id, version }) => id + version).join();
-            return etag === known ? null : { etag, products };
-        });
+        this.answer('catalogue', () => this.listIfChanged(this.manifests.keys(), known));
 
-    entitlements = (token: string) =>
-        this.answerFor(token, 'entitlements', (account) =>
-            [...account.owned.keys()].map((id) => this.entitlement(account, id)),
+    entitlements = (token: string, known: string | null) =>
+        this.answerFor(token, 'entitlements', ({ owned }) =>
+            this.listIfChanged(owned.keys(), known),
         );
+
+    offer = (token: string, id: string) =>
+        this.answerFor(token, 'offer', ({ owned }) => ({ for_sale: true, owned: owned.has(id) }));
 
     redeem = (token: string, { product_id, proof }: Receipt) =>
         this.answerFor(token, 'redeem', (account) => {
             const sale = this.sales.get(proof);
             if (sale?.product_id !== product_id) refuse('receipt_refused');
-            if ((sale.holder ??= account) !== account) refuse('receipt_held');
+            if (!sale.holder || sale.holder.user.deletion_requested_at) sale.holder = account;
+            if (sale.holder !== account) refuse('receipt_held');
             if (!account.owned.has(product_id))
                 account.owned.set(product_id, new Date().toISOString());
             return this.entitlement(account, product_id);
@@ -50,26 +54,25 @@ export class FakeApi extends FakeAccounts implements Api {
         );
 
     urlOf = ({ id }: Edition, resource: string) => `memory:/maps/${id}/${resource}`;
+    shopTilesUrl = (scale: number) => `memory:/maps/tiles/${scale}/{z}/{x}/{y}`;
 
     places = (query: string) =>
         this.answer('places', () => {
             const landmarks = [...this.manifests.values()].flatMap(
                 (manifest) => manifest.landmarks,
             );
-            const found = landmarks.filter(({ name }) =>
-                name.toLowerCase().startsWith(query.toLowerCase()),
-            );
-            return {
-                places: found.map(({ name, kind, lat, lon }) => ({
-                    name,
-                    kind: kind === 'settlement' ? ('village' as const) : kind,
-                    lat,
-                    lon,
-                    county: null,
-                })),
-                caveat: null,
-            };
+            const places = landmarks.map(placeOf).flatMap((place) => {
+                const match = matchOf(searchKey(query), namesIn(place.name));
+                return match ? { ...place, match } : [];
+            });
+            return { places, caveat: null };
         });
+
+    private listIfChanged(ids: Iterable<string>, knownEtag: string | null) {
+        const products = [...ids].map((id) => this.product(id));
+        const etag = products.map(({ id, version }) => id + version).join();
+        return etag === knownEtag ? null : { etag, products, collections: [] };
+    }
 
     private product(id: string): MapProduct {
         return {
@@ -83,6 +86,7 @@ export class FakeApi extends FakeAccounts implements Api {
         return {
             product_id,
             granted_at: owned.get(product_id)!,
+            test: false,
             product: this.product(product_id),
         };
     }

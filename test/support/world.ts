@@ -46,6 +46,23 @@ export function realWorld() {
             );
             return { ...sheet, product: phone.state.shop.owned[sheet.id]! };
         },
+        async publishCollection(recipes: SheetRecipe[]) {
+            const { catalogue, collections } = world.backend.operator;
+            const sheets = [];
+            for (const recipe of recipes) sheets.push(await world.publish(recipe));
+            const price = { amount_minor: 299, currency: 'GBP' } as const;
+            const collection = await collections.create(
+                { id: `gb.set${++sheetCount}`, name: 'Test Park', price },
+                await catalogue.list(sheets.map(({ id }) => id)),
+            );
+            return { collection, sheets };
+        },
+        async giveCollection(phone: TestPhone, recipes: SheetRecipe[]) {
+            const published = await world.publishCollection(recipes);
+            await world.backend.grant(phone.state.account.user!.email, published.collection.id);
+            await phone.app.entitlements.refresh('asked');
+            return published;
+        },
         async dropPhones() {
             for (const phone of phones.splice(0)) {
                 phone.proxy.close();

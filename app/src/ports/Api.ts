@@ -1,12 +1,16 @@
 import type {
+    Collection,
     Credentials,
     Entitlement,
     ErrorCode,
     MapProduct,
+    Offer,
     PasswordReset,
     PlaceResults,
+    Product,
     PullPage,
     Receipt,
+    Scale,
     SessionGrant,
     SheetManifest,
     User,
@@ -34,9 +38,11 @@ export interface Edition {
     version: number;
 }
 
-export interface TaggedCatalogue {
+export interface ProductList {
     etag: string | null;
+    /** Every sheet, those of the collections included. */
     products: MapProduct[];
+    collections: Collection[];
 }
 
 export interface AccountApi {
@@ -50,12 +56,15 @@ export interface AccountApi {
 }
 
 export interface MapsApi {
-    /** Null when the catalogue with that tag is still the current one. */
-    catalogue(etag: string | null): Promise<TaggedCatalogue | null>;
-    entitlements(token: string): Promise<Entitlement[]>;
-    redeem(token: string, receipt: Receipt): Promise<Entitlement>;
+    /** These two give null when the list with that tag is still the current one. */
+    catalogue(etag: string | null): Promise<ProductList | null>;
+    entitlements(token: string, etag: string | null): Promise<ProductList | null>;
+    offer(token: string, productId: string): Promise<Offer>;
+    redeem(token: string, receipt: Receipt): Promise<Entitlement<Product>>;
     manifest(token: string, productId: string, signal: AbortSignal): Promise<SheetManifest>;
     urlOf(edition: Edition, resource: 'download' | 'preview' | 'thumbnail'): string;
+    /** With `{z}`, `{x}` and `{y}`. */
+    shopTilesUrl(scale: Scale): string;
 }
 
 export interface PlacesApi {

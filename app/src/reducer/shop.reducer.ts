@@ -1,8 +1,11 @@
 import type { Collection, MapProduct } from '@hachure/core';
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { LocalPrice } from '../ports/Billing';
 
 export type Purchase =
     | { step: 'paying' | 'confirming' | 'paid_unconfirmed' | 'awaiting_approval' }
+    /** The vendor failed without saying whether it had charged. */
+    | { step: 'unanswered' }
     | { step: 'cancelled' | 'declined' | 'unavailable' }
     | { step: 'refused'; reason: string };
 
@@ -10,8 +13,10 @@ interface ShopState {
     /** Every sheet in the shop. Those that are not `for_sale` are sold only in collections. */
     catalogue: MapProduct[];
     collections: Collection[];
-    /** `stale`: the server could not be reached, so this is the saved copy, if there is one. */
-    catalogueStatus: 'loading' | 'fresh' | 'stale';
+    /** `stale`: the server could not be reached. `failed`: it answered with a fault. */
+    catalogueStatus: 'loading' | 'fresh' | 'stale' | 'failed';
+    /** The vendor's own prices, for the products that have been on screen. */
+    prices: Record<string, LocalPrice>;
     /** The signed-in account's sheets, whether bought by themselves or in collections. */
     owned: Record<string, MapProduct>;
     ownedCollections: Record<string, Collection>;
@@ -22,6 +27,7 @@ const initialState: ShopState = {
     catalogue: [],
     collections: [],
     catalogueStatus: 'loading',
+    prices: {},
     owned: {},
     ownedCollections: {},
     purchases: {},
@@ -44,6 +50,9 @@ export const shopSlice = createSlice({
         },
         catalogueStatusChanged(state, { payload }: PayloadAction<ShopState['catalogueStatus']>) {
             state.catalogueStatus = payload;
+        },
+        pricesLoaded(state, { payload }: PayloadAction<ShopState['prices']>) {
+            state.prices = freeze({ ...original(state.prices), ...payload });
         },
         ownedLoaded(state, { payload }: PayloadAction<MapProduct[]>) {
             state.owned = freeze(byId(payload));
@@ -70,6 +79,7 @@ export const {
     catalogueLoaded,
     collectionsLoaded,
     catalogueStatusChanged,
+    pricesLoaded,
     ownedLoaded,
     ownedCollectionsLoaded,
     purchaseMoved,

@@ -11,6 +11,7 @@ import { Drafts } from './routes/Drafts';
 import { Terrain } from './routes/Terrain';
 import { Catalogue } from './shop/Catalogue';
 import { Entitlements } from './shop/Entitlements';
+import { Prices } from './shop/Prices';
 import { Purchases } from './shop/Purchases';
 import { RouteSync } from './sync/RouteSync';
 import { CompassService } from './walking/CompassService';
@@ -20,6 +21,7 @@ import { Recorder } from './walking/Recorder';
 function buildServices(device: Device, getServices: () => unknown) {
     const context = createContext(device, getServices);
     const session = new Session(context);
+    const catalogue = new Catalogue(context);
     const entitlements = new Entitlements(context, session);
     const maps = createMapServices(context, session, entitlements);
 
@@ -44,8 +46,9 @@ function buildServices(device: Device, getServices: () => unknown) {
         location,
         compass: new CompassService(context),
         recorder,
-        catalogue: new Catalogue(context),
-        purchases: new Purchases(context, session, account, entitlements, maps.myMaps),
+        catalogue,
+        prices: new Prices(context),
+        purchases: new Purchases(context, session, catalogue, entitlements, maps.myMaps),
     };
 }
 

@@ -1,24 +1,36 @@
-import type { Receipt } from '@hachure/core';
+import { receiptSchema } from '@hachure/core';
+import { z } from 'zod';
 import type { Sql } from './Database';
+import { parseStored } from './parseStored';
+
+const intentSchema = z.object({
+    user_id: z.string(),
+    product_id: z.string(),
+    begun_at_ms: z.number(),
+    awaiting_approval: z.boolean(),
+    receipt: receiptSchema.nullable(),
+    /** The sheets to download once it is owned, if not just the product itself. */
+    download_ids: z.array(z.string()).optional(),
+    /** Whether the vendor was told the account's id. The first release did not tell it. */
+    names_account: z.boolean().default(false),
+    /** The product is on the account, and only finishing the vendor's transaction remains. */
+    granted: z.boolean().default(false),
+});
 
 /** A purchase that was begun and is not yet known to have ended. */
-export interface Intent {
-    user_id: string;
-    product_id: string;
-    begun_at_ms: number;
-    awaiting_approval: boolean;
-    receipt: Receipt | null;
-}
+export type Intent = z.infer<typeof intentSchema>;
 
 export class PurchaseIntents {
     constructor(private readonly sql: Sql) {}
 
-    async of(userId: string): Promise<Intent[]> {
-        const rows = await this.sql.all<{ json: string }>(
-            'SELECT json FROM purchase_intents WHERE user_id = ?',
-            userId,
-        );
-        return rows.map(({ json }) => JSON.parse(json) as Intent);
+    /** Those of every account that has used this device. */
+    async all(): Promise<Intent[]> {
+        const rows = await this.sql.all<{ json: string }>('SELECT json FROM purchase_intents');
+        return rows.flatMap(({ json }) => parseStored(this.sql.log, intentSchema, json) ?? []);
+    }
+
+    async of(userId: string | null): Promise<Intent[]> {
+        return (await this.all()).filter(({ user_id }) => user_id === userId);
     }
 
     async save(intent: Intent): Promise<void> {

@@ -16,8 +16,10 @@ const isOnline = () => simulation.get().connection !== 'offline';
 
 export const billing = new FakeBilling({
     ledger: AsyncStorage,
-    sign: async (product_id) =>
-        (await controlServer.post<Receipt>('/store/receipts', { product_id })).data,
+    sign: async (product_id, account_id) =>
+        (await controlServer.post<Receipt>('/store/receipts', { product_id, account_id })).data,
+    prices: async (product_ids) =>
+        (await controlServer.post('/store/prices', { product_ids })).data,
     decide: () =>
         new Promise((resolve) =>
             setTimeout(() => resolve(simulation.get().storeAnswer), PAYMENT_SHEET_MS),

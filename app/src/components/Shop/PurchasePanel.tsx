@@ -58,7 +58,7 @@ function Buying({ product }: { product: MapProduct }) {
             return go.page('SignIn', {
                 reason: `Sign in to buy ${name}. It stays yours, on every device.`,
             });
-        await purchases.buy(id);
+        await purchases.buy(product);
         if (selectMapStatus(store.getState(), id) === 'mobile_data') await download([product]);
     });
 

@@ -5,7 +5,7 @@ import { selectShopOrigin } from '../../services/shop/browse';
 import { Button } from '../Common/Button';
 import { EmptyState } from '../Common/EmptyState';
 import { Column } from '../Common/Page';
-import { Status } from '../Common/Status';
+import { Status, type StatusProps } from '../Common/Status';
 import { ShopList } from './ShopList';
 import { ShopMap } from './ShopMap';
 
@@ -17,12 +17,25 @@ const NOTHING_TO_SHOW = {
         message:
             'The shop has to be online the first time that it opens. After that it opens anywhere.',
     },
+    failed: {
+        icon: 'alert-circle-outline',
+        title: 'The shop is not working just now',
+        message: 'The fault is ours. Please try again later.',
+    },
     fresh: {
         icon: 'map-outline',
         title: 'No maps on sale yet',
         message: 'Please look again soon.',
     },
 } as const;
+
+const SAVED_COPY_NOTICES: Partial<Record<keyof typeof NOTHING_TO_SHOW, StatusProps>> = {
+    stale: { icon: 'cloud-off-outline', text: 'Offline. This is the shop as you last saw it.' },
+    failed: {
+        icon: 'alert-circle-outline',
+        text: 'Our server has a fault. This is the shop as you last saw it.',
+    },
+};
 
 export function ShopTab() {
     const { catalogue, store } = useServices();
@@ -49,12 +62,11 @@ export function ShopTab() {
             </Column>
         );
     }
+    const notice = SAVED_COPY_NOTICES[status];
     const shop = {
         products,
         origin,
-        notice: status === 'stale' && (
-            <Status icon="cloud-off-outline" text="Offline. This is the shop as you last saw it." />
-        ),
+        notice: notice && <Status {...notice} />,
         onSwitchView: () => setAsList(!asList),
     };
     return asList ? (

@@ -3,18 +3,32 @@ import type { MapsApi } from '../../ports/Api';
 import { NOT_MODIFIED, type Transport } from './transport';
 
 export function mapsApi(server: Transport): MapsApi {
+    async function getIfChanged<Body>(url: string, etag: string | null, token?: string) {
+        const { status, headers, data } = await server.send<Body>({
+            url,
+            token,
+            headers: etag ? { 'If-None-Match': etag } : {},
+        });
+        return status === NOT_MODIFIED ? null : { ...data, etag: headers.etag ?? null };
+    }
+
     return {
-        async catalogue(etag) {
-            const { status, headers, data } = await server.send<Catalogue>({
-                url: '/maps',
-                headers: etag ? { 'If-None-Match': etag } : {},
-            });
-            return status === NOT_MODIFIED
-                ? null
-                : { etag: headers.etag ?? null, products: data.products };
+        async catalogue(knownEtag) {
+            const catalogue = await getIfChanged<Catalogue>('/maps', knownEtag);
+            if (!catalogue) return null;
+            const { etag, products, collection_only, collections } = catalogue;
+            return { etag, products: [...products, ...collection_only], collections };
         },
-        entitlements: async (token) =>
-            (await server.get<Entitlements>('/maps/entitlements', { token })).entitlements,
+        async entitlements(token, knownEtag) {
+            const owned = await getIfChanged<Entitlements>('/maps/entitlements', knownEtag, token);
+            if (!owned) return null;
+            return {
+                etag: owned.etag,
+                products: owned.entitlements.map(({ product }) => product),
+                collections: owned.collections.map(({ product }) => product),
+            };
+        },
+        offer: (token, productId) => server.get(`/maps/${productId}/offer`, { token }),
         redeem: (token, receipt) => server.post('/maps/purchases', receipt, { token }),
         async manifest(token, productId, signal) {
             const manifest = parseManifest(
@@ -26,5 +40,6 @@ export function mapsApi(server: Transport): MapsApi {
         },
         urlOf: ({ id, version }, resource) =>
             server.http.getUri({ url: `/maps/${id}/${resource}`, params: { version } }),
+        shopTilesUrl: (scale) => server.http.getUri({ url: `/maps/tiles/${scale}/{z}/{x}/{y}` }),
     };
 }

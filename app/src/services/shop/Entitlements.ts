@@ -1,15 +1,17 @@
-import type { MapProduct } from '@hachure/core';
-import { ApiError } from '../../ports/Api';
+import { isCollection, type Product } from '@hachure/core';
+import { ApiError, type ProductList } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
-import { ownedLoaded, ownedCleared } from '../../reducer/shop.reducer';
-import { Document } from '../../storage/Document';
+import { ownedCleared, ownedCollectionsLoaded, ownedLoaded } from '../../reducer/shop.reducer';
 import type { Prompted, Session } from '../account/Session';
 import type { Context } from '../Context';
+import { SavedProducts } from './SavedProducts';
 
 /** The maps on the signed-in account. The list is kept, so that side-loading works offline. */
 export class Entitlements {
-    /** Lets a slow answer see that a purchase or another answer has overtaken it. */
-    private changes = 0;
+    private etag: string | null = null;
+    /** Lists are numbered as they are asked for, so that a slow one cannot replace a newer one. */
+    private lastSerial = 0;
+    private shownSerial = 0;
 
     constructor(
         private readonly context: Context,
@@ -18,51 +20,78 @@ export class Entitlements {
 
     /** Shows the saved list of whoever is now signed in. */
     async load(): Promise<void> {
-        const { store } = this.context;
-        const changes = ++this.changes;
-        store.dispatch(ownedCleared());
+        const serial = (this.shownSerial = ++this.lastSerial);
+        this.etag = null;
+        this.context.store.dispatch(ownedCleared());
         const saved = await this.saved().read();
-        if (saved && changes === this.changes) store.dispatch(ownedLoaded(saved));
+        if (saved) this.show(saved, serial);
     }
 
-    /** Gives the server's list. Unasked, it gives none in place of a refusal. */
-    async refresh(prompted: Prompted): Promise<MapProduct[]> {
-        const { store, device } = this.context;
-        if (prompted === 'unasked' && !selectSignedIn(store.getState())) return [];
-        const changes = this.changes;
+    /** Unasked, it keeps the list that it has if the server gives none. */
+    async refresh(prompted: Prompted): Promise<void> {
+        if (prompted === 'asked') await this.fetch(prompted);
+        else await this.tryFetching();
+    }
+
+    /** For a product that the server has just granted. */
+    async add(product: Product): Promise<void> {
+        if (isCollection(product)) return this.fetch('unasked');
+        const { owned, ownedCollections } = this.context.store.getState().shop;
+        if (product.id in owned) return;
+        const products = [...Object.values(owned), product];
+        const collections = Object.values(ownedCollections);
+        await this.save({ etag: null, products, collections }, ++this.lastSerial);
+    }
+
+    /** Asks the server before saying no, in case the sheet was bought elsewhere a moment ago. */
+    async check(sheetId: string): Promise<'owned' | 'not_owned' | 'unreachable'> {
+        const isOwned = () => Object.hasOwn(this.context.store.getState().shop.owned, sheetId);
+        const isCurrent = isOwned() || (await this.tryFetching());
+        if (isOwned()) return 'owned';
+        return isCurrent ? 'not_owned' : 'unreachable';
+    }
+
+    async includes(sheetId: string): Promise<boolean> {
+        return (await this.check(sheetId)) === 'owned';
+    }
+
+    /** False if the server was asked and gave no list. */
+    private async tryFetching(): Promise<boolean> {
         try {
-            const entitlements = await this.session.call(prompted, device.api.entitlements);
-            const products = entitlements.map(({ product }) => product);
-            if (changes === this.changes) await this.save(products);
-            return products;
+            if (selectSignedIn(this.context.store.getState())) await this.fetch('unasked');
+            return true;
         } catch (error) {
-            if (prompted === 'asked' || !(error instanceof ApiError)) throw error;
-            return [];
+            if (error instanceof ApiError) return false;
+            throw error;
         }
     }
 
-    add(product: MapProduct): Promise<void> {
-        return this.save(Object.values({ ...this.owned, [product.id]: product }));
+    private async fetch(prompted: Prompted): Promise<void> {
+        const serial = ++this.lastSerial;
+        const { userId } = this.session;
+        const list = await this.session.call(prompted, (token) =>
+            this.context.device.api.entitlements(token, this.etag),
+        );
+        if (!list || userId !== this.session.userId) return;
+        // Overtaken by a purchase, this list lacks that, and the one shown lacks this one's news.
+        if (serial < this.shownSerial && this.etag === null) await this.fetch(prompted);
+        else await this.save(list, serial);
     }
 
-    /** Asks the server before saying no, in case the map was bought elsewhere a moment ago. */
-    async includes(productId: string): Promise<boolean> {
-        const isOwned = () => Object.hasOwn(this.owned, productId);
-        if (!isOwned()) await this.refresh('unasked');
-        return isOwned();
+    private async save(list: ProductList, serial: number): Promise<void> {
+        if (this.show(list, serial)) await this.saved().write(list);
     }
 
-    private get owned() {
-        return this.context.store.getState().shop.owned;
-    }
-
-    private save(products: MapProduct[]): Promise<void> {
-        this.changes++;
+    private show({ etag, products, collections }: ProductList, serial: number): boolean {
+        if (serial < this.shownSerial) return false;
+        this.shownSerial = serial;
+        this.etag = etag;
+        this.context.store.dispatch(ownedCollectionsLoaded(collections));
         this.context.store.dispatch(ownedLoaded(products));
-        return this.saved().write(products);
+        return true;
     }
 
-    private saved() {
-        return new Document<MapProduct[]>(this.context.database, `owned/${this.session.userId}`);
+    private saved(): SavedProducts {
+        return new SavedProducts(this.context, `owned/${this.session.userId}`);
     }
 }

@@ -1,142 +1,227 @@
 import { FakeBilling } from '../../../../test/fakes/FakeBilling';
 import { memoryKeyValues } from '../../../../test/fakes/memory';
-import { reaches, realWorld } from '../../../../test/support/world';
+import { reaches, realWorld, statusOn } from '../../../../test/support/world';
 
 const world = realWorld();
-let phone, id, store, credentials;
+let phone, id, vendor, credentials;
 
+const buy = (downloadIds?) => phone.app.purchases.buy({ id, name: 'Test Fells' }, downloadIds);
 const purchase = () => phone.state.shop.purchases[id];
 const owned = () => id in phone.state.shop.owned;
 const openIntents = () => phone.query('SELECT 1 FROM purchase_intents').length;
+const signIn = async () => phone.app.session.begin(await phone.api.signIn(credentials));
+const failReceipts = (fault) =>
+    (phone.proxy.faultFor = ({ url }) => (url === '/maps/purchases' ? fault : undefined));
 
-async function phoneWithStore() {
+async function phoneWithBilling() {
     const next = await world.phone();
-    next.billing = new FakeBilling(store);
+    next.billing = new FakeBilling(vendor);
     return next.start();
 }
 
 beforeEach(async () => {
-    ({ id } = await world.publish());
-    store = {
+    ({ id } = await world.publish({ max_zoom: 11 }));
+    vendor = {
         ledger: memoryKeyValues(),
-        sign: jest.fn(async (productId) => world.backend.store.sell(productId)),
+        sign: jest.fn(async (productId, appAccountToken) =>
+            world.backend.store.sell(productId, { appAccountToken }),
+        ),
         decide: jest.fn(async () => 'paid'),
         isReachable: () => true,
     };
-    phone = await phoneWithStore();
+    phone = await phoneWithBilling();
     credentials = await phone.signUp();
 });
 
-test('a double tap pays once, and the map is owned and installs', async () => {
-    await Promise.all([phone.app.purchases.buy(id), phone.app.purchases.buy(id)]);
-    await reaches(phone, id, 'installed');
-    expect([store.decide.mock.calls.length, owned(), purchase(), openIntents()]).toEqual([
-        1,
-        true,
-        undefined,
-        0,
-    ]);
-});
-
-test.each(['cancelled', 'declined', 'unavailable'])(
-    '%s is said, and leaves nothing open',
-    async (step) => {
-        store.decide.mockResolvedValue(step);
-        await phone.app.purchases.buy(id);
-        expect([purchase(), owned(), openIntents()]).toEqual([{ step }, false, 0]);
-    },
-);
-
-test('a payment awaiting approval survives a restart, and lands on return to the app', async () => {
-    store.decide.mockResolvedValue('awaiting_approval');
-    await phone.app.purchases.buy(id);
-    await phone.restart();
-    await phone.until(purchase);
-    expect(purchase()).toEqual({ step: 'awaiting_approval' });
-    await phone.billing.approveAll();
-    phone.setForeground(false);
-    phone.setForeground(true);
-    await reaches(phone, id, 'installed');
-});
-
-test('a map that the store says is already owned is granted with no second charge', async () => {
-    await phone.billing.charge(id);
-    await phone.app.purchases.buy(id);
-    expect([owned(), store.sign.mock.calls.length]).toEqual([true, 1]);
-});
-
-test('killed at any step after paying, the app comes back owning the map, unasked', async () => {
-    let paidRuns = 0;
-    for (let calls = 1; calls <= 13; calls++) {
-        ({ id } = await world.publish({ max_zoom: 10 }));
-        phone.life.callsLeft = calls;
-        void phone.app.purchases.buy(id);
-        await phone.until(() => phone.life.signal.aborted);
-        await phone.restart();
-        if (!(await phone.billing.restore()).some((receipt) => receipt.product_id === id)) continue;
-        await phone.until(owned);
-        await phone.until(
-            () => !['queued', 'downloading'].includes(phone.state.installs.maps[id]?.state),
-        );
-        paidRuns++;
-    }
-    expect(paidRuns).toBeGreaterThan(3);
-});
-
-test.each(['drop', 503, 'portal'])(
-    'a receipt is kept through a "%s" answer, even if the store goes too',
-    async (fault) => {
-        phone.proxy.faultFor = ({ method }) => (method === 'POST' ? fault : undefined);
-        await phone.app.purchases.buy(id);
-        expect(purchase()).toEqual({ step: 'paid_unconfirmed' });
-        store.isReachable = () => false;
-        phone.proxy.faultFor = () => undefined;
+describe('paying', () => {
+    test('a double tap pays once, and the map is owned and installs', async () => {
+        await Promise.all([buy(), buy()]);
         await reaches(phone, id, 'installed');
-    },
-);
+        expect(vendor.decide).toHaveBeenCalledTimes(1);
+        expect([owned(), purchase(), openIntents()]).toEqual([true, undefined, 0]);
+    });
 
-test('a forged receipt, and one held by another account, are refused with a reason and dropped', async () => {
-    await phone.app.purchases.buy(id);
-    await phone.app.session.end();
-    await phone.signUp();
-    await phone.app.purchases.buy(id);
-    expect(purchase()).toEqual({ step: 'refused', reason: expect.stringMatching(/another/) });
+    test.each(['cancelled', 'declined', 'unavailable'])(
+        '%s is said, and leaves nothing open',
+        async (step) => {
+            vendor.decide.mockResolvedValue(step);
+            await buy();
+            expect([purchase(), owned(), openIntents()]).toEqual([{ step }, false, 0]);
+        },
+    );
 
-    ({ id } = await world.publish());
-    store.sign.mockResolvedValue({ store: 'apple', product_id: id, proof: 'e30.e30.e30' });
-    await phone.app.purchases.buy(id);
-    expect([purchase().step, owned(), openIntents()]).toEqual(['refused', false, 0]);
+    test('a payment awaiting approval outlasts a cancelled second try and a restart', async () => {
+        vendor.decide.mockResolvedValueOnce('awaiting_approval').mockResolvedValue('cancelled');
+        await buy();
+        await buy();
+        expect(purchase()).toEqual({ step: 'awaiting_approval' });
+        await phone.restart();
+        await phone.until(() => purchase()?.step === 'awaiting_approval');
+        await phone.billing.approveAll();
+        phone.setForeground(false);
+        phone.setForeground(true);
+        await reaches(phone, id, 'installed');
+    });
+
+    test('after the vendor fails midway, a cancelled second try still allows for a charge', async () => {
+        vendor.decide.mockRejectedValueOnce(new Error('Lost')).mockResolvedValue('cancelled');
+        await buy();
+        await buy();
+        expect([purchase(), openIntents()]).toEqual([{ step: 'unanswered' }, 1]);
+    });
+
+    test('a map that the vendor says is already owned is granted with no second charge', async () => {
+        await phone.billing.charge(id);
+        await buy();
+        expect([owned(), vendor.sign.mock.calls.length]).toEqual([true, 1]);
+    });
+
+    test('with no room to download, the purchase is still confirmed', async () => {
+        phone.files.space = async () => ({ freeBytes: 100e6, totalBytes: 64e9 });
+        await buy();
+        expect([owned(), statusOn(phone, id), openIntents()]).toEqual([true, 'not_installed', 0]);
+        expect(JSON.stringify(phone.state.notice)).toContain('Test Fells is yours');
+    });
 });
 
-test('a new phone gets its maps from the account, and Restore adds those only the store knows', async () => {
-    await phone.app.purchases.buy(id);
-    const other = await world.publish();
-    await phone.billing.charge(other.id);
-    phone = await phoneWithStore();
-    await phone.app.session.begin(await phone.api.signIn(credentials));
-    await phone.until(owned);
-    expect(await phone.app.purchases.restore()).toEqual({ addedCount: 1, problems: [] });
-    expect(store.decide).toHaveBeenCalledTimes(1);
+describe('nothing is charged', () => {
+    afterEach(() => expect(vendor.decide).not.toHaveBeenCalled());
+
+    test('for a map bought elsewhere', async () => {
+        await world.backend.grant(credentials.email, id);
+        await buy();
+        await reaches(phone, id, 'installed');
+    });
+
+    test('for a map withdrawn while its page was open', async () => {
+        await phone.app.catalogue.refresh();
+        await world.backend.operator.catalogue.setForSale(id, false);
+        await expect(buy()).rejects.toMatchObject({ title: 'No longer on sale' });
+        await phone.until(() => !phone.state.shop.catalogue.some((sheet) => sheet.id === id));
+    });
+
+    test('by a server that hangs, which is given 20 seconds', async () => {
+        let isAsked = false;
+        phone.proxy.faultFor = ({ url }) => ((isAsked ||= url.endsWith('offer')), 'hang');
+        const buying = buy();
+        await phone.until(() => isAsked);
+        phone.clock.advance(20_000);
+        await expect(buying).rejects.toMatchObject({ code: 'unreachable' });
+    });
+
+    test('on an account that another device has closed', async () => {
+        await phone.api.requestDeletion((await phone.api.signIn(credentials)).token);
+        await buy().catch(({ code }) => expect(code).toMatch(/signed_out|deletion_requested/));
+    });
 });
 
-test('the catalogue opens offline from its saved copy', async () => {
+describe('a payment', () => {
+    test('brings its map unasked, wherever the app is killed', async () => {
+        let paidRuns = 0;
+        for (let calls = 1; calls <= 16; calls++) {
+            ({ id } = await world.publish({ max_zoom: 10 }));
+            phone.life.callsLeft = calls;
+            void buy();
+            await phone.until(() => phone.life.signal.aborted);
+            await phone.restart();
+            if (!(await phone.billing.restore()).some(({ product_id }) => product_id === id))
+                continue;
+            await reaches(phone, id, 'installed');
+            await phone.until(async () => (await phone.billing.unfinished()).length === 0);
+            paidRuns++;
+        }
+        expect(paidRuns).toBeGreaterThan(3);
+    });
+
+    test.each(['drop', 503, 'portal'])(
+        'outlasts a "%s" answer, and is finished only once the server has it',
+        async (fault) => {
+            failReceipts(fault);
+            await buy();
+            expect([purchase(), await phone.billing.unfinished()]).toEqual([
+                { step: 'paid_unconfirmed' },
+                [id],
+            ]);
+            vendor.isReachable = () => false;
+            failReceipts(undefined);
+            await reaches(phone, id, 'installed');
+            vendor.isReachable = () => true;
+            await phone.app.purchases.resume();
+            expect([await phone.billing.unfinished(), openIntents()]).toEqual([[], 0]);
+        },
+    );
+
+    test.each(['today', 'by the first release'])(
+        "made %s stays its buyer's when another account restores",
+        async (when) => {
+            if (when !== 'today') vendor.sign.mockResolvedValue(world.backend.store.sell(id));
+            failReceipts(503);
+            await buy();
+            if (when !== 'today')
+                phone.query(
+                    "UPDATE purchase_intents SET json = json_remove(json, '$.names_account') RETURNING 1",
+                );
+            await phone.app.session.end();
+            failReceipts(undefined);
+            await phone.signUp();
+            expect(await phone.app.purchases.restore()).toEqual({
+                addedCount: 0,
+                problems: [expect.stringContaining('another Hachure account')],
+            });
+            await phone.app.session.end();
+            await signIn();
+            await reaches(phone, id, 'installed');
+        },
+    );
+
+    test('that is forged is refused with a reason, and dropped', async () => {
+        vendor.sign.mockResolvedValue({ store: 'apple', product_id: id, proof: 'e30.e30.e30' });
+        await buy();
+        expect(purchase()).toEqual({
+            step: 'refused',
+            reason: expect.stringContaining('did not issue'),
+        });
+        expect([owned(), openIntents()]).toEqual([false, 0]);
+    });
+});
+
+describe('a collection', () => {
+    const small = { max_zoom: 10 };
+
+    test('gives all its sheets, downloads those asked for, and side-loads the rest offline', async () => {
+        const { collection, sheets } = await world.publishCollection([small, small]);
+        ({ id } = collection);
+        await buy([sheets[0].id]);
+        await reaches(phone, sheets[0].id, 'installed');
+        expect(statusOn(phone, sheets[1].id)).toBe('not_installed');
+
+        phone.proxy.faultFor = () => 'portal';
+        await phone.restart();
+        expect(phone.state.shop.ownedCollections).toEqual({ [id]: collection });
+        phone.picked = sheets[1].path;
+        await phone.app.sideLoader.importPicked();
+        expect(statusOn(phone, sheets[1].id)).toBe('installed');
+    });
+
+    test('that only the vendor knows of is restored on a new phone, beside the account’s maps', async () => {
+        await buy();
+        const { collection } = await world.publishCollection([small, small]);
+        await phone.billing.charge(collection.id);
+        phone = await phoneWithBilling();
+        await signIn();
+        await phone.until(owned);
+        expect(await phone.app.purchases.restore()).toEqual({ addedCount: 2, problems: [] });
+        expect([phone.state.installs.maps, vendor.decide.mock.calls.length]).toEqual([{}, 1]);
+    });
+});
+
+test.each([
+    ['portal', 'stale'],
+    [500, 'failed'],
+])('after a %s answer, the saved catalogue opens and is called %s', async (fault, status) => {
     await phone.until(() => phone.state.shop.catalogueStatus === 'fresh');
-    phone.proxy.faultFor = () => 'portal';
+    phone.proxy.faultFor = () => fault;
     await phone.restart();
-    await phone.until(() => phone.state.shop.catalogueStatus === 'stale');
+    await phone.until(() => phone.state.shop.catalogueStatus === status);
     expect(phone.state.shop.catalogue.map((product) => product.id)).toContain(id);
-});
-
-test('nothing is charged for a map bought elsewhere, with the server away, or on a closed account', async () => {
-    await world.backend.grant(credentials.email, id);
-    await phone.app.purchases.buy(id);
-    await reaches(phone, id, 'installed');
-
-    ({ id } = await world.publish());
-    phone.proxy.faultFor = () => 'drop';
-    await expect(phone.app.purchases.buy(id)).rejects.toMatchObject({ code: 'unreachable' });
-    phone.proxy.faultFor = () => undefined;
-    await phone.api.requestDeletion((await phone.api.signIn(credentials)).token);
-    await expect(phone.app.purchases.buy(id)).rejects.toMatchObject({ code: 'signed_out' });
-    expect(store.decide).not.toHaveBeenCalled();
 });

@@ -1,199 +1,206 @@
-import type { MapProduct, Receipt } from '@hachure/core';
-import { ApiError, isApiError } from '../../ports/Api';
+import type { Product, Receipt } from '@hachure/core';
+import type { PurchaseResult } from '../../ports/Billing';
 import type { Cancel } from '../../ports/Clock';
 import { selectSignedIn, signInWanted } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { type Purchase, purchaseMoved } from '../../reducer/shop.reducer';
 import { type Intent, PurchaseIntents } from '../../storage/PurchaseIntents';
-import type { Account } from '../account/Account';
 import type { Prompted, Session } from '../account/Session';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { MyMaps } from '../maps/MyMaps';
+import type { Catalogue } from './Catalogue';
+import { withDeadline } from './deadline';
 import type { Entitlements } from './Entitlements';
+import { INTENT_LIFE_MS, isFinalRefusal, Receipts } from './Receipts';
 
 const RETRY_MS = 15_000;
-/** Longer than either store lets a payment stay pending. */
-const UNPAID_INTENT_MS = 30 * 24 * 3600 * 1000;
 
 export interface Restored {
+    /** Of sheets. */
     addedCount: number;
-    /** Why some of the store's receipts brought no map. */
+    /** Why some of the vendor's receipts brought no map. */
     problems: string[];
 }
 
-/** Buying. Each step is written down before it is taken, so that paid never means lost. */
+/** Buying. Each step is saved before it is taken, so that a kill or a lost signal loses no payment. */
 export class Purchases {
     private readonly intents: PurchaseIntents;
+    private readonly receipts: Receipts;
     private readonly busy = new Set<string>();
     private cancelRetry?: Cancel;
 
     constructor(
         private readonly context: Context,
         private readonly session: Session,
-        private readonly account: Account,
+        private readonly catalogue: Catalogue,
         private readonly entitlements: Entitlements,
-        private readonly myMaps: MyMaps,
+        myMaps: MyMaps,
     ) {
         this.intents = new PurchaseIntents(context.database);
+        this.receipts = new Receipts(context, session, this.intents, entitlements, myMaps);
     }
 
-    async buy(productId: string): Promise<void> {
-        const { store, device } = this.context;
+    /** A sheet downloads once it is bought. Of a collection, only those in `downloadIds` do. */
+    async buy(product: Pick<Product, 'id' | 'name'>, downloadIds?: string[]): Promise<void> {
+        const { store } = this.context;
         if (!selectSignedIn(store.getState())) return void store.dispatch(signInWanted(true));
-        await this.unlessBusy(productId, async () => {
-            const intent = this.newIntent(productId);
-            const earlier = (await this.intents.of(intent.user_id)).find(
-                (open) => open.product_id === productId,
+        const intent = this.newIntent(product.id, downloadIds);
+        await this.unlessBusy(intent, async () => {
+            const open = await this.intents.of(intent.user_id);
+            const earlier = open.find(
+                ({ product_id, granted }) => product_id === product.id && !granted,
             );
-            if (earlier?.receipt) return this.complete(earlier, earlier.receipt, 'asked');
-
-            if (!(await this.mayCharge(intent))) return;
-            await this.intents.save(earlier ?? intent);
-            this.show(intent, { step: 'paying' });
-            // A store that fails part of the way through may have charged, so the intent stays open.
-            const answer = await device.billing.purchase(productId).catch(() => null);
-            if (answer?.status === 'paid') return this.complete(intent, answer.receipt, 'asked');
-            if (!answer || answer.status === 'already_owned') {
-                const receipt = await this.findReceipt(productId);
-                if (!receipt) return this.show(intent, { step: 'unavailable' });
-                if (answer)
-                    store.dispatch(
-                        noticeShown('You had already paid for this map, so there is no charge.'),
-                    );
-                return this.complete(intent, receipt, 'asked');
-            }
-            if (answer.status === 'awaiting_approval')
-                await this.intents.save({ ...intent, awaiting_approval: true });
-            else if (!earlier) await this.intents.close(intent);
-            this.show(intent, { step: answer.status });
+            if (earlier?.receipt) await this.redeem(earlier, earlier.receipt, 'asked');
+            else if (await this.isOwnedElsewhere(product))
+                await this.receipts.download(intent, product);
+            else await this.pay(intent, earlier);
         });
     }
 
     /** Carries on with whatever a kill, a lost signal or a wait for approval left open. */
     async resume(): Promise<void> {
-        const { userId } = this.session;
-        const carryOn = async (intent: Intent) => {
-            const receipt = intent.receipt ?? (await this.findReceipt(intent.product_id));
-            const ageMs = this.context.device.clock.nowMs() - intent.begun_at_ms;
-            if (receipt) await this.complete(intent, receipt, 'unasked');
-            else if (receipt === null && ageMs > UNPAID_INTENT_MS) await this.intents.close(intent);
-            else if (intent.awaiting_approval) this.show(intent, { step: 'awaiting_approval' });
-        };
-        const open = userId ? await this.intents.of(userId) : [];
+        const open = await this.intents.of(this.session.userId);
         await Promise.all(
-            open.map((intent) => this.unlessBusy(intent.product_id, () => carryOn(intent))),
+            open.map((intent) => this.unlessBusy(intent, () => this.carryOn(intent))),
         );
     }
 
-    /** Gathers maps from the account and from the store. It downloads none of them. */
+    /** Gathers maps from the account and from the vendor. It downloads only what was waiting to. */
     async restore(): Promise<Restored> {
         const { store, device } = this.context;
         const before = store.getState().shop.owned;
-        await this.entitlements.refresh('asked');
-        const receipts = await device.billing.restore().catch(() => {
+        await withDeadline(device.clock, this.entitlements.refresh('asked'));
+        const receipts = await this.vendorReceipts();
+        if (!receipts) {
             throw new UserError(
                 'The store is not answering',
                 'The maps on your account are listed. Try again later for any others.',
             );
-        });
+        }
+        const open = await this.intents.of(this.session.userId);
         const problems = new Set<string>();
+        // Even those of maps that are owned, since a collection that gives one could be refunded.
         for (const receipt of receipts) {
-            if (store.getState().shop.owned[receipt.product_id]) continue;
-            const outcome = await this.redeem(this.newIntent(receipt.product_id), receipt, 'asked');
-            if (outcome instanceof ApiError) problems.add(outcome.message);
+            const { product_id } = receipt;
+            const intent = open.find((other) => other.product_id === product_id && !other.granted);
+            const refusal = await this.redeem(
+                intent ?? this.newIntent(product_id, []),
+                receipt,
+                'asked',
+            );
+            if (refusal) problems.add(refusal.message);
+            if (refusal && !isFinalRefusal(refusal) && refusal.code !== 'purchase_pending') break;
         }
         const added = Object.keys(store.getState().shop.owned).filter((id) => !before[id]);
         return { addedCount: added.length, problems: [...problems] };
     }
 
-    /** Another device may have bought the map, or closed the account, since this one last heard. */
-    private async mayCharge(intent: Intent): Promise<boolean> {
-        await this.account.refresh();
-        const owned = (await this.entitlements.refresh('asked')).find(
-            ({ id }) => id === intent.product_id,
+    /** Asks the server, since the product may have been bought or withdrawn while its page was open. */
+    private async isOwnedElsewhere({ id, name }: Pick<Product, 'id' | 'name'>): Promise<boolean> {
+        const { device, reportFailure } = this.context;
+        const ask = async () => {
+            const offer = await this.session.call('asked', (token) => device.api.offer(token, id));
+            if (offer.owned) await this.entitlements.refresh('asked');
+            return offer;
+        };
+        const { owned, for_sale } = await withDeadline(device.clock, ask());
+        if (owned || for_sale) return owned;
+        reportFailure(this.catalogue.refresh());
+        throw new UserError(
+            'No longer on sale',
+            `${name} has been withdrawn, so it cannot be bought.`,
         );
-        if (owned) await this.fetch(owned);
-        return !owned;
     }
 
-    private async fetch(product: MapProduct): Promise<void> {
-        if (!this.context.store.getState().installs.maps[product.id])
-            await this.myMaps.download([product]);
-    }
+    private async pay(intent: Intent, earlier?: Intent): Promise<unknown> {
+        const { store, device, log } = this.context;
+        await this.intents.save({ ...intent, awaiting_approval: !!earlier?.awaiting_approval });
+        this.receipts.show(intent, { step: 'paying' });
+        const answer: PurchaseResult | void = await device.billing
+            .purchase(intent.product_id, intent.user_id)
+            .catch((error) => log.error('Paying', error));
+        if (answer?.status === 'paid') return this.redeem(intent, answer.receipt, 'asked');
 
-    private async complete(intent: Intent, receipt: Receipt, prompted: Prompted): Promise<void> {
-        const product = await this.redeem(intent, receipt, prompted);
-        if (!(product instanceof ApiError) && intent.user_id === this.session.userId)
-            await this.fetch(product);
-    }
-
-    /** A receipt is dropped only on a grant, or on a refusal that no later try could change. */
-    private async redeem(
-        intent: Intent,
-        receipt: Receipt,
-        prompted: Prompted,
-    ): Promise<MapProduct | ApiError> {
-        const { device } = this.context;
-        // On a full disk the open intent and the store's own records still lead back to it.
-        await this.intents.save({ ...intent, receipt }).catch(() => undefined);
-        if (intent.user_id !== this.session.userId)
-            return new ApiError('signed_out', 'Sign in to carry on.');
-        if (prompted === 'asked') this.show(intent, { step: 'confirming' });
-        try {
-            const { product } = await this.session.call(prompted, (token) =>
-                device.api.redeem(token, receipt),
-            );
-            if (intent.user_id === this.session.userId) await this.entitlements.add(product);
+        const status = answer?.status;
+        if (status === 'awaiting_approval') {
+            await this.intents.save({ ...intent, awaiting_approval: true });
+            return this.receipts.show(intent, { step: status });
+        }
+        if (status && status !== 'already_owned' && !earlier) {
             await this.intents.close(intent);
-            this.show(intent, null);
-            return product;
-        } catch (error) {
-            if (isApiError(error, 'receipt_refused', 'receipt_held')) {
-                await this.intents.close(intent);
-                this.show(intent, { step: 'refused', reason: error.message });
-                return error;
-            }
-            this.show(intent, {
-                step: isApiError(error, 'purchase_pending')
-                    ? 'awaiting_approval'
-                    : 'paid_unconfirmed',
-            });
-            this.cancelRetry?.();
-            this.cancelRetry = device.clock.after(RETRY_MS, () =>
-                this.context.reportFailure(this.resume()),
+            return this.receipts.show(intent, { step: status });
+        }
+        // This try or an earlier one may have charged, or may yet, so the intent stays open.
+        const receipt = await this.findReceipt(intent);
+        if (!receipt) {
+            const step = earlier?.awaiting_approval ? 'awaiting_approval' : 'unanswered';
+            return this.receipts.show(intent, { step });
+        }
+        const refusal = await this.redeem(intent, receipt, 'asked');
+        if (status && !refusal)
+            store.dispatch(
+                noticeShown('You had already paid for this, so there is no new charge.'),
             );
-            if (error instanceof ApiError) return error;
-            throw error;
+    }
+
+    private async carryOn(intent: Intent): Promise<unknown> {
+        const { receipts, context } = this;
+        if (intent.receipt && intent.granted) return receipts.finish(intent, intent.receipt);
+        if (intent.awaiting_approval) receipts.show(intent, { step: 'awaiting_approval' });
+        else if (intent.receipt) receipts.show(intent, { step: 'paid_unconfirmed' });
+
+        const receipt = intent.receipt ?? (await this.findReceipt(intent));
+        if (receipt) return this.redeem(intent, receipt, 'unasked');
+        if (
+            receipt === null &&
+            context.device.clock.nowMs() - intent.begun_at_ms > INTENT_LIFE_MS
+        ) {
+            await this.intents.close(intent);
+            receipts.show(intent, null);
         }
     }
 
-    /** Null if the store has no such receipt; undefined if it could not say. */
-    private async findReceipt(productId: string): Promise<Receipt | null | undefined> {
-        const receipts = await this.context.device.billing.restore().catch(() => undefined);
-        return receipts && (receipts.find((receipt) => receipt.product_id === productId) ?? null);
+    private async redeem(intent: Intent, receipt: Receipt, prompted: Prompted) {
+        const { device, reportFailure } = this.context;
+        const refusal = await this.receipts.redeem(intent, receipt, prompted);
+        if (refusal && !isFinalRefusal(refusal)) {
+            this.cancelRetry?.();
+            this.cancelRetry = device.clock.after(RETRY_MS, () => reportFailure(this.resume()));
+        }
+        return refusal;
     }
 
-    private newIntent(product_id: string): Intent {
-        const begun_at_ms = this.context.device.clock.nowMs();
+    /** Null if the vendor has no such receipt; undefined if it could not say. */
+    private async findReceipt({ product_id }: Intent): Promise<Receipt | null | undefined> {
+        const receipts = await this.vendorReceipts();
+        return receipts && (receipts.find((receipt) => receipt.product_id === product_id) ?? null);
+    }
+
+    private vendorReceipts(): Promise<Receipt[] | undefined> {
+        return this.context.device.billing.restore().catch(() => undefined);
+    }
+
+    private newIntent(product_id: string, download_ids?: string[]): Intent {
         return {
             user_id: this.session.userId!,
             product_id,
-            begun_at_ms,
+            begun_at_ms: this.context.device.clock.nowMs(),
             awaiting_approval: false,
             receipt: null,
+            download_ids,
+            names_account: true,
+            granted: false,
         };
     }
 
-    /** Ignores a second tap, or the return to the foreground as the store's own sheet closes. */
-    private async unlessBusy(productId: string, work: () => Promise<void>): Promise<void> {
-        if (this.busy.has(productId)) return;
-        this.busy.add(productId);
-        await work().finally(() => this.busy.delete(productId));
-    }
-
-    private show({ user_id, product_id }: Intent, purchase: Purchase | null): void {
-        if (user_id === this.session.userId)
-            this.context.store.dispatch(purchaseMoved({ id: product_id, purchase }));
+    /** Ignores a second tap, or the return to the foreground as the vendor's payment screen closes. */
+    private async unlessBusy(
+        { user_id, product_id }: Intent,
+        work: () => Promise<unknown>,
+    ): Promise<void> {
+        const key = `${user_id} ${product_id}`;
+        if (this.busy.has(key)) return;
+        this.busy.add(key);
+        await work().finally(() => this.busy.delete(key));
     }
 }
