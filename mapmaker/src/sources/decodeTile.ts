@@ -5,7 +5,7 @@ import { unzipSync } from 'node:zlib';
 import { PbfReader } from 'pbf';
 import type { Box, Line, Point } from '../geometry/plane';
 import type { Features } from './features';
-import { markGlacierPaths } from './hazards';
+import { markGlacierPaths, markPathsAlong } from './hazards';
 import { areaKind, namesOf, spotKind, type Tags, wayKind } from './schema';
 import { wayProperties } from './wayProperties';
 
@@ -62,6 +62,14 @@ export function decodeTile(gzipped: Buffer, { z, x, y }: Tile): Features {
                 if (isOwn(at)) found.spots.push({ kind: spot, at, ...namesOf(tags), heightM });
             }
         }
+    }
+    // Planetiler merges and simplifies the two layers apart, so a scramble's name may have no twin.
+    for (const feature of featuresOf(layers.transportation_name)) {
+        const named =
+            feature.properties.class === 'path' && wayProperties('path', feature.properties);
+        if (!named || !named.hazard) continue;
+        for (const line of linesOf(feature))
+            found.ways = markPathsAlong(found.ways, { ...named, line });
     }
     return { ...found, ways: markGlacierPaths(found) };
 }

@@ -1,10 +1,19 @@
 // Dangerous paths that no tag marks, found from the ground that they cross.
 import { toPixel, toPixels, worldM } from '../geometry/frame';
-import { between, boxOf, distance, type Line, multiples } from '../geometry/plane';
+import { resampled } from '../geometry/lines';
+import {
+    between,
+    boxesMeet,
+    boxOf,
+    distance,
+    type Line,
+    multiples,
+    type Point,
+} from '../geometry/plane';
 import { gradientOf } from '../terrain/hachures';
 import { type Raster, resample } from '../terrain/resample';
 import { coverTest } from './areas';
-import { type Features, type Hazard, isPath, type Way } from './features';
+import { type Features, isPath, type Way } from './features';
 
 const STEEP_PATH = gradientOf(40);
 /** The gradient is measured along the path, over this length, so zigzags count as easy. */
@@ -13,6 +22,8 @@ const WINDOW_M = 50;
 const SNOW_LINE_M = 3200;
 /** A hazard starts and ends within this distance of where it should. */
 const STEP_M = 15;
+/** Two lines simplified from the same way stay this close together. */
+const SAME_WAY_M = 3;
 /** Heights are sampled every 2 pixels of this zoom: about 25 m. */
 const HEIGHTS_ZOOM = 12;
 
@@ -27,13 +38,18 @@ function densified(line: Line): Line {
 }
 
 /** Cuts a way wherever a hazard starts or ends. `marked` has a value for each segment of `line`. */
-function splitAtHazard(way: Way, hazard: Hazard, line: Line, marked: boolean[]): Way[] {
+function splitAtHazard(
+    way: Way,
+    marking: Pick<Way, 'hazard' | 'name'>,
+    line: Line,
+    marked: boolean[],
+): Way[] {
     if (!marked.includes(true)) return [way];
     const starts = [...marked.keys()].filter((index) => marked[index] !== marked[index - 1]);
     return starts.map((start, piece) => ({
         ...way,
         line: line.slice(start, (starts[piece + 1] ?? marked.length) + 1),
-        hazard: marked[start] ? hazard : way.hazard,
+        ...(marked[start] && marking),
     }));
 }
 
@@ -45,7 +61,20 @@ export function markGlacierPaths(features: Features): Way[] {
         if (!isPath(way) || way.structure) return way;
         const line = densified(way.line);
         const onIce = line.slice(1).map((to, index) => isIce(between(line[index]!, to)));
-        return splitAtHazard(way, 'glacier', line, onIce);
+        return splitAtHazard(way, { hazard: 'glacier' }, line, onIce);
+    });
+}
+
+/** The ways, with each stretch of path that runs along a scramble's line cut out and marked. */
+export function markPathsAlong(ways: Way[], scramble: Way): Way[] {
+    const reach = SAME_WAY_M / worldM(scramble.line[0]!);
+    const points = resampled(scramble.line, reach);
+    const isAlong = (at: Point) => points.some((point) => distance(point, at) <= reach);
+    return ways.flatMap((way) => {
+        if (!isPath(way) || way.hazard || !boxesMeet(boxOf(way.line), boxOf(points))) return way;
+        const line = densified(way.line);
+        const along = line.slice(1).map((to, index) => isAlong(line[index]!) && isAlong(to));
+        return splitAtHazard(way, { hazard: 'scramble', name: scramble.name }, line, along);
     });
 }
 
@@ -73,6 +102,6 @@ export async function markSteepPaths(ways: Way[], terrain: Raster): Promise<Way[
         if (!isUngraded(way)) return way;
         const line = densified(way.line);
         const heightsM = line.map((point) => heights.at(toPixel(point, HEIGHTS_ZOOM)));
-        return splitAtHazard(way, 'scramble', line, steepSegments(line, heightsM));
+        return splitAtHazard(way, { hazard: 'scramble' }, line, steepSegments(line, heightsM));
     });
 }
