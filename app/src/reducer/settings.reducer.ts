@@ -1,3 +1,4 @@
+import { LEG_MODES, NAISMITH_PACE_KMH, WALKING_PACE_KMH } from '@hachure/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
@@ -15,6 +16,14 @@ export const settingsSchema = z.object({
     gps_interval_s: z.int().min(GPS_INTERVAL_MIN_S).max(GPS_INTERVAL_MAX_S).catch(5),
     true_north: z.boolean().catch(false),
     keep_awake: z.boolean().catch(false),
+    /** Walking speed on the level. */
+    pace_kmh: z
+        .number()
+        .min(WALKING_PACE_KMH.least)
+        .max(WALKING_PACE_KMH.most)
+        .catch(NAISMITH_PACE_KMH),
+    /** How the Route Editor draws the next leg. */
+    leg_mode: z.enum(LEG_MODES).catch('walk'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -39,7 +39,7 @@ export function partOf(name: string): string | null {
 }
 
 /** The zoom and ground of a part's tiles, or null where it holds something else. */
-export function partExtent(part: Part): { zoom: number; bbox: Bbox } | null {
+export function partExtent(part: Pick<Part, 'id'>): { zoom: number; bbox: Bbox } | null {
     const block = TILE_FILE.exec(part.id);
     if (!block) return null;
     const zoom = Number(block[1]);

@@ -7,7 +7,7 @@ const LEVEL_M_PER_CLIMBED_M = 5000 / 600;
 const CYCLING_SPEEDUP = 3;
 
 /** A track outside these paces was a ride, a run or mostly standing about. */
-const WALKING_PACE_KMH = { least: 2, most: 8 };
+export const WALKING_PACE_KMH = { least: 2, most: 8 };
 const TELLING_WALK_M = 2000;
 
 interface Effort {

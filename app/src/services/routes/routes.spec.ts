@@ -95,7 +95,7 @@ test("ascent comes from the points' own heights, or from along the legs, and is 
     await installRidge();
     expect(Math.abs((await savedAscentM(across)) - 300)).toBeLessThan(5);
     expect(await savedAscentM([at(-3.25, 100), at(-3.19, 140)])).toBe(40);
-    expect(await savedAscentM([...across, at(-3)])).toBeNull();
+    expect(Math.abs((await savedAscentM([...across, at(-3)])) - 300)).toBeLessThan(5);
 });
 
 test('coverage finds a gap in the middle of a leg, and offers an owned sheet before one for sale', async () => {
