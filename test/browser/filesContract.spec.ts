@@ -30,11 +30,12 @@ async function exercise(files: Files, apiUrl: string) {
             .replace('a/one', 'a/b/two')
             .then(async () => [...(await files.read('a/b/two'))]),
         afterMove: [
-            await files.exists('a/one'),
+            await files.sizeBytes('a/b/two'),
+            await files.sizeBytes('a/one'),
             await files.read('a/one'),
             await files.imageUri('a/one'),
         ],
-        folderIsNoFile: await files.exists('a/b'),
+        folderIsNoFile: [await files.sizeBytes('a/b'), await files.list('a/b/two')],
         downloads: [await download('/health', 'a/health'), await download('/account', 'a/account')],
         listed: (await files.list('a')).sort(),
         removedTwice: await files
@@ -48,8 +49,8 @@ const PROMISED = {
     writeWithoutFolder: 'refused',
     moveWithoutFolder: 'refused',
     moveOverAnother: [1, 2],
-    afterMove: [false, null, null],
-    folderIsNoFile: false,
+    afterMove: [2, null, null, null],
+    folderIsNoFile: [null, []],
     downloads: ['done', 401],
     listed: ['b', 'health'],
     removedTwice: [],

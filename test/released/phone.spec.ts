@@ -1,10 +1,10 @@
 // phone.zip was written by the code of commit a628088, and is never made again. It holds the disk
 // and key-value stores of a phone that was killed during a download, what that app could then see
 // (seen.json), and the server that it had been talking to.
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { unzipSync } from 'fflate';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { httpApi } from '../../app/src/services/api/httpApi';
 import { startBackend } from '../../dev/server/startBackend';
@@ -53,7 +53,7 @@ async function upgradedServer() {
 /** Not yet started, with its clock a minute on. Without a server's address it has no signal. */
 async function releasedPhone(baseURL?: string) {
     const http = axios.create({ baseURL, proxy: false });
-    if (!baseURL) http.interceptors.request.use(() => Promise.reject(new Error('No signal')));
+    if (!baseURL) http.interceptors.request.use(() => Promise.reject(new AxiosError('No signal')));
     const phone = new TestPhone(unpack('disk/'), httpApi(http));
     if (!baseURL) phone.connect('offline');
     phone.clock.offsetMs = seen.at_ms + 60_000 - Date.now();
@@ -156,5 +156,15 @@ describe('if its database is damaged before the new app first runs', () => {
         writeFileSync(await closeDatabase(phone), new Uint8Array(100), { flag: 'r+' });
         await phone.start();
         expect(await recordsOn(phone)).toMatchObject(seen.records);
+    });
+
+    test('an emptied file loses no installed sheet', async () => {
+        const phone = await releasedPhone();
+        const tiles = tilesOn(phone);
+        truncateSync(await closeDatabase(phone));
+        await phone.start();
+        expect(INSTALLED.map((id) => statusOn(phone, id))).toEqual(['installed', 'installed']);
+        expect(phone.state.installs.tileSources[HALF_DOWNLOADED]).toBeDefined();
+        expect(tilesOn(phone)).toEqual(tiles);
     });
 });

@@ -1,6 +1,5 @@
 import {
     closeSync,
-    existsSync,
     mkdirSync,
     openSync,
     readdirSync,
@@ -12,10 +11,16 @@ import {
 import { readFile, rename, rm } from 'node:fs/promises';
 import { get } from 'node:http';
 import { join } from 'node:path';
-import { type Download, DownloadStatusError, type Files } from '../../app/src/ports/Files';
+import {
+    type Download,
+    DownloadStatusError,
+    type Files,
+    TransferError,
+} from '../../app/src/ports/Files';
 
 function download({ url, headers, signal, onProgress }: Download, path: string): Promise<void> {
     return new Promise((resolve, reject) => {
+        const fail = (error: Error) => reject(new TransferError(error.message));
         const request = get(url, { headers }, (response) => {
             if (response.statusCode! >= 300)
                 return reject(new DownloadStatusError(response.resume().statusCode!));
@@ -25,12 +30,12 @@ function download({ url, headers, signal, onProgress }: Download, path: string):
                 onProgress((receivedBytes += writeSync(file, chunk))),
             );
             response
-                .on('error', reject)
+                .on('error', fail)
                 .on('end', resolve)
                 .on('close', () => closeSync(file));
-        }).on('error', reject);
+        }).on('error', fail);
         signal.addEventListener('abort', () => {
-            reject(new Error('Cancelled'));
+            reject(new TransferError('Cancelled'));
             request.destroy();
         });
     });
@@ -39,14 +44,17 @@ function download({ url, headers, signal, onProgress }: Download, path: string):
 /** Files on this computer's disk. Each call blocks, or does not, as its namesake does on a phone. */
 export function nodeFiles(root: string): Files {
     const at = (path: string) => `${root}/${path}`;
-    const isFile = (path: string) =>
-        statSync(at(path), { throwIfNoEntry: false })?.isFile() ?? false;
+    const stat = (path: string) => statSync(at(path), { throwIfNoEntry: false });
+    const isFile = (path: string) => stat(path)?.isFile();
     return {
         rootUri: `file://${root}/`,
         imageUri: async (path) => (isFile(path) ? `file://${at(path)}` : null),
-        exists: async (path) => isFile(path),
+        async sizeBytes(path) {
+            const found = stat(path);
+            return found?.isFile() ? found.size : null;
+        },
         read: async (path) => (isFile(path) ? readFile(at(path)) : null),
-        list: async (folder) => (existsSync(at(folder)) ? readdirSync(at(folder)) : []),
+        list: async (folder) => (stat(folder)?.isDirectory() ? readdirSync(at(folder)) : []),
         makeFolder: async (folder) => void mkdirSync(at(folder), { recursive: true }),
         write: async (path, bytes) => writeFileSync(at(path), bytes),
         replace: (fromPath, toPath) => rename(at(fromPath), at(toPath)),

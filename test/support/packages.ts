@@ -21,11 +21,12 @@ export interface SheetRecipe extends Partial<Omit<SheetManifest, 'parts'>> {
     /** Files whose contents differ from one edition to the next. */
     revised?: (name: string) => boolean;
     leftOut?: (name: string) => boolean;
+    moreFiles?: string[];
 }
 
 /** Writes a real package whose tiles are noise, for checks that never draw it. */
 export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
-    const { tileBytes = 300, revised, leftOut, ...described } = recipe;
+    const { tileBytes = 300, revised, leftOut, moreFiles = [], ...described } = recipe;
     const bbox: Bbox = described.bbox ?? [-3.3, 54.4, -3.15, 54.48];
     const [west, south, east, north] = bbox;
     const sheet: Omit<SheetManifest, 'format' | 'parts' | 'size_bytes'> = {
@@ -55,7 +56,9 @@ export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
         (_, i) => sheet.min_zoom + i,
     );
     const tiles = zooms.flatMap((zoom) => tilesIn(bbox, zoom).map(tileFile));
-    const names = [PREVIEW_FILE, THUMBNAIL_FILE, ...tiles].filter((name) => !leftOut?.(name));
+    const names = [PREVIEW_FILE, THUMBNAIL_FILE, ...moreFiles, ...tiles].filter(
+        (name) => !leftOut?.(name),
+    );
     const file = (name: string): PackageFile => ({
         name,
         bytes: noise(`${sheet.id} ${name} ${revised?.(name) ? sheet.version : ''}`, tileBytes),

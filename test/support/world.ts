@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { httpApi } from '../../app/src/services/api/httpApi';
 import { selectMapStatus } from '../../app/src/services/maps/mapStatus';
+import { filePaths } from '../../app/src/services/maps/sharedFolders';
 import { startSpecBackend } from '../../dev/server/specBackend';
 import { FaultyProxy } from './FaultyProxy';
 import { type SheetRecipe, writeNoiseSheet } from './packages';
@@ -85,15 +86,28 @@ export const statusOn = (phone: TestPhone, id: string) => selectMapStatus(phone.
 export const reaches = (phone: TestPhone, id: string, status: string) =>
     phone.until(() => statusOn(phone, id) === status);
 
-/** Every file on a phone, the basic map's aside, with its contents. */
+/** Where one of a sheet's files, or a folder of them, is on the disk. */
+export const pathOn = (phone: TestPhone, id: string, name: string) =>
+    join(phone.folder, 'files', filePaths(id, phone.state.installs.maps[id])(name));
+
+/**
+ * Every file on a phone with its contents, less the basic map and the copies of records. A tile in
+ * a shared folder is listed as if it were in its sheet's own.
+ */
 export function filesOn(phone: TestPhone): Record<string, string> {
     const root = join(phone.folder, 'files');
     const paths = readdirSync(root, { recursive: true, withFileTypes: true })
         .filter((entry) => entry.isFile())
         .map((entry) => relative(root, join(entry.parentPath, entry.name)))
-        .filter((path) => !/^(maps\/basic\.|backdrop)/.test(path));
+        .filter((path) => !/^(maps\/basic\.|backdrop)|\/record\.json$/.test(path));
+    function underOwner(path: string) {
+        const name = path.split('/').slice(2).join('/');
+        const ids = Object.keys(phone.state.installs.maps);
+        const owner = ids.find((id) => pathOn(phone, id, name) === join(root, path));
+        return owner ? `maps/${owner}/${name}` : path;
+    }
     return Object.fromEntries(
-        paths.map((path) => [path, readFileSync(join(root, path), 'base64')]),
+        paths.map((path) => [underOwner(path), readFileSync(join(root, path), 'base64')]),
     );
 }
 

@@ -1,6 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { deleteAsync, getFreeDiskStorageAsync } from 'expo-file-system/legacy';
-import { type Download, DownloadStatusError, type Files, type OpenFile } from '../ports/Files';
+import { deleteAsync, getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import {
+    type Download,
+    DownloadStatusError,
+    type Files,
+    type OpenFile,
+    TransferError,
+} from '../ports/Files';
 
 /** In Documents, because the cache can be purged. plugins/withoutBackup names it too. */
 const ROOT_FOLDER = 'offline';
@@ -18,13 +24,17 @@ async function download(
     });
     // Android can leave a cancelled task's promise pending for ever.
     const cancelled = new Promise((_, reject) =>
-        signal.addEventListener('abort', () => reject(new Error('Cancelled'))),
+        signal.addEventListener('abort', () => reject(new TransferError('Cancelled'))),
     );
     try {
         await Promise.race([task.downloadAsync(), cancelled]);
     } catch (error) {
-        const status = /HTTP (\d{3})/.exec(String(error))?.[1];
-        throw status ? new DownloadStatusError(Number(status)) : error;
+        const message = String(error);
+        const status = /HTTP (\d{3})/.exec(message)?.[1];
+        if (status) throw new DownloadStatusError(Number(status));
+        throw signal.aborted || message.includes('Unable to download')
+            ? new TransferError(message)
+            : error;
     }
 }
 
@@ -35,12 +45,14 @@ export function nativeFiles(): Files {
     return {
         rootUri,
         imageUri: async (path) => (file(path).exists ? rootUri + path : null),
-        exists: async (path) => file(path).exists,
-        read: async (path) => (file(path).exists ? file(path).bytes() : null),
-        async list(path) {
-            const folder = new Directory(root, path);
-            return folder.exists ? folder.list().map(({ name }) => name) : [];
+        async sizeBytes(path) {
+            const found = file(path);
+            return found.exists ? found.size : null;
         },
+        read: async (path) => (file(path).exists ? file(path).bytes() : null),
+        // The newer `list` blocks, and makes a native object for each entry.
+        list: async (path) =>
+            new Directory(root, path).exists ? readDirectoryAsync(rootUri + path) : [],
         makeFolder: async (path) =>
             new Directory(root, path).create({ intermediates: true, idempotent: true }),
         write: async (path, bytes) => file(path).write(bytes),

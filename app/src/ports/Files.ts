@@ -15,6 +15,9 @@ export class DownloadStatusError extends Error {
     }
 }
 
+/** A download could not begin, was cut off or was cancelled. The message is the system's. */
+export class TransferError extends Error {}
+
 export interface DiskSpace {
     freeBytes: number;
     totalBytes: number;
@@ -26,9 +29,10 @@ export interface Files {
     rootUri: string;
     /** An address that `<Image>` can show, or null if there is no such file. */
     imageUri(path: string): Promise<string | null>;
-    exists(path: string): Promise<boolean>;
+    /** Null if there is no such file. */
+    sizeBytes(path: string): Promise<number | null>;
     read(path: string): Promise<Uint8Array | null>;
-    /** The names in a folder; none if it is missing. */
+    /** The names in a folder; none if there is no such folder. */
     list(folder: string): Promise<string[]>;
     makeFolder(folder: string): Promise<void>;
     /** Like `replace` and `download`, it needs the target's folder to exist. */

@@ -1,3 +1,4 @@
+import type { Bbox } from '@hachure/core';
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { InstalledMap } from '../storage/installedMaps';
 
@@ -7,13 +8,23 @@ export interface Progress {
     leftS: number | null;
 }
 
-/** A folder of tiles that is safe to draw. */
+/** The ground that a part's tiles cover, and their zoom. */
+export interface Extent {
+    zoom: number;
+    bbox: Bbox;
+}
+
+/** A package that has tiles on the disk. */
 export interface TileSource extends Pick<
     InstalledMap['sheet'],
     'id' | 'bbox' | 'outline' | 'min_zoom' | 'max_zoom' | 'tile_size_px' | 'attribution'
 > {
     /** Null for the basic map. */
     scale: number | null;
+    /** Where its tiles are, if not in its own folder. */
+    sharedFolder?: string | null;
+    /** Its parts that may hold a truncated tile, and must not be drawn until they are read back. */
+    unchecked?: Extent[];
     /** Some of its deepest tiles have yet to arrive. */
     incomplete: boolean;
     /** A map view remembers missing tiles, so it is given a new layer when this changes. */
@@ -55,10 +66,20 @@ export const installsSlice = createSlice({
         checkingChanged(state, { payload }: PayloadAction<{ id: string; checking: boolean }>) {
             state.checking[payload.id] = payload.checking;
         },
+        uncheckedChanged(state, { payload }: PayloadAction<{ id: string; unchecked: Extent[] }>) {
+            const { id, unchecked } = payload;
+            const tileSources = original(state.tileSources)!;
+            if (tileSources[id])
+                state.tileSources = freeze({
+                    ...tileSources,
+                    [id]: { ...tileSources[id], unchecked },
+                });
+        },
         tileSourcesChanged(state, { payload }: PayloadAction<Omit<TileSource, 'revision'>[]>) {
             const tileSources = { ...original(state.tileSources) };
             for (const source of payload)
                 tileSources[source.id] = {
+                    ...tileSources[source.id],
                     ...source,
                     revision: (tileSources[source.id]?.revision ?? 0) + 1,
                 };
@@ -67,5 +88,11 @@ export const installsSlice = createSlice({
     },
 });
 
-export const { mapsChanged, mapRemoved, progressed, checkingChanged, tileSourcesChanged } =
-    installsSlice.actions;
+export const {
+    mapsChanged,
+    mapRemoved,
+    progressed,
+    checkingChanged,
+    uncheckedChanged,
+    tileSourcesChanged,
+} = installsSlice.actions;

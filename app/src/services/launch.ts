@@ -1,5 +1,5 @@
 import type { BuiltServices } from './createServices';
-import { checkMaps, loadMaps } from './maps/startMaps';
+import { loadMaps, mapStartupServices } from './maps/startMaps';
 import { loadPreferences, savePreferences } from './preferences';
 import { refillReserve } from './refillReserve';
 import { refreshOnReconnect } from './refreshOnReconnect';
@@ -31,8 +31,7 @@ export function createStartup(services: BuiltServices) {
         liveLine: () => services.recorder.redraw(),
         drafts: (signal) => services.drafts.start(signal),
         sync: (signal) => services.routeSync.start(signal),
-        mapChecks: (signal) => checkMaps(services, signal),
-        downloads: (signal) => services.downloadQueue.start(signal),
+        ...mapStartupServices(services),
         reserve: (signal) => refillReserve(services, signal),
         refresh: (signal) => refreshOnReconnect(services, signal),
     });

@@ -5,7 +5,7 @@ import { measureFreeBytes } from './maps/space';
 
 /** Catches up with the server now, and whenever there is a new chance of reaching it. */
 export function refreshOnReconnect(services: BuiltServices, signal: AbortSignal): void {
-    const { store, reportFailure, account, catalogue, entitlements, purchases, myMaps } = services;
+    const { store, reportFailure, account, catalogue, entitlements, purchases } = services;
     const refresh = () => {
         if (!store.getState().device.inForeground) return;
         const refreshes = [
@@ -13,17 +13,14 @@ export function refreshOnReconnect(services: BuiltServices, signal: AbortSignal)
             catalogue.refresh(),
             entitlements.refresh('unasked'),
             purchases.resume(),
-            myMaps.retryInterrupted(),
             measureFreeBytes(services),
         ];
         refreshes.forEach(reportFailure);
     };
-    const retryDownloads = () => reportFailure(myMaps.retryInterrupted());
 
     watch(store, selectUserId, () => reportFailure(entitlements.load()), signal);
     watch(store, (state) => selectSignedIn(state) && selectUserId(state), refresh, signal);
     watch(store, (state) => state.device.connection, refresh, signal);
     watch(store, (state) => state.device.inForeground, refresh, signal);
-    watch(store, (state) => state.shop.owned, retryDownloads, signal);
     refresh();
 }

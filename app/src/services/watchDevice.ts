@@ -3,6 +3,7 @@ import { onAbort } from '../ports/Clock';
 import { deviceChanged } from '../reducer/device.reducer';
 import { type State, watch } from '../store/store';
 import type { Context } from './Context';
+import { setUiVisible } from './yieldToUi';
 
 /** iOS soon suspends an app whose screen is off, and its downloads with it. */
 const selectStayAwake = createSelector(
@@ -18,6 +19,7 @@ export async function watchDevice(context: Context, signal: AbortSignal): Promis
     const cancels = [
         device.network.watch((connection) => show({ connection })),
         device.watchForeground((inForeground) => show({ inForeground })),
+        watch(store, (state) => state.device.inForeground, setUiVisible),
         watch(store, selectStayAwake, device.keepAwake),
         // Android tells a hidden app that there is no network, and sends no event on its return.
         watch(

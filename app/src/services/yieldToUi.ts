@@ -4,19 +4,29 @@ import type { RandomAccess } from '@hachure/core';
 const SLICE_MS = 16;
 let sliceBeganMs = 0;
 let pause: Promise<void> | undefined;
+let endPause: (() => void) | undefined;
+let uiVisible = true;
+
+/** Android runs no timers for a hidden app, which has no screen to yield to either. */
+export function setUiVisible(visible: boolean): void {
+    uiVisible = visible;
+    endPause?.();
+}
 
 /**
  * Awaited between the steps of long work. Many native calls block despite their promises, so
  * without this the screen would get no turn until the work was done.
  */
 export async function yieldToUi(): Promise<void> {
-    while (performance.now() - sliceBeganMs > SLICE_MS) {
+    while (uiVisible && performance.now() - sliceBeganMs > SLICE_MS) {
         await (pause ??= new Promise((resume) => {
-            setTimeout(() => {
-                pause = undefined;
+            endPause = () => {
+                clearTimeout(timer);
+                pause = endPause = undefined;
                 sliceBeganMs = performance.now();
                 resume();
-            }, 0);
+            };
+            const timer = setTimeout(endPause, 0);
         }));
     }
 }

@@ -1,43 +1,45 @@
-import type { Part } from '@hachure/core';
 import type { Clock } from '../ports/Clock';
 import type { Sql } from './Database';
 
 export interface PartRecord {
     id: string;
-    /** Null while its files are being moved into place. */
+    /** Null while its files are being moved into place, and once they are found to be damaged. */
     sha256: string | null;
+    /** As in the manifest: its files with their zip headers. */
+    length_bytes: number;
     /** Every file of this part that may be on the disk, so that none is ever orphaned. */
     names: string[];
-    /** Too fresh to be sure that it would outlive a flat battery. */
-    maybeUnflushed: boolean;
 }
 
-/** Phones give us no fsync. By this age the system has flushed a file of its own accord. */
-const FLUSHED_AFTER_MS = 120_000;
+type Row = Omit<PartRecord, 'names'> & { names: string };
 
-/** Which parts of each map are on the disk. */
+/** Phones give us no fsync. By this age the system has flushed a file of its own accord. */
+export const FLUSHED_AFTER_MS = 120_000;
+
+/** Which parts of each map are on the disk, and which a flat battery could still truncate. */
 export class PartRecords {
+    private readonly launchedAtMs: number;
+
     constructor(
         private readonly sql: Sql,
         private readonly clock: Clock,
-    ) {}
+    ) {
+        this.launchedAtMs = clock.nowMs();
+    }
 
-    async of(productId: string): Promise<PartRecord[]> {
-        const rows = await this.sql.all<{
-            id: string;
-            sha256: string | null;
-            names: string;
-            unsettled_since_ms: number | null;
-        }>(
-            'SELECT id, sha256, names, unsettled_since_ms FROM map_parts WHERE product_id = ?',
-            productId,
+    of(productId: string): Promise<PartRecord[]> {
+        return this.select('product_id = ?', productId);
+    }
+
+    maybeUnflushed(productId: string): Promise<PartRecord[]> {
+        return this.select('product_id = ? AND unsettled_since_ms NOT NULL', productId);
+    }
+
+    async maybeUnflushedProducts(): Promise<string[]> {
+        const rows = await this.sql.all<{ product_id: string }>(
+            'SELECT product_id FROM map_parts WHERE unsettled_since_ms IS NOT NULL',
         );
-        return rows.map(({ id, sha256, names, unsettled_since_ms }) => ({
-            id,
-            sha256,
-            names: names.split('\n'),
-            maybeUnflushed: unsettled_since_ms !== null,
-        }));
+        return [...new Set(rows.map((row) => row.product_id))];
     }
 
     async installedBytes(productId: string): Promise<number> {
@@ -48,19 +50,8 @@ export class PartRecords {
         return sum!.bytes;
     }
 
-    async save(
-        productId: string,
-        part: Pick<Part, 'id' | 'length_bytes'>,
-        { sha256, names }: Pick<PartRecord, 'sha256' | 'names'>,
-    ) {
-        const values = [
-            productId,
-            part.id,
-            sha256,
-            part.length_bytes,
-            this.clock.nowMs(),
-            names.join('\n'),
-        ];
+    async save(productId: string, { id, sha256, length_bytes, names }: PartRecord): Promise<void> {
+        const values = [productId, id, sha256, length_bytes, this.clock.nowMs(), names.join('\n')];
         await this.sql.run('REPLACE INTO map_parts VALUES (?, ?, ?, ?, ?, ?)', ...values);
     }
 
@@ -72,20 +63,33 @@ export class PartRecords {
         );
     }
 
-    async maybeUnflushedProducts(): Promise<string[]> {
-        const rows = await this.sql.all<{ product_id: string }>(
-            'SELECT product_id FROM map_parts WHERE unsettled_since_ms IS NOT NULL',
+    /** A part that has been read back is flushed if it is old enough, or else counts as this run's. */
+    async markReadBack(productId: string, partId: string): Promise<void> {
+        const nowMs = this.clock.nowMs();
+        await this.sql.run(
+            `UPDATE map_parts SET unsettled_since_ms = iif(unsettled_since_ms <= ?, NULL, ?)
+            WHERE product_id = ? AND id = ? AND unsettled_since_ms NOT NULL`,
+            nowMs - FLUSHED_AFTER_MS,
+            nowMs,
+            productId,
+            partId,
         );
-        return [...new Set(rows.map((row) => row.product_id))];
     }
 
-    /** Call once an earlier run's unflushed parts have been read back. It repeats until `signal` aborts. */
-    async markFlushed(signal: AbortSignal): Promise<void> {
-        if (signal.aborted) return;
-        const update =
-            'UPDATE map_parts SET unsettled_since_ms = NULL WHERE unsettled_since_ms <= ?';
-        // A failure only means that the next launch checks more than it need have.
-        await this.sql.run(update, this.clock.nowMs() - FLUSHED_AFTER_MS).catch(() => undefined);
-        this.clock.after(FLUSHED_AFTER_MS / 2, () => void this.markFlushed(signal));
+    /** Only this run's parts: the power may have failed since an earlier run wrote its own. */
+    async markFlushed(): Promise<void> {
+        await this.sql.run(
+            'UPDATE map_parts SET unsettled_since_ms = NULL WHERE unsettled_since_ms BETWEEN ? AND ?',
+            this.launchedAtMs,
+            this.clock.nowMs() - FLUSHED_AFTER_MS,
+        );
+    }
+
+    private async select(condition: string, productId: string): Promise<PartRecord[]> {
+        const rows = await this.sql.all<Row>(
+            `SELECT id, sha256, length_bytes, names FROM map_parts WHERE ${condition}`,
+            productId,
+        );
+        return rows.map((row) => ({ ...row, names: row.names.split('\n') }));
     }
 }

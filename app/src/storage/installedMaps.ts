@@ -1,48 +1,84 @@
-import type { Sheet } from '@hachure/core';
+import { sheetSchema } from '@hachure/core';
+import { z } from 'zod';
 import type { Sql } from './Database';
+import { parseStored } from './parseStored';
 
-export type MapProblem =
-    'connection' | 'server' | 'no_space' | 'not_owned' | 'newer_format' | 'import_stopped';
-
-export interface InstalledMap {
-    product_id: string;
+export const installedMapSchema = z.object({
+    product_id: z.string(),
     /** The last edition that was installed in full; 0 during the first install. */
-    version: number;
-    path: string;
-    state: 'queued' | 'downloading' | 'installed' | 'failed' | 'outdated';
-    /** Held on the device, in verified parts. */
-    bytes_done: number;
-    source: 'cloud' | 'sideload';
+    version: z.number(),
+    path: z.string(),
+    state: z.enum(['queued', 'downloading', 'installed', 'failed', 'outdated', 'deleting']),
+    /** Held on the device, in verified parts and in ranges of unfinished ones. */
+    bytes_done: z.number(),
+    source: z.enum(['cloud', 'sideload']),
     /** What is drawn. During an update it is still the old edition. */
-    sheet: Sheet;
+    sheet: sheetSchema,
+    /** Its record was lost, so `sheet` and `version` are guesses from the files. */
+    inferred: z.boolean().optional(),
+    /** Where its tiles are, if not in its own folder. */
+    shared_folder: z.string().nullish(),
+    /** Its tiles are part of the way into, or out of, the shared folder. */
+    moving_tiles: z.enum(['in', 'out']).nullish(),
     /** The edition that is wanted, and its size. */
-    wanted_version: number;
-    size_bytes: number;
-    queued_at_ms: number;
-    paused: boolean;
-    mobile_data_agreed: boolean;
+    wanted_version: z.number(),
+    size_bytes: z.number(),
+    queued_at_ms: z.number(),
+    paused: z.boolean(),
+    mobile_data_agreed: z.boolean(),
     /** Files have gone missing or bad since it was installed. */
-    damaged: boolean;
-    problem: MapProblem | null;
-}
+    damaged: z.boolean(),
+    problem: z
+        .enum([
+            'connection',
+            'server',
+            'corrupt',
+            'no_space',
+            'mobile_data_spent',
+            'not_owned',
+            'newer_format',
+            'import_stopped',
+            'unknown',
+        ])
+        .nullable(),
+});
 
+export type InstalledMap = z.infer<typeof installedMapSchema>;
+export type MapProblem = NonNullable<InstalledMap['problem']>;
+
+/** A damaged row is left out. */
 export async function loadInstalledMaps(sql: Sql): Promise<InstalledMap[]> {
     // As one value, because each row and column that crosses from native code delays the launch.
-    const [all] = await sql.all<{ json: string }>(
-        `SELECT json_group_array(json_insert(details, '$.product_id', product_id, '$.version', version,
-            '$.path', path, '$.state', state, '$.bytes_done', bytes_done, '$.source', source)) AS json
-        FROM installed_maps`,
+    const [all] = await sql.all<{ lines: string | null }>(
+        `SELECT group_concat(json_insert(details, '$.product_id', product_id, '$.version', version,
+            '$.path', path, '$.state', state, '$.bytes_done', bytes_done, '$.source', source), char(10)) AS lines
+        FROM installed_maps WHERE json_valid(details)`,
     );
-    return JSON.parse(all!.json) as InstalledMap[];
+    const lines = all!.lines?.split('\n') ?? [];
+    return lines.flatMap((json) => parseStored(sql.log, installedMapSchema, json) ?? []);
 }
 
-export async function saveInstalledMap(sql: Sql, map: InstalledMap): Promise<void> {
-    const { product_id, version, path, state, bytes_done, source, ...details } = map;
-    const values = [product_id, version, path, state, bytes_done, source, JSON.stringify(details)];
-    await sql.run('REPLACE INTO installed_maps VALUES (?, ?, ?, ?, ?, ?, ?)', ...values);
+/** One statement, so that thousands are saved quickly, and all or none. */
+export async function saveInstalledMaps(sql: Sql, maps: InstalledMap[]): Promise<void> {
+    const rows = maps.map(
+        ({ product_id, version, path, state, bytes_done, source, ...details }) => [
+            product_id,
+            version,
+            path,
+            state,
+            bytes_done,
+            source,
+            details,
+        ],
+    );
+    await sql.run(
+        `REPLACE INTO installed_maps SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3,
+            value ->> 4, value ->> 5, value -> 6 FROM json_each(?)`,
+        JSON.stringify(rows),
+    );
 }
 
 export async function deleteInstalledMap(sql: Sql, productId: string): Promise<void> {
-    await sql.run('DELETE FROM map_parts WHERE product_id = ?', productId);
-    await sql.run('DELETE FROM installed_maps WHERE product_id = ?', productId);
+    for (const table of ['map_parts', 'mobile_allowances', 'installed_maps'])
+        await sql.run(`DELETE FROM ${table} WHERE product_id = ?`, productId);
 }

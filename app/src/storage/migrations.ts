@@ -70,4 +70,5 @@ export const MIGRATIONS = [
         speed_ms REAL
     );
     CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
+    'CREATE TABLE mobile_allowances (product_id TEXT PRIMARY KEY, left_bytes INTEGER NOT NULL)',
 ];

@@ -72,7 +72,7 @@ export async function browserFiles(): Promise<Files> {
             if (bytes) imageUris.set(path, URL.createObjectURL(new Blob([bytes.slice()])));
             return imageUris.get(path) ?? null;
         },
-        exists: async (path) => isFile(path),
+        sizeBytes: async (path) => (isFile(path) ? sizes.get(path)! : null),
         read: async (path) =>
             isFile(path) ? (staged.get(path) ?? (await disk.get('contents', path)) ?? null) : null,
         list: async (folder) =>

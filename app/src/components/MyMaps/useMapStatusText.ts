@@ -1,4 +1,5 @@
 import { useAppSelector } from '../../providers/services';
+import { UNKNOWN_ERROR } from '../../services/errors';
 import { formatBytes, formatDuration } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { isUnderWay, type MapStatus, selectMapStatus } from '../../services/maps/mapStatus';
@@ -18,6 +19,7 @@ const LINES: Record<MapStatus, StatusProps> = {
     updating: { icon: 'update', text: 'Updating' },
     repairing: { icon: 'wrench-outline', text: 'Repairing' },
     checking: { icon: 'magnify', text: 'Checking its files' },
+    deleting: { icon: 'delete-outline', text: 'Deleting' },
     installed: { icon: 'check-circle', text: 'Installed', tone: 'good' },
     outdated: { icon: 'update', text: 'Outdated: new edition ready', tone: 'link' },
     failed: { icon: 'alert-circle', text: 'Download failed', tone: 'danger' },
@@ -32,6 +34,9 @@ const DAMAGED: StatusProps = {
 const PROBLEMS: Record<MapProblem, string> = {
     connection: 'The connection kept failing. What arrived is kept.',
     server: 'Our server had a problem. What arrived is kept.',
+    corrupt: 'Part of it kept arriving damaged. Try again on another network.',
+    mobile_data_spent: 'A poor signal used up the mobile data that you agreed to.',
+    unknown: UNKNOWN_ERROR,
     no_space: 'Not enough space. Clear some, then try again.',
     not_owned: 'This map is not on your account.',
     newer_format: 'This edition needs a newer version of Hachure.',

@@ -1,9 +1,45 @@
 import type { Sheet } from '@hachure/core';
-import { mapsChanged, tileSourcesChanged } from '../../reducer/installs.reducer';
-import { type InstalledMap, saveInstalledMap } from '../../storage/installedMaps';
+import { mapRemoved, mapsChanged, tileSourcesChanged } from '../../reducer/installs.reducer';
+import {
+    deleteInstalledMap,
+    type InstalledMap,
+    loadInstalledMaps,
+    saveInstalledMaps,
+} from '../../storage/installedMaps';
 import type { Context } from '../Context';
 import { mapFolder } from './folders';
+import { stoppedState } from './mapStatus';
+import { writeRecordCopy } from './recordCopies';
 import { tileSourceOf } from './tileSourceOf';
+
+/** A change to one of these is copied to the map's folder: recovery must know them. */
+const COPIED_FIELDS = ['sheet', 'wanted_version', 'shared_folder', 'moving_tiles'] as const;
+
+export function newRecord(sheet: Sheet): InstalledMap {
+    return {
+        product_id: sheet.id,
+        path: mapFolder(sheet.id),
+        version: 0,
+        state: 'queued',
+        bytes_done: 0,
+        source: 'cloud',
+        sheet,
+        wanted_version: sheet.version,
+        size_bytes: sheet.size_bytes,
+        queued_at_ms: 0,
+        paused: false,
+        mobile_data_agreed: false,
+        damaged: false,
+        problem: null,
+    };
+}
+
+/** Where a map stands after the app was killed while working on it. */
+function afterRestart(map: InstalledMap): InstalledMap {
+    if (map.state !== 'downloading') return map;
+    if (map.source === 'cloud') return { ...map, state: 'queued' };
+    return { ...map, state: stoppedState(map), problem: 'import_stopped' };
+}
 
 /** The records of the sheets on this device, in SQLite and in redux. */
 export class InstalledMaps {
@@ -13,47 +49,70 @@ export class InstalledMaps {
         return this.context.store.getState().installs.maps[id];
     }
 
-    /** Begins a record of the sheet, or renews the one that there is. */
-    async request(
-        sheet: Sheet,
-        how: Pick<InstalledMap, 'state' | 'source' | 'mobile_data_agreed'>,
-    ) {
-        const fresh = {
-            product_id: sheet.id,
-            path: mapFolder(sheet.id),
-            version: 0,
-            bytes_done: 0,
-            damaged: false,
-            sheet,
-        };
-        await this.save({
-            ...(this.get(sheet.id) ?? fresh),
-            ...how,
-            wanted_version: sheet.version,
-            size_bytes: sheet.size_bytes,
-            queued_at_ms: this.context.device.clock.nowMs(),
-            paused: false,
-            problem: null,
-        });
+    all(): InstalledMap[] {
+        return Object.values(this.context.store.getState().installs.maps);
     }
 
-    async change(id: string, changes: Partial<InstalledMap>): Promise<void> {
-        const map = this.get(id);
-        if (map) await this.save({ ...map, ...changes });
+    async load(): Promise<void> {
+        const maps = await loadInstalledMaps(this.context.database);
+        this.context.store.dispatch(mapsChanged(maps.map(afterRestart)));
     }
 
-    publishTileSources(maps: InstalledMap[]): void {
-        const drawable = maps.filter((map) => map.version > 0 || map.bytes_done > 0);
-        this.context.store.dispatch(
-            tileSourcesChanged(
-                drawable.map((map) => tileSourceOf(map.sheet, map.version === 0 || map.damaged)),
-            ),
+    addRecovered(maps: InstalledMap[]): Promise<void> {
+        return this.save(maps.map(afterRestart));
+    }
+
+    /** Begins or renews the sheets' records. They are downloaded in the order given. */
+    request(sheets: Sheet[], how: Pick<InstalledMap, 'state' | 'source' | 'mobile_data_agreed'>) {
+        const nowMs = this.context.device.clock.nowMs();
+        return this.save(
+            sheets.map((sheet, index) => ({
+                ...(this.get(sheet.id) ?? newRecord(sheet)),
+                ...how,
+                wanted_version: sheet.version,
+                size_bytes: sheet.size_bytes,
+                // The queue takes the latest request first.
+                queued_at_ms: nowMs - index,
+                paused: false,
+                problem: null,
+            })),
         );
     }
 
-    private async save(map: InstalledMap): Promise<void> {
-        const saved = saveInstalledMap(this.context.database, map);
-        this.context.store.dispatch(mapsChanged([map]));
+    async change(id: string, changes: Partial<InstalledMap>): Promise<void> {
+        await this.changeAll([id], () => changes);
+        const map = this.get(id);
+        if (map && COPIED_FIELDS.some((field) => field in changes))
+            await writeRecordCopy(this.context, map);
+    }
+
+    changeAll(ids: string[], changesTo: (map: InstalledMap) => Partial<InstalledMap>) {
+        const maps = ids.flatMap((id) => this.get(id) ?? []);
+        return this.save(maps.map((map) => ({ ...map, ...changesTo(map) })));
+    }
+
+    async remove(id: string): Promise<void> {
+        await this.context.database.transaction((sql) => deleteInstalledMap(sql, id));
+        this.context.store.dispatch(mapRemoved(id));
+    }
+
+    /** Has map views load these sheets' tiles afresh, if there are any yet. */
+    redraw(ids: string[]): void {
+        const sources = ids
+            .flatMap((id) => this.get(id) ?? [])
+            .filter((map) => map.version > 0 || map.bytes_done > 0)
+            .map((map) => ({
+                ...tileSourceOf(map.sheet, map.version === 0 || map.damaged),
+                sharedFolder: map.shared_folder,
+            }));
+        this.context.store.dispatch(tileSourcesChanged(sources));
+    }
+
+    /** Redux is told before the write ends, so that the next change builds on this one. */
+    private async save(maps: InstalledMap[]): Promise<void> {
+        if (maps.length === 0) return;
+        const saved = saveInstalledMaps(this.context.database, maps);
+        this.context.store.dispatch(mapsChanged(maps));
         await saved;
     }
 }

@@ -1,10 +1,19 @@
-import { type Manifest, type PackageFile, type Part, totalBytes, verifyPart } from '@hachure/core';
+import {
+    type Manifest,
+    PackageError,
+    type PackageFile,
+    type Part,
+    totalBytes,
+    verifyPart,
+} from '@hachure/core';
 import type { PartRecord, PartRecords } from '../../storage/PartRecords';
 import { createMutex } from '../../storage/mutex';
 import { yieldToUi } from '../yieldToUi';
 import type { Context } from '../Context';
-import { mapFolder, STAGING_FOLDER } from './folders';
+import { STAGING_FOLDER } from './folders';
+import { makeParentFolders } from './packageFiles';
 import { inUsefulOrder } from './partOrder';
+import { filePaths } from './sharedFolders';
 
 const PARTS_IN_FLIGHT = 4;
 
@@ -19,12 +28,14 @@ export interface PartRequest {
 export interface PartSource {
     manifest: Manifest;
     readPart(part: Part, request: PartRequest): Promise<PackageFile[]>;
+    /** How much of a part it has kept from an earlier try. */
+    keptBytes?(part: Part): number;
+    /** What it has kept of a part is of no more use: the part is installed, or has failed its hash. */
+    discard?(part: Part): Promise<void>;
 }
 
 export interface InstallOptions {
     signal?: AbortSignal;
-    /** For a link that keeps dropping, where parts that share it would all die half done. */
-    oneAtATime?: boolean;
     /** Counts only the parts that this run has to get. */
     onProgress?(doneBytes: number, neededBytes: number): void;
     onPartInstalled?(part: Part): Promise<void> | void;
@@ -61,26 +72,33 @@ export class Installer {
         const queue = inUsefulOrder(
             needed,
             manifest.max_zoom,
-            () => store.getState().map.saved.restingCamera.centre,
+            () => store.getState().map.saved.restingCamera,
         );
         const failures: unknown[] = [];
-        let doneBytes = 0;
+        const keptBytes = (part: Part) => source.keptBytes?.(part) ?? 0;
+        let doneBytes = needed.reduce((sum, part) => sum + keptBytes(part), 0);
 
         const stage = this.stager();
         const fetchAndPlace = async (part: Part, scratchFolder: string) => {
-            let countedBytes = 0;
+            let countedBytes = keptBytes(part);
             const onProgress = (receivedBytes: number) => {
                 doneBytes += receivedBytes - countedBytes;
                 countedBytes = receivedBytes;
                 options.onProgress?.(doneBytes, neededBytes);
             };
-            const contents = await source.readPart(part, { scratchFolder, signal, onProgress });
-            await stage(part, contents, scratchFolder);
-            await this.place(manifest.id, part, contents, scratchFolder, before.get(part.id));
+            try {
+                const contents = await source.readPart(part, { scratchFolder, signal, onProgress });
+                await stage(part, contents, scratchFolder);
+                await this.place(manifest.id, part, contents, scratchFolder, before.get(part.id));
+            } catch (error) {
+                if (error instanceof PackageError) await source.discard?.(part);
+                throw error;
+            }
+            await source.discard?.(part);
             onProgress(part.length_bytes);
             await options.onPartInstalled?.(part);
         };
-        // After a failure no part is begun, but those in flight finish: their bytes are paid for.
+        // After a failure no part is begun, but those that have been downloaded are placed.
         const work = async () => {
             const scratchFolder = `${STAGING_FOLDER}/${device.newId()}`;
             try {
@@ -96,24 +114,24 @@ export class Installer {
                 await device.files.remove(scratchFolder).catch((error) => failures.push(error));
             }
         };
-        await Promise.all(needed.slice(0, options.oneAtATime ? 1 : PARTS_IN_FLIGHT).map(work));
+        await Promise.all(needed.slice(0, PARTS_IN_FLIGHT).map(work));
         if (signal.aborted) throw new Stopped();
         if (failures.length > 0) throw failures[0];
 
         for (const part of manifest.parts) before.delete(part.id);
-        for (const obsolete of before.values()) await this.discard(manifest.id, obsolete);
+        for (const obsolete of before.values()) await this.removePart(manifest.id, obsolete);
     }
 
     /** The record goes last, so that a kill part of the way through orphans nothing. */
-    private async discard(productId: string, { id, names }: PartRecord): Promise<void> {
-        await this.records.save(productId, { id, length_bytes: 0 }, { sha256: null, names });
-        await this.removeFiles(productId, names);
-        await this.records.delete(productId, id);
+    private async removePart(productId: string, record: PartRecord): Promise<void> {
+        await this.records.save(productId, { ...record, sha256: null });
+        await this.removeFiles(productId, record.names);
+        await this.records.delete(productId, record.id);
     }
 
     /**
-     * Checks a part and writes it aside. Parts take turns: side by side they would all finish
-     * together, and the network would stand idle until they had.
+     * Verifies a part and writes it to the scratch folder, one part at a time: side by side they
+     * would all finish together, and the network would be idle until they had.
      */
     private stager() {
         const { files, sha256 } = this.context.device;
@@ -139,25 +157,30 @@ export class Installer {
         old?: PartRecord,
     ) {
         const { files } = this.context.device;
-        const folder = mapFolder(productId);
         const names = contents.map(({ name }) => name);
         const dropped = old?.names.filter((name) => !names.includes(name)) ?? [];
 
-        await this.records.save(productId, part, { sha256: null, names: [...names, ...dropped] });
-        for (const parent of new Set(names.map((name) => name.slice(0, name.lastIndexOf('/'))))) {
-            await files.makeFolder(`${folder}/${parent}`);
-        }
+        await this.records.save(productId, {
+            ...part,
+            sha256: null,
+            names: [...names, ...dropped],
+        });
+        const paths = this.pathsOf(productId, names);
+        await makeParentFolders(files, paths);
         await Promise.all(
-            names.map((name, index) =>
-                files.replace(`${scratchFolder}/${index}`, `${folder}/${name}`),
-            ),
+            paths.map((path, index) => files.replace(`${scratchFolder}/${index}`, path)),
         );
         await this.removeFiles(productId, dropped);
-        await this.records.save(productId, part, { sha256: part.sha256, names });
+        await this.records.save(productId, { ...part, names });
     }
 
     private async removeFiles(productId: string, names: string[]): Promise<void> {
-        for (const name of names)
-            await this.context.device.files.remove(`${mapFolder(productId)}/${name}`);
+        for (const path of this.pathsOf(productId, names))
+            await this.context.device.files.remove(path);
+    }
+
+    private pathsOf(productId: string, names: string[]): string[] {
+        const map = this.context.store.getState().installs.maps[productId];
+        return names.map(filePaths(productId, map));
     }
 }

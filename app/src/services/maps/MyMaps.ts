@@ -1,119 +1,96 @@
 import type { Sheet } from '@hachure/core';
-import { mapsChanged } from '../../reducer/installs.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { type InstalledMap, loadInstalledMaps } from '../../storage/installedMaps';
+import { isDiskFull } from '../../storage/diskErrors';
 import type { Context } from '../Context';
-import { isBasicId, mapFolder, MAPS_FOLDER } from './folders';
+import type { SheetChecks } from './checks/SheetChecks';
+import { KeptRanges } from './download/KeptRanges';
+import { allowMobileData } from './download/mobileData';
 import type { Inspection } from './Inspector';
-import { isUnderWay, stoppedState } from './mapStatus';
 import type { InstalledMaps } from './InstalledMaps';
 import type { MapLocks } from './MapLocks';
+import { isUnderWay, stoppedState } from './mapStatus';
 import type { SheetInstaller } from './SheetInstaller';
-import { requireSpace } from './space';
+import { measureFreeBytes, requireSpace } from './space';
 
-/** Where a map stands after the app was killed while working on it. */
-function afterRestart(map: InstalledMap): InstalledMap {
-    if (map.state !== 'downloading') return map;
-    if (map.source === 'cloud') return { ...map, state: 'queued' };
-    return { ...map, state: stoppedState(map), problem: 'import_stopped' };
-}
-
-/** What the user can do with their maps, and the upkeep that the app does unasked. */
+/** What the user can do with their sheets, one or a collection at a time. */
 export class MyMaps {
     constructor(
         private readonly context: Context,
         private readonly installedMaps: InstalledMaps,
         private readonly locks: MapLocks,
         private readonly sheetInstaller: SheetInstaller,
+        private readonly checks: SheetChecks,
     ) {}
 
-    /** Mounts all but the `unsettled`, which wait for `recover`. */
-    async load(maybeUnflushed: string[]): Promise<void> {
-        const maps = (await loadInstalledMaps(this.context.database)).map(afterRestart);
-        this.context.store.dispatch(mapsChanged(maps));
-        this.installedMaps.publishTileSources(
-            maps.filter((map) => !maybeUnflushed.includes(map.product_id)),
-        );
-    }
-
-    async recover(maybeUnflushed: string[]): Promise<void> {
-        const check = (id: string) =>
-            this.locks.whenFree(id, async () => {
-                await this.repairIfDamaged(id, 'recent').finally(() =>
-                    this.installedMaps.publishTileSources([this.installedMaps.get(id)!]),
-                );
-            });
-        await Promise.all(maybeUnflushed.filter((id) => this.installedMaps.get(id)).map(check));
-    }
-
-    /** Squares the disk with the records, without reading every tile. */
-    async reconcile(): Promise<void> {
-        const { device, store } = this.context;
-        const ids = new Set([
-            ...(await device.files.list(MAPS_FOLDER)),
-            ...Object.keys(store.getState().installs.maps),
-        ]);
-        for (const id of ids) {
-            const map = this.installedMaps.get(id);
-            if (isBasicId(id) || map?.state === 'downloading') continue;
-            await this.locks.whenFree(id, async () => {
-                if (this.installedMaps.get(id)) await this.repairIfDamaged(id, 'glance');
-                else await device.files.remove(mapFolder(id));
-            });
-        }
-    }
-
-    /** Queues a first download, an update, a retry or a resumption: they are all one thing. */
+    /** Queues first downloads, updates, retries and resumptions alike, if there is room for all. */
     async download(sheets: Sheet[], { mobileDataAgreed = false } = {}): Promise<void> {
         await requireSpace(this.context, sheets);
-        const waiting = sheets.filter(
-            ({ id }) => this.installedMaps.get(id)?.state !== 'downloading',
-        );
-        await Promise.all(waiting.map((sheet) => this.queue(sheet, mobileDataAgreed)));
+        if (mobileDataAgreed) await allowMobileData(this.context, sheets);
+        await this.queue(sheets, mobileDataAgreed);
     }
 
-    /** Gives another go to downloads whose obstacle may have gone. */
-    async retryInterrupted(): Promise<void> {
-        const { installs, shop } = this.context.store.getState();
-        for (const { product_id, problem } of Object.values(installs.maps)) {
-            const nowOwned = problem === 'not_owned' && product_id in shop.owned;
-            if (problem !== 'connection' && problem !== 'server' && !nowOwned) continue;
-            await this.installedMaps.change(product_id, { state: 'queued', problem: null });
-        }
-    }
-
-    pause(id: string): Promise<void> {
-        return this.installedMaps.change(id, { paused: true });
-    }
-
-    /** A first install goes whole. An update leaves the map that was there. */
-    cancel(id: string): Promise<void> {
-        return this.locks.preempt(id, async () => {
-            const map = this.installedMaps.get(id);
-            if (map?.version === 0) await this.sheetInstaller.erase(id);
-            else if (map && isUnderWay(map))
-                await this.installedMaps.change(id, { state: stoppedState(map) });
+    queue(sheets: Sheet[], mobile_data_agreed = false): Promise<void> {
+        const idle = sheets.filter(({ id }) => {
+            const state = this.installedMaps.get(id)?.state;
+            return state !== 'downloading' && state !== 'deleting';
+        });
+        return this.installedMaps.request(idle, {
+            state: 'queued',
+            source: 'cloud',
+            mobile_data_agreed,
         });
     }
 
-    delete(id: string): Promise<void> {
-        return this.locks.preempt(id, () => this.sheetInstaller.erase(id));
+    pause(...ids: string[]): Promise<void> {
+        return this.installedMaps.changeAll(this.underWay(ids), () => ({ paused: true }));
+    }
+
+    /** A first install is removed. An update leaves the map that was there. */
+    async cancel(...ids: string[]): Promise<void> {
+        const underWay = this.underWay(ids);
+        const isUpdate = (id: string) => this.installedMaps.get(id)!.version > 0;
+        const [updates, firsts] = [
+            underWay.filter(isUpdate),
+            underWay.filter((id) => !isUpdate(id)),
+        ];
+        await Promise.all([this.pause(...updates), this.delete(...firsts)]);
+        for (const id of updates)
+            await this.locks.preempt(id, async () => {
+                await this.installedMaps.changeAll([id], (map) => ({
+                    state: stoppedState(map),
+                    problem: null,
+                }));
+                await KeptRanges.removeAll(this.context.device.files, id);
+                await this.sheetInstaller.recount(id);
+            });
+    }
+
+    /** They are marked first, so that the next launch finishes a deletion that is cut off. */
+    async delete(...ids: string[]): Promise<void> {
+        const mark = () => this.installedMaps.changeAll(ids, () => ({ state: 'deleting' }));
+        // With no room even for that, removing the files makes the room.
+        await this.context.reserve
+            .use(mark)
+            .catch((error) => isDiskFull(error) || Promise.reject(error));
+        for (const id of ids) await this.locks.preempt(id, () => this.sheetInstaller.erase(id));
+        await measureFreeBytes(this.context);
     }
 
     repair(id: string): Promise<void> {
         return this.locks.preempt(id, async () => {
             if (await this.repairIfDamaged(id, 'full')) return;
             this.context.store.dispatch(
-                noticeShown(`Every file of ${this.installedMaps.get(id)?.sheet.name} is sound.`),
+                noticeShown(`Every file of ${this.installedMaps.get(id)!.sheet.name} is sound.`),
             );
         });
     }
 
-    private async repairIfDamaged(id: string, inspection: Inspection): Promise<boolean> {
-        await this.sheetInstaller.inspect(id, inspection);
-        const map = this.installedMaps.get(id);
-        if (!map?.damaged) return false;
-        if (!isUnderWay(map)) await this.queue(map.sheet, false);
+    /** The caller holds the sheet's lock. */
+    async repairIfDamaged(id: string, inspection: Inspection): Promise<boolean> {
+        await this.checks.inspect(id, inspection);
+        const map = this.installedMaps.get(id)!;
+        if (!map.damaged) return false;
+        if (!isUnderWay(map)) await this.queue([map.sheet]);
         this.context.store.dispatch(
             noticeShown(
                 `Part of ${map.sheet.name} is missing or damaged. It will be downloaded again.`,
@@ -122,11 +99,10 @@ export class MyMaps {
         return true;
     }
 
-    private queue(sheet: Sheet, mobileDataAgreed: boolean): Promise<void> {
-        return this.installedMaps.request(sheet, {
-            state: 'queued',
-            source: 'cloud',
-            mobile_data_agreed: mobileDataAgreed,
+    private underWay(ids: string[]): string[] {
+        return ids.filter((id) => {
+            const map = this.installedMaps.get(id);
+            return map && isUnderWay(map);
         });
     }
 }

@@ -1,7 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { noise } from '../../../../test/support/packages';
-import { filesOf, filesOn, realWorld, statusOn } from '../../../../test/support/world';
+import { filesOf, filesOn, pathOn, realWorld, statusOn } from '../../../../test/support/world';
 
 const world = realWorld();
 let phone, sheet;
@@ -59,6 +59,22 @@ test('neither an older edition nor a newer one with a bad last tile touches an i
     expect([statusOn(phone, sheet.id), filesOn(phone)]).toEqual(['installed', filesOf(sheet)]);
 });
 
+test('offline, the refusal adds that a map bought elsewhere needs one connection', async () => {
+    const { path } = await world.write();
+    await expect(importFile(path)).rejects.toThrow('needs to connect once');
+    phone.proxy.faultFor = () => undefined;
+    phone.connect('wifi');
+    await expect(importFile(path)).rejects.toThrow('in the shop');
+});
+
+test('a corrupt file of the edition that is installed is refused, and the map stays sound', async () => {
+    await importFile(sheet.path);
+    const end = sheet.manifest.size_bytes;
+    const flipped = altered(sheet.path, (bytes) => bytes.fill(0, end - 9, end));
+    await expect(importFile(flipped)).rejects.toMatchObject({ fault: 'corrupt' });
+    expect([statusOn(phone, sheet.id), filesOn(phone)]).toEqual(['installed', filesOf(sheet)]);
+});
+
 test('a first import that is damaged, or has no room, leaves nothing behind', async () => {
     const flipped = altered(sheet.path, (bytes) =>
         bytes.fill(0, sheet.manifest.size_bytes - 9, sheet.manifest.size_bytes),
@@ -83,7 +99,7 @@ test('an import that is killed says so, and importing again finishes it and mend
         problem: 'import_stopped',
     });
     await importFile(sheet.path);
-    rmSync(`${phone.folder}/files/maps/${sheet.id}/tiles/12`, { recursive: true });
+    rmSync(pathOn(phone, sheet.id, 'tiles/12'), { recursive: true });
     await importFile(sheet.path);
     expect(filesOn(phone)).toEqual(filesOf(sheet));
 });

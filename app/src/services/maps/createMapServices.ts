@@ -3,7 +3,10 @@ import type { Session } from '../account/Session';
 import type { Context } from '../Context';
 import type { Entitlements } from '../shop/Entitlements';
 import { BasicMap } from './BasicMap';
-import { DownloadQueue } from './DownloadQueue';
+import { SheetChecks } from './checks/SheetChecks';
+import { UnflushedParts } from './checks/UnflushedParts';
+import { DownloadQueue } from './download/DownloadQueue';
+import { SheetDownloader } from './download/SheetDownloader';
 import { Inspector } from './Inspector';
 import { InstalledMaps } from './InstalledMaps';
 import { Installer } from './Installer';
@@ -11,32 +14,33 @@ import { MapLocks } from './MapLocks';
 import { MyMaps } from './MyMaps';
 import { SheetInstaller } from './SheetInstaller';
 import { SideLoader } from './SideLoader';
+import { TilePlacement } from './TilePlacement';
 
 export function createMapServices(context: Context, session: Session, entitlements: Entitlements) {
-    const partRecords = new PartRecords(context.database, context.device.clock);
-    const installer = new Installer(context, partRecords);
-    const inspector = new Inspector(context, partRecords);
-    const installedMaps = new InstalledMaps(context);
+    const records = new PartRecords(context.database, context.device.clock);
+    const installer = new Installer(context, records);
+    const inspector = new Inspector(context, records);
+
+    const maps = new InstalledMaps(context);
     const locks = new MapLocks();
-    const sheetInstaller = new SheetInstaller(
-        context,
-        installedMaps,
-        partRecords,
-        installer,
-        inspector,
-    );
+    const placement = new TilePlacement(context.device.files, maps);
+    const unflushed = new UnflushedParts(context, maps, records, inspector);
+    const sheets = new SheetInstaller(context, maps, records, installer, placement, unflushed);
+    const checks = new SheetChecks(context, maps, records, inspector, unflushed, sheets);
+    const downloader = new SheetDownloader(context, session, maps, sheets, checks);
+
     return {
-        partRecords,
+        partRecords: records,
+        installedMaps: maps,
+        mapLocks: locks,
+        tilePlacement: placement,
+        unflushedParts: unflushed,
+        sheetInstaller: sheets,
         basicMap: new BasicMap(context, installer, inspector),
-        myMaps: new MyMaps(context, installedMaps, locks, sheetInstaller),
-        downloadQueue: new DownloadQueue(context, session, installedMaps, locks, sheetInstaller),
-        sideLoader: new SideLoader(
-            context,
-            installedMaps,
-            locks,
-            sheetInstaller,
-            installer,
-            entitlements,
-        ),
+        myMaps: new MyMaps(context, maps, locks, sheets, checks),
+        downloadQueue: new DownloadQueue(context, maps, locks, downloader),
+        sideLoader: new SideLoader(context, maps, locks, sheets, checks, installer, entitlements),
     };
 }
+
+export type MapServices = ReturnType<typeof createMapServices>;

@@ -1,15 +1,12 @@
-import { type Bbox, bboxesMeet, type Camera, gapM } from '@hachure/core';
+import type { Bbox, Camera } from '@hachure/core';
 import type { TileLayer } from '../../ports/MapView';
 import type { TileSource } from '../../reducer/installs.reducer';
 import { BASIC_MAP } from '../../reducer/map.reducer';
 import { basicLayers } from './basicLayers';
-import { BACKDROP_FILE, mapFolder } from './folders';
+import { BACKDROP_FILE, tileFolder } from './folders';
 import { DETAIL_ZOOMS } from './partOrder';
-import { drawsAt } from './tileSourceOf';
+import { foldersInView, type TileFolder } from './foldersInView';
 
-/** Every layer is asked for every tile in view, so their number is bounded. */
-const SHEETS_MOUNTED_MAX = 24;
-const OUTLINES_MAX = 200;
 export const MAPBOX_CREDIT = '© Mapbox © OpenStreetMap';
 
 export interface Scene {
@@ -36,49 +33,23 @@ export interface Stack {
     credits: string[];
 }
 
-function sheetsInView({
-    tileSources,
-    chosenLayer,
-    view,
-}: Scene): Pick<Stack, 'sheets' | 'outlined'> {
-    if (chosenLayer === BASIC_MAP) return { sheets: [], outlined: [] };
-    const nearestFirst = Object.values(tileSources)
-        .filter((source) => source.scale !== null && bboxesMeet(source.bbox, view.bbox))
-        .map((source) => ({ source, awayM: gapM(source.bbox, view.centre) }))
-        .sort((a, b) => a.awayM - b.awayM)
-        .map(({ source }) => source);
-    const sheets = nearestFirst
-        .filter((source) => drawsAt(source, view.zoom))
-        .slice(0, SHEETS_MOUNTED_MAX);
-    const outlined = nearestFirst
-        .filter((source) => !sheets.includes(source))
-        .slice(0, OUTLINES_MAX);
-
-    // The chosen sheet's scale stays on top as the walker crosses on to its neighbour.
-    const chosen = chosenLayer === null ? undefined : tileSources[chosenLayer];
-    const favour = (source: TileSource) =>
-        Number(source === chosen) + Number(source.scale === chosen?.scale);
-    sheets.sort((a, b) => favour(a) - favour(b) || b.scale! - a.scale! || (a.id < b.id ? -1 : 1));
-    return { sheets, outlined };
-}
-
 /** Merges the basic map and the installed sheets into the list of layers that a map view draws. */
 export function stackLayers(scene: Scene): Stack {
     const { rootUri, mapboxToken, underSheets } = scene;
-    const { basic, bare } = basicLayers(scene);
-    const { sheets, outlined } = sheetsInView(scene);
+    const basicMap = basicLayers(scene);
+    const { basic } = basicMap;
+    const { folders, outlined } = foldersInView(scene);
+    const sheets = folders.flatMap(({ sources }) => sources);
 
-    const layersOf = (source: TileSource): TileLayer[] => {
+    const layersOf = ({ sources, revision }: TileFolder): TileLayer[] => {
+        const { id, sharedFolder, min_zoom, max_zoom, tile_size_px } = sources[0]!;
         // Until its detail has all arrived, a sheet's enlarged overview fills the holes.
-        const overviewZoom = source.max_zoom - DETAIL_ZOOMS;
-        const depths =
-            source.incomplete && overviewZoom >= source.min_zoom
-                ? [overviewZoom, source.max_zoom]
-                : [source.max_zoom];
-        return depths.map((deepestZoom) => ({
-            key: `${source.id}/${deepestZoom}/${source.revision}`,
-            urlTemplate: `${rootUri}${mapFolder(source.id)}/tiles/{z}/{x}/{y}`,
-            tileSizePx: source.tile_size_px,
+        const overviewZoom = max_zoom - DETAIL_ZOOMS;
+        const hasHoles = overviewZoom >= min_zoom && sources.some((source) => source.incomplete);
+        return (hasHoles ? [overviewZoom, max_zoom] : [max_zoom]).map((deepestZoom) => ({
+            key: `${sharedFolder ?? id}/${deepestZoom}/${revision}`,
+            urlTemplate: `${rootUri}${tileFolder(id, sharedFolder)}/tiles/{z}/{x}/{y}`,
+            tileSizePx: tile_size_px,
             deepestZoom,
         }));
     };
@@ -98,15 +69,16 @@ export function stackLayers(scene: Scene): Stack {
     return {
         layers: [
             backdrop,
-            ...basic.flatMap(layersOf),
+            ...basic.flatMap((source) =>
+                layersOf({ sources: [source], revision: source.revision }),
+            ),
             ...(online ? [mapbox] : []),
             ...(underSheets?.layers ?? []),
-            ...sheets.flatMap(layersOf),
+            ...folders.flatMap(layersOf),
         ],
-        basic,
+        ...basicMap,
         sheets,
         outlined,
-        bare,
         credits: [...new Set(online ? [MAPBOX_CREDIT, ...credits] : credits)],
     };
 }

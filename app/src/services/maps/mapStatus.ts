@@ -15,6 +15,7 @@ export type MapStatus =
     | 'updating'
     | 'repairing'
     | 'checking'
+    | 'deleting'
     | 'installed'
     | 'outdated'
     | 'failed';
@@ -76,12 +77,12 @@ export function selectWouldUseMobileData({ device, settings }: State): boolean {
     return device.connection === 'mobile' && !settings.wifi_only;
 }
 
-/** The queue, in the order in which it will be worked. */
+/** The queue, in order. The latest request is first, or one sheet could wait behind a country. */
 export const selectUnderWay = createSelector([(state: State) => state.installs.maps], (maps) => {
     const place = (map: InstalledMap) => (map.state === 'downloading' ? 0 : 1 + Number(map.paused));
     return Object.values(maps)
         .filter(isUnderWay)
-        .sort((a, b) => place(a) - place(b) || a.queued_at_ms - b.queued_at_ms);
+        .sort((a, b) => place(a) - place(b) || b.queued_at_ms - a.queued_at_ms);
 });
 
 /** The queue, and then whatever has failed: all that a walker should not yet count on. */

@@ -1,22 +1,62 @@
-import type { BuiltServices } from '../createServices';
+import { type Cancel, onAbort } from '../../ports/Clock';
+import { FLUSHED_AFTER_MS } from '../../storage/PartRecords';
+import { watch } from '../../store/store';
+import type { Context } from '../Context';
+import { checkSheets } from './checks/checkSheets';
+import { confirmInferred, recoverMaps } from './checks/recoverMaps';
+import type { MapServices } from './createMapServices';
 import { STAGING_FOLDER } from './folders';
 
-export async function loadMaps({ device, partRecords, basicMap, myMaps }: BuiltServices) {
-    const [maybeUnflushed] = await Promise.all([
-        partRecords.maybeUnflushedProducts(),
-        device.files.remove(STAGING_FOLDER).then(() => basicMap.writeBackdrop()),
-    ]);
-    await Promise.all([basicMap.load(maybeUnflushed), myMaps.load(maybeUnflushed)]);
+type Services = Context & MapServices;
+
+export async function loadMaps(services: Services): Promise<void> {
+    const { device, log, partRecords, basicMap, installedMaps, tilePlacement, unflushedParts } =
+        services;
+    await device.files.remove(STAGING_FOLDER);
+    await basicMap.writeBackdrop();
+    const maybeUnflushed = await partRecords.maybeUnflushedProducts();
+    await basicMap.load(maybeUnflushed);
+
+    await installedMaps.load();
+    // Both come before any download, which could otherwise claim a lost sheet's place in a folder.
+    await recoverMaps(services).catch((error) => log.error('Recovering maps', error));
+    for (const { product_id } of installedMaps.all().filter((map) => map.moving_tiles))
+        await tilePlacement
+            .finishMove(product_id)
+            .catch((error) => log.error('Moving tiles', error));
+    installedMaps.redraw(installedMaps.all().map((map) => map.product_id));
+    await unflushedParts.load(maybeUnflushed);
 }
 
-/** Unpacks the basic map and checks the bought ones. Neither waits on the other. */
-export async function checkMaps(services: BuiltServices, signal: AbortSignal): Promise<void> {
-    const { partRecords, basicMap, myMaps, reportFailure } = services;
-    const recovered = myMaps.recover(await partRecords.maybeUnflushedProducts());
-    const checks = [
-        recovered.then(() => myMaps.reconcile()),
-        Promise.all([recovered, basicMap.unpack()]).then(() => partRecords.markFlushed(signal)),
-    ];
-    checks.forEach(reportFailure);
-    await Promise.allSettled(checks);
+/** Spares the next launch from reading back parts that have had time to reach the disk. */
+function markFlushedParts({ device, log, partRecords }: Services, signal: AbortSignal): void {
+    let cancel: Cancel;
+    function schedule() {
+        cancel = device.clock.after(FLUSHED_AFTER_MS / 4, () => {
+            partRecords.markFlushed().catch((error) => log.error('Marking parts flushed', error));
+            schedule();
+        });
+    }
+    schedule();
+    onAbort(signal, () => cancel());
+}
+
+/** The maps' start-up services. None waits on another. */
+export function mapStartupServices(services: Services) {
+    const { store, reportFailure, basicMap, downloadQueue } = services;
+    return {
+        basicMap: () => basicMap.unpack(),
+        async sheetChecks(signal: AbortSignal) {
+            watch(
+                store,
+                (state) => state.shop.owned,
+                () => reportFailure(confirmInferred(services)),
+                signal,
+            );
+            await confirmInferred(services);
+            await checkSheets(services, signal);
+        },
+        flushedParts: (signal: AbortSignal) => markFlushedParts(services, signal),
+        downloads: (signal: AbortSignal) => downloadQueue.start(signal),
+    };
 }

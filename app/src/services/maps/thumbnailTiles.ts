@@ -9,7 +9,7 @@ import {
     viewBbox,
 } from '@hachure/core';
 import type { TileSource } from '../../reducer/installs.reducer';
-import { mapFolder } from './folders';
+import { tileFolder } from './folders';
 import { stackLayers } from './layerStack';
 
 const MARGIN_PT = 8;
@@ -41,12 +41,12 @@ export function thumbnailTiles(
     const middle = toTilePoint(camera.centre, camera.zoom);
     const [originX, originY] = [middle.x * TILE_PT - sidePt / 2, middle.y * TILE_PT - sidePt / 2];
 
-    const tiles = [...basic.slice(-1), ...sheets.slice(-LAYERS_MAX)].flatMap((mount) => {
-        const z = Math.min(mount.max_zoom, Math.floor(view.zoom));
+    const tiles = [...basic.slice(-2), ...sheets.slice(-LAYERS_MAX)].flatMap((source) => {
+        const z = Math.min(source.max_zoom, Math.floor(view.zoom));
         const tilePt = TILE_PT * 2 ** (camera.zoom - z);
         return tilesIn(view.bbox, z).map((tile) => ({
-            path: `${mapFolder(mount.id)}/${tileFile(tile)}`,
-            revision: mount.revision,
+            path: `${tileFolder(source.id, source.sharedFolder)}/${tileFile(tile)}`,
+            revision: source.revision,
             // Half a point over, or rounding leaves a hairline between tiles.
             frame: {
                 left: tile.x * tilePt - originX,

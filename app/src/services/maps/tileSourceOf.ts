@@ -18,3 +18,8 @@ export function drawsAt(source: TileSource, zoom: number): boolean {
     const closestZoom = source.max_zoom + Math.log2(source.tile_size_px) - IOS_EXTRA_ZOOMS;
     return zoom >= source.min_zoom && zoom <= closestZoom;
 }
+
+/** Whether a map view at `viewZoom` may load tiles of `tileZoom`. */
+export function mayRequest(tileZoom: number, viewZoom: number): boolean {
+    return tileZoom <= Math.ceil(viewZoom) + IOS_EXTRA_ZOOMS;
+}

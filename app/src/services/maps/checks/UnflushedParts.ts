@@ -1,0 +1,81 @@
+import { type Camera, gapM, partExtent } from '@hachure/core';
+import { checkingChanged, type Extent, uncheckedChanged } from '../../../reducer/installs.reducer';
+import type { PartRecord, PartRecords } from '../../../storage/PartRecords';
+import type { Context } from '../../Context';
+import type { Inspector } from '../Inspector';
+import type { InstalledMaps } from '../InstalledMaps';
+import { byRank, LATER_M } from '../partOrder';
+import { mayRequest } from '../tileSourceOf';
+
+interface Unchecked {
+    id: string;
+    record: PartRecord;
+    extent: Extent | null;
+    check?: Promise<void>;
+}
+
+function rank({ extent }: Unchecked, camera: Camera): number {
+    if (!extent) return Number.MAX_VALUE;
+    return gapM(extent.bbox, camera.centre) + (mayRequest(extent.zoom, camera.zoom) ? 0 : LATER_M);
+}
+
+/**
+ * The sheets' parts that an earlier run wrote in its last minutes, which a flat battery may have
+ * truncated. Each is read back once, by whoever needs it first, and is not drawn until then.
+ */
+export class UnflushedParts {
+    private readonly bySheet = new Map<string, Set<Unchecked>>();
+
+    constructor(
+        private readonly context: Context,
+        private readonly installedMaps: InstalledMaps,
+        private readonly records: PartRecords,
+        private readonly inspector: Inspector,
+    ) {}
+
+    async load(ids: string[]): Promise<void> {
+        for (const id of ids.filter((each) => this.installedMaps.get(each))) {
+            const records = await this.records.maybeUnflushed(id);
+            this.bySheet.set(
+                id,
+                new Set(records.map((record) => ({ id, record, extent: partExtent(record) }))),
+            );
+            this.publish(id);
+        }
+    }
+
+    /** What is in view comes first. */
+    async readBackAll(signal: AbortSignal): Promise<void> {
+        for (const part of this.inViewFirst([...this.bySheet.keys()]))
+            if (!signal.aborted) await (part.check ??= this.check(part));
+    }
+
+    /** Await this before changing any of a sheet's files. */
+    async readBack(id: string): Promise<void> {
+        for (const part of this.inViewFirst([id])) await (part.check ??= this.check(part));
+    }
+
+    private inViewFirst(ids: string[]) {
+        const parts = ids.flatMap((id) => [...(this.bySheet.get(id) ?? [])]);
+        return byRank(parts, rank, () => this.context.store.getState().map.saved.restingCamera);
+    }
+
+    private async check(part: Unchecked): Promise<void> {
+        const { id, record } = part;
+        try {
+            if ((await this.inspector.readBack(id, record)) === 'damaged')
+                await this.installedMaps.changeAll([id], (map) => ({ damaged: map.version > 0 }));
+        } finally {
+            // Even after an error: a walker is better served by the map than by a blank.
+            this.bySheet.get(id)!.delete(part);
+            this.publish(id);
+        }
+    }
+
+    private publish(id: string): void {
+        const left = [...this.bySheet.get(id)!];
+        const { dispatch } = this.context.store;
+        dispatch(uncheckedChanged({ id, unchecked: left.flatMap(({ extent }) => extent ?? []) }));
+        dispatch(checkingChanged({ id, checking: left.length > 0 }));
+    }
+}

@@ -1,0 +1,131 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { onAbort } from '../../../ports/Clock';
+import { noticeShown } from '../../../reducer/notice.reducer';
+import type { InstalledMap } from '../../../storage/installedMaps';
+import { watch } from '../../../store/store';
+import type { Context } from '../../Context';
+import { formatCount } from '../../format/quantities';
+import type { InstalledMaps } from '../InstalledMaps';
+import type { MapLocks } from '../MapLocks';
+import { selectConditions, selectUnderWay, stoppedState, waitReasonOf } from '../mapStatus';
+import { isTransient, type Outcome, type SheetDownloader } from './SheetDownloader';
+
+const selectRunnable = createSelector([selectUnderWay, selectConditions], (maps, conditions) =>
+    maps
+        .filter((map) => map.source === 'cloud' && !waitReasonOf(map, conditions))
+        .map((map) => map.product_id),
+);
+
+/** Takes the maps' records as they were before their downloads. */
+function describeFinished(maps: InstalledMap[]): string {
+    if (maps.length > 1) return `${formatCount(maps.length, 'map')} are ready to use offline.`;
+    const { sheet, version, damaged } = maps[0]!;
+    if (version === 0) return `${sheet.name} is ready to use offline.`;
+    return `${sheet.name} is ${damaged ? 'repaired' : 'up to date'}.`;
+}
+
+/** Downloads queued maps one at a time, whenever the network, the settings and the session allow. */
+export class DownloadQueue {
+    private running: { id: string; stop: AbortController } | null = null;
+    /** Finished, but not yet announced: a collection gets one notice. */
+    private readonly finished: InstalledMap[] = [];
+
+    constructor(
+        private readonly context: Context,
+        private readonly installedMaps: InstalledMaps,
+        private readonly locks: MapLocks,
+        private readonly downloader: SheetDownloader,
+    ) {}
+
+    start(signal: AbortSignal): void {
+        const { store, reportFailure } = this.context;
+        const retry = () => reportFailure(this.requeueFailed());
+        watch(store, selectConditions, retry, signal);
+        watch(store, (state) => state.shop.owned, retry, signal);
+        watch(
+            store,
+            (state) => state.device.inForeground,
+            (shown) => shown && retry(),
+            signal,
+        );
+        watch(store, selectRunnable, () => this.advance(signal), signal);
+        onAbort(signal, () => this.running?.stop.abort());
+        retry();
+        this.advance(signal);
+    }
+
+    /** Gives another go to downloads whose obstacle may have gone. */
+    private requeueFailed(): Promise<void> {
+        const { owned } = this.context.store.getState().shop;
+        const ids = this.installedMaps
+            .all()
+            .filter(({ state }) => state !== 'deleting')
+            .filter(
+                ({ problem, product_id }) =>
+                    isTransient(problem) || (problem === 'not_owned' && product_id in owned),
+            )
+            .map((map) => map.product_id);
+        return this.installedMaps.changeAll(ids, () => ({ state: 'queued', problem: null }));
+    }
+
+    private advance(signal: AbortSignal): void {
+        const runnable = this.runnable();
+        const id = runnable[0];
+        if (this.running && !runnable.includes(this.running.id)) this.running.stop.abort();
+        if (this.running || signal.aborted) return;
+        if (!id) return this.announceFinished();
+
+        const stop = new AbortController();
+        this.running = { id, stop };
+        const run = this.locks.whenFree(id, async (preempted) => {
+            onAbort(preempted, () => stop.abort());
+            if (stop.signal.aborted) return;
+            const before = this.installedMaps.get(id)!;
+            await this.conclude(before, await this.downloader.download(id, stop.signal));
+        });
+        const next = () => {
+            this.running = null;
+            this.advance(signal);
+        };
+        this.context.reportFailure(run.finally(next));
+    }
+
+    private async conclude(before: InstalledMap, outcome: Outcome): Promise<void> {
+        const id = before.product_id;
+        if (outcome === 'done') this.finished.push(before);
+        if (outcome === 'done' || this.installedMaps.get(id)!.state !== 'downloading') return;
+        if (outcome === 'stopped') return this.installedMaps.change(id, { state: 'queued' });
+
+        const { dispatch } = this.context.store;
+        if (outcome === 'mobile_data_spent') {
+            dispatch(
+                noticeShown(`${before.sheet.name} needs more mobile data than you agreed to.`),
+            );
+            return this.installedMaps.change(id, {
+                state: 'queued',
+                mobile_data_agreed: false,
+                problem: outcome,
+            });
+        }
+        // The rest of the queue would only fail in the same way, one after another.
+        const failed = outcome === 'connection' ? this.runnable() : [id];
+        const what = failed.length > 1 ? formatCount(failed.length, 'map') : before.sheet.name;
+        // A later notice that others are ready would hide this one.
+        this.finished.length = 0;
+        dispatch(noticeShown(`${what} did not finish downloading.`));
+        await this.installedMaps.changeAll(failed, (map) => ({
+            state: stoppedState(map),
+            problem: outcome,
+        }));
+    }
+
+    private announceFinished(): void {
+        const finished = this.finished.splice(0);
+        if (finished.length > 0)
+            this.context.store.dispatch(noticeShown(describeFinished(finished)));
+    }
+
+    private runnable(): string[] {
+        return selectRunnable(this.context.store.getState());
+    }
+}
