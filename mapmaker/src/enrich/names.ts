@@ -1,7 +1,7 @@
 import {
     distanceM,
-    NAME_KINDS,
     type NameKind,
+    nameKindOf,
     NAMES_FILE,
     type Outline,
     type PackageFile,
@@ -13,16 +13,11 @@ import { toLonLat, toPixel, toWorld } from '../geometry/frame';
 import { boxOf, distance, type Point } from '../geometry/plane';
 import { addTo } from '../groups';
 import { outlinePixels } from '../package/coverage';
-import { isPath, type Named, type SpotKind, type Way } from '../sources/features';
+import { isPath, type Named, type Way } from '../sources/features';
 import type { Sources } from '../sources/Sources';
 import { resample } from '../terrain/resample';
 import { edgeKindOf } from './access';
 
-const RENAMED_SPOTS: Partial<Record<SpotKind, NameKind>> = {
-    lake: 'water',
-    suburb: 'hamlet',
-    liftStation: 'station',
-};
 /** Tiles repeat a name on each piece of a lake or a river. This far apart, they are different things. */
 const NAMESAKE_M = 2000;
 /** Heights are sampled every 2 pixels of this zoom: about 25 m. */
@@ -33,10 +28,6 @@ interface Mention extends Named {
     at: Point;
     /** Null for a line, which has no one height. */
     heightM?: number | null;
-}
-
-function kindOfSpot(kind: SpotKind): NameKind {
-    return RENAMED_SPOTS[kind] ?? NAME_KINDS.find((same) => same === kind) ?? 'locality';
 }
 
 function kindOfWay(way: Way): NameKind | undefined {
@@ -89,7 +80,7 @@ export async function namesFor(
     const edge = outline.map(toWorld);
     const { spots, ways } = vectors.featuresIn(boxOf(edge));
     const mentions: Mention[] = [
-        ...spots.map((spot) => ({ ...spot, kind: kindOfSpot(spot.kind) })),
+        ...spots.map((spot) => ({ ...spot, kind: nameKindOf(spot.kind) })),
         ...ways.flatMap(mentionsOf),
     ];
     const byName = new Map<string, Mention[]>();
