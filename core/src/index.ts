@@ -1,4 +1,5 @@
 export * from './geo/camera';
+export * from './geo/fitAround';
 export * from './geo/outline';
 export * from './geo/position';
 export * from './geo/tiles';

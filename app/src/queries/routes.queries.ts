@@ -1,15 +1,9 @@
-import type { RoutePoint, Sheet } from '@hachure/core';
+import type { Sheet } from '@hachure/core';
 import { routesServedBy, selectCompleteSheets } from '../services/routes/coverage';
 import { fromServices, listTag, queries } from '../store/queries';
 
-export const { useHeightsQuery, useRoutesServedQuery } = queries.injectEndpoints({
+export const { useRoutesServedQuery } = queries.injectEndpoints({
     endpoints: (build) => ({
-        heights: build.query({
-            queryFn: fromServices(({ terrain }, points: RoutePoint[]) =>
-                terrain.heightsAlong(points),
-            ),
-            structuralSharing: false,
-        }),
         /** `installedIds` is there to run the query again when a sheet is installed or deleted. */
         routesServed: build.query({
             queryFn: fromServices(

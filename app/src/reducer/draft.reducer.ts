@@ -1,40 +1,90 @@
-import { type Position, ROUTE_MAX_POINTS, type RoutePoint } from '@hachure/core';
-import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { Draft } from '../storage/drafts';
+import {
+    isSamePlace,
+    type NoPath,
+    planOf,
+    type Route,
+    type RouteLine,
+    stopsOf,
+} from '@hachure/core';
+import {
+    createSelector,
+    createSlice,
+    freeze,
+    original,
+    type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { Draft, LineEdit } from '../storage/drafts';
+
+/** What the user should know of the leg that leads to a stop: why it is straight, or that it is long. */
+export interface LegNote {
+    stop: number;
+    reason: NoPath | 'detour';
+}
 
 interface DraftState {
     current: Draft | null;
-    /** The points before each edit, latest last. */
-    past: RoutePoint[][];
+    /** Stops are known by their order in `selectPlan`, from 0. */
     selected: number | null;
+    /** About the last edit. */
+    note: LegNote | null;
 }
 
 const UNDO_STEPS = 200;
-const initialState: DraftState = { current: null, past: [], selected: null };
+/** Undo is stored with the draft after every edit, so its size is limited too. */
+const UNDO_POINTS = 20_000;
+const initialState: DraftState = { current: null, selected: null, note: null };
 
-const pointAt = ({ lat, lon }: Position): RoutePoint => ({
-    lat: Number(lat.toFixed(7)),
-    lon: Number(lon.toFixed(7)),
-    ele: null,
-});
+/** The edit that turns one line into another. Points that did not change are the same objects. */
+function editBetween(from: RouteLine, { points, stops }: RouteLine): LineEdit {
+    const most = Math.min(from.points.length, points.length);
+    let [start, kept] = [0, 0];
+    while (start < most && from.points[start] === points[start]) start++;
+    while (start + kept < most && from.points.at(-1 - kept) === points.at(-1 - kept)) kept++;
+    const removeCount = from.points.length - start - kept;
+    return freeze({ start, removeCount, points: points.slice(start, points.length - kept), stops });
+}
 
-/** Works on the plain state: Immer's drafts of 2,000 points would make every tap lag. */
-function edited(
-    drafted: DraftState,
-    change: (points: RoutePoint[]) => unknown,
-    selected: number | null,
-): DraftState {
-    const state = original(drafted)!;
-    if (!state.current) return state;
-    const points = [...state.current.points];
-    change(points);
-    if (points.length > ROUTE_MAX_POINTS) return state;
+function afterEdit({ points }: RouteLine, edit: LineEdit): RouteLine {
+    const after = points.slice(edit.start + edit.removeCount);
     return {
-        current: { ...state.current, points: freeze(points), changed: true },
-        past: [...state.past, state.current.points].slice(-UNDO_STEPS),
-        selected,
+        points: freeze(points.slice(0, edit.start).concat(edit.points, after)),
+        stops: edit.stops,
     };
 }
+
+function latestOf(edits: LineEdit[]): LineEdit[] {
+    let size = 0;
+    const tooOld = edits.findLastIndex(
+        ({ points, stops }) => (size += points.length + stops.length) > UNDO_POINTS,
+    );
+    return edits.slice(tooOld + 1).slice(-UNDO_STEPS);
+}
+
+// These work on the plain state, since Immer's proxies of 2,000 points would make every tap lag.
+function stepped(state: DraftState, from: 'undo' | 'redo', to: 'undo' | 'redo'): DraftState {
+    const draft = original(state)!.current;
+    const edit = draft?.[from].at(-1);
+    if (!draft || !edit) return state;
+    const line = afterEdit(draft, edit);
+    const history = {
+        [from]: draft[from].slice(0, -1),
+        [to]: [...draft[to], editBetween(line, draft)],
+    };
+    return { ...initialState, current: { ...draft, ...line, ...history } };
+}
+
+function isChanged(draft: Draft): boolean {
+    const saved = draft.basedOn ?? { points: [] };
+    const stopsText = (line: Pick<Route, 'points' | 'stops'>) =>
+        JSON.stringify(stopsOf(line), ['index', 'leg', 'name']);
+    return (
+        draft.points.length !== saved.points.length ||
+        !draft.points.every((point, index) => isSamePlace(point, saved.points[index]!)) ||
+        stopsText(draft) !== stopsText(saved)
+    );
+}
+
+const selectDraft = ({ current }: DraftState) => current;
 
 export const draftSlice = createSlice({
     name: 'draft',
@@ -44,45 +94,49 @@ export const draftSlice = createSlice({
             ...initialState,
             current: payload,
         }),
-        pointAdded: (state, { payload }: PayloadAction<Position>) =>
-            edited(state, (points) => points.push(pointAt(payload)), null),
-        pointInserted: (
-            state,
-            { payload: { index, at } }: PayloadAction<{ index: number; at: Position }>,
-        ) => edited(state, (points) => points.splice(index, 0, pointAt(at)), index),
-        pointMoved: (
-            state,
-            { payload: { index, at } }: PayloadAction<{ index: number; at: Position }>,
-        ) => edited(state, (points) => points.splice(index, 1, pointAt(at)), index),
-        pointRemoved: (state, { payload }: PayloadAction<number>) =>
-            edited(state, (points) => points.splice(payload, 1), null),
-        routeReversed: (state) => edited(state, (points) => points.reverse(), null),
-        pointSelected(state, { payload }: PayloadAction<number | null>) {
-            state.selected = payload;
+        /** Opens a saved route, or an empty one. */
+        draftStarted(_, { payload: basedOn }: PayloadAction<Route | null>) {
+            const line = { points: basedOn?.points ?? [], stops: basedOn ? stopsOf(basedOn) : [] };
+            return { ...initialState, current: { ...line, basedOn, undo: [], redo: [] } };
         },
-        editUndone(drafted) {
-            const { current, past } = original(drafted)!;
-            const points = past.at(-1);
-            return current && points
-                ? { current: { ...current, points }, past: past.slice(0, -1), selected: null }
-                : drafted;
+        lineEdited(
+            state,
+            action: PayloadAction<{ line: RouteLine } & Omit<DraftState, 'current'>>,
+        ) {
+            const { line, selected, note } = action.payload;
+            const draft = original(state)!.current;
+            if (!draft) return state;
+            const undo = latestOf([...draft.undo, editBetween(line, draft)]);
+            freeze(line.points);
+            return { current: { ...draft, ...line, undo, redo: [] }, selected, note };
+        },
+        editUndone: (state) => stepped(state, 'undo', 'redo'),
+        editRedone: (state) => stepped(state, 'redo', 'undo'),
+        /** Keeps a rename of the route being edited from passing for someone else's change. */
+        routeRenamed(state, { payload }: PayloadAction<Pick<Route, 'id' | 'name'>>) {
+            const basedOn = state.current?.basedOn;
+            if (basedOn?.id === payload.id) basedOn.name = payload.name;
+        },
+        stopSelected(state, { payload }: PayloadAction<number | null>) {
+            state.selected = payload;
         },
     },
     selectors: {
         /** The draft, if losing it would lose any work. */
-        selectUnsavedDraft: ({ current }) =>
-            current?.changed && current.points.length > 0 ? current : null,
+        selectUnsavedDraft: createSelector([selectDraft], (draft) =>
+            draft && draft.points.length > 0 && isChanged(draft) ? draft : null,
+        ),
+        selectPlan: createSelector([selectDraft], (draft) => (draft ? planOf(draft) : [])),
     },
 });
 
 export const {
     draftOpened,
-    pointAdded,
-    pointInserted,
-    pointMoved,
-    pointRemoved,
-    routeReversed,
-    pointSelected,
+    draftStarted,
+    lineEdited,
     editUndone,
+    editRedone,
+    routeRenamed,
+    stopSelected,
 } = draftSlice.actions;
-export const { selectUnsavedDraft } = draftSlice.selectors;
+export const { selectUnsavedDraft, selectPlan } = draftSlice.selectors;

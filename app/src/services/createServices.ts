@@ -8,6 +8,7 @@ import { Library } from './library/Library';
 import { createMapServices } from './maps/createMapServices';
 import { PlaceNames } from './places/PlaceNames';
 import { Drafts } from './routes/Drafts';
+import { RoutePlanner } from './routes/RoutePlanner';
 import { Terrain } from './routes/Terrain';
 import { Catalogue } from './shop/Catalogue';
 import { Entitlements } from './shop/Entitlements';
@@ -43,6 +44,7 @@ function buildServices(device: Device, getServices: () => unknown) {
         account,
         routeSync: new RouteSync(context, session, library, account),
         drafts: new Drafts(context, library, terrain),
+        planner: new RoutePlanner(context, terrain, placeNames),
         location,
         compass: new CompassService(context),
         recorder,

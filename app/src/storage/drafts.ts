@@ -1,18 +1,57 @@
-import type { Route, RoutePoint } from '@hachure/core';
+import {
+    LEG_MODES,
+    type Route,
+    type RouteLine,
+    type RoutePoint,
+    type RouteStop,
+} from '@hachure/core';
+import { z } from 'zod';
 import type { Sql } from './Database';
 import { Document } from './Document';
+import { lineSchema, SUMMARY_SCHEMAS } from './recordSchemas';
+
+/** One step of undo or redo: a splice of the points, and all the stops as they then are. */
+export interface LineEdit {
+    start: number;
+    removeCount: number;
+    points: RoutePoint[];
+    stops: RouteStop[];
+}
 
 /** A route that is being drawn. */
-export interface Draft {
-    points: RoutePoint[];
+export interface Draft extends RouteLine {
     /** The saved route that it will replace, as that stood when editing began. */
     basedOn: Route | null;
-    changed: boolean;
+    /** What Undo and Redo would do, next last. */
+    undo: LineEdit[];
+    redo: LineEdit[];
 }
+
+const stops = z.array(
+    z.object({
+        index: z.int(),
+        lat: z.number(),
+        lon: z.number(),
+        leg: z.enum(LEG_MODES),
+        name: z.string().optional(),
+    }),
+);
+const edits = z.array(
+    z.object({ start: z.int(), removeCount: z.int(), points: lineSchema, stops }),
+);
+
+/** The first release stored neither stops nor edits. */
+const draftSchema: z.ZodType<Draft> = z.object({
+    points: lineSchema,
+    stops: stops.catch([]),
+    basedOn: SUMMARY_SCHEMAS.route.omit({ sketch: true }).extend({ points: lineSchema }).nullable(),
+    undo: edits.catch([]),
+    redo: edits.catch([]),
+});
 
 /** Each account has one, and so does the guest. */
 export function draftOf(sql: Sql, userId: string | null): Document<Draft> {
-    return new Document(sql, `draft/${userId}`);
+    return new Document(sql, `draft/${userId}`, draftSchema);
 }
 
 /** Does nothing if there is none to hand over. Call it inside a transaction. */

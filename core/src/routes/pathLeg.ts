@@ -29,7 +29,7 @@ export async function pathLeg(
     const path = await findPath(paths, leg, pause);
     if (typeof path === 'string') return path;
     const offPath = (end: LegEnd, onPath: Position) =>
-        distanceM(end, onPath) > (end.snapM ?? SAME_POINT_M) ? [end] : [];
+        distanceM(end, onPath) > Math.max(end.snapM ?? 0, SAME_POINT_M) ? [end] : [];
     const line = [...offPath(leg.from, path[0]!), ...path, ...offPath(leg.to, path.at(-1)!)];
     const end = line.pop()!;
     const distinct = line.filter(

@@ -7,6 +7,8 @@ import { maxGrowth, Text, type TextProps } from './Text';
 
 const DIGIT_EM = 0.63;
 const SPACE_EM = 0.38;
+/** Largest first. */
+const FIGURE_TYPES = ['figure', 'subheading', 'strong'] as const;
 
 /** Text that holds still as it ticks. DM Sans has no tabular figures, so each digit gets a cell. */
 export function SteadyText({
@@ -46,12 +48,15 @@ export function Figure({
     value,
     label,
     ticking,
+    compact,
 }: {
     value: string;
     label: string;
     ticking?: boolean;
+    /** Small enough for four in a row. */
+    compact?: boolean;
 }) {
-    const type = useFrame().isNarrow ? 'subheading' : 'figure';
+    const type = FIGURE_TYPES[Number(useFrame().isNarrow) + Number(!!compact)];
     return (
         <View accessible role="group" aria-label={`${label}: ${value}`}>
             {ticking ? <SteadyText type={type} text={value} /> : <Text type={type}>{value}</Text>}

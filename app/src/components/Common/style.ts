@@ -93,6 +93,8 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
         outlineWidth: 0,
         outlineStyle: 'solid',
     },
+    stepper: { ...row(0), marginRight: -GAP },
+    stepperValue: { minWidth: 56, textAlign: 'center' },
     toggle: { ...row(GAP), minHeight: TARGET },
     track: { width: 50, height: 30, borderRadius: 15, padding: 3, backgroundColor: colors.outline },
     trackOn: { backgroundColor: colors.teal, alignItems: 'flex-end' },

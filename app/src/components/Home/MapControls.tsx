@@ -4,6 +4,7 @@ import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
 import { useTheme } from '../../theme/theme';
 import { Attribution } from '../Map/Attribution';
+import { Covering } from '../Map/Covering';
 import { MapOverlay } from '../Map/MapFrame';
 import { SyncPill } from '../Sync/SyncReport';
 import { RecordingBar, useTimeLimitNotice } from '../Walking/RecordingBar';
@@ -44,16 +45,16 @@ export function MapControls() {
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
     useTimeLimitNotice();
     const panels = (
-        <View style={[styles.panels, isShort && styles.shortPanels]}>
+        <Covering style={[styles.panels, isShort && styles.shortPanels]}>
             <WelcomeCard />
             <RecordingBar />
-        </View>
+        </Covering>
     );
     return (
         <>
             <Crosshair />
             <MapOverlay edges={isTablet ? ['top', 'bottom'] : ['top', 'left', 'right']}>
-                <View style={[styles.top, isShort && styles.topAcross]}>
+                <Covering style={[styles.top, isShort && styles.topAcross]}>
                     <Readout />
                     <TargetPill />
                     <DownloadPill />
@@ -62,12 +63,14 @@ export function MapControls() {
                     <ShownPill kind="track" />
                     <WaypointsErrorPill />
                     <OfferPill />
-                </View>
+                </Covering>
                 <View style={styles.foot}>
                     <View style={[styles.sides, leftHanded && styles.mirrored]}>
                         <View style={[styles.margin, leftHanded && styles.marginMirrored]}>
-                            <ScaleBar />
-                            <Attribution />
+                            <Covering style={[styles.credits, leftHanded && styles.marginMirrored]}>
+                                <ScaleBar />
+                                <Attribution />
+                            </Covering>
                             {isLandscape && panels}
                         </View>
                         <ControlColumn />

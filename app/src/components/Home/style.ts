@@ -43,6 +43,7 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
     sides: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP, pointerEvents: 'box-none' },
     mirrored: { flexDirection: 'row-reverse' },
     margin: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+    credits: { alignItems: 'flex-start', maxWidth: '100%', pointerEvents: 'box-none' },
     marginMirrored: { alignItems: 'flex-end' },
     controls: { gap: 10, pointerEvents: 'box-none' },
     controlsAcross: { flexDirection: 'row' },

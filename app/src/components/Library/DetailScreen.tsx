@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
 import type { Pages } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
@@ -6,6 +7,7 @@ import { useServices } from '../../providers/services';
 import { shownChanged } from '../../reducer/map.reducer';
 import { formatMoment } from '../../services/format/dates';
 import { exportGpx } from '../../services/library/exportGpx';
+import { linesOf } from '../../storage/recordLines';
 import type { Summary } from '../../storage/summaries';
 import { Button, ButtonRow, SquareButton } from '../Common/Button';
 import { Card } from '../Common/Card';
@@ -13,10 +15,14 @@ import { Column, Page } from '../Common/Page';
 import { Text } from '../Common/Text';
 import { InsetMap } from '../Map/InsetMap';
 import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
+import { HazardsCard } from '../Route/HazardsCard';
+import { LegsCard } from '../Route/LegsCard';
+import { ProfileMarker } from '../Route/ProfileMarker';
+import { RecordProfile } from '../Route/RecordProfile';
+import { RouteSummary } from '../Route/RouteSummary';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { CoverageCard } from './CoverageCard';
 import { ItemOnMap } from './ItemOnMap';
-import { ProfileCard } from './ProfileCard';
 import { type LineItem, RecordFigures } from './RecordFigures';
 import { RecordPage } from './RecordPage';
 import { SyncBadge } from './SyncBadge';
@@ -36,6 +42,8 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const makeRoute = useMakeRoute();
     const openEditor = useOpenEditor();
     const exporting = useTask('It could not be exported', () => exportGpx(services, item));
+    const lines = useMemo(() => linesOf(item), [item]);
+    const [markM, onMark] = useState<number | null>(null);
 
     function showOnMap() {
         store.dispatch(shownChanged({ [item.kind]: id }));
@@ -76,16 +84,28 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                 {sketch && (
                     <InsetMap bbox={sketch.bbox} heightPt={Math.max(180, height * 0.3)}>
                         <ItemOnMap item={item} />
+                        {markM !== null && <ProfileMarker lines={lines} markM={markM} />}
                     </InsetMap>
                 )}
                 <Card>
-                    <RecordFigures record={item.record} />
                     {item.kind === 'track' ? (
-                        <TrackTimes track={item.record} />
+                        <>
+                            <RecordFigures record={item.record} />
+                            <RecordProfile
+                                segments={lines}
+                                whyNone="This track has no heights."
+                                markM={markM}
+                                onMark={onMark}
+                            />
+                            <TrackTimes track={item.record} />
+                        </>
                     ) : (
-                        <Text type="detail" tone="muted">
-                            Changed {formatMoment(item.record.updated_at)}
-                        </Text>
+                        <>
+                            <RouteSummary route={item.record} markM={markM} onMark={onMark} />
+                            <Text type="detail" tone="muted">
+                                Changed {formatMoment(item.record.updated_at)}
+                            </Text>
+                        </>
                     )}
                     <SyncBadge summary={summary} />
                     <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
@@ -108,9 +128,12 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                         <Button look="quiet" label="Export GPX" {...exporting} />
                     </ButtonRow>
                 </Card>
-                <ProfileCard item={item} />
                 {item.kind === 'route' && item.record.points.length > 1 && (
-                    <CoverageCard points={item.record.points} />
+                    <>
+                        <HazardsCard points={item.record.points} />
+                        <CoverageCard points={item.record.points} />
+                        <LegsCard route={item.record} />
+                    </>
                 )}
             </Column>
         </Page>

@@ -21,6 +21,7 @@ import { CasedLine } from '../Map/CasedLine';
 import { EndMark } from '../Map/EndMark';
 import { useScene } from '../Map/scene';
 import { WaypointFlag } from '../Points/PointsOnMap';
+import { HazardMarks } from '../Route/HazardMarks';
 
 const DRAWN_POINTS = 4000;
 const ARROW_ROOM = { acrossPt: 80, downPt: 80, most: 30 };
@@ -87,7 +88,7 @@ export function useDrawnLines(item: SyncItem): Position[][] {
     return useSteps(useCallback(() => simplifiedLines(linesOf(item), DRAWN_POINTS), [item])) ?? [];
 }
 
-/** A route or a track, with its start and finish, and a route's direction. */
+/** A route or a track, with its start and finish, and a route's direction and hazards. */
 export function ItemOnMap({ item }: { item: SyncItem }) {
     const { Marker } = useMapView();
     const lines = useDrawnLines(item);
@@ -103,6 +104,7 @@ export function ItemOnMap({ item }: { item: SyncItem }) {
             {lines.map((points, index) => (
                 <CasedLine key={index} kind={item.kind} points={points} />
             ))}
+            {item.kind === 'route' && <HazardMarks points={item.record.points} />}
             {item.kind === 'route' && <Direction points={item.record.points} />}
             {lines[0] && <Ends start={lines[0][0]!} finish={lines.at(-1)!.at(-1)!} />}
         </>

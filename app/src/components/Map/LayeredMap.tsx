@@ -1,18 +1,28 @@
 import {
     type Camera,
-    cameraToFit,
+    cameraToFitAround,
     distanceM,
     metresPerPoint,
+    type Rect,
     type Size,
     viewBbox,
 } from '@hachure/core';
-import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+    type ReactNode,
+    type Ref,
+    useCallback,
+    useImperativeHandle,
+    useMemo,
+    useRef,
+    useState,
+} from 'react';
 import type { MapHandle, SurfaceProps } from '../../ports/MapView';
 import { useAppSelector, useMapView, useServices } from '../../providers/services';
 import type { MapRequest } from '../../reducer/map.reducer';
 import { type Scene, stackLayers } from '../../services/maps/layerStack';
 import { Measured } from '../Common/Measured';
 import { KilometreGrid, PlaceNames } from './BareGround';
+import { CoveringFrame, type Coverings } from './Covering';
 import { SceneContext } from './scene';
 
 const FIT_MARGIN_PT = 32;
@@ -36,10 +46,22 @@ interface LayeredMapProps extends Partial<Omit<SurfaceProps, 'ref' | 'layers' | 
     overlay?: ReactNode;
 }
 
-function cameraFor(request: MapRequest, size: Size): Camera {
+function cameraFor(request: MapRequest, size: Size, covers: Rect[] = []): Camera {
     if (!('bbox' in request)) return request;
-    const { centre, zoom } = cameraToFit(request.bbox, size, FIT_MARGIN_PT, FIT_MAX_ZOOM);
+    const { centre, zoom } = cameraToFitAround(
+        request.bbox,
+        size,
+        covers,
+        FIT_MARGIN_PT,
+        FIT_MAX_ZOOM,
+    );
     return { centre, zoom: Math.max(zoom, request.minZoom ?? 0) };
+}
+
+function isSameView(a: Camera, b: Camera): boolean {
+    return (
+        Math.abs(a.zoom - b.zoom) < 0.02 && distanceM(a.centre, b.centre) < 2 * metresPerPoint(a)
+    );
 }
 
 function hasStrayed(from: Camera, to: Camera, size: Size): boolean {
@@ -70,15 +92,21 @@ function SizedMap({
     );
     const map = useRef<MapHandle>(null);
     const [camera, setCamera] = useState(() => cameraFor(opensOn, size));
+    const coverings = useRef<Coverings>(null);
+    const fitted = useRef<{ request: MapRequest; camera: Camera }>(null);
 
-    useImperativeHandle(
-        ref,
-        () => ({
-            show: (request, durationMs) =>
-                map.current?.moveTo(cameraFor(request, size), durationMs),
-        }),
+    const show = useCallback(
+        (request: MapRequest, durationMs?: number) => {
+            const isFit = 'bbox' in request;
+            const next = cameraFor(request, size, isFit ? coverings.current?.measure() : []);
+            fitted.current = isFit ? { request, camera: next } : null;
+            map.current?.moveTo(next, durationMs);
+        },
         [size],
     );
+    useImperativeHandle(ref, () => ({ show }), [show]);
+    // A control can appear just after a fit, as a shown route's label does.
+    const refit = () => fitted.current && show(fitted.current.request);
 
     const scene = useMemo(() => {
         const view = {
@@ -103,6 +131,8 @@ function SizedMap({
 
     function follow(next: Camera, atRest: boolean) {
         if (atRest || hasStrayed(camera, next, size)) setCamera(next);
+        if (atRest && fitted.current && !isSameView(next, fitted.current.camera))
+            fitted.current = null;
         onMove?.(next, atRest);
     }
 
@@ -119,7 +149,9 @@ function SizedMap({
                 {scene.bare && <PlaceNames />}
                 {children}
             </Surface>
-            {overlay}
+            <CoveringFrame ref={coverings} onChange={refit}>
+                {overlay}
+            </CoveringFrame>
         </SceneContext>
     );
 }

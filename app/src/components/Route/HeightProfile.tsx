@@ -12,14 +12,17 @@ export const PROFILE_SAMPLES = 120;
 /** A flat walk should look flat, not have its few metres stretched to fill the chart. */
 const MIN_RANGE_M = 60;
 
-interface HeightProfileProps {
-    /** From `heightProfile`, and not empty. */
-    profile: ProfilePoint[];
-    heightPt?: number;
+export interface ProfileMark {
     /** How far along the line to put a marker. */
     markM?: number | null;
     /** Lets a finger drag the marker. */
     onMark?(distanceM: number): void;
+}
+
+interface HeightProfileProps extends ProfileMark {
+    /** From `heightProfile`, and not empty. */
+    profile: ProfilePoint[];
+    heightPt?: number;
 }
 
 const Hills = memo(function Hills({

@@ -1,82 +1,88 @@
-import { ascentM, lineDistanceM, ROUTE_MAX_POINTS } from '@hachure/core';
-import { useState } from 'react';
+import { heightProfile, routeFigures, travelOf } from '@hachure/core';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useFrame } from '../../providers/FrameProvider';
-import { useServices } from '../../providers/services';
-import { useHeightsQuery } from '../../queries/routes.queries';
-import { noticeShown } from '../../reducer/notice.reducer';
-import { formatWhole } from '../../services/format/quantities';
+import { useAppSelector, useServices } from '../../providers/services';
+import { selectPlan } from '../../reducer/draft.reducer';
+import { formatCount } from '../../services/format/quantities';
 import type { Draft } from '../../storage/drafts';
 import { Button, ButtonRow } from '../Common/Button';
 import { Text } from '../Common/Text';
-import { RecordFigures } from '../Library/RecordFigures';
-import { usePrompts } from '../Prompts/usePrompts';
-import { PointList, type PointListProps } from './PointList';
-import { useStyles } from './style';
+import { HeightProfile, PROFILE_SAMPLES, type ProfileMark } from '../Route/HeightProfile';
+import { RouteFigureRow } from '../Route/RouteFigureRow';
+import { useHeights } from '../Route/useTerrain';
+import { Advice } from './Advice';
+import { StopList, StopRow } from './StopList';
+import { SMALL_HEIGHT_PT, useStyles } from './style';
+import { useSaveDraft } from './useSaveDraft';
 
-function adviceFor(pointCount: number, hasHeights: boolean): string {
-    if (pointCount === 0) return 'Tap the map where the route starts.';
-    if (pointCount >= ROUTE_MAX_POINTS)
-        return `A route holds ${formatWhole(ROUTE_MAX_POINTS)} points at most.`;
-    return hasHeights || pointCount < 2
-        ? 'Tap to add a point. Hold one to drag it.'
-        : 'This map has no heights for the ascent.';
-}
-
-export function EditorPanel({
-    draft: { points, basedOn },
-    onShow,
-}: { draft: Draft } & Pick<PointListProps, 'onShow'>) {
+// Each part keeps its height while it is empty, so that the map does not move between taps.
+export function EditorPanel({ draft, ...marker }: { draft: Draft } & ProfileMark) {
     const styles = useStyles();
-    const { isLandscape, height } = useFrame();
-    const { drafts, store } = useServices();
-    const { askName } = usePrompts();
-    const [listed, setListed] = useState(false);
-    const heights = useHeightsQuery(points).data;
-    const record = {
-        points,
-        distance_m: lineDistanceM(points),
-        ascent_m: ascentM(heights?.map(({ ele }) => ele) ?? []),
-    };
-    const save = (name: string) =>
-        drafts.save(name).then(() => store.dispatch(noticeShown(`${name} is saved in Routes.`)));
+    const { isLandscape, isTablet, height } = useFrame();
+    const { planner } = useServices();
+    const save = useSaveDraft();
+    const plan = useAppSelector(selectPlan);
+    const selected = useAppSelector((state) => state.draft.selected);
+    const [listOpen, setListOpen] = useState(false);
+    const heights = useHeights(draft.points).data;
+    const profile = useMemo(() => heightProfile([heights?.line ?? []], PROFILE_SAMPLES), [heights]);
+
+    const hasRoomForAll = isTablet && isLandscape;
+    const profilePt = isTablet ? 110 : height < SMALL_HEIGHT_PT && !isLandscape ? 34 : 60;
+    const stop = selected !== null && !listOpen && !hasRoomForAll && plan[selected];
+    const list = (
+        <View style={[styles.list, isLandscape ? styles.fill : { height: height * 0.28 }]}>
+            <StopList />
+        </View>
+    );
+    const chart =
+        profile.length > 0 ? (
+            <HeightProfile profile={profile} heightPt={profilePt} {...marker} />
+        ) : (
+            <View style={[styles.noProfile, { minHeight: profilePt + 18 }]}>
+                <Text type="detail" tone="muted">
+                    {heights?.line[1] ? 'Your maps have no heights here' : 'Height profile'}
+                </Text>
+            </View>
+        );
     return (
         <SafeAreaView
             edges={isLandscape ? ['top', 'bottom', 'left', 'right'] : ['bottom']}
             style={[styles.panel, isLandscape && styles.sidePanel]}
         >
-            <View style={styles.summary}>
-                <RecordFigures record={record} />
-                <Text type="detail" tone="muted">
-                    {adviceFor(points.length, heights !== null)}
-                </Text>
-                <ButtonRow>
-                    {!isLandscape && (
-                        <Button
-                            look="quiet"
-                            label={listed ? 'Hide points' : 'List points'}
-                            onPress={() => setListed(!listed)}
-                        />
-                    )}
-                    <Button
-                        label="Save"
-                        disabled={points.length < 2}
-                        onPress={() =>
-                            askName({
-                                title: 'Save this route',
-                                suggestion: basedOn?.name ?? '',
-                                save,
-                            })
-                        }
+            <View style={[styles.summary, isLandscape && styles.fill]}>
+                <RouteFigureRow
+                    figures={heights?.figures ?? routeFigures(draft.points)}
+                    travel={travelOf(draft)}
+                />
+                {listOpen && !hasRoomForAll ? list : chart}
+                {stop ? (
+                    <StopRow
+                        stop={stop}
+                        order={selected}
+                        onRemove={(order) => planner.remove(order)}
                     />
-                </ButtonRow>
-            </View>
-            {(listed || isLandscape) && (
-                <View style={isLandscape ? styles.fill : { height: height * 0.28 }}>
-                    <PointList points={points} onShow={onShow} />
+                ) : (
+                    <Advice points={draft.points} />
+                )}
+                {hasRoomForAll && list}
+                <View style={styles.actions}>
+                    <ButtonRow>
+                        {!hasRoomForAll && (
+                            <Button
+                                look="quiet"
+                                icon={listOpen ? 'chart-areaspline' : 'format-list-numbered'}
+                                label={listOpen ? 'Profile' : formatCount(plan.length, 'stop')}
+                                disabled={plan.length === 0 && !listOpen}
+                                onPress={() => setListOpen(!listOpen)}
+                            />
+                        )}
+                        <Button label="Save" disabled={plan.length < 2} onPress={save} />
+                    </ButtonRow>
                 </View>
-            )}
+            </View>
         </SafeAreaView>
     );
 }

@@ -1,52 +1,69 @@
 import {
     bboxContains,
     distanceM,
+    isSamePlace,
+    legPoints,
+    lineDistanceM,
     metresPerPoint,
     type Position,
-    positionBetween,
-    ROUTE_MAX_POINTS,
+    positionAtDistance,
 } from '@hachure/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { useAppSelector, useMapView } from '../../providers/services';
-import { pointInserted, pointMoved, pointSelected } from '../../reducer/draft.reducer';
+import { useAppSelector, useMapView, useServices } from '../../providers/services';
+import { selectPlan, stopSelected } from '../../reducer/draft.reducer';
 import { spacedOut } from '../../services/maps/spacedOut';
-import { Icon } from '../Common/Icon';
 import { EndMark } from '../Map/EndMark';
 import { useScene } from '../Map/scene';
+import { snapDistanceM } from './snapping';
 import { useStyles } from './style';
 
 /** A long route has handles only where there is room for them. Zooming in brings out the rest. */
 const HANDLE_ROOM = { acrossPt: 24, downPt: 24, most: 70 };
 const INSERT_FROM_PT = 80;
+/** A handle that is dropped this near to where it was has only been held. */
+const HELD_PT = 4;
 
-type Placed = Position & { index: number };
+type Placed = Position & { order: number };
+type StopHandleProps = Placed & { start: boolean; finish: boolean; selected: boolean };
 
-const Handle = memo(function Handle({
-    index,
-    end,
+// A tap on a handle extends the route, like a tap anywhere else. Otherwise a route could never
+// come back along itself, or close.
+const StopHandle = memo(function StopHandle({
+    order,
+    start,
+    finish,
     selected,
     ...at
-}: Placed & { end: 'start' | 'finish' | null; selected: boolean }) {
+}: StopHandleProps) {
     const styles = useStyles();
-    const dispatch = useDispatch();
+    const { store, planner } = useServices();
     const { Marker } = useMapView();
+    const toggle = () => store.dispatch(stopSelected(selected ? null : order));
+    function drop(to: Position) {
+        const { camera } = store.getState().map;
+        if (distanceM(at, to) < HELD_PT * metresPerPoint(camera)) toggle();
+        else planner.move(order, to, snapDistanceM(camera));
+    }
     return (
         <Marker
             at={at}
             level={8}
-            onPress={() => dispatch(pointSelected(selected ? null : index))}
-            onDrop={(to) => dispatch(pointMoved({ index, at: to }))}
+            onPress={finish || selected ? toggle : () => planner.revisit(order)}
+            onDrop={drop}
         >
             <View
                 accessible
                 role="img"
-                aria-label={`Point ${index + 1}`}
-                style={[styles.grip, selected && styles.selectedGrip]}
+                aria-label={`Stop ${order + 1}`}
+                style={[
+                    styles.grip,
+                    start && finish && styles.wideGrip,
+                    selected && styles.selectedGrip,
+                ]}
             >
-                {end ? (
-                    <EndMark start={end === 'start'} finish={end === 'finish'} />
+                {start || finish ? (
+                    <EndMark start={start} finish={finish} />
                 ) : (
                     <View style={styles.handle} />
                 )}
@@ -55,61 +72,56 @@ const Handle = memo(function Handle({
     );
 });
 
-const InsertHandle = memo(function InsertHandle({ index, ...at }: Placed) {
+const LegHandle = memo(function LegHandle({ order, ...at }: Placed) {
     const styles = useStyles();
-    const dispatch = useDispatch();
+    const { store, planner } = useServices();
     const { Marker } = useMapView();
-    const insert = (to: Position) => dispatch(pointInserted({ index, at: to }));
+    const insert = (to: Position) =>
+        planner.insertBefore(order, to, snapDistanceM(store.getState().map.camera));
     return (
-        <Marker at={at} level={7} onPress={() => insert(at)} onDrop={insert}>
-            <View
-                accessible
-                role="img"
-                aria-label={`Insert after point ${index}`}
-                style={styles.grip}
-            >
-                <View style={styles.insertHandle}>
-                    <Icon name="plus" tone="routeCasing" size={16} />
-                </View>
+        <Marker at={at} level={7} onPress={() => planner.add(at)} onDrop={insert}>
+            <View accessible role="img" aria-label={`Middle of leg ${order}`} style={styles.grip}>
+                <View style={styles.legHandle} />
             </View>
         </Marker>
     );
 });
 
-export function Handles({ points }: { points: Position[] }) {
+/** A handle that was dragged stays where it was dropped until it is mounted afresh. */
+const keyOf = ({ order, lat, lon }: Placed) => `${order} ${lat} ${lon}`;
+
+export function Handles() {
     const { view } = useScene();
+    const plan = useAppSelector(selectPlan);
     const selected = useAppSelector((state) => state.draft.selected);
-    const last = points.length - 1;
-    const inView = points.flatMap(({ lat, lon }, index) =>
-        bboxContains(view.bbox, points[index]!) ? [{ lat, lon, index }] : [],
+    const last = plan.length - 1;
+    const isLoop = last > 0 && isSamePlace(plan[0]!.point, plan[last]!.point);
+    const isInView = (at: Position) => bboxContains(view.bbox, at);
+
+    const stops = plan.map(({ point: { lat, lon } }, order) => ({ lat, lon, order }));
+    const foremost = [selected ?? last, last, 0].flatMap((order) => stops[order] ?? []);
+    const middles = stops.slice(1).flatMap(({ order }) => {
+        const points = legPoints(plan, order);
+        const lengthM = lineDistanceM(points);
+        if (lengthM < INSERT_FROM_PT * metresPerPoint(view)) return [];
+        return { ...positionAtDistance(points)(lengthM / 2), order };
+    });
+    const shown = spacedOut(
+        [...foremost, ...stops, ...middles].filter(isInView),
+        view.zoom,
+        HANDLE_ROOM,
     );
-    const foremost = inView
-        .filter(({ index }) => index === selected || index === 0 || index === last)
-        .sort((a, b) => Number(b.index === selected) - Number(a.index === selected));
-    const handled = spacedOut([...foremost, ...inView], view.zoom, HANDLE_ROOM);
-    const longLegs = handled.filter(
-        (to) =>
-            to.index > 0 &&
-            points.length < ROUTE_MAX_POINTS &&
-            distanceM(points[to.index - 1]!, to) > INSERT_FROM_PT * metresPerPoint(view),
-    );
-    return (
-        <>
-            {longLegs.map((to) => (
-                <InsertHandle
-                    key={to.index}
-                    index={to.index}
-                    {...positionBetween(points[to.index - 1]!, to, 0.5)}
-                />
-            ))}
-            {handled.map((point) => (
-                <Handle
-                    key={point.index}
-                    {...point}
-                    end={point.index === 0 ? 'start' : point.index === last ? 'finish' : null}
-                    selected={point.index === selected}
-                />
-            ))}
-        </>
+    return shown.map((handle) =>
+        middles.includes(handle) ? (
+            <LegHandle key={keyOf(handle)} {...handle} />
+        ) : (
+            <StopHandle
+                key={keyOf(handle)}
+                {...handle}
+                start={handle.order === 0 || (isLoop && handle.order === last)}
+                finish={handle.order === last && last > 0}
+                selected={handle.order === selected}
+            />
+        ),
     );
 }

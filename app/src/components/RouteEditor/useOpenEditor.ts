@@ -1,7 +1,7 @@
 import type { Position, Route } from '@hachure/core';
 import { useGo } from '../../navigation/useGo';
 import { useServices } from '../../providers/services';
-import { draftOpened, pointAdded, selectUnsavedDraft } from '../../reducer/draft.reducer';
+import { draftStarted, selectUnsavedDraft } from '../../reducer/draft.reducer';
 import { usePrompts } from '../Prompts/usePrompts';
 
 const UNFINISHED = {
@@ -15,17 +15,13 @@ const UNFINISHED = {
 /** Opens the editor on a saved route, on a new one from some position, or on an empty one. */
 export function useOpenEditor() {
     const go = useGo();
-    const { store } = useServices();
+    const { store, planner } = useServices();
     const { confirm } = usePrompts();
     return async (from?: Route | Position) => {
         const unsaved = selectUnsavedDraft(store.getState());
         if (!unsaved || (await confirm(UNFINISHED))) {
-            if (from && 'points' in from) {
-                store.dispatch(draftOpened({ points: from.points, basedOn: from, changed: false }));
-            } else {
-                store.dispatch(draftOpened({ points: [], basedOn: null, changed: false }));
-                if (from) store.dispatch(pointAdded(from));
-            }
+            store.dispatch(draftStarted(from && 'points' in from ? from : null));
+            if (from && 'lat' in from) planner.add(from);
         }
         go.page('RouteEditor');
     };

@@ -8,14 +8,15 @@ import {
     type Settings,
     settingsChanged,
 } from '../../reducer/settings.reducer';
-import { IconButton } from '../Common/Button';
 import { Card, RowCard } from '../Common/Card';
 import { Chips } from '../Common/Chips';
 import { IconDisc } from '../Common/Icon';
 import { Column, Page } from '../Common/Page';
+import { Stepper } from '../Common/Stepper';
 import { Text } from '../Common/Text';
 import { Toggle } from '../Common/Toggle';
 import { WifiOnlyToggle } from '../MyMaps/StorageCard';
+import { PaceCard } from './PaceCard';
 import { useStyles } from './style';
 
 const GRIDS = [
@@ -87,30 +88,23 @@ export function SettingsScreen() {
                         onChange={setter('keep_awake')}
                     />
                 </Card>
+                <PaceCard />
                 <Card title="GPS and compass">
-                    <View style={styles.stepper}>
-                        <View style={styles.fill}>
-                            <Text>GPS interval</Text>
-                            <Text type="detail" tone="muted">
-                                Between track points
-                            </Text>
-                        </View>
-                        <IconButton
-                            label="Shorter interval"
-                            icon="minus-circle-outline"
-                            disabled={intervalS <= GPS_INTERVAL_MIN_S}
-                            onPress={() => setIntervalS(intervalS - 1)}
-                        />
-                        <Text type="strong" aria-live="polite" style={styles.value}>
-                            {intervalS} s
-                        </Text>
-                        <IconButton
-                            label="Longer interval"
-                            icon="plus-circle-outline"
-                            disabled={intervalS >= GPS_INTERVAL_MAX_S}
-                            onPress={() => setIntervalS(intervalS + 1)}
-                        />
-                    </View>
+                    <Stepper
+                        label="GPS interval"
+                        hint="Between track points"
+                        value={`${intervalS} s`}
+                        less={{
+                            label: 'Shorter interval',
+                            disabled: intervalS <= GPS_INTERVAL_MIN_S,
+                            onPress: () => setIntervalS(intervalS - 1),
+                        }}
+                        more={{
+                            label: 'Longer interval',
+                            disabled: intervalS >= GPS_INTERVAL_MAX_S,
+                            onPress: () => setIntervalS(intervalS + 1),
+                        }}
+                    />
                     <Toggle
                         label="True north"
                         hint="Otherwise bearings are magnetic"

@@ -1,4 +1,3 @@
-import { ascentM, lineDistanceM } from '@hachure/core';
 import { onAbort } from '../../ports/Clock';
 import { selectUserId } from '../../reducer/account.reducer';
 import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
@@ -8,6 +7,7 @@ import { draftOf, moveDraft } from '../../storage/drafts';
 import { watch } from '../../store/store';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
+import { routeFromDraft } from './routeFromDraft';
 import type { Terrain } from './Terrain';
 
 /** Keeps the route being drawn through a kill, one for each account, and saves it when it is done. */
@@ -30,16 +30,9 @@ export class Drafts {
     /** The saved route becomes the current one. */
     async save(name: string): Promise<void> {
         const { store } = this.context;
-        const { points, basedOn } = store.getState().draft.current!;
-        const heights = await this.terrain.heightsAlong(points);
-        const figures = {
-            distance_m: lineDistanceM(points),
-            ascent_m: heights && ascentM(heights.map(({ ele }) => ele)),
-        };
-        const item = {
-            kind: 'route',
-            record: { name, points, ...figures, origin: basedOn?.origin ?? 'phone' },
-        } as const;
+        const draft = store.getState().draft.current!;
+        const { basedOn } = draft;
+        const item = routeFromDraft(draft, name, await this.terrain.heightsAlong(draft.points));
         const forget = (sql: Sql) => draftOf(sql, selectUserId(store.getState())).write(null);
         const [id] = basedOn
             ? [await this.library.replace(basedOn, item, forget)]

@@ -1,0 +1,45 @@
+import { hazardTotals, type RoutePoint } from '@hachure/core';
+import { View } from 'react-native';
+import { Card } from '../Common/Card';
+import { Icon } from '../Common/Icon';
+import { QueryState } from '../Common/QueryState';
+import { Text } from '../Common/Text';
+import { useUnits } from '../Common/useUnits';
+import { useStyles } from './style';
+import { useHazards } from './useTerrain';
+
+const CAUTION =
+    'Map data misses many crags, scrambles and river crossings. Unmarked ground can be dangerous too.';
+
+export function HazardsCard({ points }: { points: RoutePoint[] }) {
+    const styles = useStyles();
+    const units = useUnits();
+    const query = useHazards(points);
+    if (!query.data) return <QueryState query={query} what="the hazards" />;
+    const { stretches, unchecked_m } = query.data;
+    return (
+        <Card title="Hazards">
+            {hazardTotals(stretches).map(({ title, start_m, length_m }) => (
+                <View key={title} style={styles.hazard}>
+                    <Icon name="alert" tone="danger" />
+                    <View style={styles.fill}>
+                        <Text type="strong">{title}</Text>
+                        <Text type="detail" tone="muted">
+                            {units.distance(length_m)} of it, starting {units.distance(start_m)}{' '}
+                            along
+                        </Text>
+                    </View>
+                </View>
+            ))}
+            {unchecked_m > 0 && (
+                <Text type="detail">
+                    {units.distance(unchecked_m)} was not checked for scrambles or glaciers, as none
+                    of your maps carries paths there.
+                </Text>
+            )}
+            <Text type="detail" tone="muted">
+                {CAUTION}
+            </Text>
+        </Card>
+    );
+}

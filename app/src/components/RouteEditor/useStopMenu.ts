@@ -1,0 +1,44 @@
+import { legPoints, lineDistanceM, positionAtDistance } from '@hachure/core';
+import { useServices } from '../../providers/services';
+import { selectPlan } from '../../reducer/draft.reducer';
+import { type MenuItem, usePrompts } from '../Prompts/usePrompts';
+
+const LEG_CHOICES = [
+    { leg: 'walk', label: 'Walk here along paths', icon: 'walk' },
+    { leg: 'cycle', label: 'Cycle here', icon: 'bike' },
+    { leg: 'straight', label: 'Go straight here', icon: 'vector-line' },
+] as const;
+
+/** Opens the menu of what can be done to a stop, and to the leg that leads to it. */
+export function useStopMenu() {
+    const { store, planner } = useServices();
+    const { askName, menu } = usePrompts();
+    return (order: number) => {
+        const plan = selectPlan(store.getState());
+        const { name, leg: mode } = plan[order]!;
+        const rename = () =>
+            askName({
+                title: 'Name this stop',
+                suggestion: name ?? '',
+                save: async (chosen) => planner.rename(order, chosen),
+                other: name
+                    ? { label: 'Remove the name', onPress: () => planner.rename(order, undefined) }
+                    : undefined,
+            });
+        function insert() {
+            const points = legPoints(plan, order);
+            planner.insertBefore(order, positionAtDistance(points)(lineDistanceM(points) / 2));
+        }
+        const legItems: MenuItem[] = [
+            ...LEG_CHOICES.filter(({ leg }) => leg !== mode).map(({ leg, ...item }) => ({
+                ...item,
+                onPress: () => planner.setLeg(order, leg),
+            })),
+            { label: 'Insert a stop before', icon: 'plus', onPress: insert },
+        ];
+        return menu(name ?? `Stop ${order + 1}`, [
+            { label: name ? 'Rename' : 'Name', icon: 'form-textbox', onPress: rename },
+            ...(order > 0 ? legItems : []),
+        ]);
+    };
+}

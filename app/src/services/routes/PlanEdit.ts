@@ -1,0 +1,67 @@
+import {
+    distanceM,
+    type Ground,
+    isSamePlace,
+    lineDistanceM,
+    pathLeg,
+    type PlanStop,
+    type RoutePoint,
+} from '@hachure/core';
+import type { LegNote } from '../../reducer/draft.reducer';
+import { yieldToUi } from '../yieldToUi';
+
+/** A way round that is this much longer than the straight line may be down to a gap in the data. */
+const DETOUR = { times: 3, leastExtraM: 500 };
+
+/** A point that did not move keeps its own height. */
+const settled = (was: RoutePoint, now: RoutePoint) =>
+    was.ele !== null && isSamePlace(was, now) ? was : now;
+
+/** One edit under way: a copy of the stops to change, and what to show when it is done. */
+export class PlanEdit {
+    selected: number | null = null;
+    note: LegNote | null = null;
+    /** The stop that the user has just put down, and how far it may move to get on to a path. */
+    placed = { stop: -1, snapM: 0 };
+
+    constructor(
+        public stops: PlanStop[],
+        private readonly ground: Ground,
+    ) {}
+
+    /** Draws the leg that leads to a stop afresh, if there is one. */
+    async routeLegTo(order: number): Promise<void> {
+        const [from, to] = [this.stops[order - 1], this.stops[order]];
+        if (!from || !to) return;
+        this.stops[order] = { ...to, via: [] };
+        if (to.leg === 'straight') return;
+
+        const ends = { from: this.endAt(order - 1), to: this.endAt(order) };
+        const points = await pathLeg(this.ground, { ...ends, travel: to.leg }, yieldToUi);
+        if (typeof points === 'string') {
+            // Where there are paths it keeps its mode, and follows them if a stop is moved to one.
+            if (points === 'no_data') this.stops[order].leg = 'straight';
+            this.note = { stop: order, reason: points };
+            return;
+        }
+        this.stops[order - 1] = { ...from, point: settled(from.point, points[0]!) };
+        this.stops[order] = {
+            ...to,
+            point: settled(to.point, points.at(-1)!),
+            via: points.slice(1, -1),
+        };
+        // It is on this leg's path now, and the next leg must not move it to another.
+        if (this.placed.stop === order) this.placed.snapM = 0;
+
+        const straightM = distanceM(from.point, to.point);
+        const longM = Math.max(DETOUR.times * straightM, straightM + DETOUR.leastExtraM);
+        if (lineDistanceM(points) > longM) this.note = { stop: order, reason: 'detour' };
+    }
+
+    private endAt(order: number) {
+        const { stop, snapM } = this.placed;
+        // A route's first stop has had no leg to snap it until the second is placed.
+        const maySnap = order === stop || (stop === 1 && this.stops.length === 2);
+        return { ...this.stops[order]!.point, ...(maySnap && { snapM }) };
+    }
+}
