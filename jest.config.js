@@ -18,6 +18,7 @@ const appEsModules = [
     'geodesy',
     'saxen',
     '@exodus',
+    'flatqueue',
     'immer',
     'react-redux',
     '@reduxjs',
