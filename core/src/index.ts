@@ -14,7 +14,7 @@ export * from './grids/greatBritain';
 export * from './grids/kilometreGrid';
 export { toLatLon } from './grids/latLon';
 export { type GridFigures, toNationalGrid } from './grids/nationalGrid';
-export { parseReference } from './grids/parseReference';
+export { parseReference, type Reference } from './grids/parseReference';
 export { toUtm } from './grids/utm';
 export * from './limits';
 export * from './mapPackage/heights';

@@ -41,7 +41,7 @@ export class GazetteerService {
         await insert(transaction, entries);
     }
 
-    async loadWithin(transaction: EntityManager, entries: Entries): Promise<number> {
+    private async loadWithin(transaction: EntityManager, entries: Entries): Promise<number> {
         const cleared = new Set<string>();
         const batch: Entry[] = [];
         let count = 0;
@@ -55,7 +55,7 @@ export class GazetteerService {
         return count;
     }
 
-    async clear(transaction: EntityManager, source: string): Promise<void> {
+    private async clear(transaction: EntityManager, source: string): Promise<void> {
         await advisoryLock(transaction, `places from ${source}`);
         await transaction.query('DELETE FROM places WHERE source = $1', [source]);
     }

@@ -55,3 +55,15 @@ export function parseNumericGrid(text: string): Position | null {
     const at = placeInSquare(square, fromNationalGrid, inGreatBritain);
     return inGreatBritain(at) ? at : null;
 }
+
+/** Puts before figures such as '216 067' the letters that bring them nearest to a place. */
+export function withNearestLetters(figures: string, near: Position): string | null {
+    const within = readFigures(figures);
+    if (!within || !inGreatBritain(near)) return null;
+    const { easting, northing } = projectNationalGrid(near);
+    const isNearest = ([, corner]: [string, GridPoint]) =>
+        Math.abs(corner.easting + within.easting - easting) <= LETTERED_SIDE_M / 2 &&
+        Math.abs(corner.northing + within.northing - northing) <= LETTERED_SIDE_M / 2;
+    const letters = [...CORNERS].find(isNearest)?.[0];
+    return letters ? `${letters} ${figures}` : null;
+}

@@ -18,6 +18,7 @@ const RULES: [RegExp, string][] = [
     [/ ,/g, ','],
     [/([NS]) - /g, '$1 '], // A dash between two angles is no minus
     [/ - (?=[A-Z])/g, ' '],
+    [/(\d)-(?=\d[\d.-]{0,12} ?[NSEW]\b)/g, '$1 '], // Mariners write 54-27.252N
     [/^[ ,"']+|[ ,.]+$/g, ''],
     [/([A-Z]|^[^°']*)["']$/, '$1'], // A closing quotation mark, as opposed to minutes or seconds
 ];
