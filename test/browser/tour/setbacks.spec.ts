@@ -58,7 +58,7 @@ test('screens: setbacks on the hill', async ({ phone, backend }) => {
     await expect(phone.text('Altitude')).toBeVisible();
     await capture(phone, 'compass-poor');
     await phone.visit('Find Place');
-    await phone.field('Place, postcode or grid reference').fill('Keswick');
+    await phone.field('Place, postcode or grid reference').fill('Honister');
     await expect(phone.text('Needs a connection')).toBeVisible();
     await capture(phone, 'find-offline');
 

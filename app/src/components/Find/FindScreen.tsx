@@ -1,125 +1,106 @@
-import { classifyQuery } from '@hachure/core';
-import { useState } from 'react';
+import { distanceM } from '@hachure/core';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector } from '../../providers/services';
-import { useWaypointsQuery } from '../../queries/library.queries';
+import { useServices } from '../../providers/services';
 import { pinChanged } from '../../reducer/map.reducer';
-import { Button } from '../Common/Button';
+import { suitableZoom } from '../../services/places/suitableZoom';
 import { RowCard } from '../Common/Card';
-import { EmptyState } from '../Common/EmptyState';
 import { IconDisc } from '../Common/Icon';
 import { SearchBox } from '../Common/Input';
 import { List } from '../Common/List';
 import { Page } from '../Common/Page';
 import { Status } from '../Common/Status';
-import { type SearchResult, fromPlace, fromReference, fromWaypoints } from './searchResults';
+import { Text } from '../Common/Text';
+import { useUnits } from '../Common/useUnits';
+import { cautionOf, MissingResults, NoResults } from './SearchMessages';
+import type { SearchResult } from './searchResults';
 import { useStyles } from './style';
-import { usePlaces } from './usePlaces';
+import { useSearchOrigin } from './usePlaces';
+import { useSearch } from './useSearch';
 
-const EXAMPLES = 'SD 37142 07478\n30U 512345 5432100\n54.45, -3.21';
-const OFFLINE_HELP =
-    'Places and postcodes are looked up online. Grid references and your waypoints work anywhere.';
-const CAVEATS = {
-    district_only: 'Only the district of that postcode is known, so this may be some way off.',
-    no_british_postcodes: 'This server has no British postcodes loaded.',
-};
+interface FindPageProps {
+    isTab?: boolean;
+    onFound(result: SearchResult): void;
+}
 
-export function FindScreen() {
+export function FindPage({ isTab, onFound }: FindPageProps) {
     const styles = useStyles();
-    const go = useGo();
-    const dispatch = useDispatch();
-    const settings = useAppSelector((state) => state.settings);
+    const units = useUnits();
+    const { store, placeNames, reportFailure } = useServices();
     const [typed, setTyped] = useState('');
     const text = typed.trim();
-    const query = classifyQuery(text);
-    const { answer, retry } = usePlaces(
-        text,
-        text !== '' && (query.kind === 'words' || query.kind === 'referenceOrPostcode'),
+    const search = useSearch(text);
+    const { results, destination } = search;
+    const origin = useSearchOrigin(text !== '');
+    const caution = cautionOf(search);
+    useFocusEffect(
+        useCallback(() => reportFailure(placeNames.prepare()), [placeNames, reportFailure]),
     );
-    const results = typeof answer === 'object' ? answer : null;
-    const findings = [
-        ...('at' in query ? [fromReference(query.at, settings)] : []),
-        ...fromWaypoints(useWaypointsQuery().data?.sound ?? [], text, settings),
-        ...(results?.places.map(fromPlace) ?? []),
-    ];
 
-    function show({ name, at, zoom, isWaypoint }: SearchResult) {
+    // The text for which the search key was pressed before its results had come.
+    const awaited = useRef<string>(null);
+    function choose(result: SearchResult) {
+        awaited.current = null;
         Keyboard.dismiss();
-        dispatch(pinChanged(isWaypoint ? null : { name, at, panelOpen: false }));
-        go.map({ centre: at, zoom });
+        onFound({ ...result, zoom: suitableZoom(store.getState(), result.at, result.zoom) });
     }
-    function whyEmpty() {
-        if (!text)
-            return (
-                <EmptyState
-                    icon="map-search-outline"
-                    title="Where to?"
-                    message={`Type a place, a postcode, one of your waypoints, or a reference such as\n${EXAMPLES}`}
-                />
-            );
-        if (answer === 'waiting') return <EmptyState icon="busy" title="Searching" />;
-        if (query.kind === 'malformed')
-            return (
-                <EmptyState
-                    icon="grid-off"
-                    title="Not a recognised reference"
-                    message={`Check the letters and count the figures. These all work:\n${EXAMPLES}`}
-                />
-            );
-        if (answer !== 'unreachable')
-            return (
-                <EmptyState
-                    icon="map-marker-question-outline"
-                    title="Nothing found"
-                    message="Check the spelling, or try somewhere larger nearby."
-                />
-            );
-        return (
-            <EmptyState icon="cloud-off-outline" title="Needs a connection" message={OFFLINE_HELP}>
-                <Button label="Try again" onPress={retry} />
-            </EmptyState>
-        );
+    function submit() {
+        awaited.current = destination === undefined ? text : null;
+        if (text && destination) choose(destination);
+    }
+    const submitIfAwaited = useEffectEvent(() => awaited.current === text && submit());
+    const isDecided = destination !== undefined;
+    useEffect(() => void (isDecided && submitIfAwaited()), [isDecided]);
+
+    function type(newText: string) {
+        awaited.current = null;
+        setTyped(newText);
     }
 
     return (
-        <Page isTab title="Find Place">
+        <Page isTab={isTab} title="Find Place">
             <View style={styles.search}>
                 <SearchBox
                     label="Place, postcode or grid reference"
                     placeholder="Place, postcode or reference"
                     value={typed}
-                    onChangeText={setTyped}
-                    onSubmitEditing={() => text && findings[0] && show(findings[0])}
+                    onChangeText={type}
+                    onSubmitEditing={submit}
                 />
             </View>
             <List
-                items={findings}
-                renderRow={(found) => (
+                items={results}
+                renderRow={(result) => (
                     <RowCard
-                        picture={<IconDisc name={found.icon} />}
-                        title={found.name}
-                        detail={found.detail}
-                        onPress={() => show(found)}
-                    />
+                        picture={<IconDisc name={result.icon} />}
+                        title={result.name}
+                        detail={result.detail}
+                        onPress={() => choose(result)}
+                    >
+                        {origin && (
+                            <Text type="detail" tone="muted">
+                                {`${units.distance(distanceM(origin, result.at))} ${origin.isWalker ? 'from you' : 'from the map’s centre'}`}
+                            </Text>
+                        )}
+                    </RowCard>
                 )}
-                header={
-                    results?.caveat && (
-                        <Status icon="information-outline" text={CAVEATS[results.caveat]} />
-                    )
-                }
-                empty={whyEmpty()}
-                footer={
-                    findings.length > 0 &&
-                    answer === 'unreachable' && (
-                        <Status
-                            icon="cloud-off-outline"
-                            text="Needs a connection to find places and postcodes too."
-                        />
-                    )
-                }
+                header={caution && <Status icon="information-outline" text={caution} />}
+                empty={<NoResults search={search} />}
+                footer={results.length > 0 && <MissingResults search={search} />}
             />
         </Page>
     );
+}
+
+export function FindScreen() {
+    const go = useGo();
+    const dispatch = useDispatch();
+    function show({ name, at, zoom, waypointId }: SearchResult) {
+        dispatch(pinChanged({ name, at, waypointId, panelOpen: false }));
+        go.map({ centre: at, zoom });
+    }
+    return <FindPage isTab onFound={show} />;
 }

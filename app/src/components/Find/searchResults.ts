@@ -1,7 +1,16 @@
-import type { Place, Position, Waypoint } from '@hachure/core';
+import {
+    type FoundPlace,
+    NAME_MATCHES,
+    NameIndex,
+    type Position,
+    type Reference,
+    searchKey,
+    type Waypoint,
+} from '@hachure/core';
 import type { Settings } from '../../reducer/settings.reducer';
 import { bestReference, GRID_NAMES } from '../../services/format/references';
-import { dotted, foldText } from '../../services/format/text';
+import { dotted } from '../../services/format/text';
+import type { Units } from '../../services/format/units';
 import type { IconName } from '../Common/Icon';
 import { KINDS } from './kinds';
 
@@ -12,55 +21,72 @@ export interface SearchResult {
     icon: IconName;
     at: Position;
     zoom: number;
-    isWaypoint?: boolean;
+    match: FoundPlace['match'];
+    waypointId?: string;
 }
 
 const CLOSE_ZOOM = 14.5;
 
-export function fromReference(at: Position, settings: Settings): SearchResult {
-    const { grid, text } = bestReference({ ...settings, grid_figures: 10 }, at);
+export function fromReference({ at, text, grid }: Reference, settings: Settings): SearchResult {
+    const own = bestReference(settings, at);
     return {
-        id: 'reference',
+        id: text,
         name: text,
-        detail: GRID_NAMES[grid],
+        detail: own.grid === grid ? GRID_NAMES[grid] : own.text,
         icon: 'grid',
         at,
         zoom: CLOSE_ZOOM,
+        match: 'whole',
     };
 }
 
+/** With no text, all of them. */
 export function fromWaypoints(
     waypoints: Waypoint[],
     text: string,
     settings: Settings,
 ): SearchResult[] {
-    const words = foldText(text).split(' ');
-    return waypoints
-        .filter(
-            ({ name, deleted }) => !deleted && words.every((word) => foldText(name).includes(word)),
-        )
-        .map(({ id, name, lat, lon }) => {
-            const at = { lat, lon };
-            return {
-                id,
-                name,
-                at,
-                detail: dotted('Waypoint', bestReference(settings, at).text),
-                icon: 'flag-variant',
-                zoom: CLOSE_ZOOM,
-                isWaypoint: true,
-            };
-        });
+    const index = new NameIndex(waypoints.map(({ name }) => [name]));
+    const wholeRows = index.rowsMatching(searchKey(text), 'whole');
+    const rows = new Set([
+        ...NAME_MATCHES.flatMap((match) => index.rowsMatching(searchKey(text), match)),
+        // A waypoint may be named in any script, or by an emoji, and so have no search key.
+        ...[...waypoints.keys()].filter((row) =>
+            waypoints[row]!.name.toLowerCase().includes(text.toLowerCase()),
+        ),
+    ]);
+    return Array.from(rows, (row) => {
+        const { id, name, lat, lon } = waypoints[row]!;
+        return {
+            id,
+            name,
+            at: { lat, lon },
+            detail: dotted('Waypoint', bestReference(settings, { lat, lon }).text),
+            icon: 'flag-variant',
+            zoom: CLOSE_ZOOM,
+            match: wholeRows.includes(row) ? 'whole' : 'words',
+            waypointId: id,
+        };
+    });
 }
 
-export function fromPlace({ name, kind, county, lat, lon }: Place, index: number): SearchResult {
+export function fromPlace(
+    { name, kind, county, lat, lon, height_m, match }: FoundPlace,
+    units: Units,
+): SearchResult {
     const { label, icon, zoom } = KINDS[kind];
     return {
-        id: `place ${index}`,
+        id: `${kind} ${name} ${lat}`,
         name,
-        detail: dotted(label, county),
-        icon,
+        detail: dotted(
+            match === 'guess' && 'A guess',
+            label,
+            height_m !== null && units.height(height_m),
+            county,
+        ),
+        icon: match === 'guess' ? 'help' : icon,
         at: { lat, lon },
         zoom,
+        match,
     };
 }

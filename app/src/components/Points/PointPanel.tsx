@@ -10,6 +10,7 @@ import { useLocationAccess } from '../Walking/useLocationAccess';
 import { useDistanceAndBearing } from '../Walking/useDistanceAndBearing';
 import { ReferenceRow } from './ReferenceRow';
 import { useStyles } from './style';
+import { Surroundings } from './Surroundings';
 
 export const DROPPED_PIN = 'Dropped pin';
 const GRIDS = ['osgb', 'latlon', 'utm'] as const;
@@ -61,6 +62,7 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
 
     return (
         <BottomPanel undimmed title={name} onClose={close}>
+            <Surroundings at={at} name={name} />
             {way && (
                 <Text type="detail" tone="muted" style={styles.way}>
                     {way}

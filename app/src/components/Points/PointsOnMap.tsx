@@ -9,7 +9,7 @@ import { Text } from '../Common/Text';
 import { useScene } from '../Map/scene';
 import { PIN, useStyles } from './style';
 
-const NAMED_FROM_ZOOM = 11;
+const NAMED_FROM_ZOOM = 10.5;
 const FLAG_ROOM = { acrossPt: 20, downPt: 20, most: 60 };
 
 export function WaypointFlag() {
@@ -28,7 +28,10 @@ export function PointsOnMap({ onOpen }: { onOpen(pin: Omit<Pin, 'panelOpen'>): v
     const pin = useAppSelector((state) => state.map.pin);
     const target = useAppSelector((state) => state.map.saved.target);
     const waypoints = useWaypointsQuery().data?.sound ?? [];
-    const inView = waypoints.filter((waypoint) => bboxContains(view.bbox, waypoint));
+    const inView = waypoints
+        .filter((waypoint) => bboxContains(view.bbox, waypoint))
+        // The one that was found or opened goes first, so that no neighbour takes its room.
+        .sort((a, b) => Number(b.id === pin?.waypointId) - Number(a.id === pin?.waypointId));
     return (
         <>
             {target && (

@@ -90,11 +90,11 @@ export class PlaceNames {
         return nearest;
     }
 
-    /** The basic map's alone. */
-    async townsIn(bbox: Bbox): Promise<Place[]> {
-        const inView = this.townLists().filter((list) => bboxesMeet(list.bbox, bbox));
+    /** The basic map's towns, and then the catalogue's landmarks. */
+    async landmarksIn(bbox: Bbox): Promise<Place[]> {
+        const inView = this.landmarkLists().filter((list) => bboxesMeet(list.bbox, bbox));
         const lists = await Promise.all(inView.map((list) => list.load()));
-        return lists.flatMap(({ places }) => places.filter((town) => bboxContains(bbox, town)));
+        return lists.flatMap(({ places }) => places.filter((at) => bboxContains(bbox, at)));
     }
 
     /** The nearest list first. */
@@ -103,28 +103,32 @@ export class PlaceNames {
         for (const list of this.allLists()) {
             const awayM = gapM(list.bbox, at);
             if (awayM > withinM) continue;
-            const { places, index } = list.names ?? (await yieldToUi().then(() => list.load()));
+            if (!list.names) await yieldToUi();
+            const { places, index } = list.names ?? (await list.load());
             nearby.push({ places, index, gapM: awayM });
         }
         return nearby.sort((a, b) => a.gapM - b.gapM);
     }
 
     private allLists(): NameList[] {
-        const { installs, shop } = this.context.store.getState();
+        const { installs } = this.context.store.getState();
         const installed = Object.values(installs.maps).filter(({ version }) => version > 0);
         return [
             // By the record and not its sheet, since a repair changes only the record.
             ...installed.flatMap((map) =>
                 this.cached(map, () => [sheetList(this.context, map.sheet)]),
             ),
-            ...this.townLists(),
-            ...this.cached(shop.catalogue, () => catalogueLists(shop.catalogue)),
+            ...this.landmarkLists(),
         ];
     }
 
-    private townLists(): NameList[] {
-        const ground = this.context.store.getState().installs.tileSources[BASIC_IDS.atlasGround];
-        return ground ? this.cached(ground, () => townLists(this.context, ground)) : [];
+    private landmarkLists(): NameList[] {
+        const { installs, shop } = this.context.store.getState();
+        const ground = installs.tileSources[BASIC_IDS.atlasGround];
+        return [
+            ...(ground ? this.cached(ground, () => townLists(this.context, ground)) : []),
+            ...this.cached(shop.catalogue, () => catalogueLists(shop.catalogue)),
+        ];
     }
 
     private cached(source: object, make: () => NameList[]): NameList[] {
