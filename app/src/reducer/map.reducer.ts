@@ -12,6 +12,8 @@ export const savedMapSchema = z.object({
     /** A product's id, `BASIC_MAP`, or null until the user has chosen. */
     chosenLayer: z.string().nullable().catch(null),
     welcomed: z.boolean().catch(false),
+    /** The user has been told, on zooming in, that the basic map has no more detail. */
+    hasSeenBasicLimit: z.boolean().catch(false),
     /** Where "Go to" is leading. */
     target: z.object({ name: z.string(), at: position }).nullable().catch(null),
     /** The ids of the current route, and of a saved track that is drawn with it. */
@@ -89,6 +91,11 @@ export const mapSlice = createSlice({
         sheetAdded(state, { payload: id }: PayloadAction<string>) {
             if (state.saved.chosenLayer === BASIC_MAP) state.saved.chosenLayer = id;
         },
+        basicLimitSeen(state) {
+            state.saved.hasSeenBasicLimit = true;
+            // The welcome would only say the same again.
+            state.saved.welcomed = true;
+        },
         welcomeDismissed(state) {
             state.saved.welcomed = true;
         },
@@ -105,5 +112,6 @@ export const {
     shownChanged,
     layerChosen,
     sheetAdded,
+    basicLimitSeen,
     welcomeDismissed,
 } = mapSlice.actions;

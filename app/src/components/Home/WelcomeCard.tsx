@@ -1,52 +1,72 @@
-import { View } from 'react-native';
+import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { useGo } from '../../navigation/useGo';
-import { useFrame } from '../../providers/FrameProvider';
-import { useAppSelector } from '../../providers/services';
-import { welcomeDismissed } from '../../reducer/map.reducer';
-import { selectMySheets } from '../../services/shop/browse';
-import { Button, IconButton } from '../Common/Button';
-import { Card } from '../Common/Card';
-import { Text } from '../Common/Text';
-import { useStyles } from './style';
+import { useAppSelector, useServices } from '../../providers/services';
+import { basicLimitSeen, welcomeDismissed } from '../../reducer/map.reducer';
+import { covers } from '../../services/maps/covers';
+import { selectMySheets, selectOffer } from '../../services/shop/browse';
+import type { State } from '../../store/store';
+import { MapCard } from './MapCard';
 
+/** From here in, the basic map is only enlarged, and plainly so. */
+const BASIC_LIMIT_ZOOM = 12;
+
+function selectIsNew(state: State): boolean {
+    return !state.map.saved.welcomed && selectMySheets(state).length === 0;
+}
+
+function selectFirstPastLimit({ map: { saved }, installs }: State): boolean {
+    return (
+        !saved.hasSeenBasicLimit &&
+        saved.restingCamera.zoom >= BASIC_LIMIT_ZOOM &&
+        !Object.values(installs.maps).some(({ sheet }) => covers(sheet, saved.restingCamera.centre))
+    );
+}
+
+/** True the first time that the user zooms in past the basic map, until they leave or dismiss it. */
+function useFirstPastLimit(): boolean {
+    const dispatch = useDispatch();
+    const { mapboxToken } = useServices().device;
+    const isPast = useAppSelector((state) => {
+        const hasMapbox = mapboxToken !== null && state.device.connection !== 'offline';
+        return !state.recording.current && !hasMapbox && selectFirstPastLimit(state);
+    });
+    const wasPast = useRef(false);
+    useEffect(() => {
+        if (wasPast.current && !isPast) dispatch(basicLimitSeen());
+        wasPast.current = isPast;
+    }, [isPast, dispatch]);
+    return isPast;
+}
+
+/** Says what the basic map lacks: once at the first launch, and once on zooming in past it. */
 export function WelcomeCard() {
-    const styles = useStyles();
     const go = useGo();
     const dispatch = useDispatch();
-    const { isNarrow, isShort } = useFrame();
-    const isNew = useAppSelector(
-        (state) =>
-            !state.map.saved.welcomed &&
-            !state.recording.current &&
-            selectMySheets(state).length === 0,
-    );
-    if (!isNew) return null;
+    const isPastLimit = useFirstPastLimit();
+    const isNew = useAppSelector((state) => !state.recording.current && selectIsNew(state));
+    const sheet = useAppSelector((state) => (isPastLimit ? selectOffer(state) : undefined));
+    const action = sheet
+        ? { label: `See ${sheet.name}`, onPress: () => go.page('Product', { id: sheet.id }) }
+        : { label: 'Browse walking maps', onPress: () => go.tab('MyMaps', { screen: 'Shop' }) };
 
-    function openShop() {
-        dispatch(welcomeDismissed());
-        go.tab('MyMaps', { screen: 'Shop' });
-    }
+    if (isPastLimit)
+        return (
+            <MapCard
+                title="The basic map has no more detail"
+                message="It is not one to find your way by. A walking map shows every path, stream and contour."
+                action={action}
+                onDismiss={() => dispatch(basicLimitSeen())}
+            />
+        );
     return (
-        <Card overMap style={styles.welcome}>
-            <View style={styles.titled}>
-                <Text type="row" style={styles.fill}>
-                    Heading for the hills?
-                </Text>
-                <IconButton
-                    label="Not now"
-                    icon="close"
-                    tone="text"
-                    onPress={() => dispatch(welcomeDismissed())}
-                />
-            </View>
-            {!isNarrow && !isShort && (
-                <Text type="detail" tone="muted">
-                    This is the basic map. Walking maps add contours, paths and streams, and need no
-                    signal.
-                </Text>
-            )}
-            <Button label="Browse walking maps" onPress={openShop} />
-        </Card>
+        isNew && (
+            <MapCard
+                title="Heading for the hills?"
+                message="This is the basic map. Walking maps add paths, streams and close contours, and need no signal."
+                action={action}
+                onDismiss={() => dispatch(welcomeDismissed())}
+            />
+        )
     );
 }

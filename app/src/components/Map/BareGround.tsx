@@ -1,8 +1,9 @@
 // What the app draws at walking zooms, where there is no sheet and the basic map has no lettering.
+import { namesIn } from '@hachure/core';
 import { useMemo } from 'react';
-import { useMapView } from '../../providers/services';
-import { useNamesBetweenQuery } from '../../queries/maps.queries';
-import { gridBetween } from '../../services/maps/bareGround';
+import { useAppSelector, useMapView } from '../../providers/services';
+import { selectNamesRevision, useLandmarksQuery } from '../../queries/places.queries';
+import { gridBetween, namesBetween } from '../../services/maps/bareGround';
 import { useTheme } from '../../theme/theme';
 import { Text } from '../Common/Text';
 import { useScene } from './scene';
@@ -22,11 +23,19 @@ export function PlaceNames() {
     const styles = useStyles();
     const { Marker } = useMapView();
     const { view, sheets } = useScene();
-    const names = useNamesBetweenQuery({ sheets, view }).data;
-    return names?.map(({ name, ...at }) => (
+    const revision = useAppSelector(selectNamesRevision);
+    const { data } = useLandmarksQuery({ bbox: view.bbox, revision });
+    const names = useMemo(() => namesBetween(sheets, data ?? [], view.zoom), [sheets, data, view]);
+    return names.map(({ name, ...at }) => (
         <Marker key={`${name} ${at.lon}`} at={at}>
-            <Text type="tag" tone="mapInk" numberOfLines={1} style={styles.placeName}>
-                {name}
+            <Text
+                type="tag"
+                tone="mapInk"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1}
+                style={styles.placeName}
+            >
+                {namesIn(name)[0]}
             </Text>
         </Marker>
     ));

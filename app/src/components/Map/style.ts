@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { NAME_ROOM } from '../../services/maps/bareGround';
 import { CARD_RADIUS, centredBox, GUTTER, row, themedStyles } from '../../theme/theme';
 
 export const useStyles = themedStyles(({ colors, edge }) => ({
@@ -22,7 +23,14 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     },
     start: { backgroundColor: colors.installed },
     bothEnds: { width: 46, flexDirection: 'row' },
-    placeName: { paddingHorizontal: 4 },
+    placeName: {
+        maxWidth: NAME_ROOM.acrossPt,
+        paddingHorizontal: 4,
+        borderRadius: 4,
+        overflow: 'hidden',
+        textAlign: 'center',
+        backgroundColor: colors.mapVeil,
+    },
     shrink: { flexShrink: 1 },
     credit: {
         ...row(4),

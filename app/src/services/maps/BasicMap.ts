@@ -1,6 +1,15 @@
-import { openPackage, partExtent } from '@hachure/core';
+import {
+    type Camera,
+    gapM,
+    metresPerPoint,
+    openPackage,
+    type Part,
+    partExtent,
+    sheetSchema,
+} from '@hachure/core';
+import { z } from 'zod';
 import type { BundledFile } from '../../ports/Device';
-import { type TileSource, tileSourcesChanged } from '../../reducer/installs.reducer';
+import { tileSourcesChanged } from '../../reducer/installs.reducer';
 import { Document } from '../../storage/Document';
 import { withYields } from '../yieldToUi';
 import type { Context } from '../Context';
@@ -14,6 +23,29 @@ import { tileSourceOf } from './tileSourceOf';
 const BACKDROP_PNG_BASE64 =
     'iVBORw0KGgoAAAANSUhEUgAAAQAAAAEAAQMAAABmvDolAAAAA1BMVEXv7eBOHsWeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAH0lEQVRo3u3BAQ0AAADCoPdPbQ43oAAAAAAAAAAAvg0hAAABfxmcpwAAAABJRU5ErkJggg==';
 const PACKAGES = Object.keys(BASIC_IDS) as BundledFile[];
+/** From the centre of a tablet's screen to a corner. */
+const VIEW_RADIUS_PT = 700;
+
+const descriptionSchema = sheetSchema
+    .pick({
+        id: true,
+        bbox: true,
+        outline: true,
+        min_zoom: true,
+        max_zoom: true,
+        tile_size_px: true,
+        attribution: true,
+    })
+    .extend({ scale: z.number().nullable(), incomplete: z.boolean() });
+
+function isInView(part: Part, camera: Camera, maxZoom: number): boolean {
+    const extent = partExtent(part);
+    return (
+        extent !== null &&
+        Math.abs(extent.zoom - Math.min(camera.zoom, maxZoom)) < 1 &&
+        gapM(extent.bbox, camera.centre) < VIEW_RADIUS_PT * metresPerPoint(camera)
+    );
+}
 
 /** Unpacks the maps that ship inside the app, since map views read only loose tiles. */
 export class BasicMap {
@@ -23,7 +55,7 @@ export class BasicMap {
         private readonly inspector: Inspector,
     ) {}
 
-    /** Mounts what earlier launches unpacked, except the `unsettled`. */
+    /** Shows what earlier launches unpacked, unless its files may not have reached the disk. */
     async load(maybeUnflushed: string[]): Promise<void> {
         const flushed = Object.values(BASIC_IDS).filter((id) => !maybeUnflushed.includes(id));
         const known = await Promise.all(flushed.map((id) => this.description(id).read()));
@@ -58,25 +90,27 @@ export class BasicMap {
             const left = new Set(await this.installer.partsNeeded(source.manifest));
             if (left.size === 0 && store.getState().installs.tileSources[id]) return;
 
-            // Shallow zooms come first, so the opening view is drawn long before the rest is out.
-            const viewZoom = Math.ceil(store.getState().map.camera.zoom);
-            const inView = new Set(
-                [...left].filter((part) => (partExtent(part)?.zoom ?? Infinity) <= viewZoom),
-            );
-            const drawIfReady = () =>
-                inView.size === 0 && store.dispatch(tileSourcesChanged([tileSource]));
-            drawIfReady();
+            // A map view remembers missing tiles, so it is redrawn whenever its own have all arrived.
+            // The installer takes those first, and follows the user if they move.
+            const redraw = () => store.dispatch(tileSourcesChanged([tileSource]));
+            const isShown = (part: Part) =>
+                isInView(part, store.getState().map.saved.restingCamera, tileSource.max_zoom);
+            if (![...left].some(isShown)) redraw();
+            const hasWork = left.size > 0;
             await this.installer.install(source, {
-                onPartInstalled: (part) => void (inView.delete(part) && drawIfReady()),
+                onPartInstalled(part) {
+                    left.delete(part);
+                    if (left.size > 0 && isShown(part) && ![...left].some(isShown)) redraw();
+                },
             });
             await this.description(id).write(tileSource);
-            if (left.size > 0) drawIfReady();
+            if (hasWork) redraw();
         } finally {
             await file.close();
         }
     }
 
     private description(id: string) {
-        return new Document<Omit<TileSource, 'revision'>>(this.context.database, id);
+        return new Document(this.context.database, id, descriptionSchema);
     }
 }

@@ -1,28 +1,27 @@
 import {
     type Bbox,
-    bboxContains,
     bboxesMeet,
     bboxOf,
     outlineOf,
     type Camera,
+    distinctPlaces,
+    fromTilePoint,
     type GridLine,
     kilometreGrid,
-    type PlaceRow,
-    PLACES_ZOOM,
-    placesFile,
+    type Place,
+    PLACE_KINDS,
     type Position,
     positionBetween,
-    tilesIn,
+    TILE_PT,
+    toTilePoint,
 } from '@hachure/core';
-import type { Files } from '../../ports/Files';
 import { covers, type Footprint } from './covers';
-import { BASIC_IDS } from './basicLayers';
-import { mapFolder } from './folders';
 import { spacedOut } from './spacedOut';
 
 /** Further out than this, only every tenth line is drawn. */
 const EVERY_KM_FROM_ZOOM = 12;
-const NAME_ROOM = { acrossPt: 120, downPt: 34, most: 30 };
+/** A name is wrapped to fit this. */
+export const NAME_ROOM = { acrossPt: 120, downPt: 40, most: 30 };
 /** Enough halvings to find a sheet's edge to a metre along a leg of four kilometres. */
 const EDGE_HALVINGS = 12;
 
@@ -63,19 +62,25 @@ export function gridBetween(sheets: Footprint[], view: View): GridLine[] {
         });
 }
 
-/** The largest places in view whose names have room, leaving out those that a sheet letters. */
-export async function namesBetween(sheets: Footprint[], view: View, files: Files) {
-    const folder = mapFolder(BASIC_IDS.atlasGround);
-    const cells = await Promise.all(
-        tilesIn(view.bbox, PLACES_ZOOM).map((cell) => files.read(`${folder}/${placesFile(cell)}`)),
-    );
-    const candidates = cells
-        .flatMap((bytes) =>
-            bytes ? (JSON.parse(new TextDecoder().decode(bytes)) as PlaceRow[]) : [],
-        )
-        .map(([name, lon, lat, population]) => ({ name, lat, lon, population }))
-        .filter((at) => bboxContains(view.bbox, at) && !sheets.some((sheet) => covers(sheet, at)))
-        .sort((a, b) => b.population - a.population);
-
-    return spacedOut(candidates, view.zoom, NAME_ROOM);
+/** The places that have room for a name, the greatest first. No name reaches on to a sheet. */
+export function namesBetween(sheets: Footprint[], places: readonly Place[], zoom: number): Place[] {
+    const touchesSheet = (place: Place) => {
+        const { x, y } = toTilePoint(place, zoom);
+        return [-0.5, 0, 0.5].some((across) =>
+            [-0.5, 0.5].some((down) => {
+                const edge = fromTilePoint(
+                    {
+                        x: x + (across * NAME_ROOM.acrossPt) / TILE_PT,
+                        y: y + (down * NAME_ROOM.downPt) / TILE_PT,
+                    },
+                    zoom,
+                );
+                return sheets.some((sheet) => covers(sheet, edge));
+            }),
+        );
+    };
+    const rankOf = ({ kind }: Place) => PLACE_KINDS.indexOf(kind);
+    const clear = places.filter((place) => !touchesSheet(place));
+    clear.sort((a, b) => rankOf(a) - rankOf(b));
+    return distinctPlaces(spacedOut(clear, zoom, NAME_ROOM), NAME_ROOM.most);
 }
