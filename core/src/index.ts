@@ -1,3 +1,4 @@
+export * from './following/followRoute';
 export * from './geo/camera';
 export * from './geo/fitAround';
 export * from './geo/outline';

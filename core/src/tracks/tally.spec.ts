@@ -6,6 +6,7 @@ import {
     tallyFigures,
     tallyFix,
     tallyGap,
+    tallySegments,
     trackFigures,
 } from '..';
 
@@ -74,11 +75,19 @@ describe('trackFigures', () => {
 
     it('takes no time or speed from times that are missing, repeat or run backwards', () => {
         expect(
-            trackFigures([[fix(9, 0), fix(9, 10), fix(5, 20), fix(null, 30), fix(50, 40)]]),
+            trackFigures([[fix(null, 0), fix(9, 10), fix(9, 20), fix(5, 30), fix(null, 40)]]),
         ).toMatchObject({
             distance_m: expect.closeTo(40),
             moving_s: 0,
             max_speed_ms: 0,
+        });
+    });
+
+    it('carries the time across a fix that has none, and takes no speed from an instant', () => {
+        const points = [fix(0, 0), fix(null, 10), fix(20, 20), fix(20.01, 21)];
+        expect(tallySegments([points])).toMatchObject({
+            timeMs: 20_010,
+            maxSpeedMPerS: expect.closeTo(1),
         });
     });
 

@@ -35,14 +35,17 @@ export function tallyFix(tally: Tally, fix: TrackPoint): Tally {
     const stepM = distanceM(last, fix);
     const stepMs = last.t === null || fix.t === null ? 0 : fix.t - last.t;
     const stepMPerS = stepMs > 0 ? (stepM * 1000) / stepMs : 0;
+    // Over less than a second, a position's error would read as a great speed.
+    const peakMPerS = stepMPerS * Math.min(1, stepMs / 1000);
     return {
         distanceM: tally.distanceM + stepM,
         timeMs: tally.timeMs + Math.max(0, stepMs),
         movingMs: tally.movingMs + (stepMPerS > MOVING_ABOVE_M_PER_S ? stepMs : 0),
         // The receiver's own speed does not leap when a position does.
-        maxSpeedMPerS: Math.max(tally.maxSpeedMPerS, fix.speed_ms ?? stepMPerS),
+        maxSpeedMPerS: Math.max(tally.maxSpeedMPerS, fix.speed_ms ?? peakMPerS),
         climb: climbTo(tally.climb, fix.ele),
-        last: fix,
+        // Carrying the time across a fix that has none keeps its two intervals in the sum.
+        last: fix.t === null ? { ...fix, t: last.t } : fix,
     };
 }
 
