@@ -49,10 +49,7 @@ test('acceptance 11, layer switch keeps view', async ({ phone, signedIn }) => {
 
     await phone.tap('Layers');
     await phone.choose(/^Central Fells\s*1:50,000/);
-    await expect(phone.map).toHaveAttribute(
-        'data-layers',
-        new RegExp(`${SCAFELL} ${CENTRAL_FELLS}$`),
-    );
+    await expect.poll(() => phone.layers()).toMatch(new RegExp(`${SCAFELL} ${CENTRAL_FELLS}$`));
     expect((await mapPixels(phone)).join() === before.join()).toBe(false);
     expect((await phone.state()).map.camera).toEqual(camera);
 

@@ -1,11 +1,13 @@
 import {
     type Bbox,
+    NAMES_FILE,
     type PackageFile,
     PREVIEW_FILE,
     type SheetManifest,
     THUMBNAIL_FILE,
     tileFile,
     tilesIn,
+    writeNames,
 } from '@hachure/core';
 import { intoParts, writePackage } from '@hachure/mapmaker';
 import { createCipheriv, createHash } from 'node:crypto';
@@ -61,7 +63,11 @@ export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
     );
     const file = (name: string): PackageFile => ({
         name,
-        bytes: noise(`${sheet.id} ${name} ${revised?.(name) ? sheet.version : ''}`, tileBytes),
+        // The server reads the names, so they cannot be noise.
+        bytes:
+            name === NAMES_FILE
+                ? writeNames([])
+                : noise(`${sheet.id} ${name} ${revised?.(name) ? sheet.version : ''}`, tileBytes),
     });
     function* parts() {
         for (const part of intoParts(names, (name) => name)) yield part.map(file);

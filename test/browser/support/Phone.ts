@@ -77,6 +77,15 @@ export class Phone {
         return this.page.evaluate(() => window.hachure.services.store.getState());
     }
 
+    /** The map's layers, lowest first, with each shared folder named by the sheets in it. */
+    async layers(): Promise<string> {
+        const { tileSources } = (await this.state()).installs;
+        const sheetsIn = (folder: string) =>
+            Object.keys(tileSources).filter((id) => tileSources[id]!.sharedFolder === folder);
+        const folders = (await this.map.getAttribute('data-layers'))!.split(' ');
+        return folders.map((folder) => sheetsIn(folder).join('+') || folder).join(' ');
+    }
+
     /** Opens a screen from the menu, and then one of its tabs. */
     async visit(screen: string, tab?: string): Promise<void> {
         const menu = this.page.getByRole('navigation', { name: 'Menu' });

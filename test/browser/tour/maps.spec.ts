@@ -67,7 +67,7 @@ test('screens: owning maps', async ({ phone, signedIn }) => {
         .poll(async () => (await phone.state()).installs.maps[CENTRAL_FELLS].state)
         .toBe('installed');
     await phone.centreOn(54.458, -3.228, 14.2);
-    await expect(phone.map).toHaveAttribute('data-layers', new RegExp(WASDALE));
+    await expect.poll(() => phone.layers()).toContain(WASDALE);
     await capture(phone, 'map-join');
     await phone.tap('Layers');
     await capture(phone, 'layers');

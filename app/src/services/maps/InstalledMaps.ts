@@ -86,6 +86,21 @@ export class InstalledMaps {
             await writeRecordCopy(this.context, map);
     }
 
+    /** The copy is written first, so that a sheet that shows as installed is recovered as such. */
+    async markInstalled(sheet: Sheet): Promise<void> {
+        const changes: Partial<InstalledMap> = {
+            state: 'installed',
+            version: sheet.version,
+            sheet,
+            inferred: false,
+            bytes_done: sheet.size_bytes,
+            damaged: false,
+            problem: null,
+        };
+        await writeRecordCopy(this.context, { ...this.get(sheet.id)!, ...changes });
+        await this.changeAll([sheet.id], () => changes);
+    }
+
     changeAll(ids: string[], changesTo: (map: InstalledMap) => Partial<InstalledMap>) {
         const maps = ids.flatMap((id) => this.get(id) ?? []);
         return this.save(maps.map((map) => ({ ...map, ...changesTo(map) })));

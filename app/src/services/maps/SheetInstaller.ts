@@ -51,15 +51,7 @@ export class SheetInstaller {
             onPartInstalled: isFirst ? this.drawAsItFills(source.manifest) : undefined,
         });
         await KeptRanges.removeAll(device.files, id);
-        await this.installedMaps.change(id, {
-            state: 'installed',
-            version,
-            sheet,
-            inferred: false,
-            bytes_done: size_bytes,
-            damaged: false,
-            problem: null,
-        });
+        await this.installedMaps.markInstalled(sheet);
         this.installedMaps.redraw([id]);
         if (isFirst) store.dispatch(sheetAdded(id));
         await this.placement.shareIfCrowded(id);
