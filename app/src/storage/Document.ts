@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import type { ZodType } from 'zod';
 import type { Sql } from './Database';
 import { parseStored } from './parseStored';
 
@@ -7,7 +7,7 @@ export class Document<Value> {
     constructor(
         private readonly sql: Sql,
         private readonly key: string,
-        private readonly schema: ZodType<Value> = z.any(),
+        private readonly schema: ZodType<Value>,
     ) {}
 
     /** Null if there is none, or it is damaged. */
