@@ -3,8 +3,10 @@ import { version } from './package.json';
 
 const APP_ID = 'app.hachure';
 const SLATE = '#264653';
-const WHY_LOCATION = 'Hachure shows where you are on the map and records your walks and rides.';
-const WHY_ALWAYS = 'Hachure keeps recording your track while the screen is off.';
+const WHY_LOCATION =
+    'Hachure shows where you are on the map, guides you along routes and records your walks and rides.';
+const WHY_ALWAYS =
+    'Hachure can then be reopened by iOS, if it is closed while you record or follow a route.';
 
 const config: ExpoConfig = {
     name: 'Hachure',
@@ -37,6 +39,7 @@ const config: ExpoConfig = {
         ].map((name) => `android.permission.${name}`),
     },
     plugins: [
+        './plugins/withoutFetchOrPush.js',
         [
             'expo-splash-screen',
             { image: './assets/images/mark.png', imageWidth: 160, backgroundColor: SLATE },
@@ -51,6 +54,7 @@ const config: ExpoConfig = {
                 isAndroidForegroundServiceEnabled: true,
             },
         ],
+        ['expo-notifications', { icon: './assets/images/mark.png', color: SLATE }],
         ['expo-sensors', { motionPermission: 'Hachure checks whether this device has a compass.' }],
         ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
         ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],

@@ -1,4 +1,5 @@
 export * from './following/followRoute';
+export * from './following/routeAhead';
 export * from './geo/camera';
 export * from './geo/fitAround';
 export * from './geo/outline';

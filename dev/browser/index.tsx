@@ -11,7 +11,7 @@ import { DevPanel } from './panel/DevPanel';
 import { browserDevice } from './standIns/browserDevice';
 import { browserSqlite } from './standIns/browserSqlite';
 import { backgroundFixes } from './standIns/sensors';
-import { walkUpScafellPike } from './walker';
+import * as walker from './walker';
 
 async function main() {
     const setup = (await controlServer.get<Setup>('/setup')).data;
@@ -23,7 +23,7 @@ async function main() {
     );
     backgroundFixes.watch((fixes) => void services.onBackgroundFixes(fixes));
     // For the console, and for browser tests to change the panel's simulation.
-    Object.assign(window, { hachure: { services, simulation, walkUpScafellPike } });
+    Object.assign(window, { hachure: { services, simulation, ...walker } });
     registerRootComponent(() => (
         <DevPanel setup={setup} services={services}>
             <App services={services} mapView={browserMapView} />

@@ -16,6 +16,9 @@ const DEFAULTS = {
     position: WASDALE_HEAD,
     heightM: 78,
     accuracyM: 6,
+    /** How far fixes wander, as a share of their stated accuracy. */
+    gpsWander: 1 / 3,
+    allowsNotifications: true,
     hasSignal: true,
     headingDeg: 140,
     compass: 'good' as 'good' | 'poor' | 'absent',

@@ -7,7 +7,7 @@ import { scratchFolders } from '../support/scratch';
 import { expo, ROOT } from './expo';
 
 const scratch = scratchFolders();
-let plist, manifest;
+let plist, entitlements, manifest;
 beforeAll(() => {
     const config = JSON.parse(
         expo('app', ['config', '--type', 'introspect', '--json'], {
@@ -15,15 +15,22 @@ beforeAll(() => {
         }),
     );
     plist = config._internal.modResults.ios.infoPlist;
+    entitlements = config._internal.modResults.ios.entitlements;
     manifest = config._internal.modResults.android.manifest.manifest;
 });
 
-test('iOS may record in the background, and says why in our own words for all that it asks', () => {
-    expect(plist.UIBackgroundModes).toContain('location');
+test('iOS may run in the background for location alone, and says why in our own words for all that it asks', () => {
+    expect(plist.UIBackgroundModes).toEqual(['location']);
+    expect(entitlements).not.toHaveProperty('aps-environment');
     const reasons = Object.entries(plist).filter(
         ([key]) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork'),
     );
-    expect(reasons.map(([key]) => key)).toContain('NSLocationWhenInUseUsageDescription');
+    expect(reasons.map(([key]) => key)).toEqual(
+        expect.arrayContaining([
+            'NSLocationWhenInUseUsageDescription',
+            'NSLocationAlwaysAndWhenInUseUsageDescription',
+        ]),
+    );
     expect(reasons.filter(([, reason]) => !reason.startsWith('Hachure '))).toEqual([]);
 });
 

@@ -9,6 +9,7 @@ import { noBilling } from '../../app/src/native/noBilling';
 import { createServices, type Services } from '../../app/src/services/createServices';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeGps } from '../fakes/FakeGps';
+import { FakeNotifications } from '../fakes/FakeNotifications';
 import { memoryKeyValues, Signal } from '../fakes/memory';
 import { Lifetime } from './Lifetime';
 import { nodeFiles } from './nodeFiles';
@@ -31,6 +32,7 @@ export class TestPhone {
     readonly files: Files;
     readonly clock = new FakeClock();
     readonly gps = new FakeGps();
+    readonly notifications = new FakeNotifications(this.clock);
     /** What was last handed to the clipboard or the share sheet. */
     handedOver: string[] = [];
     readonly preferences = memoryKeyValues();
@@ -67,7 +69,9 @@ export class TestPhone {
             clock: this.clock,
             compass: { watch: async () => null },
             gps: this.gps,
+            notifications: this.notifications,
             copyText: async (text) => (this.handedOver = [text]),
+            composeSms: async (text) => Boolean((this.handedOver = [text])),
             shareText: async (text) => (this.handedOver = [text]),
             shareGpx: async (...file) => void (this.handedOver = file),
             files: life.guard(Object.assign(Object.create(this.files) as Files, { download })),

@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
+import * as Sms from 'expo-sms';
 import { Share } from 'react-native';
 import { BUNDLED } from '../../assets/bundled';
 import { systemClock } from '../ports/Clock';
@@ -16,6 +17,7 @@ import { nativeFiles, openForReading } from './files';
 import { watchForeground } from './foreground';
 import { gps } from './gps';
 import { network } from './network';
+import { notifications } from './notifications';
 import { pickFile } from './picker';
 import { shareGpx } from './share';
 
@@ -33,6 +35,7 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
         files: nativeFiles(),
         gps,
         network,
+        notifications,
         preferences: AsyncStorage,
         secrets: {
             getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
@@ -50,6 +53,11 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
         },
         pickFile,
         copyText: setStringAsync,
+        async composeSms(text) {
+            const canSend = await Sms.isAvailableAsync();
+            if (canSend) await Sms.sendSMSAsync([], text);
+            return canSend;
+        },
         shareText: (message) => Share.share({ message }),
         shareGpx,
         keepAwake(on) {

@@ -3,6 +3,7 @@ import type { Api } from './Api';
 import type { Billing } from './Billing';
 import type { Cancel, Clock } from './Clock';
 import type { Files, OpenFile } from './Files';
+import type { Notifications } from './Notifications';
 import type { Compass, Gps } from './Sensors';
 import type { Sqlite } from './Sqlite';
 
@@ -30,6 +31,7 @@ export interface Device {
     files: Files;
     gps: Gps;
     network: Network;
+    notifications: Notifications;
     preferences: KeyValues;
     secrets: KeyValues;
     sqlite: Sqlite;
@@ -42,6 +44,8 @@ export interface Device {
     /** Null if the user chooses nothing. */
     pickFile(): Promise<OpenFile | null>;
     copyText(text: string): Promise<unknown>;
+    /** Opens a new text message, for the user to address. False on a device that sends none. */
+    composeSms(text: string): Promise<boolean>;
     /** Opens the system's share sheet. */
     shareText(text: string): Promise<unknown>;
     shareGpx(fileName: string, xml: string): Promise<void>;

@@ -15,7 +15,10 @@ export const savedMapSchema = z.object({
     /** The user has been told, on zooming in, that the basic map has no more detail. */
     hasSeenBasicLimit: z.boolean().catch(false),
     /** Where "Go to" is leading. */
-    target: z.object({ name: z.string(), at: position }).nullable().catch(null),
+    target: z
+        .object({ name: z.string(), at: position, waypointId: z.string().optional() })
+        .nullable()
+        .catch(null),
     /** The ids of the current route, and of a saved track that is drawn with it. */
     shown: z
         .object({ route: z.string().nullable(), track: z.string().nullable() })
@@ -29,11 +32,11 @@ export type MapRequest = { bbox: Bbox; minZoom?: number } | Camera;
 export interface Target {
     name: string;
     at: Position;
+    /** Set when it is a saved waypoint. */
+    waypointId?: string;
 }
 
 export interface Pin extends Target {
-    /** Set when the pin is on a saved waypoint. */
-    waypointId?: string;
     panelOpen: boolean;
 }
 

@@ -1,9 +1,10 @@
-import { LEG_MODES, NAISMITH_PACE_KMH, WALKING_PACE_KMH } from '@hachure/core';
+import { LEG_MODES, NAISMITH_PACE_KMH, OFF_ROUTE_M, WALKING_PACE_KMH } from '@hachure/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 export const GPS_INTERVAL_MIN_S = 1;
 export const GPS_INTERVAL_MAX_S = 30;
+export const OFF_ROUTE_CHOICES_M = [30, 50, 100, 200] as const;
 
 /** Each stored value that is missing or unreadable falls back alone, to its default. */
 export const settingsSchema = z.object({
@@ -14,6 +15,9 @@ export const settingsSchema = z.object({
     theme: z.enum(['light', 'dark', 'system', 'contrast']).catch('light'),
     wifi_only: z.boolean().catch(true),
     gps_interval_s: z.int().min(GPS_INTERVAL_MIN_S).max(GPS_INTERVAL_MAX_S).catch(5),
+    off_route_m: z.literal(OFF_ROUTE_CHOICES_M).catch(OFF_ROUTE_M),
+    /** iOS forgets at each launch that "Always" was refused, so the app remembers having asked. */
+    always_offered: z.boolean().catch(false),
     true_north: z.boolean().catch(false),
     keep_awake: z.boolean().catch(false),
     /** Walking speed on the level. */

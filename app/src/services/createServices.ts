@@ -3,6 +3,7 @@ import type { Fix } from '../ports/Sensors';
 import { Account } from './account/Account';
 import { Session } from './account/Session';
 import { createContext } from './Context';
+import { Follower } from './following/Follower';
 import { BACKGROUND_SERVICES, createStartup } from './launch';
 import { Library } from './library/Library';
 import { createMapServices } from './maps/createMapServices';
@@ -48,6 +49,7 @@ function buildServices(device: Device, getServices: () => unknown) {
         location,
         compass: new CompassService(context),
         recorder,
+        follower: new Follower(context, terrain),
         catalogue,
         prices: new Prices(context),
         purchases: new Purchases(context, session, catalogue, entitlements, maps.myMaps),

@@ -1,14 +1,16 @@
 import type { BuiltServices } from './createServices';
+import { runFollower } from './following/runFollower';
 import { loadMaps, mapStartupServices } from './maps/startMaps';
 import { loadPreferences, savePreferences } from './preferences';
 import { refillReserve } from './refillReserve';
 import { refreshOnReconnect } from './refreshOnReconnect';
 import { Startup } from './Startup';
+import { runGoTo } from './walking/goTo';
 import { runRecorder } from './walking/runRecorder';
 import { watchDevice } from './watchDevice';
 
 /** All that runs when the system launches the app, with no screen, to hand it fixes. */
-export const BACKGROUND_SERVICES = ['device', 'recorder', 'location'] as const;
+export const BACKGROUND_SERVICES = ['device', 'recorder', 'follower', 'location'] as const;
 
 /** What the app loads at launch, and the services that it then starts, in this order. */
 export function createStartup(services: BuiltServices) {
@@ -18,6 +20,7 @@ export function createStartup(services: BuiltServices) {
         await services.session.load();
         await services.entitlements.load();
         await services.recorder.load();
+        await services.follower.load();
         await loadMaps(services);
     }
 
@@ -26,8 +29,10 @@ export function createStartup(services: BuiltServices) {
         preferences: (signal) => savePreferences(services, signal),
         // Subscribers come before `location`, which stops a task that none of them needs.
         recorder: (signal) => runRecorder(services, signal),
+        follower: (signal) => runFollower(services, signal),
         location: (signal) => services.location.start(signal),
         compass: (signal) => services.compass.start(signal),
+        goTo: (signal) => runGoTo(services, signal),
         liveLine: () => services.recorder.redraw(),
         drafts: (signal) => services.drafts.start(signal),
         sync: (signal) => services.routeSync.start(signal),

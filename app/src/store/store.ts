@@ -3,6 +3,7 @@ import { type Cancel, onAbort } from '../ports/Clock';
 import { accountSlice } from '../reducer/account.reducer';
 import { deviceSlice } from '../reducer/device.reducer';
 import { draftSlice } from '../reducer/draft.reducer';
+import { followingSlice } from '../reducer/following.reducer';
 import { installsSlice } from '../reducer/installs.reducer';
 import { mapSlice } from '../reducer/map.reducer';
 import { noticeSlice } from '../reducer/notice.reducer';
@@ -17,6 +18,7 @@ const reducer = combineSlices(
     accountSlice,
     deviceSlice,
     draftSlice,
+    followingSlice,
     installsSlice,
     mapSlice,
     noticeSlice,

@@ -1,11 +1,9 @@
 import { distanceM } from '../geo/position';
+import { remainingM, type RoutePlace } from './routeAhead';
 import type { Pass, RouteLine } from './RouteLine';
 
 /** One account of where along the route the walker is. A lower cost makes it likelier. */
-export interface Candidate {
-    readonly alongM: number;
-    /** Walking from the route's end to its start. */
-    readonly reversed: boolean;
+export interface Candidate extends RoutePlace {
     readonly cost: number;
 }
 
@@ -27,10 +25,6 @@ const COST = {
 };
 const NEAR_END_M = 100;
 const KEPT = 8;
-
-export function remainingM(line: RouteLine, { alongM, reversed }: Omit<Candidate, 'cost'>): number {
-    return Math.max(0, reversed ? alongM : line.lengthM - alongM);
-}
 
 export interface Evidence {
     passes: Pass[];
@@ -73,8 +67,8 @@ export function nextCandidates(
     return next.slice(0, KEPT).map((each) => ({ ...each, cost: each.cost - next[0]!.cost }));
 }
 
-function startCost(line: RouteLine, to: Omit<Candidate, 'cost'>): number {
-    const leftM = remainingM(line, to);
+function startCost(line: RouteLine, to: RoutePlace): number {
+    const leftM = remainingM(line.lengthM, to);
     const nearM = Math.min(NEAR_END_M, line.lengthM / 2);
     return (
         (to.reversed ? COST.startReversed : 0) +
@@ -84,7 +78,7 @@ function startCost(line: RouteLine, to: Omit<Candidate, 'cost'>): number {
     );
 }
 
-function moveCost(line: RouteLine, from: Candidate, to: Omit<Candidate, 'cost'>, directM: number) {
+function moveCost(line: RouteLine, from: Candidate, to: RoutePlace, directM: number) {
     const aheadM = to.reversed ? from.alongM - to.alongM : to.alongM - from.alongM;
     const turns = from.reversed !== to.reversed;
     const walking =

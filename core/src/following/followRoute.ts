@@ -1,7 +1,8 @@
 import { distanceM, type Position } from '../geo/position';
 import type { RoutePoint } from '../records';
 import { isAccurateFix } from '../tracks/fixRules';
-import { type Candidate, nextCandidates, remainingM } from './candidates';
+import { type Candidate, nextCandidates } from './candidates';
+import { remainingM, type RoutePlace } from './routeAhead';
 import { nearestOf, RouteLine } from './RouteLine';
 import { nextStraying, ON_ROUTE, ON_ROUTE_SHARE, type Straying } from './straying';
 
@@ -25,7 +26,7 @@ export interface RouteFix extends Position {
 /** All that is known of a walk along a route. It is plain data, to be stored and resumed from. */
 export interface RouteProgress {
     /** Where along the route the walker last was, or null until they first reach it. */
-    readonly place: Omit<Candidate, 'cost'> | null;
+    readonly place: RoutePlace | null;
     /** The route's nearest point to the last fix. */
     readonly nearest: Position & { alongM: number };
     readonly straying: Straying;
@@ -62,7 +63,7 @@ export function followRoute(
             if (!progress.arrived && Number.isFinite(fix.lat + fix.lon))
                 progress = advance(line, progress, fix, options.offRouteM ?? OFF_ROUTE_M);
             const { place, straying, arrived } = progress;
-            const leftM = place ? remainingM(line, place) : line.lengthM;
+            const leftM = place ? remainingM(line.lengthM, place) : line.lengthM;
             return { remainingM: arrived ? 0 : leftM, offRoute: straying.offRoute, arrived };
         },
     };
@@ -105,7 +106,8 @@ function advance(line: RouteLine, before: RouteProgress, fix: RouteFix, offRoute
         farthestM: Math.max(last.farthestM, distanceM(last.joinedAt, here)),
     };
     const { cost, ...place } = candidates[0]!;
-    const arrived = remainingM(line, place) <= ARRIVAL_M && hasSetOut(line, match, place.alongM);
+    const arrived =
+        remainingM(line.lengthM, place) <= ARRIVAL_M && hasSetOut(line, match, place.alongM);
     return { place, nearest, straying, arrived, match };
 }
 

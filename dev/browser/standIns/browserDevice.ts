@@ -8,6 +8,7 @@ import { FakeBilling } from '../../../test/fakes/FakeBilling';
 import { controlServer } from '../controlServer';
 import { simulation } from '../simulation';
 import { browserFiles } from './browserFiles';
+import { notifications } from './notifications';
 import { openBundled, pickFile, shareGpx } from './outsideFiles';
 import { compass, gps, watchSettingsVisits } from './sensors';
 
@@ -48,6 +49,7 @@ export async function browserDevice(
             current: async () => simulation.get().connection,
             watch: (listener) => simulation.watch(() => listener(simulation.get().connection)),
         },
+        notifications,
         preferences: AsyncStorage,
         secrets: AsyncStorage,
         reserveBytes: 0,
@@ -56,6 +58,7 @@ export async function browserDevice(
         openBundled,
         pickFile,
         copyText: (text) => navigator.clipboard.writeText(text),
+        composeSms: (text) => shareGpx('Text message.txt', text).then(() => true),
         shareText: (text) => shareGpx('Hachure.txt', text),
         shareGpx,
         watchForeground(listener) {

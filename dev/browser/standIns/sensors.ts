@@ -1,6 +1,7 @@
-import { bearingDeg, distanceM } from '@hachure/core';
+import { bearingDeg, distanceM, positionBetween } from '@hachure/core';
 import type { Compass, Fix, Gps } from '../../../app/src/ports/Sensors';
 import { Signal } from '../../../test/fakes/memory';
+import { gpsNoise } from '../../../test/support/gpsWalk';
 import { simulation } from '../simulation';
 
 const ASKED_KEY = 'location-asked';
@@ -10,19 +11,22 @@ const DECLINATION_DEG = 2;
 const fixes = new Signal<Fix>();
 /** What a phone would send to its background task. */
 export const backgroundFixes = new Signal<Fix[]>();
+/** A metre of wander, which is scaled to suit the accuracy. */
+const wander = gpsNoise(1, Math.random, 60);
 let inBackground = false;
 let lastPosition = simulation.get().position;
 
 // Like iOS, it sends a fix a second whatever interval it is asked for.
 setInterval(() => {
-    const { position, heightM, accuracyM, hasSignal, location } = simulation.get();
+    const { position, heightM, accuracyM, gpsWander, hasSignal, location } = simulation.get();
+    const spreadM = accuracyM * gpsWander;
     const speed_ms = distanceM(lastPosition, position);
     const course_deg = speed_ms > 0 ? bearingDeg(lastPosition, position) : null;
     const fix = {
-        ...position,
+        ...positionBetween(position, wander(position), spreadM),
         t: Date.now(),
         acc_m: accuracyM,
-        ele: heightM,
+        ele: heightM + spreadM * (Math.random() - 0.5),
         ele_acc_m: accuracyM * 1.5,
         speed_ms,
         course_deg,

@@ -1,10 +1,13 @@
-import { bearingDeg, type Position } from '@hachure/core';
+import { bearingDeg, distanceM, type Position } from '@hachure/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
+import { dotted } from '../format/text';
+import { UNITS } from '../format/units';
 
 /** Slower than this, the GPS's direction of travel is noise. */
 const COURSE_FROM_M_PER_S = 0.5;
 const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+const WORDS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
 const wrapDeg = (deg: number) => ((deg % 360) + 360) % 360;
 
@@ -15,6 +18,10 @@ export const formatBearing = (deg: number) =>
     `${String(wrapDeg(Math.round(deg))).padStart(3, '0')}°`;
 
 export const compassPoint = (deg: number) => POINTS[Math.round(wrapDeg(deg) / 45) % POINTS.length]!;
+
+/** "north-east". */
+export const compassWords = (deg: number) =>
+    [...compassPoint(deg)].map((letter) => WORDS[letter]).join('-');
 
 /** From true north, for the map: by the compass, or failing that by the walker's movement. */
 export function selectTrueHeadingDeg({
@@ -40,3 +47,12 @@ export const selectNorth = createSelector(
         };
     },
 );
+
+/** "720 m away · 156° magnetic". */
+export function describeWay(state: State, from: Position, to: Position, away = 'away'): string {
+    const north = selectNorth(state);
+    return dotted(
+        `${UNITS[state.settings.units].distance(distanceM(from, to))} ${away}`,
+        `${formatBearing(north.bearingDeg(from, to))} ${north.name}`,
+    );
+}
