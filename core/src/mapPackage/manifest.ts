@@ -64,10 +64,10 @@ export const sheetManifestSchema = anyMap.extend({
     lacks: z.array(z.enum(SOURCE_GAPS)).optional(),
 });
 
-const basic = anyMap.extend({ kind: z.literal('basic') });
+export const basicManifestSchema = anyMap.extend({ kind: z.literal('basic') });
 
 const manifest = z
-    .discriminatedUnion('kind', [sheetManifestSchema, basic])
+    .discriminatedUnion('kind', [sheetManifestSchema, basicManifestSchema])
     .refine((map) => map.min_zoom <= map.max_zoom, 'min_zoom is above max_zoom')
     .refine((map) => map.parts.every(followsOn), 'the parts do not follow one another')
     .refine((map) => map.size_bytes === totalBytes(map.parts), 'size_bytes is not the sum of parts')
@@ -79,7 +79,7 @@ const manifest = z
 export type Part = z.infer<typeof part>;
 export type Landmark = z.infer<typeof landmark>;
 export type SheetManifest = z.infer<typeof sheetManifestSchema>;
-export type BasicManifest = z.infer<typeof basic>;
+export type BasicManifest = z.infer<typeof basicManifestSchema>;
 export type Manifest = SheetManifest | BasicManifest;
 export type Country = SheetManifest['country'];
 export type Scale = SheetManifest['scale'];
