@@ -30,7 +30,7 @@ test('a guest buys two neighbouring sheets, which merge with the basic map and w
         await expect(phone.text('Needs a connection')).toBeVisible();
     });
 
-    await test.step('online, they pick a sheet, sign up, land back on it and buy it', async () => {
+    await test.step('online, they pick a sheet, and the purchase carries on once they sign up', async () => {
         await backend.startApi();
         await phone.tap('Try again');
         await openProduct(phone, 'Scafell and Langdale');
@@ -42,17 +42,13 @@ test('a guest buys two neighbouring sheets, which merge with the basic map and w
         await expect(
             phone.page.getByRole('heading', { name: 'Scafell and Langdale' }),
         ).toBeVisible();
-        await phone.tap('Buy for £1.99');
         await expect(phone.text(/MB of .*left$/)).toBeVisible();
         await expect(phone.text('Installed')).toBeVisible();
     });
 
     await test.step('Show on map draws it inside the basic map, and its neighbour joins it', async () => {
         await phone.tap('Show on map');
-        await expect(phone.map).toHaveAttribute(
-            'data-layers',
-            `backdrop basic.atlas.ground ${SCAFELL}`,
-        );
+        await expect.poll(() => phone.layers()).toBe(`backdrop basic.atlas.ground ${SCAFELL}`);
         await openProduct(phone, 'Wasdale');
         await expect(phone.text('Joins Scafell and Langdale')).toBeVisible();
         await phone.tap('Buy for £1.99');
@@ -67,10 +63,7 @@ test('a guest buys two neighbouring sheets, which merge with the basic map and w
         await stripToSheets(phone);
         for (const zoom of [12.6, 13, 13.37, 14, 14.9, 15, 16.5, 18]) {
             await phone.centreOn(ON_THE_JOIN.lat - 0.01, ON_THE_JOIN.lon + 0.0003, zoom);
-            await expect(phone.map).toHaveAttribute(
-                'data-layers',
-                `backdrop ${SCAFELL} ${WASDALE}`,
-            );
+            await expect.poll(() => phone.layers()).toBe(`backdrop ${SCAFELL} ${WASDALE}`);
             expect(await seeThroughPixels(phone), `at zoom ${zoom}`).toBe(0);
         }
         // The same check does see a hole, where there is one.
@@ -114,6 +107,15 @@ test('every answer from the store has its own state, and approval brings the map
         await phone.tap('Buy for £1.99');
         await expect(phone.text(said)).toBeVisible();
     }
+    await phone.set({ storeAnswer: 'cancelled' });
+    await phone.tap('Buy for £1.99');
+    await expect(phone.button('Waiting for the store')).toBeVisible();
+    await expect(phone.text(answers.awaiting_approval)).toBeVisible();
+    await phone.tap('Back');
+    await expect(phone.group('Wasdale')).toContainText('Awaiting approval');
+    await phone.visit('My Maps', 'Bought');
+    await expect(phone.group('Wasdale').first()).toContainText('Awaiting approval');
+
     await phone.page.evaluate(() => window.hachure.services.device.billing.approveAll());
     await phone.relaunch();
     await phone.visit('My Maps', 'Bought');
@@ -143,6 +145,7 @@ test('a shop of 8,000 sheets opens offline, nearest first, and is searched and f
         route.fulfill({ json: { ...rest, products: [...far, ...products] } }),
     );
     await phone.open();
+    await phone.centreOn(54.44, -3.3, 11);
     await expect
         .poll(() =>
             phone.page.evaluate(

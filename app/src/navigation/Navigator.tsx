@@ -22,6 +22,7 @@ import { PromptProvider } from '../components/Prompts/PromptProvider';
 import { RouteEditorScreen } from '../components/RouteEditor/RouteEditorScreen';
 import { AboutScreen } from '../components/Settings/AboutScreen';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
+import { PreviewScreen } from '../components/Shop/PreviewScreen';
 import { ProductScreen } from '../components/Shop/ProductScreen';
 import { StatisticsScreen } from '../components/Statistics/StatisticsScreen';
 import { ConflictScreen } from '../components/Sync/ConflictScreen';
@@ -65,7 +66,12 @@ function PageScreens() {
             screenOptions={{ headerShown: false }}
         >
             <Stack.Screen name="Tabs" component={TabScreens} />
-            <Stack.Screen name="Product" component={ProductScreen} />
+            <Stack.Screen
+                name="Product"
+                component={ProductScreen}
+                getId={({ params }) => params.id}
+            />
+            <Stack.Screen name="Preview" component={PreviewScreen} />
             <Stack.Screen name="Legend" component={LegendScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="Trim" component={TrimScreen} />

@@ -13,7 +13,9 @@ export type Tabs = {
 
 export type Pages = {
     Tabs: NavigatorScreenParams<Tabs>;
+    /** A sheet or a collection. */
     Product: { id: string };
+    Preview: { id: string };
     Legend: undefined;
     Detail: { id: string };
     Trim: { id: string };

@@ -1,6 +1,13 @@
 import type { Collection, MapProduct } from '@hachure/core';
-import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+    createSelector,
+    createSlice,
+    freeze,
+    original,
+    type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { LocalPrice } from '../ports/Billing';
+import { sessionChanged } from './account.reducer';
 
 export type Purchase =
     | { step: 'paying' | 'confirming' | 'paid_unconfirmed' | 'awaiting_approval' }
@@ -8,6 +15,8 @@ export type Purchase =
     | { step: 'unanswered' }
     | { step: 'cancelled' | 'declined' | 'unavailable' }
     | { step: 'refused'; reason: string };
+
+const OPEN_STEPS: Purchase['step'][] = ['awaiting_approval', 'confirming', 'paid_unconfirmed'];
 
 interface ShopState {
     /** Every sheet in the shop. Those that are not `for_sale` are sold only in collections. */
@@ -21,6 +30,10 @@ interface ShopState {
     owned: Record<string, MapProduct>;
     ownedCollections: Record<string, Collection>;
     purchases: Record<string, Purchase>;
+    // These two are here because signing in remounts a route's page, Buy button and all.
+    /** The products that the user was about to buy when asked to sign in. */
+    idsAwaitingSignIn: string[];
+    routeOffer: 'cheapest' | 'detailed';
 }
 
 const initialState: ShopState = {
@@ -31,6 +44,8 @@ const initialState: ShopState = {
     owned: {},
     ownedCollections: {},
     purchases: {},
+    idsAwaitingSignIn: [],
+    routeOffer: 'cheapest',
 };
 
 function byId<Item extends { id: string }>(items: Item[]): Record<string, Item> {
@@ -67,12 +82,22 @@ export const shopSlice = createSlice({
             if (payload.purchase) state.purchases[payload.id] = payload.purchase;
             else delete state.purchases[payload.id];
         },
+        signInAwaited(state, { payload }: PayloadAction<string[]>) {
+            state.idsAwaitingSignIn = payload;
+        },
+        routeOfferChosen(state, { payload }: PayloadAction<ShopState['routeOffer']>) {
+            state.routeOffer = payload;
+        },
         ownedCleared(state) {
             state.owned = {};
             state.ownedCollections = {};
             state.purchases = {};
         },
     },
+    extraReducers: (builder) =>
+        builder.addCase(sessionChanged, (state, { payload }) => {
+            if (!payload.user) state.idsAwaitingSignIn = [];
+        }),
 });
 
 export const {
@@ -83,5 +108,20 @@ export const {
     ownedLoaded,
     ownedCollectionsLoaded,
     purchaseMoved,
+    signInAwaited,
+    routeOfferChosen,
     ownedCleared,
 } = shopSlice.actions;
+
+export function selectOwns({ shop }: { shop: ShopState }, productId: string): boolean {
+    return productId in shop.owned || productId in shop.ownedCollections;
+}
+
+/** What is paid for or awaiting approval, and not yet on the account. */
+export const selectOpenPurchases = createSelector(
+    [({ shop }: { shop: ShopState }) => shop],
+    (shop) =>
+        Object.entries(shop.purchases).flatMap(([id, { step }]) =>
+            OPEN_STEPS.includes(step) && !selectOwns({ shop }, id) ? { id, step } : [],
+        ),
+);

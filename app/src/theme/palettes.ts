@@ -40,7 +40,7 @@ const light = {
     stale: '#6F8085',
     staleTint: '#6F808529',
     forSale: SLATE,
-    forSaleTint: '#FFFFFF59',
+    forSaleTint: '#FFFFFF14',
     bought: '#1C68D1',
     boughtTint: '#1C68D124',
     installed: '#207665',

@@ -1,51 +1,35 @@
-import type { MapProduct, Position } from '@hachure/core';
-import { type ReactNode, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { gapM, type MapProduct } from '@hachure/core';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { formatPrice } from '../../services/format/quantities';
-import {
-    nearestFirst,
-    prepareSearch,
-    searchSheets,
-    type SheetQuery,
-} from '../../services/shop/browse';
+import { isNear, type ShopOrigin } from '../../services/shop/browse';
 import { Button, SquareButton } from '../Common/Button';
 import { Chips } from '../Common/Chips';
 import { EmptyState } from '../Common/EmptyState';
 import { SearchBox } from '../Common/Input';
 import { List } from '../Common/List';
 import { Status } from '../Common/Status';
-import { Text } from '../Common/Text';
-import { ProductRow } from './ProductRow';
-import { SCALES, OWNERSHIP_LABELS, useOwnership } from './ownership';
+import { useUnits } from '../Common/useUnits';
+import { SCALES } from './ownership';
+import { PriceOrStatus, ProductRow } from './ProductRow';
 import { useStyles } from './style';
+import { type ShopQuery, useShopSearch } from './useShopSearch';
 
-const EVERYTHING: SheetQuery = { text: '', scale: null, country: null };
+const EVERYTHING: ShopQuery = { text: '', scale: null, country: null };
 const COUNTRIES = [
     ['GB', 'Britain'],
     ['FR', 'France'],
 ] as const;
 
-function PriceOrStanding({ product }: { product: MapProduct }) {
-    const ownership = useOwnership(product.id);
-    if (ownership === 'forSale')
-        return (
-            <Text type="strong" tone="link">
-                {formatPrice(product.price)}
-            </Text>
-        );
-    return (
-        <Status
-            tone="good"
-            icon={ownership === 'installed' ? 'check-circle' : 'cloud-check-outline'}
-            text={OWNERSHIP_LABELS[ownership]}
-        />
-    );
-}
+const NO_MATCH = {
+    done: 'Try a nearby hill or town, or a grid reference such as NY20.',
+    offline: 'More places can be found with a connection. A grid reference works without one.',
+    failed: 'Places could not be looked up just now. Try a grid reference such as NY20.',
+};
 
 export interface ShopViewProps {
     products: MapProduct[];
-    origin: Position;
-    /** Says that this is the saved catalogue, when it is. */
+    origin: ShopOrigin;
+    /** Says that this is the saved catalogue, or that the user's place is unknown. */
     notice: ReactNode;
     onSwitchView(): void;
 }
@@ -53,14 +37,16 @@ export interface ShopViewProps {
 export function ShopList({ products, origin, notice, onSwitchView }: ShopViewProps) {
     const styles = useStyles();
     const [query, setQuery] = useState(EVERYTHING);
-    const settledQuery = useDeferredValue(query);
-    const sorted = useMemo(() => nearestFirst(products, origin), [products, origin]);
-    const found = useMemo(() => searchSheets(sorted, settledQuery), [sorted, settledQuery]);
-    useEffect(() => void prepareSearch(products), [products]);
+    const units = useUnits();
+    const { results, nearest, placeName, status } = useShopSearch(
+        useDeferredValue(query),
+        products,
+        origin,
+    );
     // Choosing a filter a second time lifts it.
     const toggle =
         <Key extends 'scale' | 'country'>(key: Key) =>
-        (value: SheetQuery[Key]) =>
+        (value: ShopQuery[Key]) =>
             setQuery({ ...query, [key]: query[key] === value ? null : value });
 
     const header = (
@@ -69,7 +55,7 @@ export function ShopList({ products, origin, notice, onSwitchView }: ShopViewPro
                 <View style={styles.fill}>
                     <SearchBox
                         label="Search maps"
-                        placeholder="Place or grid square"
+                        placeholder="Place or grid reference"
                         value={query.text}
                         onChangeText={(text) => setQuery({ ...query, text })}
                     />
@@ -98,25 +84,34 @@ export function ShopList({ products, origin, notice, onSwitchView }: ShopViewPro
                 />
             </ScrollView>
             {notice}
+            {query === EVERYTHING && origin.isKnown && nearest && !isNear(nearest, origin) && (
+                <Status
+                    icon="map-marker-off-outline"
+                    text={`Nothing is on sale near here yet. The nearest map is ${units.distance(gapM(nearest.bbox, origin))} away.`}
+                />
+            )}
         </>
     );
-    const empty = (
-        <EmptyState
-            icon="map-search-outline"
-            title="No maps match"
-            message="Try a nearby hill or town, or a grid square such as NY20."
-        >
-            <Button label="Show all maps" onPress={() => setQuery(EVERYTHING)} />
-        </EmptyState>
-    );
+    const empty =
+        status === 'searching' ? (
+            <EmptyState icon="busy" title="Searching" />
+        ) : (
+            <EmptyState
+                icon="map-search-outline"
+                title="No maps match"
+                message={placeName ? `None of these maps covers ${placeName}.` : NO_MATCH[status]}
+            >
+                <Button label="Show all maps" onPress={() => setQuery(EVERYTHING)} />
+            </EmptyState>
+        );
     return (
         <List
-            items={found}
+            items={results}
             header={header}
             empty={empty}
             renderRow={(product) => (
-                <ProductRow sheet={product}>
-                    <PriceOrStanding product={product} />
+                <ProductRow product={product}>
+                    <PriceOrStatus product={product} />
                 </ProductRow>
             )}
         />

@@ -1,109 +1,88 @@
-import type { MapProduct, Scale } from '@hachure/core';
-import { type PropsWithChildren, useMemo, useRef, useState } from 'react';
+import { type Camera, centreOf, type MapProduct, type Scale } from '@hachure/core';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
+import { formatScale } from '../../services/format/quantities';
 import { covers } from '../../services/maps/covers';
-import { describeNeighbours, nearestSheetsBbox, selectMySheets } from '../../services/shop/browse';
-import { useTheme } from '../../theme/theme';
-import { Button, SquareButton } from '../Common/Button';
+import {
+    bboxAround,
+    describeNeighbours,
+    isNear,
+    nearestFirst,
+    selectMySheets,
+} from '../../services/shop/browse';
+import { SquareButton } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Chips } from '../Common/Chips';
 import { Text } from '../Common/Text';
 import { Attribution } from '../Map/Attribution';
+import { Covering } from '../Map/Covering';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { MapOverlay } from '../Map/MapFrame';
-import { useScene } from '../Map/scene';
-import type { OwnershipStatus } from '../Map/SheetOutline';
 import { ProductRow } from './ProductRow';
+import { ShopGuide } from './ShopGuide';
 import type { ShopViewProps } from './ShopList';
-import { OUTLINES_MAX, ShopSheets, useProductsInView } from './ShopSheets';
-import { SCALES, OWNERSHIP_LABELS } from './ownership';
+import { ShopSheets } from './ShopSheets';
+import { SCALES } from './ownership';
 import { useStyles } from './style';
 import { PurchasePanel } from './PurchasePanel';
+import { useShopTiles } from './useShopTiles';
+
+/** Close enough that no sheet which is not near comes into view. */
+const NOTHING_NEAR_ZOOM = 10.5;
 
 function Selection({ product }: { product: MapProduct }) {
     const [neighbours] = describeNeighbours(product, useAppSelector(selectMySheets));
     return (
         <>
-            <ProductRow inset sheet={product}>
+            <ProductRow inset product={product}>
                 {neighbours && (
                     <Text type="status" tone="good" numberOfLines={1}>
                         {neighbours}
                     </Text>
                 )}
             </ProductRow>
-            {!useFrame().isShort && <PurchasePanel sheet={product} />}
+            {!useFrame().isShort && <PurchasePanel product={product} />}
         </>
-    );
-}
-
-function Guide({
-    products,
-    onShow,
-    children,
-}: PropsWithChildren<{ products: MapProduct[]; onShow: LayeredMapHandle['show'] }>) {
-    const styles = useStyles();
-    const { colors } = useTheme();
-    const { view } = useScene();
-    const count = useProductsInView(products).length;
-    if (count === 0) {
-        return (
-            <>
-                <Text type="strong">No maps at this scale here</Text>
-                {products.length > 0 && (
-                    <Button
-                        look="quiet"
-                        label="Go to the nearest"
-                        onPress={() => onShow({ bbox: nearestSheetsBbox(products, view.centre) })}
-                    />
-                )}
-            </>
-        );
-    }
-    return (
-        <View style={styles.stack}>
-            <Text type="strong">
-                {count > OUTLINES_MAX ? 'Zoom in to see every sheet' : 'Tap a sheet to choose it'}
-            </Text>
-            <View style={styles.key}>
-                {(Object.keys(OWNERSHIP_LABELS) as OwnershipStatus[]).map((ownership) => (
-                    <View key={ownership} style={styles.keyEntry}>
-                        <View style={styles.swatchGround}>
-                            <View
-                                style={[
-                                    styles.swatch,
-                                    {
-                                        borderColor: colors[ownership],
-                                        backgroundColor: colors[`${ownership}Tint`],
-                                    },
-                                ]}
-                            />
-                        </View>
-                        <Text type="detail" tone="muted">
-                            {OWNERSHIP_LABELS[ownership]}
-                        </Text>
-                    </View>
-                ))}
-            </View>
-            {children}
-        </View>
     );
 }
 
 export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProps) {
     const styles = useStyles();
     const map = useRef<LayeredMapHandle>(null);
+    const [nearest] = useState(() => nearestFirst(products, origin)[0]!);
     const [scale, setScale] = useState<Scale>(() =>
-        products.some((product) => product.scale === 25000) ? 25000 : 50000,
+        products.some(
+            (product) => product.scale === 25000 && isNear(product, centreOf(nearest.bbox)),
+        )
+            ? 25000
+            : nearest.scale,
     );
     const atScale = useMemo(
         () => products.filter((product) => product.scale === scale),
         [products, scale],
     );
-    const [opensOn] = useState(() => ({ bbox: nearestSheetsBbox(atScale, origin) }));
+    const [opensOn] = useState(() =>
+        !origin.isKnown || isNear(nearest, origin)
+            ? { bbox: bboxAround(nearest, [nearest, ...atScale]) }
+            : { centre: origin, zoom: NOTHING_NEAR_ZOOM },
+    );
+    const [centre, setCentre] = useState(() => centreOf(nearest.bbox));
+    const credited = useMemo(
+        () => atScale.find((product) => covers(product, centre)) ?? atScale[0],
+        [atScale, centre],
+    );
+    const tiles = useShopTiles(credited);
     const [selectedId, select] = useState<string>();
     const selected = atScale.find(({ id }) => id === selectedId);
+
+    // Not each time that the card changes, or choosing a sheet would move it from under the finger.
+    const isFitted = useRef(false);
+    function fitOnce() {
+        if (!isFitted.current) map.current?.show(opensOn);
+        isFitted.current = true;
+    }
 
     const overlay = (
         <MapOverlay edges={[]}>
@@ -115,18 +94,23 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
                     onPress={onSwitchView}
                 />
             </View>
-            <View style={styles.foot}>
+            <Covering style={styles.foot} onLayout={fitOnce}>
                 <Attribution />
                 <Card overMap style={styles.selection}>
                     {selected ? (
                         <Selection key={selected.id} product={selected} />
                     ) : (
-                        <Guide products={atScale} onShow={(request) => map.current?.show(request)}>
+                        <>
+                            <ShopGuide
+                                products={atScale}
+                                scaleName={formatScale(scale)}
+                                onShow={(request) => map.current?.show(request)}
+                            />
                             {notice}
-                        </Guide>
+                        </>
                     )}
                 </Card>
-            </View>
+            </Covering>
         </MapOverlay>
     );
     return (
@@ -136,6 +120,8 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
             opensOn={opensOn}
             overlay={overlay}
             onPress={(at) => select(atScale.find((product) => covers(product, at))?.id)}
+            onMove={(camera: Camera, atRest) => atRest && setCentre(camera.centre)}
+            {...tiles}
         >
             <ShopSheets products={atScale} selectedId={selectedId} onSelect={select} />
         </LayeredMap>

@@ -1,8 +1,8 @@
 import { bboxesMeet, centreOf, type MapProduct, TILE_PT } from '@hachure/core';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { useMapView } from '../../providers/services';
-import { formatPrice } from '../../services/format/quantities';
+import { useAppSelector, useMapView } from '../../providers/services';
+import { selectOpenPurchases } from '../../reducer/shop.reducer';
 import { nearestFirst } from '../../services/shop/browse';
 import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
@@ -10,6 +10,7 @@ import { useScene } from '../Map/scene';
 import { SheetOutline } from '../Map/SheetOutline';
 import { OWNERSHIP_LABELS, useOwnership } from './ownership';
 import { useStyles } from './style';
+import { usePriceText } from './usePrices';
 
 /** A native map slows down under more shapes than this. */
 export const OUTLINES_MAX = 200;
@@ -25,53 +26,59 @@ export function useProductsInView(products: MapProduct[]): MapProduct[] {
 
 interface ShopSheetProps {
     product: MapProduct;
-    selected: boolean;
-    tagged: boolean;
-    onSelect(id: string): void;
+    onSelect?(id: string): void;
 }
 
-const ShopSheet = memo(function ShopSheet({ product, selected, tagged, onSelect }: ShopSheetProps) {
+function SheetTag({ product, onSelect }: ShopSheetProps) {
     const styles = useStyles();
     const { Marker } = useMapView();
     const ownership = useOwnership(product.id);
+    const price = usePriceText(product);
+    const isOpen = useAppSelector((state) =>
+        selectOpenPurchases(state).some(({ id }) => id === product.id),
+    );
+    const offer = isOpen ? 'Pending' : price;
+    const label = ownership === 'forSale' ? offer : OWNERSHIP_LABELS[ownership];
+    return (
+        <Marker
+            key={label}
+            at={centreOf(product.bbox)}
+            level={1}
+            onPress={onSelect && (() => onSelect(product.id))}
+        >
+            <View
+                style={[
+                    styles.tag,
+                    styles.sheetTag,
+                    ownership === 'installed' && styles.installedTag,
+                ]}
+            >
+                <Text type="credit" tone="slate" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                    {product.name}
+                </Text>
+                {label && (
+                    <View style={styles.ownership}>
+                        {ownership === 'installed' && <Icon name="check" tone="slate" size={14} />}
+                        <Text type="tag" tone="slate">
+                            {label}
+                        </Text>
+                    </View>
+                )}
+            </View>
+        </Marker>
+    );
+}
+
+const ShopSheet = memo(function ShopSheet({
+    selected,
+    tagged,
+    ...sheet
+}: ShopSheetProps & { selected: boolean; tagged: boolean }) {
+    const { id, outline } = sheet.product;
     return (
         <>
-            <SheetOutline outline={product.outline} ownership={ownership} selected={selected} />
-            {tagged && (
-                <Marker
-                    key={ownership}
-                    at={centreOf(product.bbox)}
-                    level={1}
-                    onPress={() => onSelect(product.id)}
-                >
-                    <View
-                        style={[
-                            styles.tag,
-                            styles.sheetTag,
-                            ownership === 'installed' && styles.installedTag,
-                        ]}
-                    >
-                        <Text
-                            type="credit"
-                            tone="slate"
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={1.2}
-                        >
-                            {product.name}
-                        </Text>
-                        <View style={styles.ownership}>
-                            {ownership === 'installed' && (
-                                <Icon name="check" tone="slate" size={14} />
-                            )}
-                            <Text type="tag" tone="slate">
-                                {ownership === 'forSale'
-                                    ? formatPrice(product.price)
-                                    : OWNERSHIP_LABELS[ownership]}
-                            </Text>
-                        </View>
-                    </View>
-                </Marker>
-            )}
+            <SheetOutline outline={outline} ownership={useOwnership(id)} selected={selected} />
+            {tagged && <SheetTag {...sheet} />}
         </>
     );
 });

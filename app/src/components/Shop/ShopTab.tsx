@@ -37,6 +37,11 @@ const SAVED_COPY_NOTICES: Partial<Record<keyof typeof NOTHING_TO_SHOW, StatusPro
     },
 };
 
+const NOT_LOCATED: StatusProps = {
+    icon: 'crosshairs-question',
+    text: 'For maps near you, use Locate on the map.',
+};
+
 export function ShopTab() {
     const { catalogue, store } = useServices();
     const products = useAppSelector((state) => state.shop.catalogue);
@@ -62,7 +67,7 @@ export function ShopTab() {
             </Column>
         );
     }
-    const notice = SAVED_COPY_NOTICES[status];
+    const notice = SAVED_COPY_NOTICES[status] ?? (!origin.isKnown && NOT_LOCATED);
     const shop = {
         products,
         origin,

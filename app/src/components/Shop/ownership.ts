@@ -1,4 +1,5 @@
 import { useAppSelector } from '../../providers/services';
+import { selectOwns } from '../../reducer/shop.reducer';
 import type { OwnershipStatus } from '../Map/SheetOutline';
 
 export const SCALES = [
@@ -13,8 +14,8 @@ export const OWNERSHIP_LABELS: Record<OwnershipStatus, string> = {
 };
 
 export function useOwnership(id: string): OwnershipStatus {
-    return useAppSelector(({ installs, shop }) => {
-        if (installs.maps[id]?.version) return 'installed';
-        return id in shop.owned ? 'bought' : 'forSale';
+    return useAppSelector((state) => {
+        if (state.installs.maps[id]?.version) return 'installed';
+        return selectOwns(state, id) ? 'bought' : 'forSale';
     });
 }

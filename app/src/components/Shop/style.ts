@@ -1,6 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { CONTROL_RADIUS, GAP, GUTTER, READABLE, row, themedStyles } from '../../theme/theme';
 
+/** How far the first card rides up over a product's picture. */
+export const OVERLAP_PT = 24;
+export const TOP_BAR_PT = 74;
+
 export const useStyles = themedStyles(({ colors, edge }) => ({
     fill: { flex: 1 },
     picture: StyleSheet.absoluteFill,
@@ -15,6 +19,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         pointerEvents: 'box-none',
     },
     selection: { alignSelf: 'stretch', padding: GAP },
+    ruledOff: { paddingTop: GAP, borderTopWidth: 1, borderColor: colors.rule },
     stack: { gap: 8 },
     centred: { textAlign: 'center' },
 
@@ -33,19 +38,37 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     keyEntry: row(6),
     swatchGround: { backgroundColor: colors.paper },
     swatch: { width: 14, height: 14, borderWidth: 2 },
+    quartered: { alignItems: 'stretch', gap: 2, backgroundColor: colors.card },
+    quarterRow: { flex: 1, flexDirection: 'row', gap: 2 },
+    quarter: { flex: 1, backgroundColor: colors.paper },
 
     product: { flex: 1, backgroundColor: colors.page },
     beside: { flexDirection: 'row' },
-    preview: {
+    pictureFrame: {
+        flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 8,
         backgroundColor: colors.paper,
     },
-    previewTag: { position: 'absolute', right: GUTTER, marginTop: 36 },
-    back: { position: 'absolute', marginLeft: GUTTER, marginTop: 24 },
-    facts: { ...READABLE, padding: GUTTER, gap: GAP },
-    overPreview: { marginTop: -56 },
+    explore: { position: 'absolute', right: GUTTER, bottom: OVERLAP_PT + GAP },
+    pictureCredit: { position: 'absolute', right: GUTTER, bottom: OVERLAP_PT + 4 },
+    topBar: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+    solidBar: {
+        pointerEvents: 'auto',
+        backgroundColor: colors.page,
+        borderBottomWidth: edge.borderWidth || 1,
+        borderColor: colors.rule,
+    },
+    topBarRow: {
+        ...row(GAP),
+        height: TOP_BAR_PT,
+        paddingHorizontal: GUTTER,
+        pointerEvents: 'box-none',
+    },
+    facts: { ...READABLE, padding: GUTTER, paddingBottom: GAP, gap: GAP },
+    overPicture: { marginTop: -OVERLAP_PT, paddingTop: 0 },
+    productRow: { ...READABLE, paddingHorizontal: GUTTER, paddingBottom: GAP },
     purchasePanel: { ...READABLE, paddingHorizontal: GUTTER, paddingVertical: GAP },
     purchaseBand: {
         backgroundColor: colors.card,

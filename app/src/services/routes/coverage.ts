@@ -4,7 +4,6 @@ import {
     outlineOf,
     distanceM,
     lineDistanceM,
-    type MapProduct,
     pointsAlong,
     type Position,
     positionBetween,
@@ -14,7 +13,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
 import type { Library } from '../library/Library';
 import { covers, type Footprint } from '../maps/covers';
-import { ownedThenFinest } from '../shop/browse';
 
 const STEP_M = 50;
 const SAMPLES_MAX = 2000;
@@ -58,26 +56,6 @@ export function uncovered(points: Position[], sheets: Footprint[]): Stretch[] {
             lengthM: distanceM(along[index]!, to),
         }))
         .filter((stretch) => !near.some((sheet) => covers(sheet, stretch)));
-}
-
-/** Sheets that would fill the gaps, in walking order. */
-export function sheetsToFill(
-    gaps: Stretch[],
-    products: MapProduct[],
-    owned: Record<string, unknown>,
-) {
-    const candidates = sheetsNear(gaps, products).sort(ownedThenFinest(owned));
-    const coveredM = new Map<MapProduct | undefined, number>();
-    for (const gap of gaps) {
-        const product = candidates.find((candidate) => covers(candidate, gap));
-        coveredM.set(product, (coveredM.get(product) ?? 0) + gap.lengthM);
-    }
-    return {
-        offers: [...coveredM].flatMap(([product, lengthM]) =>
-            product ? [{ product, lengthM }] : [],
-        ),
-        unsoldM: coveredM.get(undefined) ?? 0,
-    };
 }
 
 /** The few routes that a sheet would do most for, those that it would complete first. */

@@ -51,10 +51,6 @@ export class Entitlements {
         return isCurrent ? 'not_owned' : 'unreachable';
     }
 
-    async includes(sheetId: string): Promise<boolean> {
-        return (await this.check(sheetId)) === 'owned';
-    }
-
     /** False if the server was asked and gave no list. */
     private async tryFetching(): Promise<boolean> {
         try {

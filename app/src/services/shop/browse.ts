@@ -2,31 +2,38 @@ import {
     type Bbox,
     bboxesMeet,
     bboxOf,
-    type Country,
     gapM,
     type Position,
     relateOutlines,
-    type Scale,
+    searchKey,
     type Sheet,
 } from '@hachure/core';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
-import { yieldToUi } from '../yieldToUi';
 import { formatList } from '../format/quantities';
-import { foldText } from '../format/text';
 import { covers } from '../maps/covers';
 
 export const COUNTRY_NAMES = { GB: 'Great Britain', FR: 'France' };
 /** Closer in than this, the basic map has nothing more to show. */
-const OFFER_FROM_ZOOM = 11;
+const OFFER_FROM_ZOOM = 10.5;
 const COUNTRY_ZOOM = 7;
+const NEAR_M = 20_000;
 const TOUCHING_DEG = 0.01;
 
-export function nearestFirst<Item extends Sheet>(sheets: Item[], from: Position): Item[] {
-    return sheets
-        .map((sheet) => ({ sheet, awayM: gapM(sheet.bbox, from) }))
-        .sort((a, b) => a.awayM - b.awayM || a.sheet.scale - b.sheet.scale)
-        .map(({ sheet }) => sheet);
+/** Where they are equally near, collections come first, and then the finer sheets. */
+export function nearestFirst<Item extends { bbox: Bbox; scale?: number }>(
+    items: Item[],
+    from: Position,
+): Item[] {
+    return items
+        .map((item) => ({ item, awayM: gapM(item.bbox, from), scale: item.scale ?? 0 }))
+        .sort((a, b) => a.awayM - b.awayM || a.scale - b.scale)
+        .map(({ item }) => item);
+}
+
+/** Within a short drive. */
+export function isNear({ bbox }: Sheet, at: Position): boolean {
+    return gapM(bbox, at) < NEAR_M;
 }
 
 /** Those whose boxes meet this sheet's, itself included. */
@@ -35,59 +42,22 @@ function touching(sheet: Sheet, others: Sheet[]): Sheet[] {
     return others.filter(({ bbox }) => bboxesMeet(bbox, around as Bbox));
 }
 
-/** The ground of the nearest sheet and of those round it. There must be one. */
-export function nearestSheetsBbox(sheets: Sheet[], from: Position): Bbox {
-    const nearest = nearestFirst(sheets, from)[0]!;
-    return bboxOf(touching(nearest, sheets).flatMap(({ outline }) => outline));
+/** The ground of a sheet and of those round it. */
+export function bboxAround(sheet: Sheet, sheets: Sheet[]): Bbox {
+    return bboxOf(touching(sheet, sheets).flatMap(({ outline }) => outline));
 }
 
-const searchTexts = new WeakMap<Sheet, string>();
-
-function searchTextOf(sheet: Sheet): string {
-    let text = searchTexts.get(sheet);
-    if (text === undefined)
-        searchTexts.set(
-            sheet,
-            (text = foldText(`${sheet.name} ${sheet.code} ${sheet.landmarks.join(' ')}`)),
-        );
-    return text;
-}
-
-/** Does in slices, ahead of time, what would otherwise hold up the first letter typed. */
-export async function prepareSearch(sheets: Sheet[]): Promise<void> {
-    for (let index = 0; index < sheets.length; index += 100) {
-        await yieldToUi();
-        sheets.slice(index, index + 100).forEach(searchTextOf);
-    }
-}
-
-export interface SheetQuery {
-    text: string;
-    scale: Scale | null;
-    country: Country | null;
-}
-
-export function searchSheets<Item extends Sheet>(
-    sheets: Item[],
-    { text, scale, country }: SheetQuery,
-): Item[] {
-    const words = foldText(text).split(' ').filter(Boolean);
-    return sheets.filter(
-        (sheet) =>
-            sheet.scale === (scale ?? sheet.scale) &&
-            sheet.country === (country ?? sheet.country) &&
-            words.every((word) => searchTextOf(sheet).includes(word)),
-    );
-}
+const sortKeyOf = weakMapMemoize((sheet: Sheet) => searchKey(sheet.name));
 
 /** The account's maps and the device's, which outlive signing out, by name. */
 export const selectMySheets = createSelector(
     [(state: State) => state.shop.owned, (state: State) => state.installs.maps],
     (owned, maps): Sheet[] => {
         const others = Object.values(maps).filter((map) => !owned[map.product_id]);
-        return [...Object.values(owned), ...others.map((map) => map.sheet)].sort((a, b) =>
-            searchTextOf(a) < searchTextOf(b) ? -1 : 1,
-        );
+        return [...Object.values(owned), ...others.map((map) => map.sheet)]
+            .map((sheet) => ({ sheet, key: sortKeyOf(sheet) }))
+            .sort((a, b) => (a.key < b.key ? -1 : 1))
+            .map(({ sheet }) => sheet);
     },
 );
 
@@ -140,8 +110,15 @@ export function describeNeighbours(sheet: Sheet, mine: Sheet[]): string[] {
     });
 }
 
+export interface ShopOrigin extends Position {
+    /** False if it is only the middle of a country on the map. */
+    isKnown: boolean;
+}
+
 /** Where "nearest" is measured from: the place on the map, or the walker if it shows a country. */
-export function selectShopOrigin({ map, position }: State): Position {
+export function selectShopOrigin({ map, position }: State): ShopOrigin {
     const { centre, zoom } = map.saved.restingCamera;
-    return zoom < COUNTRY_ZOOM ? (position.fix ?? centre) : centre;
+    const known = zoom < COUNTRY_ZOOM ? position.fix : centre;
+    const { lat, lon } = known ?? centre;
+    return { lat, lon, isKnown: !!known };
 }

@@ -2,9 +2,10 @@ import { areaKm2, type Bbox, type Sheet } from '@hachure/core';
 import { View } from 'react-native';
 import { useAppSelector } from '../../providers/services';
 import { BASIC_MAP } from '../../reducer/map.reducer';
-import { formatBytes, formatScale } from '../../services/format/quantities';
+import { formatBytes, formatList, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { COUNTRY_NAMES, describeNeighbours, selectMySheets } from '../../services/shop/browse';
+import { selectCollectionsOf } from '../../services/shop/collections';
 import { Card } from '../Common/Card';
 import { Figure, Figures } from '../Common/Figures';
 import { Status } from '../Common/Status';
@@ -12,6 +13,7 @@ import { Text } from '../Common/Text';
 import { useUnits } from '../Common/useUnits';
 import { InsetMap } from '../Map/InsetMap';
 import { SheetOutline } from '../Map/SheetOutline';
+import { PriceOrStatus, ProductRow } from './ProductRow';
 import { RoutesCompleted } from './RoutesCompleted';
 
 /** The sheet and half as much again on each side. */
@@ -20,9 +22,15 @@ function surroundings([west, south, east, north]: Bbox): Bbox {
     return [west - acrossDeg, south - upDeg, east + acrossDeg, north + upDeg];
 }
 
-export function ProductFacts({ sheet }: { sheet: Sheet }) {
+export function SheetFacts({ sheet }: { sheet: Sheet }) {
     const units = useUnits();
     const neighbours = describeNeighbours(sheet, useAppSelector(selectMySheets));
+    const extras = [
+        sheet.has_paths && 'paths for routes to follow',
+        sheet.has_heights && 'heights for ascent',
+        sheet.has_names && 'names to find offline',
+    ].filter((extra) => typeof extra === 'string');
+    const collections = useAppSelector((state) => selectCollectionsOf(state, sheet));
     return (
         <>
             <Card>
@@ -45,14 +53,23 @@ export function ProductFacts({ sheet }: { sheet: Sheet }) {
                 </Figures>
                 <Text type="detail" tone="muted">
                     Works with no signal, and merges with your other maps.
-                    {sheet.has_heights && ' Carries heights for the ascent of your routes.'} Yours
-                    to keep, on all your devices.
+                    {extras.length > 0 && ` Carries ${formatList(extras)}.`} Yours to keep, on all
+                    your devices.
                 </Text>
                 <RoutesCompleted sheet={sheet} />
                 {neighbours.map((line) => (
                     <Status key={line} icon="puzzle-outline" tone="good" text={line} />
                 ))}
             </Card>
+            {collections.length > 0 && (
+                <Card title="Part of">
+                    {collections.map((collection) => (
+                        <ProductRow key={collection.id} inset product={collection}>
+                            <PriceOrStatus product={collection} />
+                        </ProductRow>
+                    ))}
+                </Card>
+            )}
             {sheet.landmarks.length > 0 && (
                 <Card title="On this map">
                     <Text tone="muted">{sheet.landmarks.join(', ')}</Text>

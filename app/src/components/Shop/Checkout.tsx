@@ -1,0 +1,105 @@
+import type { Sheet } from '@hachure/core';
+import { useAppSelector, useServices } from '../../providers/services';
+import type { Purchase } from '../../reducer/shop.reducer';
+import { formatCount } from '../../services/format/quantities';
+import { totalPriceOf } from '../../services/shop/Prices';
+import { Button, ButtonRow } from '../Common/Button';
+import { Status, type StatusProps } from '../Common/Status';
+import { Text } from '../Common/Text';
+import { useTask } from '../Prompts/usePrompts';
+import { useStyles } from './style';
+import { type Order, useCheckout } from './useCheckout';
+import { useLocalPrices } from './usePrices';
+
+const ANSWERS: Partial<Record<Purchase['step'], StatusProps>> = {
+    cancelled: {
+        icon: 'information-outline',
+        text: 'Purchase cancelled. You have not been charged for it.',
+    },
+    declined: {
+        icon: 'credit-card-off-outline',
+        tone: 'danger',
+        text: 'Payment declined. Check your payment method in the store, then try again.',
+    },
+    unavailable: {
+        icon: 'store-off-outline',
+        tone: 'danger',
+        text: 'The store is unavailable. Check your connection, then try again.',
+    },
+    unanswered: {
+        icon: 'help-circle-outline',
+        text: 'The store has not said how a payment ended. If it went through, the map will be added. You cannot be charged twice.',
+    },
+    awaiting_approval: {
+        icon: 'clock-outline',
+        text: 'Awaiting approval. Once it is given, you will be charged and the map will be yours.',
+    },
+    paid_unconfirmed: {
+        icon: 'check-circle-outline',
+        tone: 'good',
+        text: 'Paid. The map will be added as soon as the payment can be confirmed.',
+    },
+};
+
+const WAITS: Partial<Record<Purchase['step'], string>> = {
+    paying: 'Waiting for the store',
+    confirming: 'Adding it to your account',
+};
+
+interface CheckoutProps {
+    orders: Order[];
+    /** Sheets that are already owned, and should download with them. */
+    alsoDownload?: Sheet[];
+}
+
+/** The Buy button and all that can follow it. Nothing else in the app takes a payment. */
+export function Checkout({ orders, alsoDownload = [] }: CheckoutProps) {
+    const styles = useStyles();
+    const { purchases, device } = useServices();
+    const products = orders.map(({ product }) => product);
+    const total = totalPriceOf(products, useLocalPrices(products));
+    const purchase = useAppSelector(({ shop }) =>
+        products.map(({ id }) => shop.purchases[id]).find(Boolean),
+    );
+    const buy = useCheckout(orders, alsoDownload);
+    const check = useTask('The purchase could not be checked', () => purchases.resume());
+
+    if (!device.billing.connected) {
+        return (
+            <Status
+                icon="store-off-outline"
+                text="No store is connected to this build, so maps cannot be bought here. Maps on your account download as usual."
+            />
+        );
+    }
+    const answer =
+        purchase?.step === 'refused'
+            ? ({ icon: 'alert-circle', tone: 'danger', text: purchase.reason } as const)
+            : purchase && ANSWERS[purchase.step];
+    const wait = purchase && WAITS[purchase.step];
+    const awaiting = purchase?.step === 'awaiting_approval';
+    const verb = orders.length > 1 ? `Buy ${formatCount(orders.length, 'map')}` : 'Buy';
+    return (
+        <>
+            {answer && <Status urgent {...answer} />}
+            {purchase?.step === 'paid_unconfirmed' ? (
+                <Button look="quiet" label="Try again now" {...check} />
+            ) : (
+                <ButtonRow>
+                    {awaiting && <Button label="Check again" {...check} />}
+                    <Button
+                        look={awaiting ? 'quiet' : 'main'}
+                        label={wait ?? (total ? `${verb} for ${total.text}` : verb)}
+                        busy={!!wait || buy.busy}
+                        onPress={buy.onPress}
+                    />
+                </ButtonRow>
+            )}
+            {orders.length > 1 && (
+                <Text type="detail" tone="muted" style={styles.centred}>
+                    The store asks you to confirm each one.
+                </Text>
+            )}
+        </>
+    );
+}
