@@ -57,12 +57,19 @@ export function watch<Value>(
     signal?: AbortSignal,
 ): Cancel {
     let last = select(store.getState());
-    const cancel = store.subscribe(() => {
+    let isCancelled = false;
+    const unsubscribe = store.subscribe(() => {
+        // Redux still calls a listener that was removed during the same dispatch.
+        if (isCancelled) return;
         const value = select(store.getState());
         if (value === last) return;
         last = value;
         listener(value);
     });
+    function cancel() {
+        isCancelled = true;
+        unsubscribe();
+    }
     if (signal) onAbort(signal, cancel);
     return cancel;
 }
