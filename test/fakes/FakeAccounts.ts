@@ -4,6 +4,7 @@ import {
     newPasswordRule,
     type PasswordReset,
     PUSH_MAX_WRITES,
+    type SyncParams,
     type User,
     type Write,
 } from '@hachure/core';
@@ -22,8 +23,17 @@ export interface Account {
     owned: Map<string, string>;
 }
 
-export function refuse(code: ApiError['code']): never {
-    throw new ApiError(code, `Refused: ${code}`);
+export function refuse(code: ApiError['code'], fields?: ApiError['fields']): never {
+    throw new ApiError(code, `Refused: ${code}`, fields);
+}
+
+function unlessClosed(account?: Account): Account {
+    return account && !account.user.deletion_requested_at ? account : refuse('deletion_requested');
+}
+
+function unlessRestored({ cloud }: Account, { newest_version }: SyncParams): FakeCloud {
+    const restored_to = newest_version && cloud.restorePointBefore(newest_version);
+    return restored_to ? refuse('server_restored', { restored_to }) : cloud;
 }
 
 /** The accounts, sessions and sync of the in-memory server. */
@@ -34,6 +44,13 @@ export class FakeAccounts implements AccountApi, SyncApi {
     private readonly sessions = new Map<string, Account>();
 
     mailedCode = (email: string) => this.accounts.get(email)?.resetCode;
+    backUp = (email: string) => this.accounts.get(email)!.cloud.backUp();
+
+    /** What the server does 28 days after a deletion request. */
+    purge(email: string): void {
+        this.endSessions(this.accounts.get(email)!);
+        this.accounts.delete(email);
+    }
 
     signUp = ({ email, password }: Credentials) =>
         this.answer('signUp', () => {
@@ -76,41 +93,47 @@ export class FakeAccounts implements AccountApi, SyncApi {
         this.answer('confirmReset', () => {
             const account = this.find(email);
             if (account?.resetCode !== code) refuse('bad_reset_code');
-            for (const [token, holder] of this.sessions)
-                if (holder === account) this.sessions.delete(token);
+            this.endSessions(unlessClosed(account));
             return this.openSession(Object.assign(account, { password, resetCode: null }));
         });
 
     account = (token: string) => this.answerFor(token, 'account', ({ user }) => user);
 
+    accountStatus = (userId: string) =>
+        this.answer('accountStatus', () => {
+            unlessClosed([...this.accounts.values()].find(({ user }) => user.id === userId));
+        });
+
     requestDeletion = (token: string) =>
         this.answerFor(token, 'requestDeletion', ({ user }) => {
-            user.deletion_requested_at ??= new Date().toISOString();
+            user.deletion_requested_at = new Date().toISOString();
             return user;
         });
 
-    push = (token: string, writes: Write[]) =>
+    push = (token: string, writes: Write[], params: SyncParams = {}) =>
         this.answerFor(token, 'push', (account) => {
-            const cloud = this.cloudOf(account);
+            const cloud = unlessRestored(account, params);
             return writes.length > PUSH_MAX_WRITES
                 ? refuse('too_large')
-                : overWire(writes).map((write) => cloud.store(write));
+                : overWire(writes).map((write) => cloud.store(write, params.run_id));
         });
 
-    pull = (token: string, since: string | null) =>
+    pull = (token: string, since: string | null, params: SyncParams = {}) =>
         this.answerFor(token, 'pull', (account) =>
-            this.cloudOf(account).page(since, this.pageSize),
+            unlessRestored(account, params).page(since, this.pageSize, params.run_id),
         );
 
-    private cloudOf = ({ user, cloud }: Account) =>
-        user.deletion_requested_at ? refuse('deletion_requested') : cloud;
     private find = (email: string) =>
         this.accounts.get(emailRule.safeParse(email).data ?? refuse('invalid'));
 
     private openSession(account: Account) {
         const token = randomUUID();
-        this.sessions.set(token, account);
+        this.sessions.set(token, unlessClosed(account));
         return { token, user: account.user };
+    }
+
+    private endSessions(account: Account): void {
+        for (const [token, holder] of this.sessions) if (holder === account) this.sessions.delete(token);
     }
 
     protected answerFor<Result>(
@@ -118,7 +141,7 @@ export class FakeAccounts implements AccountApi, SyncApi {
         call: keyof Api,
         work: (account: Account) => Result,
     ): Promise<Result> {
-        return this.answer(call, () => work(this.sessions.get(token) ?? refuse('signed_out')));
+        return this.answer(call, () => work(unlessClosed(this.sessions.get(token) ?? refuse('signed_out'))));
     }
 
     protected async answer<Result>(call: keyof Api, work: () => Result): Promise<Result> {

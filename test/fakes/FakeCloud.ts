@@ -8,12 +8,17 @@ import {
     type WriteResult,
 } from '@hachure/core';
 
+type Row = ServerCopy & { run_id?: string };
+
+const copyOf = ({ run_id, ...copy }: Row): ServerCopy => copy;
+
 /** One account's routes, tracks and waypoints, as the server keeps them. */
 export class FakeCloud {
-    private readonly copies = new Map<string, ServerCopy>();
+    private rows = new Map<string, Row>();
+    private issuedVersions = [new Date(0).toISOString()];
     private clockMs = 0;
 
-    store({ write_id, base_version, ...item }: Write): WriteResult {
+    store({ write_id, base_version, ...item }: Write, run_id?: string): WriteResult {
         const nameChars = [...item.record.name].length;
         if (
             nameChars < 1 ||
@@ -22,27 +27,48 @@ export class FakeCloud {
         ) {
             return { write_id, status: 'refused', message: 'It is past the limits.' };
         }
-        const server = this.copies.get(item.record.id);
+        const server = this.rows.get(item.record.id);
         if (server?.write_id === write_id)
             return { write_id, status: 'stored', version: server.version };
-        if (server && server.version !== base_version)
-            return { write_id, status: 'conflict', server };
-        return { write_id, status: 'stored', version: this.put(item, write_id) };
+        if (server && server.version > (base_version ?? ''))
+            return { write_id, status: 'conflict', server: copyOf(server) };
+        return { write_id, status: 'stored', version: this.put(item, write_id, run_id) };
     }
 
-    page(since: string | null, size: number): PullPage {
-        const newer = [...this.copies.values()].filter(({ version }) => version > (since ?? ''));
-        const changes = newer.slice(0, size);
-        return { changes, cursor: changes.at(-1)?.version ?? since, more: newer.length > size };
+    page(since: string | null, size: number, runId?: string): PullPage {
+        const newer = [...this.rows.values()].filter(({ version }) => version > (since ?? ''));
+        const page = newer.slice(0, size);
+        const more = newer.length > size;
+        return {
+            changes: page.filter(({ run_id }) => !runId || run_id !== runId).map(copyOf),
+            cursor: page.at(-1)?.version ?? since,
+            more,
+            newest_version: more ? this.issuedVersions.at(-1) : undefined,
+        };
     }
 
-    private put(item: SyncItem, write_id: string): string {
+    restorePointBefore(version: string): string | undefined {
+        const latest = this.issuedVersions.findLast((issued) => issued <= version);
+        return latest === version ? undefined : latest;
+    }
+
+    /** Gives the function that restores it. Time goes on regardless. */
+    backUp(): () => void {
+        const [rows, issuedVersions] = [new Map(this.rows), [...this.issuedVersions]];
+        return () => {
+            this.rows = new Map(rows);
+            this.issuedVersions = [...issuedVersions];
+        };
+    }
+
+    private put(item: SyncItem, write_id: string, run_id?: string): string {
         const version = new Date(++this.clockMs).toISOString();
+        this.issuedVersions.push(version);
         if (item.record.deleted && item.kind === 'route') item.record.points = [];
         if (item.record.deleted && item.kind === 'track') item.record.segments = [];
         // Deleting first keeps the map in version order.
-        this.copies.delete(item.record.id);
-        this.copies.set(item.record.id, { ...item, version, write_id });
+        this.rows.delete(item.record.id);
+        this.rows.set(item.record.id, { ...item, version, write_id, run_id });
         return version;
     }
 }

@@ -28,7 +28,9 @@ export class PullService {
                 const changes = await this.records.read(userId, wanted);
                 // A record rewritten since it was listed is missing, and now lies past the cursor.
                 const more = page.length < waiting.length || changes.length < wanted.length;
-                return { changes, cursor: page.at(-1)?.version.toISOString() ?? since, more };
+                const cursor = page.at(-1)?.version.toISOString() ?? since;
+                const newest_version = more ? await this.records.newestVersion(userId) : undefined;
+                return { changes, cursor, more, newest_version };
             },
         };
     }

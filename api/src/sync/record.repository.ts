@@ -80,6 +80,11 @@ export class RecordRepository {
         );
     }
 
+    async newestVersion(userId: string): Promise<string | undefined> {
+        const query = 'SELECT sync_clock AS version FROM users WHERE id = $1';
+        return versionIn({ raw: await this.database.query(query, [userId]) });
+    }
+
     /**
      * If this database never issued `version`, it has been restored from a backup made before then.
      * Gives the backup's last version, or nothing if `version` is its own.

@@ -29,6 +29,7 @@ import { ConflictScreen } from '../components/Sync/ConflictScreen';
 import { TrimScreen } from '../components/Trim/TrimScreen';
 import { useFrame } from '../providers/FrameProvider';
 import { useAppSelector } from '../providers/services';
+import { selectUserId } from '../reducer/account.reducer';
 import { navigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
 import { DrawerMenu } from './DrawerMenu';
@@ -43,6 +44,8 @@ const Tab = createBottomTabNavigator<Tabs>();
 function TabScreens() {
     const styles = useStyles();
     const { isTablet } = useFrame();
+    // A new key empties the screen, so that nobody sees the last account's search.
+    const userKey = useAppSelector(selectUserId) ?? 'guest';
     return (
         <Tab.Navigator
             screenLayout={({ children }) => <ScreenBoundary isTab>{children}</ScreenBoundary>}
@@ -50,7 +53,7 @@ function TabScreens() {
             screenOptions={{ headerShown: false, sceneStyle: !isTablet && styles.underTabBar }}
         >
             <Tab.Screen name="Map" component={MapScreen} />
-            <Tab.Screen name="Find" component={FindScreen} />
+            <Tab.Screen name="Find" component={FindScreen} navigationKey={userKey} />
             <Tab.Screen name="Library" component={LibraryScreen} />
             <Tab.Screen name="MyMaps" component={MyMapsScreen} />
         </Tab.Navigator>

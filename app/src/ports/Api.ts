@@ -13,6 +13,7 @@ import type {
     Scale,
     SessionGrant,
     SheetManifest,
+    SyncParams,
     User,
     Write,
     WriteResult,
@@ -20,12 +21,18 @@ import type {
 
 export class ApiError extends Error {
     constructor(
-        /** `unreachable` covers no signal, a timeout, and any answer that is not our server's. */
+        /** `unreachable` covers no signal, a timeout, and a Wi-Fi network's log-in page. */
         readonly code: ErrorCode | 'unreachable',
         message = 'Hachure could not be reached. Check your connection and try again.',
         readonly fields: Record<string, string> = {},
     ) {
         super(message);
+    }
+}
+
+export class SilenceError extends ApiError {
+    constructor() {
+        super('unreachable', 'Hachure did not answer. Check your connection and try again.');
     }
 }
 
@@ -52,6 +59,8 @@ export interface AccountApi {
     requestReset(email: string): Promise<void>;
     confirmReset(reset: PasswordReset): Promise<SessionGrant>;
     account(token: string): Promise<User>;
+    /** Refuses if the account is closed, or has gone. */
+    accountStatus(userId: string): Promise<void>;
     requestDeletion(token: string): Promise<User>;
 }
 
@@ -71,9 +80,13 @@ export interface PlacesApi {
     places(query: string, signal?: AbortSignal): Promise<PlaceResults>;
 }
 
+export interface SyncOptions extends SyncParams {
+    signal?: AbortSignal;
+}
+
 export interface SyncApi {
-    push(token: string, writes: Write[]): Promise<WriteResult[]>;
-    pull(token: string, since: string | null): Promise<PullPage>;
+    push(token: string, writes: Write[], options?: SyncOptions): Promise<WriteResult[]>;
+    pull(token: string, since: string | null, options?: SyncOptions): Promise<PullPage>;
 }
 
 /** Hachure's server. Every call that fails throws an `ApiError`. */

@@ -54,7 +54,7 @@ export const libraryQueries = queries.injectEndpoints({
             providesTags: tagsOfId,
         }),
         guestRecords: build.query({
-            queryFn: fromServices(({ account }, state: GuestState) => account.guestRecords(state)),
+            queryFn: fromServices(({ guestData }, state: GuestState) => guestData.count(state)),
             providesTags: KINDS.map(listTag),
         }),
         statistics: build.query({

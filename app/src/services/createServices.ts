@@ -1,6 +1,7 @@
 import type { Device } from '../ports/Device';
 import type { Fix } from '../ports/Sensors';
 import { Account } from './account/Account';
+import { GuestData } from './account/GuestData';
 import { Session } from './account/Session';
 import { createContext } from './Context';
 import { Follower } from './following/Follower';
@@ -30,7 +31,8 @@ function buildServices(device: Device, getServices: () => unknown) {
     const library = new Library(context, session);
     const location = new LocationService(context);
     const recorder = new Recorder(context, library, location);
-    const account = new Account(context, session, library, recorder);
+    const guestData = new GuestData(context, session, library);
+    const account = new Account(context, session, library, recorder, guestData);
     const placeNames = new PlaceNames(context);
     const terrain = new Terrain(context);
 
@@ -43,7 +45,8 @@ function buildServices(device: Device, getServices: () => unknown) {
         terrain,
         placeNames,
         account,
-        routeSync: new RouteSync(context, session, library, account),
+        guestData,
+        routeSync: new RouteSync(context, session, library),
         drafts: new Drafts(context, library, terrain),
         planner: new RoutePlanner(context, terrain, placeNames),
         location,

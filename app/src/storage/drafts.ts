@@ -9,6 +9,7 @@ import { z } from 'zod';
 import type { Sql } from './Database';
 import { Document } from './Document';
 import { lineSchema, SUMMARY_SCHEMAS } from './recordSchemas';
+import { findVisible } from './visibleRecords';
 
 /** One step of undo or redo: a splice of the points, and all the stops as they then are. */
 export interface LineEdit {
@@ -54,14 +55,14 @@ export function draftOf(sql: Sql, userId: string | null): Document<Draft> {
     return new Document(sql, `draft/${userId}`, draftSchema);
 }
 
-/** Does nothing if there is none to hand over. Call it inside a transaction. */
-export async function moveDraft(
-    sql: Sql,
-    fromId: string | null,
-    toId: string | null,
-): Promise<void> {
-    const draft = await draftOf(sql, fromId).read();
-    if (!draft) return;
-    await draftOf(sql, fromId).write(null);
-    await draftOf(sql, toId).write(draft);
+/**
+ * A guest who signs in part of the way through a route takes it along, unless the account has a
+ * draft of its own, or may not see the route being edited. Call it inside a transaction.
+ */
+export async function takeGuestDraft(sql: Sql, userId: string): Promise<void> {
+    const draft = await draftOf(sql, null).read();
+    if (!draft || (await draftOf(sql, userId).read())) return;
+    if (draft.basedOn && !(await findVisible(sql, userId, draft.basedOn.id))) return;
+    await draftOf(sql, null).write(null);
+    await draftOf(sql, userId).write(draft);
 }

@@ -71,4 +71,7 @@ export const MIGRATIONS = [
     );
     CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
     'CREATE TABLE mobile_allowances (product_id TEXT PRIMARY KEY, left_bytes INTEGER NOT NULL)',
+    `CREATE INDEX records_by_version ON records (user_id, sync_state, server_version);
+    INSERT OR IGNORE INTO documents
+        SELECT 'database_id', '{"id": "first", "saves": 0}' FROM records LIMIT 1`,
 ];

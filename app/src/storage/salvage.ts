@@ -87,7 +87,7 @@ async function copyTables(sqlite: Sqlite): Promise<boolean> {
         await sqlite.run(`DELETE FROM main.${table} WHERE rowid = ?`, rowid);
     // Sync's cursors count only for the database with this id. Without it, all is pulled again.
     if (damaged.length > 0)
-        await sqlite.run(`DELETE FROM main.documents WHERE key = 'database_id'`);
+        await sqlite.run(`REPLACE INTO main.documents VALUES ('database_id', 'null')`);
     return whole;
 }
 

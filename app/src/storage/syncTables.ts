@@ -27,9 +27,9 @@ export async function countUnsynced(sql: Sql, userId: string | null, state: Unsy
     return row!.count;
 }
 
-/** Pending records that have not been refused: routes and waypoints, then tracks from the shortest. */
+/** What is pending and not refused. Deletions come first, as they free quota, and long tracks last. */
 export function findPushable(sql: Sql, userId: string, count: number) {
-    const condition = `${UNSYNCED} AND refusal IS NULL ORDER BY moving_s LIMIT ?`;
+    const condition = `${UNSYNCED} AND refusal IS NULL ORDER BY deleted DESC, moving_s LIMIT ?`;
     return selectSummaries(sql, condition, userId, 'pending', count);
 }
 

@@ -57,4 +57,6 @@ export interface PullPage {
     changes: ServerCopy[];
     cursor: string | null;
     more: boolean;
+    /** The account's newest version, while there is more. A restore to before it voids the cursor. */
+    newest_version?: string;
 }

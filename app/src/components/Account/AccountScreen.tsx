@@ -16,7 +16,7 @@ import { usePrompts } from '../Prompts/usePrompts';
 import { SyncReport } from '../Sync/SyncReport';
 import { useSync } from '../Sync/useSync';
 import { useStyles } from './style';
-import { useOfferAttach } from './useSignInFlow';
+import { useOfferAttach } from './useOfferAttach';
 
 function SignedIn({ user }: { user: User }) {
     const styles = useStyles();
@@ -24,7 +24,10 @@ function SignedIn({ user }: { user: User }) {
     const { account, store } = useServices();
     const { attempt, confirm } = usePrompts();
     const sync = useSync();
-    const keptApart = useGuestRecordsQuery('local').data ?? [];
+    const keptApart = Object.values(useGuestRecordsQuery('local').data ?? {}).reduce(
+        (sum, count) => sum + count,
+        0,
+    );
     const offerAttach = useOfferAttach();
     const expired = useAppSelector((state) => state.account.expired);
 
@@ -74,10 +77,10 @@ function SignedIn({ user }: { user: User }) {
             <Card title="Route Sync">
                 <SyncReport />
                 <Button {...sync} label="Sync now" />
-                {keptApart.length > 0 && (
+                {keptApart > 0 && (
                     <Button
                         look="quiet"
-                        label={`Attach ${keptApart.length} kept on this device`}
+                        label={`Attach ${keptApart} kept on this device`}
                         onPress={() =>
                             attempt('They were not attached', () => offerAttach('local'))
                         }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { formatCount } from '../../services/format/quantities';
@@ -5,30 +6,29 @@ import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
 import { Status } from '../Common/Status';
+import { Toggle } from '../Common/Toggle';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 
-const LAST_CHECK = {
-    title: 'Delete your account?',
-    message: 'This cannot be undone. You will be signed out on every device.',
-    yes: 'Delete',
-    danger: true,
-};
+const FINAL = 'This cannot be undone. You will be signed out on every device.';
+const RECORDS_STAY = 'The routes, tracks and waypoints on this device. They show only while nobody is signed in. Sync first if you want them all here.';
 
 export function DeletionScreen() {
     const go = useGo();
     const { account } = useServices();
     const { confirm } = usePrompts();
     const ownedCount = useAppSelector((state) => Object.keys(state.shop.owned).length);
+    const [eraseHere, setEraseHere] = useState(false);
     const request = useTask('The request was not sent', async () => {
-        if (await confirm(LAST_CHECK)) await account.requestDeletion().then(go.back);
+        const message = eraseHere ? `${FINAL} This device's copies will be erased too.` : FINAL;
+        if (await confirm({ title: 'Delete your account?', message, yes: 'Delete', danger: true })) await account.requestDeletion({ eraseHere }).then(go.back);
     });
     const going = [
         'Your account and e-mail address',
         'The routes, tracks and waypoints on our server',
-        `Your bought maps (${formatCount(ownedCount, 'sheet')}), which this account will no longer be able to download`,
+        `Your bought maps (${formatCount(ownedCount, 'sheet')}). Restore purchases can put them on another account.`,
     ];
     const staying = [
-        'The routes, tracks and waypoints on this device, which are not uploaded again. Sync first if you want them all here.',
+        ...(eraseHere ? [] : [RECORDS_STAY]),
         'The maps that are already installed',
     ];
     return (
@@ -43,6 +43,9 @@ export function DeletionScreen() {
                     {staying.map((text) => (
                         <Status key={text} icon="check-circle-outline" tone="text" text={text} />
                     ))}
+                </Card>
+                <Card>
+                    <Toggle label="Erase this device's copies too" hint="The account's routes, tracks and waypoints" value={eraseHere} onChange={setEraseHere} />
                 </Card>
                 <Button look="danger" label="Request data deletion" {...request} />
             </Column>

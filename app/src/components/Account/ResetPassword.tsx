@@ -13,6 +13,7 @@ import { Card } from '../Common/Card';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT, useAccountForm } from './useAccountForm';
+import { useSignIn } from './useSignIn';
 
 const REQUEST = z.object({ email: emailRule });
 const CONFIRMATION = z.object({ code: resetCodeRule, password: newPasswordRule });
@@ -23,11 +24,17 @@ const CODE_INPUT = {
     hint: `${RESET_CODE_DIGITS} digits, good for ${RESET_CODE_LIFE_MIN} minutes`,
 } as const;
 
-function AskForCode({ email, onSent }: { email: string; onSent(email: string): void }) {
+interface Step {
+    email: string;
+    /** A code is `held` if it was sent before the user left this form. */
+    code: 'none' | 'sent' | 'held';
+}
+
+function AskForCode({ email, onNext }: { email: string; onNext(step: Step): void }) {
     const styles = useStyles();
     const { api } = useServices().device;
     const form = useAccountForm(REQUEST, { email }, (values) =>
-        api.requestReset(values.email).then(() => onSent(values.email)),
+        api.requestReset(values.email).then(() => onNext({ ...values, code: 'sent' })),
     );
     return (
         <>
@@ -35,22 +42,24 @@ function AskForCode({ email, onSent }: { email: string; onSent(email: string): v
             <Card style={styles.form}>
                 {form.field('email', EMAIL_INPUT)}
                 {form.submitButton('Send code')}
+                <Button look="quiet" label="I already have a code" onPress={form.whenValid((values) => onNext({ ...values, code: 'held' }))} />
             </Card>
         </>
     );
 }
 
-function EnterCode({ email }: { email: string }) {
+function EnterCode({ email, code }: Step) {
     const styles = useStyles();
-    const { account, device } = useServices();
-    const form = useAccountForm(CONFIRMATION, { code: '', password: '' }, async (values) =>
-        account.signIn(await device.api.confirmReset({ email, ...values })),
+    const { api } = useServices().device;
+    const signIn = useSignIn();
+    const form = useAccountForm(CONFIRMATION, { code: '', password: '' }, (values) =>
+        signIn(email, () => api.confirmReset({ email, ...values })),
     );
     return (
         <>
             <Text tone="muted">
-                If {email} has an account, a code is on its way. Your other devices will be signed
-                out.
+                {code === 'sent' ? `If ${email} has an account, a code is on its way.` : `Enter the newest code that was sent to ${email}.`}{' '}
+                Your other devices will be signed out.
             </Text>
             <Card style={styles.form}>
                 {form.field('code', CODE_INPUT)}
@@ -62,17 +71,12 @@ function EnterCode({ email }: { email: string }) {
 }
 
 export function ResetPassword({ typedEmail }: { typedEmail: string }) {
-    const [{ email, sent }, setStep] = useState({ email: typedEmail, sent: false });
-    if (!sent)
-        return <AskForCode email={email} onSent={(to) => setStep({ email: to, sent: true })} />;
+    const [step, setStep] = useState<Step>({ email: typedEmail, code: 'none' });
+    if (step.code === 'none') return <AskForCode email={step.email} onNext={setStep} />;
     return (
         <>
-            <EnterCode email={email} />
-            <Button
-                look="plain"
-                label="Send another code"
-                onPress={() => setStep({ email, sent: false })}
-            />
+            <EnterCode {...step} />
+            <Button look="plain" label="Send another code" onPress={() => setStep({ ...step, code: 'none' })} />
         </>
     );
 }

@@ -12,6 +12,7 @@ import { Text } from '../Common/Text';
 import { ResetPassword } from './ResetPassword';
 import { useStyles } from './style';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT, useAccountForm } from './useAccountForm';
+import { useSignIn } from './useSignIn';
 
 const MODES = {
     signIn: {
@@ -37,7 +38,8 @@ const MODES = {
 /** Signing in and signing up share a screen, so that what is typed survives a change of mind. */
 export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages, 'SignIn'>) {
     const styles = useStyles();
-    const { account, device } = useServices();
+    const { api } = useServices().device;
+    const signIn = useSignIn();
     const { user, expired } = useAppSelector((state) => state.account);
     const signedIn = useAppSelector(selectSignedIn);
     const [mode, setMode] = useState<keyof typeof MODES>('signIn');
@@ -46,7 +48,7 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
     const form = useAccountForm(
         schema,
         { email: user?.email ?? '', password: '' },
-        async (credentials) => account.signIn(await device.api[mode](credentials)),
+        (credentials) => signIn(credentials.email, () => api[mode](credentials)),
     );
 
     useEffect(() => {

@@ -102,5 +102,5 @@ export function useAccountForm<Values extends Record<string, string>>(
         </>
     );
 
-    return { field, submitButton, values: form.getValues, clearErrors: form.clearErrors };
+    return { field, submitButton, whenValid: form.handleSubmit, values: form.getValues, clearErrors: form.clearErrors };
 }

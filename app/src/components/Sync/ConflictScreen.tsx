@@ -10,7 +10,7 @@ import { formatMoment } from '../../services/format/dates';
 import { bestReference } from '../../services/format/references';
 import { dotted } from '../../services/format/text';
 import type { ConflictSide } from '../../services/sync/merge';
-import { sketchOf } from '../../storage/sketch';
+import { linesOf } from '../../storage/recordLines';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
@@ -32,10 +32,10 @@ interface Version {
 
 /** Both maps show the same ground, so that the difference is plain. */
 function bboxOfBoth(items: SyncItem[]): Bbox | null {
-    const corners = items.flatMap((item) =>
-        item.kind === 'waypoint' ? outlineOf([item.record]) : (sketchOf(item)?.lines.flat() ?? []),
+    const points = items.flatMap((item) =>
+        outlineOf(item.kind === 'waypoint' ? [item.record] : linesOf(item).flat()),
     );
-    return corners.length > 0 ? bboxOf(corners) : null;
+    return points.length > 0 ? bboxOf(points) : null;
 }
 
 function VersionCard({

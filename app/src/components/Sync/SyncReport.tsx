@@ -1,14 +1,19 @@
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useServices } from '../../providers/services';
 import { formatCount } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { Button } from '../Common/Button';
 import { Status } from '../Common/Status';
 import { Pill } from '../Home/Pills';
 import { useStyles } from './style';
-import { describeCounts, describeLastRun, describeProgress } from './syncMessages';
+import { describeCounts, describeFailure, describeLastRun, describeProgress } from './syncMessages';
 import { useConflicts } from './useSync';
+
+function useCancel() {
+    const { routeSync } = useServices();
+    return { label: 'Cancel sync', onPress: () => routeSync.cancel() };
+}
 
 /** Route Sync's progress, its result and when it last ran. */
 export function SyncReport() {
@@ -17,10 +22,12 @@ export function SyncReport() {
     const sync = useAppSelector((state) => state.sync);
     const hasAccount = useAppSelector((state) => state.account.user !== null);
     const [first, ...rest] = useConflicts();
+    const cancel = useCancel();
+    const failure = describeFailure(sync);
     if (!hasAccount) return null;
     return (
         <View style={styles.report}>
-            {sync.failure && <Status icon="cloud-alert" tone="danger" text={sync.failure} />}
+            {failure && <Status icon="cloud-alert" tone="danger" text={failure} />}
             <Status
                 icon="sync"
                 text={
@@ -29,6 +36,7 @@ export function SyncReport() {
                         : describeProgress(sync)
                 }
             />
+            {sync.phase !== 'idle' && <Button look="quiet" {...cancel} />}
             {first && (
                 <Button
                     icon="call-split"
@@ -45,6 +53,7 @@ export function SyncPill() {
     const go = useGo();
     const sync = useAppSelector((state) => state.sync);
     const [first] = useConflicts();
+    const cancel = useCancel();
     if (sync.phase !== 'idle')
         return (
             <Pill
@@ -52,6 +61,7 @@ export function SyncPill() {
                 title={describeProgress(sync)}
                 detail={describeLastRun(sync)}
                 onPress={() => go.tab('Library')}
+ close={cancel}
             />
         );
     return (

@@ -3,7 +3,8 @@ import { useAppSelector, useServices } from '../../providers/services';
 import { useConflictsQuery } from '../../queries/library.queries';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { describeCounts } from './syncMessages';
+import { useOfferAttach } from '../Account/useOfferAttach';
+import { describeOutcome } from './syncMessages';
 
 export const useConflicts = () => useConflictsQuery().data ?? [];
 
@@ -11,6 +12,7 @@ export const useConflicts = () => useConflictsQuery().data ?? [];
 export function useSync() {
     const go = useGo();
     const { routeSync, library, store } = useServices();
+    const offerAttach = useOfferAttach();
     const busy = useAppSelector((state) => state.sync.phase !== 'idle');
 
     async function onPress() {
@@ -19,19 +21,13 @@ export function useSync() {
             return go.page('SignIn', {
                 reason: 'Sign in to sync your routes, tracks and waypoints.',
             });
+        const undecided = await offerAttach('pending');
         await routeSync.run('asked');
         const state = store.getState();
         // Otherwise the sign-in screen, or the deletion notice, already says what happened.
         if (!selectSignedIn(state)) return;
-        const outcome =
-            (await library.conflicts()).length > 0
-                ? 'choose between versions to finish'
-                : describeCounts(state.sync) || 'everything is up to date';
-        store.dispatch(
-            noticeShown(
-                state.sync.failure ? `Not synced. ${state.sync.failure}` : `Synced: ${outcome}.`,
-            ),
-        );
+        const hasConflicts = (await library.conflicts()).length > 0;
+        store.dispatch(noticeShown(describeOutcome(state.sync, { hasConflicts, undecided })));
     }
     return { label: 'Route Sync', icon: 'sync', busy, onPress } as const;
 }

@@ -1,77 +1,65 @@
 import type { SessionGrant } from '@hachure/core';
-import { z } from 'zod';
-import { ApiError } from '../../ports/Api';
+import { ApiError, isApiError } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
-import { targetChosen } from '../../reducer/map.reducer';
+import { pinChanged, targetChosen } from '../../reducer/map.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { Document } from '../../storage/Document';
-import { moveDraft } from '../../storage/drafts';
+import { createMutex } from '../../storage/mutex';
 import {
-    attachGuestRecords,
-    type GuestState,
-    keepGuestRecordsLocal,
-    moveRecordsToGuest,
+    findOpenAccounts,
+    holdsClosedRecords,
+    moveRecords,
+    userIdDocument,
 } from '../../storage/recordOwners';
-import { countUnsynced, findUnsynced } from '../../storage/syncTables';
+import { SyncCursors } from '../../storage/SyncCursors';
+import { countUnsynced } from '../../storage/syncTables';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { Library } from '../library/Library';
 import type { Recorder } from '../walking/Recorder';
 import { suggestTrackName } from '../walking/trackName';
+import { closeAccount, eraseChoiceDocument } from './closeAccount';
+import type { GuestData } from './GuestData';
 import type { Session } from './Session';
+
+const ignoreRefusal = (error: unknown) =>
+    error instanceof ApiError ? null : Promise.reject(error);
 
 /** Signing in, signing out and deleting the account, and what each does to local records. */
 export class Account {
+    private readonly mutex = createMutex();
+    private isRequestingDeletion = false;
+
     constructor(
         private readonly context: Context,
         private readonly session: Session,
         private readonly library: Library,
         private readonly recorder: Recorder,
-    ) {}
+        private readonly guestData: GuestData,
+    ) {
+        session.onClosed = (userId) => this.close(userId);
+    }
 
     async signIn(grant: SessionGrant): Promise<void> {
-        const before = this.context.store.getState().account.user;
-        if (grant.user.deletion_requested_at) {
-            await this.moveToGuest(grant.user.id);
-            throw new UserError(
-                'Account closed',
-                'This account is being deleted. Its address can be used again within 30 days.',
-            );
+        const { database } = this.context;
+        const { id, email } = grant.user;
+        if (this.session.userId && this.session.userId !== id) await this.signOut();
+        if (!this.session.userId) {
+            await this.guestData.claimRecording();
+            if (await holdsClosedRecords(database)) this.clearMarkers();
         }
-        if (before && before.id !== grant.user.id) await this.signOut();
-        // The same address with a new id: the old account was purged without this device knowing.
-        const knownId = new Document(
-            this.context.database,
-            `user_id/${grant.user.email}`,
-            z.string(),
-        );
-        const oldId = await knownId.read();
-        if (oldId && oldId !== grant.user.id) await this.moveToGuest(oldId);
-        await knownId.write(grant.user.id);
+        // The same address with a new id: the old account has gone, and its records are this one's.
+        const oldId = await userIdDocument(database, email).read();
+        if (oldId && oldId !== id) {
+            await this.close(oldId);
+            await this.library.change((sql) => moveRecords(sql, oldId, id));
+        }
+        await userIdDocument(database, email).write(id);
         await this.session.begin(grant);
     }
 
-    /** A walk in progress is saved first, or it would go to whoever signs in next. */
     async signOut(): Promise<void> {
-        const walk = this.context.store.getState().recording.current;
-        if (walk)
-            await (walk.segment > 0
-                ? this.recorder.save(suggestTrackName(walk.started_at_ms))
-                : this.recorder.discard());
-        await this.session.end();
-        // It may name one of the account's waypoints.
-        this.context.store.dispatch(targetChosen(null));
-    }
-
-    guestRecords(state: GuestState) {
-        return findUnsynced(this.context.database, null, state);
-    }
-
-    decideGuestRecords(state: GuestState, attach: boolean): Promise<void> {
-        const { userId } = this.session;
-        return this.library.change((sql) =>
-            attach && userId ? attachGuestRecords(sql, state, userId) : keepGuestRecordsLocal(sql),
-        );
+        const notice = await this.mutex(() => this.endSession());
+        if (notice) this.context.store.dispatch(noticeShown(notice));
     }
 
     async unsyncedCount(): Promise<number> {
@@ -80,34 +68,89 @@ export class Account {
         return (await count('pending')) + (await count('conflict'));
     }
 
-    async requestDeletion(): Promise<void> {
-        const { id } = await this.session.call('asked', this.context.device.api.requestDeletion);
-        await this.leaveDeleted(id);
+    async requestDeletion({ eraseHere = false } = {}): Promise<void> {
+        const { database, device } = this.context;
+        const userId = this.session.userId!;
+        if ((await device.network.current()) === 'offline') throw new ApiError('unreachable');
+        this.isRequestingDeletion = true;
+        try {
+            await eraseChoiceDocument(database, userId).write(eraseHere);
+            await this.session.call('asked', device.api.requestDeletion);
+        } catch (error) {
+            if (isApiError(error, 'deletion_requested')) return;
+            if (!isApiError(error, 'unreachable', 'server_error')) throw error;
+            if (!(await this.isClosed(userId)))
+                throw new UserError(
+                    'No answer came',
+                    'The request may have arrived. If it did, this device signs out when it next reaches Hachure. It is safe to ask again.',
+                );
+        } finally {
+            this.isRequestingDeletion = false;
+        }
+        await this.close(userId);
     }
 
-    /** Checks whether another device has asked for the account's deletion. */
+    /** Sends waiting sign-outs, and learns whether any account that this device holds is closed. */
     async refresh(): Promise<void> {
-        const { store, device } = this.context;
-        if (!selectSignedIn(store.getState())) return;
-        const user = await this.session
-            .call('unasked', device.api.account)
-            .catch((error) => (error instanceof ApiError ? null : Promise.reject(error)));
-        if (user?.deletion_requested_at) await this.leaveDeleted(user.id);
+        const { database, store } = this.context;
+        this.session.sendSignOuts();
+        if (selectSignedIn(store.getState())) await this.checkSession();
+        for (const userId of await findOpenAccounts(database)) {
+            const hasToken = userId === this.session.userId && selectSignedIn(store.getState());
+            if (!hasToken && (await this.isClosed(userId))) await this.close(userId);
+        }
     }
 
-    async leaveDeleted(userId: string): Promise<void> {
-        await this.moveToGuest(userId);
-        if (this.session.userId === userId) await this.session.end();
-        this.context.store.dispatch(
-            noticeShown('Your account is being deleted. What is on this device stays here.'),
+    private async checkSession(): Promise<void> {
+        const { database, device } = this.context;
+        const eraseChoice = eraseChoiceDocument(database, this.session.userId!);
+        const wasChosen = await eraseChoice.read();
+        const user = await this.session.call('unasked', device.api.account).catch(ignoreRefusal);
+        // The account is still open, so the request that the choice was made for never arrived.
+        if (user && wasChosen && !this.isRequestingDeletion) await eraseChoice.write(false);
+    }
+
+    private isClosed(userId: string): Promise<boolean | null> {
+        return this.context.device.api.accountStatus(userId).then(
+            () => false,
+            (error) => isApiError(error, 'deletion_requested') || ignoreRefusal(error),
         );
     }
 
-    /** The account's records and draft become the guest's. */
-    private moveToGuest(userId: string): Promise<void> {
-        return this.library.change(async (sql) => {
-            await moveDraft(sql, userId, null);
-            await moveRecordsToGuest(sql, userId, this.context.device.newId);
+    /** If the app is killed part of the way through, the next `refresh` finishes it. */
+    private close(userId: string): Promise<void> {
+        const { database, device, store } = this.context;
+        return this.mutex(async () => {
+            const wasSignedIn = this.session.userId === userId;
+            const walk = wasSignedIn ? await this.endSession() : '';
+            await new SyncCursors(database, device).forget(userId);
+            const { erased } = await this.library.change((sql) =>
+                closeAccount(sql, userId, device),
+            );
+            const here = erased
+                ? 'Its records are erased from this device.'
+                : 'What is on this device stays here.';
+            if (wasSignedIn)
+                store.dispatch(
+                    noticeShown(`Your account is being deleted. ${here} ${walk}`.trim()),
+                );
         });
+    }
+
+    /** Saves a walk in progress, which would go to whoever signs in next. Gives what to say of it. */
+    private async endSession(): Promise<string> {
+        const walk = this.context.store.getState().recording.current;
+        const name = walk?.segment ? suggestTrackName(walk.started_at_ms) : null;
+        if (walk) await (name ? this.recorder.save(name) : this.recorder.discard());
+        await this.session.end();
+        this.clearMarkers();
+        if (!walk) return '';
+        return `The recording was stopped${name ? `, and saved as “${name}”` : ''}.`;
+    }
+
+    /** Either may name one of the last account's waypoints. */
+    private clearMarkers(): void {
+        this.context.store.dispatch(pinChanged(null));
+        this.context.store.dispatch(targetChosen(null));
     }
 }

@@ -6,6 +6,7 @@ import { noticeShown } from '../../reducer/notice.reducer';
 import { Document } from '../../storage/Document';
 import { queries } from '../../store/queries';
 import type { Context } from '../Context';
+import { SignOutQueue } from './SignOutQueue';
 
 const userSchema = z.object({
     id: z.string(),
@@ -24,12 +25,16 @@ export type Prompted = 'asked' | 'unasked';
 
 /** Who is signed in, and the only holder of their token. */
 export class Session {
+    /** Runs when the server refuses a call because the account is closed. */
+    onClosed?: (userId: string) => Promise<void>;
     private current: Current = null;
     private loading?: Promise<void>;
     private readonly savedUser: Document<User>;
+    private readonly signOuts: SignOutQueue;
 
     constructor(private readonly context: Context) {
         this.savedUser = new Document(context.database, 'user', userSchema);
+        this.signOuts = new SignOutQueue(context.device);
     }
 
     get userId(): string | null {
@@ -59,14 +64,18 @@ export class Session {
     }
 
     async end(): Promise<void> {
-        const { api, secrets } = this.context.device;
         if (!this.current) return;
         const { user, token } = this.current;
-        await secrets.removeItem(secretKey(user));
+        if (token) await this.signOuts.add(token);
+        await this.context.device.secrets.removeItem(secretKey(user));
         await this.savedUser.write(null);
         this.setCurrent(null);
-        // Signing out must work offline; the token is then simply never used again.
-        if (token) api.signOut(token).catch(() => undefined);
+        this.sendSignOuts();
+    }
+
+    /** Nothing waits for this, since signing out must work offline. */
+    sendSignOuts(): void {
+        this.signOuts.flush().catch((error) => this.context.log.error('Sending a sign-out', error));
     }
 
     async call<Result>(
@@ -81,6 +90,7 @@ export class Session {
             // A late refusal of an old token says nothing about the session that followed it.
             if (isApiError(error, 'signed_out') && current === this.current)
                 await this.expire(prompted);
+            if (isApiError(error, 'deletion_requested')) await this.onClosed?.(current!.user.id);
             throw error;
         }
     }

@@ -1,7 +1,8 @@
-import type { PushResults } from '@hachure/core';
+import { GZIPPED_JSON_TYPE, type PushResults } from '@hachure/core';
 import type { AxiosInstance } from 'axios';
 import type { Api } from '../../ports/Api';
 import { systemClock } from '../../ports/Clock';
+import { gzipJson } from './gzipJson';
 import { mapsApi } from './mapsApi';
 import { Transport } from './transport';
 
@@ -16,13 +17,18 @@ export function httpApi(http: AxiosInstance, clock = systemClock): Api {
         requestReset: (email) => server.post('/auth/reset', { email }),
         confirmReset: (reset) => server.post('/auth/reset/confirm', reset),
         account: (token) => server.get('/account', { token }),
+        accountStatus: (userId) => server.get(`/account/${userId}/status`),
         requestDeletion: (token) => server.post('/account/deletion', {}, { token }),
 
-        places: (q, signal) => server.get('/places', { params: { q }, signal }),
+        places: (q, signal) => server.get('/places', { params: { q, kinds: 'all' }, signal }),
 
-        push: async (token, writes) =>
-            (await server.post<PushResults>('/sync/push', { writes }, { token })).results,
-        pull: (token, since) => server.get('/sync/pull', { token, params: { since } }),
+        async push(token, writes, { signal, ...params } = {}) {
+            const call = { token, params, signal, headers: { 'Content-Type': GZIPPED_JSON_TYPE } };
+            const body = await gzipJson({ writes });
+            return (await server.post<PushResults>('/sync/push', body, call)).results;
+        },
+        pull: (token, since, { signal, ...params } = {}) =>
+            server.get('/sync/pull', { token, signal, params: { since, ...params } }),
 
         ...mapsApi(server),
     };

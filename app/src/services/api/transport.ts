@@ -5,7 +5,7 @@ import {
     type AxiosResponse,
     isAxiosError,
 } from 'axios';
-import { ApiError } from '../../ports/Api';
+import { ApiError, SilenceError } from '../../ports/Api';
 import type { Clock } from '../../ports/Clock';
 
 const SILENCE_MS = 30_000;
@@ -90,7 +90,8 @@ export class Transport {
                 onDownloadProgress: () => restartTimer(0),
             });
         } catch (error) {
-            throw isAxiosError(error) ? new ApiError('unreachable') : error;
+            if (!isAxiosError(error)) throw error;
+            throw transfer.signal.aborted && !signal?.aborted ? new SilenceError() : new ApiError('unreachable');
         } finally {
             isDone = true;
             cancelTimer();

@@ -5,11 +5,14 @@ import {
     type RecordKind,
     type Route,
     runStepsAsync,
+    stopsOf,
     type SyncItem,
     type Track,
     trimSegments,
 } from '@hachure/core';
+import { routeRenamed } from '../../reducer/draft.reducer';
 import type { Sql } from '../../storage/Database';
+import { guestRecordingDocument } from '../../storage/recordOwners';
 import {
     eraseRecord,
     itemOf,
@@ -18,7 +21,7 @@ import {
     type RecordTransaction,
     writeItem,
 } from '../../storage/records';
-import type { Summary } from '../../storage/summaries';
+import type { Summary, SyncMetadata } from '../../storage/summaries';
 import {
     findUnsynced,
     isInOutbox,
@@ -44,6 +47,10 @@ type Alongside = (sql: Sql) => Promise<void>;
 
 export const LIST_PAGE = 30;
 export const DAMAGED = 'Damaged on this device';
+
+/** Listing the keys fixes their order, which a trip through the server may change. */
+const lineJson = (route: Route) =>
+    JSON.stringify([route.points, stopsOf(route)], ['lat', 'lon', 'ele', 'index', 'leg', 'name']);
 
 /** The routes, tracks and waypoints that whoever is using the app may see. */
 export class Library {
@@ -102,9 +109,7 @@ export class Library {
             let { id } = basedOn;
             const current = await this.summary(id, sql);
             const saved = current && (await readItem(sql, current));
-            const redrawn =
-                saved?.kind === 'route' &&
-                JSON.stringify(saved.record.points) !== JSON.stringify(basedOn.points);
+            const redrawn = saved?.kind === 'route' && lineJson(saved.record) !== lineJson(basedOn);
             if (
                 saved &&
                 current.sync_state === 'synced' &&
@@ -112,7 +117,7 @@ export class Library {
             ) {
                 const version = current.server_version!;
                 await saveConflictCopy(sql, current, { ...saved, version, write_id: null });
-            } else if (redrawn || (current && !saved)) {
+            } else if (redrawn || !saved) {
                 // A conflict holds two sound versions, so any other edit is saved as a new route.
                 id = this.context.device.newId();
             }
@@ -122,8 +127,9 @@ export class Library {
         });
     }
 
-    rename(id: string, name: string): Promise<void> {
-        return this.edit(id, async () => ({ name }));
+    async rename(id: string, name: string): Promise<void> {
+        await this.edit(id, async () => ({ name }));
+        this.context.store.dispatch(routeRenamed({ id, name }));
     }
 
     /** Keeps a track's points from `first` to `last`, counting through all its segments. */
@@ -171,14 +177,18 @@ export class Library {
         });
     }
 
+    /** A new record is the signed-in account's, unless it is a recording that the guest began. */
+    private async newMetadata(sql: Sql, item: NewItem): Promise<SyncMetadata> {
+        const guests = item.kind === 'track' && (await guestRecordingDocument(sql).read());
+        return guests && guests.started_at === item.record.started_at
+            ? { user_id: null, sync_state: guests.sync_state, server_version: null }
+            : { user_id: this.session.userId, sync_state: 'pending', server_version: null };
+    }
+
     private async write(sql: RecordTransaction, id: string, item: NewItem, deleted = false) {
         const updated_at = new Date(this.context.device.clock.nowMs()).toISOString();
         const record = { ...item.record, id, updated_at, deleted };
-        const metadata = (await this.summary(id, sql)) ?? {
-            user_id: this.session.userId,
-            sync_state: 'pending' as const,
-            server_version: null,
-        };
+        const metadata = (await this.summary(id, sql)) ?? (await this.newMetadata(sql, item));
         const sync_state = metadata.sync_state === 'synced' ? 'pending' : metadata.sync_state;
         await writeItem(sql, { kind: item.kind, record } as SyncItem, { ...metadata, sync_state });
     }

@@ -3,7 +3,7 @@ import { selectUserId } from '../../reducer/account.reducer';
 import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
 import { shownChanged } from '../../reducer/map.reducer';
 import type { Sql } from '../../storage/Database';
-import { draftOf, moveDraft } from '../../storage/drafts';
+import { draftOf, takeGuestDraft } from '../../storage/drafts';
 import { watch } from '../../store/store';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
@@ -51,11 +51,11 @@ export class Drafts {
             this.context.reportFailure(saved.write(unsaved)),
         );
         const draft = await database.transaction(async (sql) => {
-            // A guest who signs in part of the way through a route takes it along.
-            const own = draftOf(sql, userId);
-            if ((await own.read()) === null) await moveDraft(sql, null, userId);
-            return own.read();
+            if (userId) await takeGuestDraft(sql, userId);
+            return draftOf(sql, userId).read();
         });
-        if (!store.getState().draft.current) store.dispatch(draftOpened(draft));
+        const state = store.getState();
+        if (selectUserId(state) === userId && !state.draft.current)
+            store.dispatch(draftOpened(draft));
     }
 }

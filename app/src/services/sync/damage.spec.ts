@@ -93,7 +93,7 @@ test('a damaged summary stops neither the search for routes near a sheet, nor at
     await damageSummary('Broken');
     expect(await phone.app.library.routesNear([-4, 54, -3, 55])).toMatchObject([{ name: 'Whole' }]);
     await phone.signUp();
-    await phone.app.account.decideGuestRecords('pending', true);
+    await phone.app.guestData.decide('pending', true);
     await sync();
     expect(phone.state.sync.counts).toMatchObject({ sent: 1, refused: 1 });
 });

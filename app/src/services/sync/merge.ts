@@ -1,7 +1,7 @@
 // Reconciles the device's copy of a record with the server's. Only server versions are compared,
-// never device clocks.
+// never device clocks. Tombstones are kept, so that a restored server can be told of deletions again.
 import type { ServerCopy, SyncItem, WriteResult } from '@hachure/core';
-import { eraseRecord, readItem, type RecordTransaction, writeItem } from '../../storage/records';
+import { readItem, type RecordTransaction, writeItem } from '../../storage/records';
 import type { Summary } from '../../storage/summaries';
 import {
     deleteConflictCopy,
@@ -42,7 +42,6 @@ function writeServerCopy(sql: RecordTransaction, user_id: string | null, copy: S
 }
 
 async function acceptServerCopy(sql: RecordTransaction, local: Summary, copy: ServerCopy) {
-    if (copy.record.deleted) return eraseRecord(sql, local);
     await deleteConflictCopy(sql, local);
     await writeServerCopy(sql, local.user_id, copy);
 }
@@ -50,9 +49,7 @@ async function acceptServerCopy(sql: RecordTransaction, local: Summary, copy: Se
 /** The server has stored a write. An edit made since then is still to be sent. */
 function acknowledge(sql: RecordTransaction, local: Summary, sent: OutboxEntry, version: string) {
     const upToDate = local.edits === sent.edits;
-    return upToDate && local.deleted
-        ? eraseRecord(sql, local)
-        : saveServerVersion(sql, local, version, upToDate ? 'synced' : 'pending');
+    return saveServerVersion(sql, local, version, upToDate ? 'synced' : 'pending');
 }
 
 /** Both sides have changed. The user must choose, unless they agree or ours is damaged. */
@@ -84,7 +81,7 @@ export async function applyServerCopy(
 ): Promise<boolean> {
     const local = await findOwned(sql, userId, copy.record.id);
     if (!local) {
-        if (!copy.record.deleted) await writeServerCopy(sql, userId, copy);
+        await writeServerCopy(sql, userId, copy);
         return !copy.record.deleted;
     }
     if (copy.version < (local.server_version ?? '')) return false;
