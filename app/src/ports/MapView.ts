@@ -34,7 +34,7 @@ export interface LineProps {
     points: Position[];
     color: string;
     widthPt: number;
-    /** Higher is drawn over lower. All are over the tiles and the areas. */
+    /** Higher is drawn over lower, and all over the tiles. A casing is odd, and its core one more. */
     level: number;
     dashed?: boolean;
 }
@@ -62,4 +62,6 @@ export interface MapView {
     Line: ComponentType<LineProps>;
     Area: ComponentType<AreaProps>;
     Marker: ComponentType<MarkerProps>;
+    /** The platform's own logo is at the map's bottom left, and nothing may cover it. */
+    logoHeightPt?: number;
 }

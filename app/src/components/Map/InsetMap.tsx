@@ -1,9 +1,20 @@
 import type { Bbox } from '@hachure/core';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useMapView } from '../../providers/services';
 import { Attribution } from './Attribution';
 import { LayeredMap } from './LayeredMap';
 import { useStyles } from './style';
+
+/** The credit of a map that has no controls, above the platform's logo. */
+export function CornerCredit() {
+    const { logoHeightPt } = useMapView();
+    return (
+        <View style={[useStyles().insetCredit, { marginBottom: logoHeightPt }]}>
+            <Attribution />
+        </View>
+    );
+}
 
 /** A still map on a scrolling page. */
 export function InsetMap({
@@ -20,11 +31,7 @@ export function InsetMap({
                 still
                 opensOn={{ bbox }}
                 chosenLayer={chosenLayer}
-                overlay={
-                    <View style={styles.insetCredit}>
-                        <Attribution />
-                    </View>
-                }
+                overlay={<CornerCredit />}
             >
                 {children}
             </LayeredMap>

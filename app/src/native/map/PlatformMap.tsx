@@ -1,9 +1,10 @@
-import { type Camera, MAX_ZOOM, type Size } from '@hachure/core';
+import { type Camera, distanceM, MAX_ZOOM, metresPerPoint, type Size } from '@hachure/core';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import NativeMap, { type MapPressEvent, type MapViewProps } from 'react-native-maps';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import type { SurfaceProps } from '../../ports/MapView';
+import { CARD_RADIUS } from '../../theme/theme';
 import { toCamera, toLatLng, toPosition, toRegion } from './regions';
 
 interface Framing {
@@ -12,6 +13,7 @@ interface Framing {
     size: Size;
     /** How far the map runs under the status bar, the notch and the home bar. */
     insets: EdgeInsets;
+    still?: boolean;
 }
 
 type PlatformMapProps = Framing & Omit<SurfaceProps, 'initialCamera' | 'layers' | 'still'>;
@@ -34,16 +36,24 @@ function toGoogleCamera({ centre, zoom }: Camera) {
     return { center: toLatLng(centre), zoom, heading: 0, pitch: 0 };
 }
 
-function platformProps({ camera, size, insets }: Framing): MapViewProps {
+function platformProps({ camera, size, insets, still }: Framing): MapViewProps {
+    // Padding lifts the platform's logo clear of the home bar and of the tab bar's rounded corners.
+    // As much again at the top keeps the map's centre under the crosshair.
+    const liftPt = still ? 0 : Math.max(insets.bottom, CARD_RADIUS);
     if (Platform.OS === 'android')
-        return { initialCamera: toGoogleCamera(camera), maxZoomLevel: MAX_ZOOM, mapType: 'none' };
+        return {
+            initialCamera: toGoogleCamera(camera),
+            maxZoomLevel: MAX_ZOOM,
+            mapType: 'none',
+            mapPadding: { top: liftPt, right: 0, bottom: liftPt, left: 0 },
+        };
     const { top, right, bottom, left } = insets;
     return {
         initialRegion: toRegion(camera, size),
         // Apple counts zoom on 512-point tiles, so its 17 is everyone else's 18.
         maxZoomLevel: MAX_ZOOM - 1,
         // It adds the safe area to its padding, which would take its centre off the crosshair.
-        mapPadding: { top: -top, right: -right, bottom: -bottom, left: -left },
+        mapPadding: { top: liftPt - top, right: -right, bottom: liftPt - bottom, left: -left },
     };
 }
 
@@ -62,10 +72,17 @@ export function PlatformMap({
     const echoUntilMs = useRef(0);
     const [ready, setReady] = useState(false);
 
+    // The library mutes its events during an animation. MapKit will not animate a long move, and
+    // the library then mutes the final event too. So such a move jumps, and we report every move.
+    function moveOnIos(next: Camera, durationMs: number) {
+        const awayPt = distanceM(camera.centre, next.centre) / metresPerPoint(next);
+        const isShort = awayPt < size.width && Math.abs(next.zoom - camera.zoom) < 1;
+        map.current?.animateToRegion(toRegion(next, size), isShort ? durationMs : 0);
+        onMove(next, true);
+    }
     function moveTo(next: Camera, durationMs = 0) {
         if (!ready) onMove(next, true);
-        else if (Platform.OS === 'ios')
-            map.current?.animateToRegion(toRegion(next, size), durationMs);
+        else if (Platform.OS === 'ios') moveOnIos(next, durationMs);
         else if (durationMs === 0) map.current?.setCamera(toGoogleCamera(next));
         else map.current?.animateCamera(toGoogleCamera(next), { duration: durationMs });
     }

@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import { SafeAreaListener } from 'react-native-safe-area-context';
 import { nativeMapView } from './nativeMapView';
 
-// Stands for the native map: it keeps its overlays in mounting order, as iOS does.
+// Stands for the native map: as on iOS, an overlay goes on top when it is mounted or its line changes.
 const mockMap = {
     overlays: [],
     props: null,
@@ -23,7 +23,7 @@ jest.mock('react-native-maps', () => {
         useLayoutEffect(() => {
             mockMap.overlays.push(overlay);
             return () => mockMap.overlays.splice(mockMap.overlays.indexOf(overlay), 1);
-        }, [overlay]);
+        }, [overlay, props.coordinates]);
         return null;
     }
     function NativeMap({ ref, ...props }) {
@@ -44,6 +44,8 @@ const handle = createRef();
 const onMove = jest.fn();
 const onPress = jest.fn();
 
+let lines;
+
 const mapWith = (...keys: string[]) => (
     <Surface
         ref={handle}
@@ -52,7 +54,9 @@ const mapWith = (...keys: string[]) => (
         onPress={onPress}
         layers={keys.map((key) => ({ key, urlTemplate: key, tileSizePx: 512, deepestZoom: 15 }))}
     >
-        <Line points={[]} color="route" widthPt={4} level={1} />
+        {Object.entries(lines).map(([color, line]) => (
+            <Line key={color} color={color} widthPt={4} {...line} />
+        ))}
     </Surface>
 );
 const stacking = () =>
@@ -65,7 +69,12 @@ function open(os: 'ios' | 'android', ...keys: string[]) {
     act(() => mockMap.props.onMapReady());
 }
 
-beforeEach(jest.clearAllMocks);
+const lineAt = (level: number) => ({ level, points: [] });
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    lines = { route: lineAt(1) };
+});
 
 test('on iOS, adding or reordering a layer remounts only what lies above it', () => {
     open('ios', 'backdrop', 'basic', 'fine');
@@ -115,7 +124,7 @@ test("on Android, the camera is the crosshair's and not the middle of the region
 
 test('on iOS, a move is a region that reads back as the same camera', () => {
     open('ios', 'backdrop');
-    handle.current.moveTo({ ...CAMERA, zoom: 14.25 });
+    act(() => handle.current.moveTo({ ...CAMERA, zoom: 14.25 }));
     act(() => mockMap.props.onRegionChangeComplete(mockMap.animateToRegion.mock.lastCall[0]));
     expect(onMove).toHaveBeenLastCalledWith(
         { centre: CAMERA.centre, zoom: expect.closeTo(14.25, 8) },
@@ -154,11 +163,66 @@ test('on Android, a map that comes back into view starts afresh, and loses no mo
     ]);
 });
 
-test("on iOS, the map's padding cancels its safe area", () => {
+test.each([
+    ['ios', 0, { top: 12 - 59, right: -1, bottom: 12, left: -3 }],
+    ['ios', 34, { top: 34 - 59, right: -1, bottom: 0, left: -3 }],
+    ['android', 0, { top: 12, right: 0, bottom: 12, left: 0 }],
+    ['android', 48, { top: 48, right: 0, bottom: 48, left: 0 }],
+])(
+    'on %s with a home bar of %d, padding lifts the logo and keeps the centre',
+    (os, bottom, padding) => {
+        open(os, 'backdrop');
+        const insets = { top: 59, right: 1, bottom, left: 3 };
+        fireEvent(screen.UNSAFE_getByType(SafeAreaListener), 'change', { insets });
+        expect(mockMap.props.mapPadding).toEqual(padding);
+    },
+);
+
+test.each([
+    ['long', 56.8, 0],
+    ['short', 54.46, 300],
+])('on iOS, a %s move is reported even if no event follows', (_, lat, durationMs) => {
     open('ios', 'backdrop');
-    const insets = { top: 59, right: 1, bottom: 2, left: 3 };
-    fireEvent(screen.UNSAFE_getByType(SafeAreaListener), 'change', { insets });
-    expect(mockMap.props.mapPadding).toEqual({ top: -59, right: -1, bottom: -2, left: -3 });
+    const next = { ...CAMERA, centre: { ...CAMERA.centre, lat } };
+    act(() => handle.current.moveTo(next, 300));
+    expect(mockMap.animateToRegion).toHaveBeenLastCalledWith(expect.anything(), durationMs);
+    expect(onMove).toHaveBeenLastCalledWith(next, true);
+});
+
+test('on iOS, a grid line that is added or changed stays under the route', () => {
+    open('ios', 'backdrop');
+    for (const grid of [lineAt(0), lineAt(0)]) {
+        lines = { ...lines, grid };
+        screen.rerender(mapWith('backdrop'));
+        expect(stacking()).toEqual(['backdrop', 'grid', 'route']);
+    }
+});
+
+test("on iOS, a live track's tail changes without remounting the rest of it", () => {
+    const cased = (name, points = []) => ({
+        [name]: { level: 4, points },
+        [`${name} casing`]: { level: 3, points },
+    });
+    lines = { bearing: lineAt(6), ...cased('track'), ...cased('tail') };
+    open('ios');
+    const track = mockMap.overlays[1];
+    lines = { ...lines, ...cased('tail') };
+    screen.rerender(mapWith());
+    expect(stacking()).toEqual(['track casing', 'track', 'tail casing', 'tail', 'bearing']);
+    expect(mockMap.overlays[1]).toBe(track);
+});
+
+test('on Android, a dashed line has square ends, or its dashes would be dots', () => {
+    lines = { solid: lineAt(1), dashed: { ...lineAt(2), dashed: true } };
+    open('android');
+    expect(mockMap.overlays.map(({ lineCap }) => lineCap)).toEqual(['round', 'butt']);
+});
+
+test('on Android, the sixty layers of a wide view all lie in order beneath the shapes', () => {
+    open('android', ...Array.from({ length: 60 }, (_, index) => `folder ${index}`));
+    const zIndexes = mockMap.overlays.slice(0, -1).map(({ zIndex }) => zIndex);
+    expect(zIndexes).toEqual(zIndexes.map((_, index) => zIndexes[0] + index));
+    expect(zIndexes[59]).toBeLessThan(0);
 });
 
 test("on iOS, a marker's tap is not a tap on the map, but the next one is", () => {

@@ -49,9 +49,7 @@ export function Surface({
                 nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)
             }
         >
-            {Platform.OS === 'ios' && (
-                <SafeAreaListener onChange={(area) => setInsets(area.insets)} />
-            )}
+            <SafeAreaListener onChange={(area) => setInsets(area.insets)} />
             {size && (
                 <PlatformMap
                     // Android would rebuild a hidden map itself, with each line as it was first drawn.
@@ -60,6 +58,7 @@ export function Surface({
                     camera={camera}
                     size={size}
                     insets={insets}
+                    still={still}
                     onMove={follow}
                     {...touches}
                 >

@@ -1,20 +1,12 @@
-import { createContext, useState } from 'react';
 import { Platform } from 'react-native';
 import { UrlTile } from 'react-native-maps';
 import type { SurfaceProps } from '../../ports/MapView';
-import { NOTHING_MOUNTED, reorder } from './mountOrder';
-
-/** Changes when shapes must be remounted to get back on top of the tiles. */
-export const RestackContext = createContext(0);
+import { OrderedLines } from './lines';
+import { RestackContext, useMountOrder } from './mountOrder';
 
 /** Stacks the tile layers in order, beneath its children. */
 export function TileLayers({ layers, children }: Pick<SurfaceProps, 'layers' | 'children'>) {
-    const [lastOrder, setLastOrder] = useState(NOTHING_MOUNTED);
-    const order = reorder(
-        lastOrder,
-        layers.map(({ key }) => key),
-    );
-    if (order !== lastOrder) setLastOrder(order);
+    const order = useMountOrder(layers.map(({ key }) => key));
     const stacksByMounting = Platform.OS === 'ios';
     // Negative, because Android's polygons ignore their zIndex and stay at 0. It shifts with every
     // reordering, because a layer that is moved goes back to its first zIndex unless told a new one.
@@ -33,7 +25,13 @@ export function TileLayers({ layers, children }: Pick<SurfaceProps, 'layers' | '
                     zIndex={stacksByMounting ? undefined : lowestZIndex + index}
                 />
             ))}
-            <RestackContext value={stacksByMounting ? order.latest : 0}>{children}</RestackContext>
+            {stacksByMounting ? (
+                <RestackContext value={order.latest}>
+                    <OrderedLines>{children}</OrderedLines>
+                </RestackContext>
+            ) : (
+                children
+            )}
         </>
     );
 }

@@ -1,32 +1,11 @@
 import { memo, use, useEffect, useMemo, useRef } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
-import { type MapMarker, Marker as NativeMarker, Polygon, Polyline } from 'react-native-maps';
-import type { AreaProps, LineProps, MapView, MarkerProps } from '../../ports/MapView';
+import { View } from 'react-native';
+import { type MapMarker, Marker as NativeMarker, Polygon } from 'react-native-maps';
+import type { AreaProps, MapView, MarkerProps } from '../../ports/MapView';
+import { Line } from './lines';
+import { RestackContext } from './mountOrder';
 import { toLatLng, toPosition } from './regions';
 import { Surface } from './Surface';
-import { RestackContext } from './TileLayers';
-
-function dashPattern(widthPt: number): number[] {
-    // Android takes a line's width in points, but its pattern in pixels.
-    const width = Platform.OS === 'android' ? widthPt * PixelRatio.get() : widthPt;
-    return [width * 2, width * 2.5];
-}
-
-const Line = memo(function Line({ points, color, widthPt, level, dashed }: LineProps) {
-    const coordinates = useMemo(() => points.map(toLatLng), [points]);
-    return (
-        <Polyline
-            key={use(RestackContext)}
-            coordinates={coordinates}
-            strokeColor={color}
-            strokeWidth={widthPt}
-            lineDashPattern={dashed ? dashPattern(widthPt) : undefined}
-            lineCap="round"
-            lineJoin="round"
-            zIndex={level + 1}
-        />
-    );
-});
 
 const Area = memo(function Area({ points, color, widthPt, fillColor }: AreaProps) {
     const coordinates = useMemo(() => points.map(toLatLng), [points]);
@@ -64,4 +43,4 @@ function Marker({ at, level, onPress, onDrop, children }: MarkerProps) {
     );
 }
 
-export const nativeMapView: MapView = { Surface, Line, Area, Marker };
+export const nativeMapView: MapView = { Surface, Line, Area, Marker, logoHeightPt: 28 };
