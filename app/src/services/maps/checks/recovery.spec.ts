@@ -1,12 +1,5 @@
 import { cpSync, existsSync, rmSync, truncateSync } from 'node:fs';
-import {
-    filesOf,
-    filesOn,
-    pathOn,
-    realWorld,
-    reaches,
-    statusOn,
-} from '../../../../../test/support/world';
+import { filesOf, filesOn, pathOn, realWorld, statusOn } from '../../../../../test/support/world';
 
 const world = realWorld();
 let phone, credentials, near, far;

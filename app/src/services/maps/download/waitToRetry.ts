@@ -12,6 +12,7 @@ export async function waitToRetry(
     signal: AbortSignal,
 ) {
     const { clock, network } = device;
+    if (signal.aborted) return;
     if (!store.getState().device.inForeground) {
         // Android runs no timers for a hidden app, but native calls still return.
         const untilMs = clock.nowMs() + Math.min(delayMs, HIDDEN_WAIT_MAX_MS);
@@ -20,8 +21,9 @@ export async function waitToRetry(
     }
     const waiting = new AbortController();
     const end = () => waiting.abort();
-    onAbort(signal, end);
+    signal.addEventListener('abort', end);
     onAbort(waiting.signal, clock.after(delayMs, end));
     watch(store, (state) => state.device.inForeground, end, waiting.signal);
     await new Promise<void>((resume) => onAbort(waiting.signal, resume));
+    signal.removeEventListener('abort', end);
 }
