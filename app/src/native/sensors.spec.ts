@@ -14,8 +14,12 @@ jest.mock('expo-location');
 jest.mock('expo-screen-orientation');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-sensors', () => ({
-    Magnetometer: { isAvailableAsync: jest.fn(async () => true) },
-    DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
+    Magnetometer: {
+        isAvailableAsync: jest.fn(async () => true),
+        setUpdateInterval() {},
+        addListener: jest.fn(() => ({ remove: jest.fn() })),
+    },
+    DeviceMotion: { addListener: jest.fn(() => ({ remove: jest.fn() })) },
 }));
 
 async function fixOn(os: string, coords) {
@@ -35,13 +39,26 @@ async function fixOn(os: string, coords) {
     return onFixes.mock.lastCall[0][0];
 }
 
-async function headingOn(os: string, reading) {
+async function compassOn(os: string, orientation = Orientation.PORTRAIT_UP) {
     jest.replaceProperty(Platform, 'OS', os);
+    getOrientationAsync.mockResolvedValue(orientation);
+    addOrientationChangeListener.mockReturnValue({ remove() {} });
+    Location.watchHeadingAsync.mockResolvedValue({ remove() {} });
     const listener = jest.fn();
-    await compass.watch(listener);
-    Location.watchHeadingAsync.mock.lastCall[0](reading);
-    return listener;
+    const cancel = await compass.watch(listener);
+    const [read, fail] = Location.watchHeadingAsync.mock.lastCall;
+    function sample(fieldUt = 48) {
+        Magnetometer.addListener.mock.lastCall[0]({ x: 0, y: 0.6 * fieldUt, z: -0.8 * fieldUt });
+        return listener.mock.lastCall[0];
+    }
+    return { listener, cancel, read, fail, sample };
 }
+
+jest.useFakeTimers();
+afterEach(() => {
+    jest.clearAllTimers();
+    jest.clearAllMocks();
+});
 
 test("Android's heights are brought down to sea level, and iOS's are left alone", async () => {
     expect((await fixOn('android', { altitude: 1030, altitudeAccuracy: 4 })).ele).toBeCloseTo(
@@ -92,30 +109,51 @@ test('a rough location is not taken for a real one', async () => {
 });
 
 test('an iPhone on its side, with its top to the west, faces north', async () => {
-    getOrientationAsync.mockResolvedValue(Orientation.LANDSCAPE_RIGHT);
-    const listener = await headingOn('ios', { magHeading: 270, trueHeading: -1, accuracy: 1 });
+    const { listener, read } = await compassOn('ios', Orientation.LANDSCAPE_RIGHT);
+    read({ magHeading: 270, trueHeading: -1, accuracy: 1 });
     expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 0, trueDeg: null, reliable: false });
 });
 
-test("Android's negative true heading is a real one, and follows a turn of the screen", async () => {
-    const listener = await headingOn('android', { magHeading: 1, trueHeading: -2, accuracy: 3 });
-    expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 1, trueDeg: 358, reliable: true });
-    DeviceMotion.addListener.mock.lastCall[0]({ orientation: -90 });
-    expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 271, trueDeg: 268, reliable: true });
+test("Android's negative true heading is a real one", async () => {
+    const { read, sample } = await compassOn('android');
+    read({ magHeading: 1, trueHeading: -2, accuracy: 3 });
+    expect(sample()).toEqual({ magneticDeg: 1, trueDeg: 358, reliable: true });
+});
+
+test("Android's high accuracy is not believed beside a magnet", async () => {
+    const { read, sample } = await compassOn('android');
+    read({ magHeading: 1, trueHeading: 1, accuracy: 3 });
+    expect([48, 120, 10].map((fieldUt) => sample(fieldUt).reliable)).toEqual([true, false, false]);
+});
+
+test("Android's heading is smoothed through north, and settles after the last reading", async () => {
+    const { read, sample } = await compassOn('android');
+    const swingsDeg = [0, 350, 10, 350, 10, 350].map((magHeading) => {
+        read({ magHeading, trueHeading: -1, accuracy: 3 });
+        return 180 - Math.abs(sample().magneticDeg - 180);
+    });
+    expect(Math.max(...swingsDeg)).toBeLessThan(4);
+    read({ magHeading: 90, trueHeading: -1, accuracy: 3 });
+    expect(Array.from({ length: 15 }, () => sample()).at(-1).magneticDeg).toBeCloseTo(90, 0);
+});
+
+test("Android's motion sensors run for one sample after each turn of the screen", async () => {
+    const { read, sample } = await compassOn('android');
+    const motion = DeviceMotion.addListener.mock;
+    read({ magHeading: 1, trueHeading: 1, accuracy: 3 });
+    await jest.advanceTimersByTimeAsync(5000);
+    motion.lastCall[0]({ orientation: 0 });
+    getOrientationAsync.mockResolvedValue(Orientation.LANDSCAPE_LEFT);
+    await jest.advanceTimersByTimeAsync(5000);
+    motion.lastCall[0]({ orientation: -90 });
+    expect(sample().magneticDeg).toBe(271);
+    expect(motion.results).toHaveLength(2);
+    for (const { value } of motion.results) expect(value.remove).toHaveBeenCalled();
 });
 
 test('a compass that iOS stops is marked unreliable and started again, until it is not wanted', async () => {
-    jest.useFakeTimers();
-    jest.replaceProperty(Platform, 'OS', 'ios');
-    getOrientationAsync.mockResolvedValue(Orientation.PORTRAIT_UP);
-    addOrientationChangeListener.mockReturnValue({ remove() {} });
+    const { listener, cancel, read, fail } = await compassOn('ios');
     const watch = Location.watchHeadingAsync;
-    watch.mockClear();
-    watch.mockResolvedValue({ remove() {} });
-    const listener = jest.fn();
-    const cancel = await compass.watch(listener);
-
-    const [read, fail] = watch.mock.lastCall;
     read({ magHeading: 40, trueHeading: 41, accuracy: 3 });
     fail();
     expect(listener).toHaveBeenLastCalledWith({ magneticDeg: 40, trueDeg: 41, reliable: false });
@@ -128,7 +166,6 @@ test('a compass that iOS stops is marked unreliable and started again, until it 
     cancel();
     await jest.runAllTimersAsync();
     expect(watch.mock.calls).toHaveLength(2);
-    jest.useRealTimers();
 });
 
 test('a device with no magnetometer has no compass', async () => {
