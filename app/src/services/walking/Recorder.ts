@@ -110,7 +110,7 @@ export class Recorder {
                 batch.rows.push(...step.rows);
             }
             if (batch.rows.length > 0 || batch.recording.filter.held !== current.filter.held)
-                await this.commit(batch, () => this.backlog.write());
+                await this.commit(batch);
             else this.show({ current: batch.recording });
         });
     }
@@ -121,7 +121,7 @@ export class Recorder {
             if (!current) return;
             if (nowMs >= steps.endsAtMs(current)) return this.cap(current);
             const step = steps.afterSilence(current, nowMs);
-            if (step) await this.commit(step, () => this.backlog.write());
+            if (step) await this.commit(step);
         });
     }
 
@@ -159,12 +159,10 @@ export class Recorder {
         });
     }
 
-    /** A change that the user asked for, which may spend the disk's reserve. */
     private control(change: (current: Recording | null, nowMs: number) => RecordingStep | null) {
         return this.exclusively(async (current, nowMs) => {
             const step = change(current, nowMs);
-            const write = () => this.context.reserve.use(() => this.backlog.write());
-            if (step) await this.commit(step, write);
+            if (step) await this.commit(step);
         });
     }
 
@@ -173,12 +171,14 @@ export class Recorder {
         return this.addFixes(this.location.latestFix ? [this.location.latestFix] : []);
     }
 
-    private async commit(step: RecordingStep, write: () => Promise<void>): Promise<void> {
+    private async commit(step: RecordingStep): Promise<void> {
         this.backlog.add(step);
-        const writeFailure = await write().then(
-            () => null,
-            (error) => this.state.writeFailure ?? this.context.errorMessage(error),
-        );
+        const writeFailure = await this.context.reserve
+            .use(() => this.backlog.write())
+            .then(
+                () => null,
+                (error) => this.state.writeFailure ?? this.context.errorMessage(error),
+            );
         let { line } = this.state;
         let segment = this.state.current?.segment;
         for (const row of step.rows) {
