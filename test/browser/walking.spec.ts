@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { capture } from './support/capture';
 import { test } from './support/fixtures';
 import { pan } from './support/renders';
 
@@ -17,7 +19,8 @@ test('acceptance 2, grid readout', async ({ phone }) => {
 
 test('acceptance 3, outside Great Britain', async ({ phone }) => {
     await (await phone.open()).centreOn(48.8566, 2.3522, 9);
-    await expect(phone.readout).toHaveAccessibleName('— 31U 452482 5411717');
+    await expect(phone.group('Map centre').getByText('—', { exact: true })).toBeVisible();
+    await expect(phone.readout).toHaveAccessibleName('31U 452482 5411717');
 });
 
 test('acceptance 4, grid parsing', async ({ phone }) => {
@@ -65,7 +68,7 @@ test('a place is found online, and needs a connection offline', async ({ phone }
 
 test('a long press gives three grids, a waypoint and a way to go', async ({ phone, context }) => {
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-    await (await phone.open()).centreOn(54.4542, -3.2116, 14);
+    await (await phone.open({ gpsWander: 0 })).centreOn(54.4542, -3.2116, 14);
     await phone.map.click({ button: 'right' });
     await expect(phone.button(/^Copy/)).toHaveCount(3);
     await phone.tap(/^Copy 30U/);
@@ -80,6 +83,7 @@ test('a long press gives three grids, a waypoint and a way to go', async ({ phon
     await phone.group('Café stop').click();
     await phone.picture('Waypoint Café stop').click();
     await phone.tap('Go to');
+    await expect(phone.page.getByTestId('way-arrow')).toHaveAttribute('style', /rotate\(-25deg\)/);
     await phone.tap(/^Café stop\s*3\.2.km away · 113° magnetic/);
     await phone.choose('True north');
     await expect(phone.text(/^3\.2.km away · 115° true/).last()).toBeVisible();
@@ -91,6 +95,7 @@ test('a long press gives three grids, a waypoint and a way to go', async ({ phon
     await expect(phone.text(/^Use 60 characters at most/)).toBeVisible();
     await phone.field('Name').fill('Cairn');
     await phone.tap('Save');
+    await expect(phone.button('Stop going to Cairn')).toBeVisible();
     await phone.picture('Waypoint Cairn').click();
     await phone.tap('Delete waypoint');
     await phone.tap('Delete');
@@ -101,7 +106,11 @@ test('the map follows the walker until it is panned, and a lost signal greys the
     phone,
 }) => {
     await phone.page.clock.install();
-    await (await phone.open()).tap('Locate me');
+    await (await phone.open({ gpsWander: 0, hasSignal: false })).tap('Locate me');
+    await expect(phone.text('Finding your position')).toBeVisible();
+    await phone.page.clock.fastForward(20_000);
+    await expect(phone.text('No GPS signal')).toBeVisible();
+    await phone.set({ hasSignal: true });
     await expect(phone.readout).toHaveAccessibleName(/^NY 1866\d 0863\d$/);
     await phone.set({ position: { lat: 54.45, lon: -3.21 } });
     await expect(phone.readout).toHaveAccessibleName('NY 21640 06741');
@@ -114,6 +123,18 @@ test('the map follows the walker until it is panned, and a lost signal greys the
     await phone.tap('Show me my own reference');
     await expect(phone.picture('NY 21640 06741')).toBeVisible();
     await expect(phone.group(/^Age of fix: 2.min/)).toBeVisible();
+    await expect(phone.text(/^No GPS signal. This is where you were 2.min ago/)).toBeVisible();
+    await phone.tap('Mark spot');
+    await phone.tap('Save');
+    await expect(phone.text(/^Marked at .* is saved as a waypoint/)).toBeVisible();
+    const [sms] = await Promise.all([
+        phone.page.waitForEvent('download'),
+        phone.tap('Send by text message'),
+    ]);
+    expect(readFileSync(await sms.path(), 'utf8')).toContain('NY 21640 06741');
+    await phone.tap('Close');
+    await phone.visit('Compass & GPS');
+    await expect(phone.group('km/h now: —')).toBeVisible();
 });
 
 test('refused permissions are explained, and the map works on', async ({ phone }) => {
@@ -129,6 +150,35 @@ test('refused permissions are explained, and the map works on', async ({ phone }
     await expect
         .poll(async () => (await phone.state()).recording.line.tail.length)
         .toBeGreaterThan(0);
+    await phone.set({ accuracyM: 120 });
+    await expect(phone.text('Waiting for a good GPS signal.')).toBeVisible();
+    await expect(phone.button('Settings')).toBeVisible();
+});
+
+test('a double tap on Record only records, and a flat battery ends the walk where it died', async ({
+    phone,
+}) => {
+    const { page } = phone;
+    await page.clock.install();
+    await phone.open();
+    for (const hand of ['Left-handed', 'Right-handed']) {
+        await phone.visit('Settings');
+        await phone.choose(hand);
+        await phone.tap('Back');
+        await phone.button('Record a track').dblclick({ delay: 80 });
+        await expect(phone.group(/^Elapsed: 0:00:(?!0[01])/)).toBeVisible();
+        await expect(page.getByRole('alertdialog')).toBeHidden();
+
+        await phone.set({ hasSignal: false });
+        await page.clock.fastForward('15:00:00');
+        await phone.relaunch();
+        await phone.set({ hasSignal: true });
+        await expect(phone.text(/^Recording stopped at \d\d:\d\d$/)).toBeVisible();
+        await capture(phone, 'recording-interrupted');
+        await phone.tap('End there');
+        await phone.tap('Save');
+        await expect(phone.group('Recording')).toBeHidden();
+    }
 });
 
 test('the rose takes the short way through north, and gives way when it cannot be trusted', async ({

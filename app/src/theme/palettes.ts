@@ -35,6 +35,11 @@ const light = {
     grid: '#3D8FC480',
     route: '#00B0FF',
     routeCasing: '#1C68D1',
+    routeBand: '#0084FF5C',
+    walkedBand: '#55666B33',
+    track: '#8420E0',
+    /** Laid over the whole map. */
+    mapDim: '#00000000',
     here: '#1C68D1',
     hereTint: '#1C68D129',
     stale: '#6F8085',
@@ -64,6 +69,7 @@ const dark: Palette = {
     onButton: SLATE,
     good: MINT,
     danger: '#F0789B',
+    mapDim: '#0D0E0E4D',
 };
 
 const contrast: Palette = {
@@ -88,6 +94,8 @@ const contrast: Palette = {
     mapInk: BLACK,
     grid: '#14598CCC',
     routeCasing: BLACK,
+    routeBand: '#0066FF70',
+    track: '#6A00C8',
     installed: '#00594A',
 };
 

@@ -20,7 +20,8 @@ export interface RouteMeasures {
 /** Nearer than this, a stop has been reached. */
 const AT_STOP_M = 20;
 
-function distancesAlong(points: readonly Position[]): number[] {
+/** How far along the line each of its points is. */
+export function distancesAlong(points: readonly Position[]): number[] {
     let totalM = 0;
     return points.map((point, index) => (totalM += distanceM(points[index - 1] ?? point, point)));
 }

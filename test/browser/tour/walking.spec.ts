@@ -23,7 +23,7 @@ test('screens: on the hill', async ({ phone, signedIn }) => {
     await phone.tap('Go to');
 
     await phone.tap('Record a track');
-    await phone.page.evaluate(() => window.hachure.walkUpScafellPike(40));
+    await phone.page.evaluate(() => window.hachure.walkUpScafellPike(30));
     await expect(phone.group(/^km: 0\.[3-9]/)).toBeVisible();
     await capture(phone, 'recording');
     await phone.visit('Compass & GPS');

@@ -97,7 +97,14 @@ export function SquareButton({
     );
 }
 
-export function IconButton({ label, icon, onPress, disabled, tone }: IconAction) {
+export function IconButton({
+    label,
+    icon,
+    onPress,
+    disabled,
+    tone,
+    size,
+}: IconAction & { size?: number }) {
     return (
         <Touchable
             aria-label={label}
@@ -105,7 +112,7 @@ export function IconButton({ label, icon, onPress, disabled, tone }: IconAction)
             onPress={usePress(label, onPress)}
             style={useStyles().iconButton}
         >
-            <Icon name={icon} tone={tone} />
+            <Icon name={icon} tone={tone} size={size} />
         </Touchable>
     );
 }

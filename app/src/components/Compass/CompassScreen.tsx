@@ -13,21 +13,22 @@ import { Card } from '../Common/Card';
 import { Chips } from '../Common/Chips';
 import { EmptyState } from '../Common/EmptyState';
 import { Figures, SteadyText } from '../Common/Figures';
-import { Icon } from '../Common/Icon';
 import { Column, Page } from '../Common/Page';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
 import { ReferenceRow } from '../Points/ReferenceRow';
 import {
+    Accuracy,
     AwaitingFix,
     CurrentSpeed,
-    HeightAndAccuracy,
-    StaleWarning,
+    FixWarning,
+    Height,
     useFixAge,
-} from '../Walking/OwnPosition';
+} from '../Walking/FixFigures';
 import { useCompass } from '../Walking/useCompass';
 import { useLocationAccess } from '../Walking/useLocationAccess';
 import { useDistanceAndBearing } from '../Walking/useDistanceAndBearing';
+import { WayArrow } from '../Walking/WayArrow';
 import { Rose } from './Rose';
 import { useStyles } from './style';
 
@@ -95,12 +96,13 @@ function FixCards({ fix }: { fix: Fix }) {
                     label={dotted('You are at', `${useFixAge(fix)} ago`)}
                     text={text}
                 />
-                <StaleWarning />
+                <FixWarning fix={fix} />
             </Card>
             <Card>
                 <Figures>
                     <CurrentSpeed />
-                    <HeightAndAccuracy fix={fix} />
+                    <Height fix={fix} />
+                    <Accuracy fix={fix} />
                 </Figures>
             </Card>
         </>
@@ -112,7 +114,7 @@ function TargetCard({ target }: { target: Target }) {
     const dispatch = useDispatch();
     return (
         <Card style={styles.target}>
-            <Icon name="navigation" tone="route" />
+            <WayArrow to={target.at} />
             <View style={styles.fill}>
                 <Text type="row">{target.name}</Text>
                 <Text type="detail" tone="muted">

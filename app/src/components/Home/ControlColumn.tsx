@@ -1,4 +1,3 @@
-import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
 import { SquareButton } from '../Common/Button';
 import { Covering } from '../Map/Covering';
@@ -7,9 +6,8 @@ import { useStartRecording } from '../Walking/useLocationAccess';
 import { LayersButton, LocateButton } from './MapButtons';
 import { useStyles } from './style';
 
-export function ControlColumn() {
+export function ControlColumn({ across }: { across: boolean }) {
     const styles = useStyles();
-    const { isShort } = useFrame();
     const startRecording = useStartRecording();
     const sync = useSync();
     const recording = useAppSelector((state) => state.recording.current !== null);
@@ -17,7 +15,7 @@ export function ControlColumn() {
         <Covering
             role="toolbar"
             aria-label="Map controls"
-            style={[styles.controls, isShort && styles.controlsAcross]}
+            style={[styles.controls, across && styles.controlsAcross]}
         >
             <SquareButton {...sync} />
             <LayersButton />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAppSelector } from '../../providers/services';
 import { centredOnUserChanged } from '../../reducer/map.reducer';
+import { selectFreshFix } from '../../reducer/position.reducer';
 import { SquareButton } from '../Common/Button';
 import { useLocationAccess } from '../Walking/useLocationAccess';
 import { LayersPanel } from './LayersPanel';
@@ -20,14 +21,13 @@ export function LocateButton() {
     const dispatch = useDispatch();
     const withLocation = useLocationAccess();
     const following = useAppSelector((state) => state.map.centredOnUser);
-    const hasFix = useAppSelector((state) => state.position.fix !== null);
+    const hasFix = useAppSelector((state) => selectFreshFix(state) !== null);
     const follow = () => dispatch(centredOnUserChanged(true));
     return following ? (
         <SquareButton
             label="Stop following me"
-            icon="crosshairs-gps"
+            icon={hasFix ? 'crosshairs-gps' : 'crosshairs-question'}
             tone="mint"
-            busy={!hasFix}
             onPress={() => dispatch(centredOnUserChanged(false))}
         />
     ) : (

@@ -1,19 +1,24 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
+import { selectIsOnWalk } from '../../services/walking/selectIsOnWalk';
 import { useTheme } from '../../theme/theme';
 import { Attribution } from '../Map/Attribution';
 import { Covering } from '../Map/Covering';
 import { MapOverlay } from '../Map/MapFrame';
 import { SyncPill } from '../Sync/SyncReport';
-import { RecordingBar, useTimeLimitNotice } from '../Walking/RecordingBar';
+import { useTimeLimitNotice } from '../Walking/useRecordingControls';
 import { ControlColumn } from './ControlColumn';
-import { DownloadPill, OfferPill, TargetPill } from './Pills';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { LocatingPill } from './LocatingPill';
+import { DownloadPill, OfferPill } from './Pills';
 import { Readout } from './Readout';
 import { ScaleBar } from './ScaleBar';
-import { ShownPill, WaypointsErrorPill } from './Shown';
+import { ErrorPills } from './Shown';
 import { useStyles } from './style';
+import { WalkPanel } from './WalkPanel';
 import { WelcomeCard } from './WelcomeCard';
 
 const CROSS_PATH = 'M15 2v9M15 19v9M2 15h9M19 15h9';
@@ -41,13 +46,17 @@ function Crosshair() {
 
 export function MapControls() {
     const styles = useStyles();
-    const { isTablet, isShort, isLandscape } = useFrame();
+    const { isTablet, isShort, isNarrow, isLandscape } = useFrame();
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
+    const isOnWalk = useAppSelector(selectIsOnWalk);
+    const isRecording = useAppSelector((state) => state.recording.current !== null);
+    const [expanded, setExpanded] = useState(false);
+    if (expanded && !isOnWalk) setExpanded(false);
     useTimeLimitNotice();
     const panels = (
         <Covering style={[styles.panels, isShort && styles.shortPanels]}>
             <WelcomeCard />
-            <RecordingBar />
+            <WalkPanel expanded={expanded} onToggle={() => setExpanded(!expanded)} />
         </Covering>
     );
     return (
@@ -56,16 +65,20 @@ export function MapControls() {
             <MapOverlay edges={isTablet ? ['top', 'bottom'] : ['top', 'left', 'right']}>
                 <Covering style={[styles.top, isShort && styles.topAcross]}>
                     <Readout />
-                    <TargetPill />
+                    <LocatingPill />
                     <DownloadPill />
                     <SyncPill />
-                    <ShownPill kind="route" />
-                    <ShownPill kind="track" />
-                    <WaypointsErrorPill />
-                    <OfferPill />
+                    <ErrorPills />
+                    {!isOnWalk && <OfferPill />}
                 </Covering>
                 <View style={styles.foot}>
-                    <View style={[styles.sides, leftHanded && styles.mirrored]}>
+                    <View
+                        style={[
+                            styles.sides,
+                            isLandscape && styles.shrink,
+                            leftHanded && styles.mirrored,
+                        ]}
+                    >
                         <View style={[styles.margin, leftHanded && styles.marginMirrored]}>
                             <Covering style={[styles.credits, leftHanded && styles.marginMirrored]}>
                                 <ScaleBar />
@@ -73,9 +86,15 @@ export function MapControls() {
                             </Covering>
                             {isLandscape && panels}
                         </View>
-                        <ControlColumn />
+                        <ControlColumn
+                            across={
+                                isShort ||
+                                (!isLandscape && !isTablet && (expanded || (isNarrow && isOnWalk)))
+                            }
+                        />
                     </View>
                     {!isLandscape && panels}
+                    {isRecording && <DoubleTapGuard />}
                 </View>
             </MapOverlay>
         </>

@@ -2,6 +2,7 @@ import { fromTilePoint, TILE_PT, toTilePoint } from '@hachure/core';
 import { useState } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
 import { centredOnUserChanged, mapMoved, type Pin, pinChanged } from '../../reducer/map.reducer';
+import { FollowedLine } from '../Following/FollowedLine';
 import { BehindTabBar } from '../Map/MapFrame';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { useScene } from '../Map/scene';
@@ -55,6 +56,7 @@ export function MapScreen() {
                 <DistantSheets />
                 <ShownLine kind="route" />
                 <ShownLine kind="track" />
+                <FollowedLine />
                 <LiveTrack />
                 <PointsOnMap onOpen={openPoint} />
                 <WalkerOnMap />

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
-import { type Target, targetChosen } from '../../reducer/map.reducer';
-import { formatBytes, formatPrice, formatScale } from '../../services/format/quantities';
+import { formatBytes, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { selectUnfinished } from '../../services/maps/mapStatus';
 import { selectOffer } from '../../services/shop/browse';
@@ -13,7 +11,7 @@ import { Text, type Tone } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { useMapStatusText } from '../MyMaps/useMapStatusText';
 import { useDownload } from '../MyMaps/useMapActions';
-import { useDistanceAndBearing } from '../Walking/useDistanceAndBearing';
+import { usePriceText } from '../Shop/usePrices';
 import { useStyles } from './style';
 
 interface PillProps {
@@ -70,6 +68,7 @@ export function OfferPill() {
     const { billing } = useServices().device;
     const product = useAppSelector(selectOffer);
     const owned = useAppSelector((state) => !!product && product.id in state.shop.owned);
+    const price = usePriceText(product);
     if (!product || !(owned || billing.connected)) return null;
     return (
         <Pill
@@ -77,31 +76,9 @@ export function OfferPill() {
             title={`${owned ? 'Download' : 'Buy'} ${product.name}`}
             detail={dotted(
                 formatScale(product.scale),
-                owned ? formatBytes(product.size_bytes) : formatPrice(product.price),
+                owned ? formatBytes(product.size_bytes) : (price ?? 'In a collection'),
             )}
             onPress={() => (owned ? download([product]) : go.page('Product', { id: product.id }))}
         />
     );
-}
-
-function WayPill({ target }: { target: Target }) {
-    const go = useGo();
-    const dispatch = useDispatch();
-    return (
-        <Pill
-            icon="navigation"
-            title={target.name}
-            detail={useDistanceAndBearing(target.at) ?? 'Waiting for your position'}
-            onPress={() => go.page('Compass')}
-            close={{
-                label: `Stop going to ${target.name}`,
-                onPress: () => dispatch(targetChosen(null)),
-            }}
-        />
-    );
-}
-
-export function TargetPill() {
-    const target = useAppSelector((state) => state.map.saved.target);
-    return target && <WayPill target={target} />;
 }

@@ -32,7 +32,16 @@ function CentreReference() {
                     fellBack && GRID_NAMES[grid],
                 )}
             </Text>
-            <SteadyText type="row" text={fellBack ? `${NO_VALUE} ${text}` : text} />
+            <View style={styles.reference}>
+                {fellBack && (
+                    <View style={styles.noReference}>
+                        <Text type="row" tone="muted">
+                            {NO_VALUE}
+                        </Text>
+                    </View>
+                )}
+                <SteadyText type="row" text={text} />
+            </View>
         </View>
     );
 }

@@ -6,15 +6,25 @@ import { useRecordQuery, useWaypointsQuery } from '../../queries/library.queries
 import { shownChanged } from '../../reducer/map.reducer';
 import { dotted } from '../../services/format/text';
 import { DAMAGED } from '../../services/library/Library';
+import { Button, IconButton } from '../Common/Button';
+import { Icon } from '../Common/Icon';
 import type { Query } from '../Common/QueryState';
 import { useUnits } from '../Common/useUnits';
+import { useFollow } from '../Following/useFollow';
 import { ItemOnMap } from '../Library/ItemOnMap';
 import type { LineKind } from '../Map/CasedLine';
+import { PanelRow } from '../Walking/PanelRow';
 import { Pill } from './Pills';
 
+/** A line that is being followed is drawn and described as that instead. */
 function useShown(kind: LineKind) {
-    return useRecordQuery(useAppSelector((state) => state.map.saved.shown[kind]) ?? skipToken);
+    const id = useAppSelector(({ map, following }) =>
+        map.saved.shown[kind] === following.route?.id ? null : map.saved.shown[kind],
+    );
+    return useRecordQuery(id ?? skipToken);
 }
+
+export const useIsShown = (kind: LineKind) => Boolean(useShown(kind).currentData);
 
 function RetryPill({ query, what }: { query: Query; what: string }) {
     return (
@@ -28,9 +38,16 @@ function RetryPill({ query, what }: { query: Query; what: string }) {
     );
 }
 
-export function WaypointsErrorPill() {
-    const query = useWaypointsQuery();
-    return query.isError && <RetryPill query={query} what="your waypoints" />;
+/** One for each of the user's things on the map that could not be read. */
+export function ErrorPills() {
+    const queries = {
+        'the route': useShown('route'),
+        'the track': useShown('track'),
+        'your waypoints': useWaypointsQuery(),
+    };
+    return Object.entries(queries).map(
+        ([what, query]) => query.isError && <RetryPill key={what} query={query} what={what} />,
+    );
 }
 
 /** The current route, or the saved track that is being looked at. */
@@ -39,28 +56,33 @@ export function ShownLine({ kind }: { kind: LineKind }) {
     return item && <ItemOnMap item={item} />;
 }
 
-export function ShownPill({ kind }: { kind: LineKind }) {
+export function ShownRow({ kind }: { kind: LineKind }) {
     const go = useGo();
     const dispatch = useDispatch();
     const units = useUnits();
-    const query = useShown(kind);
-    const { summary, item } = query.currentData ?? {};
-    if (query.isError) return <RetryPill query={query} what={`the ${kind}`} />;
+    const { follow } = useFollow();
+    const { summary, item } = useShown(kind).currentData ?? {};
     if (!summary || summary.kind === 'waypoint') return null;
     const figures = dotted(
         units.distance(summary.distance_m),
         summary.ascent_m !== null && `${units.height(summary.ascent_m)} up`,
     );
     return (
-        <Pill
-            icon={kind === 'route' ? 'map-marker-path' : 'shoe-print'}
+        <PanelRow
+            icon={<Icon name={kind === 'route' ? 'map-marker-path' : 'shoe-print'} tone="good" />}
             title={summary.name}
             detail={item ? figures : DAMAGED}
             onPress={() => go.page('Detail', { id: summary.id })}
-            close={{
-                label: `Hide ${summary.name}`,
-                onPress: () => dispatch(shownChanged({ [kind]: null })),
-            }}
-        />
+        >
+            {item && item.kind !== 'waypoint' && (
+                <Button look="plain" label="Follow" onPress={() => follow(item.record)} />
+            )}
+            <IconButton
+                label={`Hide ${summary.name}`}
+                icon="close"
+                tone="muted"
+                onPress={() => dispatch(shownChanged({ [kind]: null }))}
+            />
+        </PanelRow>
     );
 }

@@ -5,6 +5,7 @@ import { useAppSelector, useServices } from '../../providers/services';
 import { basicLimitSeen, welcomeDismissed } from '../../reducer/map.reducer';
 import { covers } from '../../services/maps/covers';
 import { selectMySheets, selectOffer } from '../../services/shop/browse';
+import { selectIsOnWalk } from '../../services/walking/selectIsOnWalk';
 import type { State } from '../../store/store';
 import { MapCard } from './MapCard';
 
@@ -29,7 +30,7 @@ function useFirstPastLimit(): boolean {
     const { mapboxToken } = useServices().device;
     const isPast = useAppSelector((state) => {
         const hasMapbox = mapboxToken !== null && state.device.connection !== 'offline';
-        return !state.recording.current && !hasMapbox && selectFirstPastLimit(state);
+        return !selectIsOnWalk(state) && !hasMapbox && selectFirstPastLimit(state);
     });
     const wasPast = useRef(false);
     useEffect(() => {
@@ -44,7 +45,7 @@ export function WelcomeCard() {
     const go = useGo();
     const dispatch = useDispatch();
     const isPastLimit = useFirstPastLimit();
-    const isNew = useAppSelector((state) => !state.recording.current && selectIsNew(state));
+    const isNew = useAppSelector((state) => !selectIsOnWalk(state) && selectIsNew(state));
     const sheet = useAppSelector((state) => (isPastLimit ? selectOffer(state) : undefined));
     const action = sheet
         ? { label: `See ${sheet.name}`, onPress: () => go.page('Product', { id: sheet.id }) }

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { CARD_RADIUS, GAP, GUTTER, row, TARGET, themedStyles } from '../../theme/theme';
 
 const CROSS = 30;
+/** The pills give up their room before the panel does, down to this much for the readout. */
+const READOUT_ROOM = 76;
 
 export const useStyles = themedStyles(({ colors, card, lifted }) => ({
     fill: { flex: 1 },
@@ -16,7 +18,8 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
 
     // Where there is no room for them all, the last pills wrap out of sight, and never the controls.
     top: {
-        flexShrink: 1,
+        flexShrink: 1000,
+        minHeight: READOUT_ROOM,
         flexWrap: 'wrap',
         alignItems: 'flex-start',
         rowGap: 8,
@@ -31,6 +34,15 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
     pillBody: { ...row(8), flexShrink: 1, minHeight: TARGET, paddingHorizontal: GAP },
     beforeClose: { paddingRight: 0 },
     centre: { flexShrink: 1, paddingHorizontal: 14, paddingVertical: 8 },
+    reference: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+    // Boxed, or the dash would read as a minus sign before the zone.
+    noReference: {
+        paddingHorizontal: 8,
+        borderRadius: 4,
+        borderWidth: 1,
+        borderColor: colors.rule,
+        backgroundColor: colors.well,
+    },
     me: {
         minWidth: 56,
         alignItems: 'center',
@@ -39,10 +51,16 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
         borderColor: colors.rule,
     },
 
-    foot: { marginTop: 'auto', pointerEvents: 'box-none' },
+    foot: { flexShrink: 1, marginTop: 'auto', pointerEvents: 'box-none' },
     sides: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP, pointerEvents: 'box-none' },
     mirrored: { flexDirection: 'row-reverse' },
-    margin: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+    margin: {
+        flex: 1,
+        alignSelf: 'stretch',
+        justifyContent: 'flex-end',
+        alignItems: 'flex-start',
+        pointerEvents: 'box-none',
+    },
     credits: { alignItems: 'flex-start', maxWidth: '100%', pointerEvents: 'box-none' },
     marginMirrored: { alignItems: 'flex-end' },
     controls: { gap: 10, pointerEvents: 'box-none' },
@@ -56,8 +74,11 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
         backgroundColor: colors.mapVeil,
         pointerEvents: 'none',
     },
-    panels: { width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
-    shortPanels: { maxWidth: 330 },
+    panels: { flexShrink: 1, width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
+    shortPanels: { maxWidth: 340 },
+    walkPanel: { ...card, ...lifted, flexGrow: 0, marginTop: 8 },
+    afterRule: { borderTopWidth: 1, borderColor: colors.rule },
+    wayBack: { padding: GAP, paddingBottom: 0 },
     welcome: { marginTop: 8 },
     titled: { ...row(8), marginRight: -GAP, marginVertical: -GAP },
 

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
 import { mapRequested } from '../../reducer/map.reducer';
 import { suitableZoom } from '../../services/places/suitableZoom';
+import { selectIsOnWalk } from '../../services/walking/selectIsOnWalk';
 import { type State, watch } from '../../store/store';
 import type { LayeredMapHandle } from '../Map/LayeredMap';
 
@@ -15,10 +16,8 @@ export const GLIDE_MS = 300;
 
 function zoomOnLocating(state: State, fix: Position): number {
     const { centre, zoom } = state.map.camera;
-    // A track that is being recorded is worth seeing closely, whatever map lies under it.
-    const suitable = state.recording.current
-        ? WALKING_ZOOM
-        : suitableZoom(state, fix, WALKING_ZOOM);
+    // A line being recorded or followed is worth seeing closely, whatever map lies under it.
+    const suitable = selectIsOnWalk(state) ? WALKING_ZOOM : suitableZoom(state, fix, WALKING_ZOOM);
     const isTooClose =
         zoom > suitableZoom(state, fix, zoom) + ZOOM_TOLERANCE &&
         distanceM(centre, fix) > SAME_AREA_M;

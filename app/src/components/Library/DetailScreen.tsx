@@ -13,6 +13,7 @@ import { Button, ButtonRow, SquareButton } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
 import { Text } from '../Common/Text';
+import { useFollow } from '../Following/useFollow';
 import { InsetMap } from '../Map/InsetMap';
 import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
 import { HazardsCard } from '../Route/HazardsCard';
@@ -42,6 +43,8 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const makeRoute = useMakeRoute();
     const openEditor = useOpenEditor();
     const exporting = useTask('It could not be exported', () => exportGpx(services, item));
+    const { follow } = useFollow();
+    const following = useTask('It could not be followed', () => follow(item.record));
     const lines = useMemo(() => linesOf(item), [item]);
     const [markM, onMark] = useState<number | null>(null);
 
@@ -108,7 +111,15 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                         </>
                     )}
                     <SyncBadge summary={summary} />
-                    <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
+                    <ButtonRow>
+                        <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
+                        <Button
+                            icon="navigation"
+                            label="Follow"
+                            disabled={!sketch}
+                            {...following}
+                        />
+                    </ButtonRow>
                     <ButtonRow>
                         {item.kind === 'route' && (
                             <Button

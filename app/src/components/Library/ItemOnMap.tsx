@@ -2,6 +2,7 @@ import {
     bboxContains,
     bearingDeg,
     distanceM,
+    distancesAlong,
     lineDistanceM,
     metresPerPoint,
     pointsAlong,
@@ -47,7 +48,8 @@ const Arrow = memo(function Arrow({ lat, lon, turnDeg }: Position & { turnDeg: n
     );
 });
 
-function Direction({ points }: { points: Position[] }) {
+/** Arrows along a line, from `fromM` along it to its end. */
+export function Direction({ points, fromM = 0 }: { points: Position[]; fromM?: number }) {
     const { view } = useScene();
     const arrows = useMemo(() => {
         // Long legs are divided, so that one is in view however closely the map is zoomed.
@@ -55,19 +57,23 @@ function Direction({ points }: { points: Position[] }) {
             points,
             Math.max(ARROW_STEP_M, lineDistanceM(points) / DRAWN_POINTS),
         );
+        const alongM = distancesAlong(along);
         return along.slice(1).map((to, index) => ({
             ...positionBetween(along[index]!, to, 0.5),
             index,
+            alongM: alongM[index]!,
             turnDeg: bearingDeg(along[index]!, to),
         }));
     }, [points]);
-    const inView = arrows.filter((arrow) => bboxContains(view.bbox, arrow));
-    return spacedOut(inView, view.zoom, ARROW_ROOM).map(({ index, ...arrow }) => (
+    const inView = arrows.filter(
+        (arrow) => arrow.alongM >= fromM && bboxContains(view.bbox, arrow),
+    );
+    return spacedOut(inView, view.zoom, ARROW_ROOM).map(({ index, alongM, ...arrow }) => (
         <Arrow key={index} {...arrow} />
     ));
 }
 
-function Ends({ start, finish }: { start: Position; finish: Position }) {
+export function Ends({ start, finish }: { start: Position; finish: Position }) {
     const { Marker } = useMapView();
     const together = distanceM(start, finish) < END_PT * metresPerPoint(useScene().view);
     return (

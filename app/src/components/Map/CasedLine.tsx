@@ -4,28 +4,34 @@ import { useMapView } from '../../providers/services';
 import { useTheme } from '../../theme/theme';
 
 export const LINE_LOOKS = {
-    route: { core: 'route', casing: 'routeCasing', level: 1 },
-    track: { core: 'raspberry', casing: 'mapHalo', level: 3 },
+    route: { core: 'route', casing: 'routeCasing' },
+    track: { core: 'track', casing: 'mapHalo' },
 } as const;
 
 export type LineKind = keyof typeof LINE_LOOKS;
 
-/** A route or a track, edged so that it stands clear of the map's own paths. */
+/**
+ * A route is a translucent band, so that the path and the names beneath it can still be read. A
+ * track is a cased line, in a colour that the maps use for nothing.
+ */
 export const CasedLine = memo(function CasedLine({
     kind,
     points,
 }: {
-    kind: LineKind;
+    kind: LineKind | 'walked';
     points: Position[];
 }) {
     const { Line } = useMapView();
     const { colors, lineWidthPt } = useTheme();
-    const { core, casing, level } = LINE_LOOKS[kind];
     if (points.length < 2) return null;
+    if (kind !== 'track') {
+        const color = kind === 'route' ? colors.routeBand : colors.walkedBand;
+        return <Line points={points} color={color} widthPt={lineWidthPt + 8} level={1} />;
+    }
     return (
         <>
-            <Line points={points} color={colors[casing]} widthPt={lineWidthPt + 3} level={level} />
-            <Line points={points} color={colors[core]} widthPt={lineWidthPt} level={level + 1} />
+            <Line points={points} color={colors.mapHalo} widthPt={lineWidthPt + 2} level={3} />
+            <Line points={points} color={colors.track} widthPt={lineWidthPt} level={4} />
         </>
     );
 });

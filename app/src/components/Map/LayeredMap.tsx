@@ -16,6 +16,7 @@ import {
     useRef,
     useState,
 } from 'react';
+import { View } from 'react-native';
 import type { MapHandle, SurfaceProps } from '../../ports/MapView';
 import { useAppSelector, useMapView, useServices } from '../../providers/services';
 import type { MapRequest } from '../../reducer/map.reducer';
@@ -24,6 +25,7 @@ import { Measured } from '../Common/Measured';
 import { KilometreGrid, PlaceNames } from './BareGround';
 import { CoveringFrame, type Coverings } from './Covering';
 import { SceneContext } from './scene';
+import { useStyles } from './style';
 
 const FIT_MARGIN_PT = 32;
 const FIT_MAX_ZOOM = 15;
@@ -84,6 +86,7 @@ function SizedMap({
     children,
     ...surface
 }: LayeredMapProps & { size: Size }) {
+    const styles = useStyles();
     const { Surface } = useMapView();
     const { files, mapboxToken } = useServices().device;
     const tileSources = useAppSelector((state) => state.installs.tileSources);
@@ -149,6 +152,7 @@ function SizedMap({
                 {scene.bare && <PlaceNames />}
                 {children}
             </Surface>
+            <View style={styles.dim} />
             <CoveringFrame ref={coverings} onChange={refit}>
                 {overlay}
             </CoveringFrame>

@@ -6,6 +6,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     fill: { flex: 1 },
     behindTabBar: { marginBottom: -CARD_RADIUS },
     overlay: StyleSheet.absoluteFill,
+    dim: { ...StyleSheet.absoluteFill, backgroundColor: colors.mapDim, pointerEvents: 'none' },
     controls: {
         flex: 1,
         padding: GUTTER,

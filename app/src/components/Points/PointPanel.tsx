@@ -30,7 +30,7 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
         void openEditor(at);
     }
     function goTo() {
-        store.dispatch(targetChosen({ name, at }));
+        store.dispatch(targetChosen({ name, at, waypointId }));
         close();
         void withLocation('guide you there');
     }

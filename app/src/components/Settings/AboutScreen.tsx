@@ -9,7 +9,7 @@ import { ShareDiagnostics } from './ShareDiagnostics';
 import { useStyles } from './style';
 
 const LOCATION_DATA = [
-    'Your position is used on this device, to show where you are and to record tracks. It is read only while Hachure is open or recording.',
+    'Your position is used on this device, to show where you are, follow routes and record tracks. It is read only while Hachure is open, following or recording.',
     'Routes, tracks and waypoints leave it only when you sync or export them. They travel encrypted, and no other account can see them.',
     'Searching for a place sends what you typed to our server. Grid references are worked out here.',
     'To have your data removed from our server, choose Request data deletion in Account.',

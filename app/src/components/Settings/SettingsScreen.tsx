@@ -5,6 +5,7 @@ import { useAppSelector } from '../../providers/services';
 import {
     GPS_INTERVAL_MAX_S,
     GPS_INTERVAL_MIN_S,
+    OFF_ROUTE_CHOICES_M,
     type Settings,
     settingsChanged,
 } from '../../reducer/settings.reducer';
@@ -15,6 +16,7 @@ import { Column, Page } from '../Common/Page';
 import { Stepper } from '../Common/Stepper';
 import { Text } from '../Common/Text';
 import { Toggle } from '../Common/Toggle';
+import { useUnits } from '../Common/useUnits';
 import { WifiOnlyToggle } from '../MyMaps/StorageCard';
 import { PaceCard } from './PaceCard';
 import { useStyles } from './style';
@@ -51,6 +53,10 @@ export function SettingsScreen() {
     const dispatch = useDispatch();
     const settings = useAppSelector((state) => state.settings);
     const intervalS = settings.gps_interval_s;
+    const { distance } = useUnits();
+    const offRouteChoices = OFF_ROUTE_CHOICES_M.map(
+        (metres) => [metres, distance(metres)] as const,
+    );
     const setter =
         <Key extends keyof Settings>(key: Key) =>
         (value: Settings[Key]) =>
@@ -105,6 +111,7 @@ export function SettingsScreen() {
                             onPress: () => setIntervalS(intervalS + 1),
                         }}
                     />
+                    {choice('Warn when this far off a route', 'off_route_m', offRouteChoices)}
                     <Toggle
                         label="True north"
                         hint="Otherwise bearings are magnetic"

@@ -1,83 +1,74 @@
 import { toLatLon } from '@hachure/core';
+import { format } from 'date-fns/format';
 import type { Fix } from '../../ports/Sensors';
-import { useAppSelector } from '../../providers/services';
-import { selectFreshFix } from '../../reducer/position.reducer';
-import { formatDuration } from '../../services/format/quantities';
-import { bestReference, GRID_NAMES, NO_VALUE } from '../../services/format/references';
+import { useAppSelector, useServices } from '../../providers/services';
+import { useSurroundingsQuery } from '../../queries/places.queries';
+import { noticeShown } from '../../reducer/notice.reducer';
+import { bestReference, GRID_NAMES } from '../../services/format/references';
 import { trustedHeightM } from '../../services/walking/fixes';
-import { EmptyState } from '../Common/EmptyState';
+import {
+    emergencyAdvice,
+    positionMessage,
+    relativeToPlace,
+} from '../../services/walking/ownPosition';
+import { Button, ButtonRow } from '../Common/Button';
 import { Figure, Figures } from '../Common/Figures';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
-import { useNowMs } from '../Common/useNowMs';
 import { useUnits } from '../Common/useUnits';
 import { ReferenceRow } from '../Points/ReferenceRow';
 import { BottomPanel } from '../Prompts/Overlays';
+import { usePrompts, useTask } from '../Prompts/usePrompts';
+import { Accuracy, AwaitingFix, FixWarning, Height, useFixAge } from './FixFigures';
 
-export function useFixAge(fix: Fix): string {
-    return formatDuration(Math.max(1, (useNowMs() - fix.t) / 1000));
-}
-
-export function StaleWarning() {
-    const stale = useAppSelector((state) => state.position.stale);
-    return (
-        stale && (
-            <Status
-                urgent
-                icon="alert-circle"
-                tone="danger"
-                text="No GPS signal. This is where you last were."
-            />
-        )
-    );
-}
-
-export function AwaitingFix() {
-    return (
-        <EmptyState
-            icon="busy"
-            title="Finding your position"
-            message="This is quickest under open sky, and needs no phone signal."
-        />
-    );
-}
-
-export function CurrentSpeed() {
-    const units = useUnits();
-    const speedMPerS = useAppSelector((state) => selectFreshFix(state)?.speed_ms ?? null);
-    const value = speedMPerS === null ? NO_VALUE : units.speedFigure(speedMPerS);
-    return <Figure ticking label={`${units.speedName} now`} value={value} />;
-}
-
-export function HeightAndAccuracy({ fix }: { fix: Fix }) {
-    const units = useUnits();
-    const heightM = trustedHeightM(fix);
+function Actions({ fix: { lat, lon, t }, message }: { fix: Fix; message: string }) {
+    const { device, library, store } = useServices();
+    const { askName, tell } = usePrompts();
+    const share = useTask('It could not be shared', () => device.shareText(message));
+    const text = useTask('It could not be sent', async () => {
+        if (!(await device.composeSms(message)))
+            await tell('This device sends no text messages', 'Use Share instead.');
+    });
+    async function save(name: string) {
+        await library.add([{ kind: 'waypoint', record: { name, lat, lon } }]);
+        store.dispatch(noticeShown(`${name} is saved as a waypoint.`));
+    }
+    const suggestion = `Marked at ${format(t, 'HH:mm')}`;
     return (
         <>
-            <Figure
-                ticking
-                label="Altitude"
-                value={heightM === null ? NO_VALUE : units.height(heightM)}
-            />
-            <Figure ticking label="Accuracy" value={`±${units.height(fix.acc_m)}`} />
+            <Button icon="message-text" label="Send by text message" {...text} />
+            <ButtonRow>
+                <Button
+                    look="quiet"
+                    label="Mark spot"
+                    onPress={() => askName({ title: 'Mark this spot', suggestion, save })}
+                />
+                <Button look="quiet" label="Share" {...share} />
+            </ButtonRow>
         </>
     );
 }
 
-function Reading({ fix }: { fix: Fix }) {
-    const { grid, text } = bestReference(
-        useAppSelector((state) => state.settings),
-        fix,
-    );
+function Reading({ fix: gpsFix }: { fix: Fix }) {
+    const units = useUnits();
+    const settings = useAppSelector((state) => state.settings);
+    const { heightM = null, nearest = null } = useSurroundingsQuery(gpsFix).data ?? {};
+    // The map's height stands in where the GPS has no good one.
+    const fix = { ...gpsFix, ele: trustedHeightM(gpsFix) ?? heightM, ele_acc_m: null };
+    const { grid, text } = bestReference(settings, fix);
     return (
         <>
-            <StaleWarning />
+            <FixWarning fix={fix} />
             <ReferenceRow type="reference" label={GRID_NAMES[grid]} text={text} />
+            {nearest && <Text type="row">{relativeToPlace(fix, nearest, units)}</Text>}
             <Figures>
-                <HeightAndAccuracy fix={fix} />
+                <Height fix={fix} />
+                <Accuracy fix={fix} />
                 <Figure ticking label="Age of fix" value={useFixAge(fix)} />
             </Figures>
             {grid !== 'latlon' && <ReferenceRow label={GRID_NAMES.latlon} text={toLatLon(fix)} />}
+            <Status icon="phone" tone="text" text={emergencyAdvice(fix)} />
+            <Actions fix={fix} message={positionMessage(fix, nearest, settings)} />
         </>
     );
 }
@@ -88,9 +79,7 @@ export function OwnPositionPanel({ onClose }: { onClose(): void }) {
     return (
         <BottomPanel title="You are at" onClose={onClose}>
             {fix ? <Reading fix={fix} /> : <AwaitingFix />}
-            <Text type="detail" tone="muted">
-                In an emergency, call 112. In Britain, ask for the police and then mountain rescue.
-            </Text>
+            {!fix && <Status icon="phone" tone="text" text={emergencyAdvice(null)} />}
         </BottomPanel>
     );
 }

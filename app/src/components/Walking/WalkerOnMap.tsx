@@ -98,10 +98,12 @@ const SettledTrack = memo(function SettledTrack() {
 
 export function LiveTrack() {
     const tail = useAppSelector((state) => state.recording.line.tail);
+    const held = useAppSelector((state) => state.recording.current?.filter.held.at(-1));
+    const points = useMemo(() => (held ? [...tail, held] : tail), [tail, held]);
     return (
         <>
             <SettledTrack />
-            <CasedLine kind="track" points={tail} />
+            <CasedLine kind="track" points={points} />
         </>
     );
 }

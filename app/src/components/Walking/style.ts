@@ -1,7 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { centredBox, GAP, themedStyles } from '../../theme/theme';
+import { centredBox, GAP, row, TARGET, themedStyles } from '../../theme/theme';
 
 export const BEAM = 76;
+const FIGURES = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+} as const;
 
 export const useStyles = themedStyles(({ colors, lifted }) => ({
     here: centredBox(BEAM),
@@ -15,5 +21,16 @@ export const useStyles = themedStyles(({ colors, lifted }) => ({
     },
     // Hollow as well as grey, so that the difference is not in colour alone.
     staleDot: { borderWidth: 6, borderColor: colors.stale, backgroundColor: colors.mapHalo },
-    bar: { padding: GAP, gap: 10, marginTop: 8 },
+
+    fill: { flex: 1 },
+    grow: { flexGrow: 1, flexShrink: 0 },
+    shrink: { flexShrink: 1 },
+    row: { ...row(0), minHeight: TARGET, paddingLeft: GAP },
+    rowBody: { ...row(8), flex: 1, minHeight: TARGET, paddingVertical: 3 },
+    figures: { ...FIGURES, flex: 1, paddingRight: GAP },
+    details: { ...FIGURES, paddingHorizontal: GAP, paddingTop: 6 },
+    line: { ...row(6), paddingHorizontal: GAP, paddingBottom: 2 },
+    warning: { ...row(0), paddingLeft: GAP },
+    warningText: { flex: 1, paddingVertical: 6, paddingRight: 4 },
+    block: { padding: GAP, gap: 8 },
 }));

@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useAppSelector, useServices } from '../../providers/services';
+import { noticeShown } from '../../reducer/notice.reducer';
+import { suggestTrackName } from '../../services/walking/trackName';
+import { usePrompts } from '../Prompts/usePrompts';
+
+export function useRecordingControls() {
+    const { recorder, store } = useServices();
+    const { askName, attempt, confirm } = usePrompts();
+    const control = (work: () => Promise<unknown>) => () =>
+        attempt('The recording did not respond', work);
+
+    const discard = (title: string, message: string) =>
+        control(
+            async () =>
+                (await confirm({ title, message, yes: 'Discard', no: 'Keep', danger: true })) &&
+                recorder.discard(),
+        )();
+    async function save(name: string) {
+        if (await recorder.save(name)) store.dispatch(noticeShown(`${name} is saved in Tracks.`));
+    }
+    // Recording continues behind the dialog, so that a mistaken tap leaves no gap.
+    async function stop() {
+        const recording = store.getState().recording.current;
+        if (!recording?.segment)
+            return discard('Nothing recorded yet', 'There has been no GPS position to record.');
+        await askName({
+            title: 'Save this track',
+            suggestion: suggestTrackName(recording.started_at_ms),
+            save,
+            other: {
+                label: 'Discard track',
+                onPress: () => discard('Discard this track?', 'It cannot be brought back.'),
+            },
+        });
+    }
+    return {
+        stop,
+        pause: control(() => recorder.pause()),
+        resume: control(() => recorder.resume()),
+        carryOn: control(() => recorder.carryOn()),
+        endThere: control(() => recorder.endAtInterruption().then(stop)),
+    };
+}
+
+export function useTimeLimitNotice(): void {
+    const { recorder, reportFailure } = useServices();
+    const { tell } = usePrompts();
+    const cappedTrack = useAppSelector((state) => state.recording.cappedTrack);
+    const announce = useEffectEvent(async (name: string) => {
+        await tell(
+            'Recording stopped after 24 hours',
+            `That is the longest that a track can be. It is saved as ${name}.`,
+        );
+        await recorder.dismissCapNotice();
+    });
+    useEffect(() => {
+        if (cappedTrack) reportFailure(announce(cappedTrack));
+    }, [cappedTrack, reportFailure]);
+}
