@@ -4,6 +4,7 @@ import {
     type PackageFile,
     PREVIEW_FILE,
     type SheetManifest,
+    type SheetName,
     THUMBNAIL_FILE,
     tileFile,
     tilesIn,
@@ -24,11 +25,19 @@ export interface SheetRecipe extends Partial<Omit<SheetManifest, 'parts'>> {
     revised?: (name: string) => boolean;
     leftOut?: (name: string) => boolean;
     moreFiles?: string[];
+    placeNames?: SheetName[];
 }
 
 /** Writes a real package whose tiles are noise, for checks that never draw it. */
 export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
-    const { tileBytes = 300, revised, leftOut, moreFiles = [], ...described } = recipe;
+    const {
+        tileBytes = 300,
+        revised,
+        leftOut,
+        placeNames,
+        moreFiles = placeNames ? [NAMES_FILE] : [],
+        ...described
+    } = recipe;
     const bbox: Bbox = described.bbox ?? [-3.3, 54.4, -3.15, 54.48];
     const [west, south, east, north] = bbox;
     const sheet: Omit<SheetManifest, 'format' | 'parts' | 'size_bytes'> = {
@@ -66,7 +75,7 @@ export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
         // The server reads the names, so they cannot be noise.
         bytes:
             name === NAMES_FILE
-                ? writeNames([])
+                ? writeNames(placeNames ?? [])
                 : noise(`${sheet.id} ${name} ${revised?.(name) ? sheet.version : ''}`, tileBytes),
     });
     function* parts() {

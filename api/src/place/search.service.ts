@@ -9,6 +9,7 @@ import {
     searchKey,
 } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
+import { UNPLACED_WEIGHT } from './interfaces/entry';
 import { type Candidate, PlaceRepository } from './place.repository';
 import { type Postcode, postcodeInAddress, readPostcode } from './postcodes';
 
@@ -18,6 +19,10 @@ const TYPO_MIN_CHARS = 4;
 const COUNTY_MAX_WORDS = 3;
 /** Added to a place's weight. */
 const MATCH_WEIGHTS: Record<NameMatch, number> = { whole: 4, firstWords: 2, start: 1.5, words: 0 };
+
+type Match = Candidate & { match: NameMatch };
+
+const isPlaced = ({ weight }: Candidate) => weight !== UNPLACED_WEIGHT;
 
 function withNeighboursSwapped(key: string): string[] {
     return [...key.slice(1)].map(
@@ -44,8 +49,10 @@ export class SearchService {
         const posted = inAddress && (await this.byPostcode(inAddress));
         if (posted?.places.length && !posted.caveat) return posted;
 
-        for await (const places of this.searchesByName(text))
-            if (places.length > 0) return { places, caveat: null };
+        for await (const places of this.searchesByName(text)) {
+            if (places.some(isPlaced)) return { places: places.filter(isPlaced), caveat: null };
+            if (places.length > 0) return { places, caveat: 'district_only' };
+        }
         return posted ?? { places: await this.guesses(queryKeys(text).at(-1) ?? ''), caveat: null };
     }
 
@@ -68,7 +75,7 @@ export class SearchService {
     }
 
     /** The results of each interpretation of the text, the most literal first. */
-    private async *searchesByName(text: string): AsyncGenerator<FoundPlace[]> {
+    private async *searchesByName(text: string): AsyncGenerator<Match[]> {
         for (const key of queryKeys(text)) {
             yield this.byKey(key);
 
@@ -82,9 +89,8 @@ export class SearchService {
         }
     }
 
-    private async byKey(key: string): Promise<FoundPlace[]> {
-        const score = ({ weight, match }: Candidate & { match: NameMatch }) =>
-            weight + MATCH_WEIGHTS[match];
+    private async byKey(key: string): Promise<Match[]> {
+        const score = ({ weight, match }: Match) => weight + MATCH_WEIGHTS[match];
         return (await this.places.candidatesFor(key))
             .flatMap((place) => {
                 const match = matchOf(key, [place.key]);
@@ -98,6 +104,6 @@ export class SearchService {
         // "Yrok" has no trigram in common with York.
         const swapped = await this.places.namesAmong(withNeighboursSwapped(key));
         const places = swapped.length > 0 ? swapped : await this.places.namesResembling(key);
-        return places.map((place) => ({ ...place, match: 'guess' }));
+        return places.filter(isPlaced).map((place) => ({ ...place, match: 'guess' }));
     }
 }

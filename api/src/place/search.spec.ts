@@ -1,8 +1,8 @@
 import { distanceM } from '@hachure/core';
 import { importFoundPlaces } from '../../../dev/server/places';
 import { type SpecBackend, startSpecBackend } from '../../../dev/server/specBackend';
+import { dataPath, describeWithData } from '../../../test/support/sharedData';
 
-const OPEN_DATA_DIR = process.env.HACHURE_DATA_DIR;
 const PIKE = { name: 'Scafell Pike', kind: 'summit', lat: 54.4542, lon: -3.2116 } as const;
 const LAKE = { name: 'Wast Water', kind: 'water', lat: 54.4416, lon: -3.2927 } as const;
 
@@ -14,8 +14,8 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-const search = async (q: string) =>
-    (await backend.guest.get('/places').query({ q }).expect(200)).body;
+const search = async (q: string, kinds?: string) =>
+    (await backend.guest.get('/places').query({ q, kinds }).expect(200)).body;
 async function expectFirst(q: string, expected: string) {
     const [{ name, kind, county }] = (await search(q)).places;
     expect([name, kind, county].join(', ')).toBe(expected);
@@ -42,6 +42,9 @@ describe('searching the bundled places', () => {
         ['Yrok', 'York, city, York'],
         ['edinborough', 'Edinburgh, city, Edinburgh'],
         ['wastwater', 'Wast Water, water, Cumbria'],
+        ['Keswick CA12 5JR', 'Keswick, town, Cumbria'],
+        ['Chamonix France', 'Chamonix-Mont-Blanc, town, Haute-Savoie'],
+        ['Chamonix 74400', '74400 Chamonix-Mont-Blanc, postcode, Haute-Savoie'],
         ['74400', '74400 Chamonix-Mont-Blanc, postcode, Haute-Savoie'],
         ['F-74 400 Chamonix', '74400 Chamonix-Mont-Blanc, postcode, Haute-Savoie'],
     ])('finds for "%s" %s', expectFirst);
@@ -66,6 +69,21 @@ describe('searching the bundled places', () => {
         );
     });
 
+    it('marks what is only a guess', async () => {
+        const { places } = await search('kezwick');
+        expect(new Set(places.map(({ match }) => match))).toEqual(new Set(['guess']));
+    });
+
+    it('finds every name on a sheet, and gives the lesser kinds only when asked', async () => {
+        const hut = { ...PIKE, name: 'Testers Hut', kind: 'hut', height_m: 410 };
+        await backend.publishNoise({
+            id: 'gb.25k.ny21',
+            placeNames: [{ ...hut, other_names: [] }],
+        });
+        expect((await search('testers hut', 'all')).places).toMatchObject([hut]);
+        expect((await search('testers hut')).places).toEqual([]);
+    });
+
     it('says when it has no British postcodes', async () => {
         expect(await search('CA12 5JR')).toEqual({ places: [], caveat: 'no_british_postcodes' });
     });
@@ -82,17 +100,47 @@ describe('searching the bundled places', () => {
     );
 });
 
-(OPEN_DATA_DIR ? describe : describe.skip)(
-    'searching the published files (needs HACHURE_DATA_DIR)',
-    () => {
-        beforeAll(() => importFoundPlaces(backend.operator, OPEN_DATA_DIR), 180_000);
+describeWithData('searching the published files', () => {
+    beforeAll(() => importFoundPlaces(backend.operator, dataPath()), 300_000);
 
-        it.each([
-            ['wyddfa', 'Snowdon - Yr Wyddfa, summit, Gwynedd'],
-            ['ben nev', 'Ben Nevis (Beinn Nibheis), summit, Highland'],
-            ['rosthwaite', 'Rosthwaite, village, Cumbria'],
-            ['CA12 5JR', 'CA12, postcode_district, Cumbria'],
-            ['74660', '74660 Vallorcine, postcode, Haute-Savoie'],
-        ])('finds for "%s" %s', expectFirst);
-    },
-);
+    it.each([
+        ['ben nev', 'Ben Nevis, summit, Highland'],
+        ['rosthwaite', 'Rosthwaite, village, Cumbria'],
+        ['CA12 5JR', 'CA12, postcode_district, Cumbria'],
+        ['CA12 5JR, UK', 'CA12, postcode_district, Cumbria'],
+        ['Keswick CA12 5JR', 'Keswick, town, Cumbria'],
+        ['SE10', 'SE10, postcode_district, Greater London'],
+        ['74660', '74660 Vallorcine, postcode, Haute-Savoie'],
+        ['Edale', 'Edale, village, Derbyshire'],
+    ])('finds for "%s" %s', expectFirst);
+
+    it.each([
+        ['wyddfa', 53.068, -4.076],
+        ['Snowdon', 53.068, -4.076],
+        ['Cairngorm', 57.117, -3.644],
+        ['Penyghent', 54.156, -2.248],
+        ['Penyfan', 51.884, -3.437],
+        ['Mt Blanc', 45.833, 6.865],
+        ['Mont Blanc', 45.833, 6.865],
+        ['Mont Ventoux', 44.174, 5.279],
+        ['Puy de Dome', 45.772, 2.964],
+    ])('finds "%s" at %d, %d', async (q, lat, lon) => {
+        const [first] = (await search(q)).places;
+        expect(first.match).not.toBe('guess');
+        expect(distanceM(first, { lat, lon })).toBeLessThan(500);
+    });
+
+    it('finds a village that no source places exactly, and says so', async () => {
+        expect(await search("Robin Hood's Bay")).toMatchObject({
+            places: [{ name: "Robin Hood's Bay", county: 'North Yorkshire' }],
+            caveat: 'district_only',
+        });
+    });
+
+    it('offers Garsdale Head for Wasdale Head only as a guess', async () => {
+        expect((await search('Wasdale Head')).places[0]).toMatchObject({
+            name: 'Garsdale Head',
+            match: 'guess',
+        });
+    });
+});

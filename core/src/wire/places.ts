@@ -23,6 +23,6 @@ export interface FoundPlace extends Place {
 /** `GET /places?q=` */
 export interface PlaceResults {
     places: FoundPlace[];
-    /** Why a full British postcode was not found as typed. */
+    /** `district_only`: of this postcode or village, only the postcode district is known. */
     caveat: 'district_only' | 'no_british_postcodes' | null;
 }

@@ -15,6 +15,8 @@ export interface Site extends Position {
     height_m?: number | null;
 }
 
+/** Marks a village of which only the postcode district is known. */
+export const UNPLACED_WEIGHT = -1;
 const HAMLET_POPULATION = 100;
 const WEIGHTS: Partial<Record<Place['kind'], number>> = {
     city: 4.5,

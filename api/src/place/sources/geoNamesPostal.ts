@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { type Entry, postcodeEntry, settlementEntry, type Site } from '../interfaces/entry';
+import {
+    type Entry,
+    postcodeEntry,
+    settlementEntry,
+    type Site,
+    UNPLACED_WEIGHT,
+} from '../interfaces/entry';
 import { readPostcode } from '../postcodes';
 import { latitude, longitude, placeName, utf8Text } from './cells';
 import { Districts } from './Districts';
@@ -28,8 +34,7 @@ const format = {
 /** GeoNames' postal files: French postcodes, British districts or full postcodes, and villages. */
 export async function* readGeoNamesPostal(paths: string[]): AsyncGenerator<Entry> {
     const districts = new Districts();
-    // Villages that GeoNames cannot place share one guess, which can be miles out. Null marks those.
-    const villagesByPosition = new Map<string, Site | null>();
+    const villagesByPosition = new Map<string, Map<string, Site>>();
 
     for await (const row of readRows(paths, format)) {
         const { key, district, isWhole } = readPostcode(row.zipcode)!;
@@ -50,12 +55,13 @@ export async function* readGeoNamesPostal(paths: string[]): AsyncGenerator<Entry
         // A full British postcode or a CEDEX is at a building, not at the middle of its place.
         if (row.zipcode.length > 5 || (district && isWhole)) continue;
         const position = `${site.lat} ${site.lon}`;
-        const known = villagesByPosition.get(position);
-        villagesByPosition.set(
-            position,
-            known === undefined || known?.name === site.name ? site : null,
-        );
+        const villages = villagesByPosition.get(position) ?? new Map<string, Site>();
+        villagesByPosition.set(position, villages.set(site.name, site));
     }
     yield* districts.entries();
-    for (const village of villagesByPosition.values()) if (village) yield settlementEntry(village);
+    for (const villages of villagesByPosition.values()) {
+        // Villages that GeoNames cannot place share one position, which can be miles out.
+        const unplaced = villages.size > 1 && { weight: UNPLACED_WEIGHT };
+        for (const village of villages.values()) yield { ...settlementEntry(village), ...unplaced };
+    }
 }

@@ -67,7 +67,7 @@ describe('importing Code-Point Open', () => {
 });
 
 describe('importing GeoNames postal files', () => {
-    it('takes districts, postcodes, and only the villages that have their own position', async () => {
+    it('takes districts, postcodes, and villages, preferring those with their own position', async () => {
         const rows = [
             postal('GB', 'CA12', 'Testby "Low"', 54.3),
             postal('GB', 'CA12', 'Testham', 54.6),
@@ -80,6 +80,10 @@ describe('importing GeoNames postal files', () => {
             zipSync({ 'GB.txt': strToU8(rows.join('')), 'readme.txt': strToU8('Hello') }),
         );
         expect(await namesFor('test')).toEqual(['Testby "Low"']);
+        expect(await search('testham')).toMatchObject({
+            places: [{ name: 'Testham' }],
+            caveat: 'district_only',
+        });
         expect(await namesFor('01001')).toEqual(['01001 Testville']);
         expect((await search('CA12')).places).toMatchObject([
             { lat: expect.closeTo(54.5), county: 'Testshire' },

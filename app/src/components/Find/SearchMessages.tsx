@@ -42,7 +42,7 @@ const UNANSWERED = {
 } as const;
 
 const CAVEATS = {
-    district_only: 'Only the district of that postcode is known, so this may be some way off.',
+    district_only: 'Only its postcode district is known, so this may be some way off.',
     no_british_postcodes: 'This server has no British postcodes loaded.',
 };
 
