@@ -41,6 +41,8 @@ export class NameIndex {
     /** Each line is a space, a key, a tab and its row's number. */
     private readonly spaced: string;
     private readonly unspaced: string;
+    /** No name starts so. It spares the search for each further letter that is typed. */
+    private absentStart?: string;
 
     constructor(namesByRow: string[][]) {
         let lines = '\n';
@@ -48,22 +50,25 @@ export class NameIndex {
             for (const name of names) lines += ` ${name.replace(/[\t\n]/g, ' ')}\t${row}\n`;
         });
         this.spaced = foldLines(lines);
-        this.unspaced = this.spaced.replaceAll(' ', '');
+        this.unspaced = this.spaced.replace(/ /g, '');
     }
 
     /** In rising order. `key` comes from `searchKey` or `queryKeys`. */
     rowsMatching(key: string, match: NameMatch): number[] {
         if (!key) return [];
-        switch (match) {
-            case 'whole':
-                return rowsWith(this.unspaced, [`\n${key.replaceAll(' ', '')}\t`]);
-            case 'firstWords':
-                return rowsWith(this.spaced, [`\n ${key} `]);
-            case 'start':
-                return rowsWith(this.unspaced, [`\n${key.replaceAll(' ', '')}`]);
-            case 'words':
-                return rowsWith(this.spaced, ` ${key}`.split(/(?= )/));
-        }
+        if (match === 'words') return rowsWith(this.spaced, ` ${key}`.split(/(?= )/));
+
+        const start = `\n${key.replaceAll(' ', '')}`;
+        if (!this.hasStart(start)) return [];
+        if (match === 'firstWords') return rowsWith(this.spaced, [`\n ${key} `]);
+        return rowsWith(this.unspaced, [match === 'whole' ? `${start}\t` : start]);
+    }
+
+    private hasStart(start: string): boolean {
+        if (this.absentStart && start.startsWith(this.absentStart)) return false;
+        const isPresent = this.unspaced.includes(start);
+        if (!isPresent) this.absentStart = start;
+        return isPresent;
     }
 }
 
