@@ -1,19 +1,19 @@
 import {
     type Camera,
     gapM,
+    type Manifest,
     metresPerPoint,
     openPackage,
     type Part,
     partExtent,
-    sheetSchema,
+    basicManifestSchema,
 } from '@hachure/core';
-import { z } from 'zod';
 import type { BundledFile } from '../../ports/Device';
 import { tileSourcesChanged } from '../../reducer/installs.reducer';
 import { Document } from '../../storage/Document';
 import { withYields } from '../yieldToUi';
 import type { Context } from '../Context';
-import { BASIC_IDS } from './basicLayers';
+import { BASIC_EDITION, BASIC_IDS } from './basicLayers';
 import { BACKDROP_FILE, STAGING_FOLDER } from './folders';
 import type { Inspector } from './Inspector';
 import type { Installer } from './Installer';
@@ -25,18 +25,6 @@ const BACKDROP_PNG_BASE64 =
 const PACKAGES = Object.keys(BASIC_IDS) as BundledFile[];
 /** From the centre of a tablet's screen to a corner. */
 const VIEW_RADIUS_PT = 700;
-
-const descriptionSchema = sheetSchema
-    .pick({
-        id: true,
-        bbox: true,
-        outline: true,
-        min_zoom: true,
-        max_zoom: true,
-        tile_size_px: true,
-        attribution: true,
-    })
-    .extend({ scale: z.number().nullable(), incomplete: z.boolean() });
 
 function isInView(part: Part, camera: Camera, maxZoom: number): boolean {
     const extent = partExtent(part);
@@ -58,9 +46,11 @@ export class BasicMap {
     /** Shows what earlier launches unpacked, unless its files may not have reached the disk. */
     async load(maybeUnflushed: string[]): Promise<void> {
         const flushed = Object.values(BASIC_IDS).filter((id) => !maybeUnflushed.includes(id));
-        const known = await Promise.all(flushed.map((id) => this.description(id).read()));
+        const known = await Promise.all(flushed.map((id) => this.savedManifest(id).read()));
         this.context.store.dispatch(
-            tileSourcesChanged(known.filter((tileSource) => tileSource !== null)),
+            tileSourcesChanged(
+                known.flatMap((manifest) => (manifest ? tileSourceOf(manifest, false) : [])),
+            ),
         );
     }
 
@@ -83,12 +73,17 @@ export class BasicMap {
         const id = BASIC_IDS[name];
         await this.inspector.findsDamage(id, 'recent');
         await this.inspector.findsDamage(id, 'glance');
+        // Opening the bundle is worth avoiding: Android first copies or hashes the whole file.
+        const saved = await this.savedManifest(id).read();
+        const isCurrent =
+            saved?.version === BASIC_EDITION && store.getState().installs.tileSources[id];
+        if (isCurrent && (await this.installer.partsNeeded(saved)).length === 0) return;
+
         const file = await device.openBundled(name);
         try {
             const source = await openPackage(withYields(file));
             const tileSource = tileSourceOf(source.manifest, false);
             const left = new Set(await this.installer.partsNeeded(source.manifest));
-            if (left.size === 0 && store.getState().installs.tileSources[id]) return;
 
             // A map view remembers missing tiles, so it is redrawn whenever its own have all arrived.
             // The installer takes those first, and follows the user if they move.
@@ -103,14 +98,15 @@ export class BasicMap {
                     if (left.size > 0 && isShown(part) && ![...left].some(isShown)) redraw();
                 },
             });
-            await this.description(id).write(tileSource);
+            await this.savedManifest(id).write(source.manifest);
             if (hasWork) redraw();
         } finally {
             await file.close();
         }
     }
 
-    private description(id: string) {
-        return new Document(this.context.database, id, descriptionSchema);
+    /** Of the edition that was last unpacked in full. */
+    private savedManifest(id: string) {
+        return new Document<Manifest>(this.context.database, `${id} manifest`, basicManifestSchema);
     }
 }

@@ -13,6 +13,8 @@ export const BASIC_IDS = {
     worldGround: 'basic.world.ground',
     atlasGround: 'basic.atlas.ground',
 } as const;
+/** That of the packages in `app/assets/maps`. Raising it makes phones unpack them afresh. */
+export const BASIC_EDITION = 2;
 
 /** Lettering enlarged by more than this many zooms is a blur. */
 const LETTERING_ZOOMS = 1.5;
