@@ -72,7 +72,7 @@ test('a guest buys two neighbouring sheets, which merge with the basic map and w
     });
 });
 
-test('a forged receipt grants nothing, and a map that is not owned cannot be downloaded', async ({
+test('the store’s own price is shown, and a forged receipt grants nothing', async ({
     phone,
     backend,
     signedIn,
@@ -82,9 +82,11 @@ test('a forged receipt grants nothing, and a map that is not owned cannot be dow
     const claims = (await backend.store.sell(WASDALE)).proof.split('.')[1];
     const json = { store: 'apple', product_id: WASDALE, proof: `${header}.${claims}.${signature}` };
     await phone.page.route('**/store/receipts', (route) => route.fulfill({ json }));
+    const prices = { [WASDALE]: { amount: 400, currency: 'JPY', text: '¥400' } };
+    await phone.page.route('**/store/prices', (route) => route.fulfill({ json: prices }));
 
     await openProduct(phone, 'Wasdale');
-    await phone.tap('Buy for £1.99');
+    await phone.tap('Buy for ¥400');
     await expect(phone.group('Get this map').getByRole('alert')).toContainText('did not issue');
     expect((await calls.get('/maps/entitlements')).body.entitlements).toEqual([]);
     expect((await calls.get(`/maps/${WASDALE}/download`)).status).toBe(403);

@@ -7,6 +7,8 @@ import { PackageStorage } from './package.storage';
 import { ShopService } from './shop.service';
 
 const CACHE_BYTES = 32_000_000;
+/** Bounds the work for a tile so far out that it would show nothing of the sheets anyway. */
+const SHEETS_A_TILE_MAX = 64;
 const TILE_PX = 512;
 const WEBP = { quality: 85, effort: 2, smartSubsample: true };
 
@@ -17,6 +19,7 @@ export class ShopTilesService {
     private readonly oneAtATime = pLimit(1);
     private readonly cache = new LRUCache<string, Buffer, { sheets: Sheet[]; tile: Tile }>({
         maxSize: CACHE_BYTES,
+        ignoreFetchAbort: true,
         sizeCalculation: (image) => image.length,
         fetchMethod: (_key, _stale, { context: { sheets, tile } }) =>
             this.oneAtATime(() => this.join(sheets, tile)),
@@ -34,7 +37,7 @@ export class ShopTilesService {
             (sheet) =>
                 sheet.scale === scale && bboxesMeet(sheet.bbox, bbox) && isShopTile(sheet, tile),
         );
-        if (sheets.length === 0) return null;
+        if (sheets.length === 0 || sheets.length > SHEETS_A_TILE_MAX) return null;
         const key = [tileFile(tile), ...sheets.map(({ id, version }) => `${id}/${version}`)].join();
         return this.cache.forceFetch(key, { context: { sheets, tile } });
     }

@@ -50,12 +50,12 @@ export function operatorCommands(
         .description('set the list price of a sheet or a collection')
         .action(withContext(tasks.setPrice));
     operator
-        .command('withdraw <product>')
-        .description('take a collection off sale, or sell a sheet only within its collections')
+        .command('withdraw <products...>')
+        .description('take products off sale; a sheet is still sold within its collections')
         .action(withContext(tasks.withdraw));
     operator
-        .command('offer <product>')
-        .description('put a sheet or a collection back on sale')
+        .command('offer <products...>')
+        .description('put products back on sale')
         .action(withContext(tasks.offer));
     operator
         .command('list [email]')

@@ -29,19 +29,19 @@ export async function* setPrice(operator: OperatorContext, id: string, price: Pr
     yield* await describeProducts(operator, [await operator.catalogue.setPrice(id, price)]);
 }
 
-export async function* withdraw(operator: OperatorContext, id: string) {
-    const product = await operator.catalogue.setForSale(id, false);
-    yield* await describeProducts(operator, [product]);
-    for (const collection of collectionsSelling(
-        product,
-        await operator.catalogue.listCollections(),
-    )) {
-        yield `It is still sold within ${collection.id}, until that is withdrawn too.`;
+export async function* withdraw(operator: OperatorContext, ids: string[]) {
+    const { catalogue } = operator;
+    for (const id of ids) {
+        const product = await catalogue.setForSale(id, false);
+        yield* await describeProducts(operator, [product]);
+        for (const collection of collectionsSelling(product, await catalogue.listCollections()))
+            yield `It is still sold within ${collection.id}, until that is withdrawn too.`;
     }
 }
 
-export async function* offer(operator: OperatorContext, id: string) {
-    yield* await describeProducts(operator, [await operator.catalogue.setForSale(id, true)]);
+export async function* offer(operator: OperatorContext, ids: string[]) {
+    for (const id of ids)
+        yield* await describeProducts(operator, [await operator.catalogue.setForSale(id, true)]);
 }
 
 export async function* list(operator: OperatorContext, email?: string) {

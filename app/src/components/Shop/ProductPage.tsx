@@ -15,6 +15,8 @@ const PICTURE_SHARE = 0.44;
 interface ProductPageProps extends PropsWithChildren {
     product: Sheet | Collection;
     picture: ReactNode;
+    /** Not for a map, whose platform logo must stay in sight. */
+    overlapsPicture?: boolean;
     /** Listed after the children. There can be thousands. */
     rows?: Product[];
     /** A line under the button. */
@@ -22,7 +24,14 @@ interface ProductPageProps extends PropsWithChildren {
 }
 
 /** A picture with facts beneath or beside it, and the next step always in reach. */
-export function ProductPage({ product, picture, rows = [], footnote, children }: ProductPageProps) {
+export function ProductPage({
+    product,
+    picture,
+    overlapsPicture,
+    rows = [],
+    footnote,
+    children,
+}: ProductPageProps) {
     const styles = useStyles();
     const { top, left, right, bottom } = useSafeAreaInsets();
     const { height, isLandscape, isShort } = useFrame();
@@ -33,7 +42,9 @@ export function ProductPage({ product, picture, rows = [], footnote, children }:
     const header = (
         <>
             {!isLandscape && <View style={{ height: picturePt }}>{picture}</View>}
-            <View style={[styles.facts, !isLandscape && styles.overPicture]}>{children}</View>
+            <View style={[styles.facts, overlapsPicture && !isLandscape && styles.overPicture]}>
+                {children}
+            </View>
         </>
     );
     return (

@@ -67,7 +67,12 @@ export function SheetPage({ sheet }: { sheet: Sheet }) {
             : selectDownloadForecast(state),
     );
     return (
-        <ProductPage product={sheet} picture={<SheetPicture sheet={sheet} />} footnote={forecast}>
+        <ProductPage
+            product={sheet}
+            picture={<SheetPicture sheet={sheet} />}
+            overlapsPicture
+            footnote={forecast}
+        >
             <SheetFacts sheet={sheet} />
         </ProductPage>
     );

@@ -1,4 +1,4 @@
-import { type Camera, centreOf, type MapProduct, type Scale } from '@hachure/core';
+import { bboxesMeet, type MapProduct, type Position, type Scale } from '@hachure/core';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useFrame } from '../../providers/FrameProvider';
@@ -11,6 +11,7 @@ import {
     isNear,
     nearestFirst,
     selectMySheets,
+    type ShopOrigin,
 } from '../../services/shop/browse';
 import { SquareButton } from '../Common/Button';
 import { Card } from '../Common/Card';
@@ -30,7 +31,25 @@ import { PurchasePanel } from './PurchasePanel';
 import { useShopTiles } from './useShopTiles';
 
 /** Close enough that no sheet which is not near comes into view. */
-const NOTHING_NEAR_ZOOM = 10.5;
+const NOTHING_NEAR_ZOOM = 10.8;
+
+/** The nearest sheets, at the finer scale if it has any there. If none is near, the user's place. */
+function openingOf(products: MapProduct[], origin: ShopOrigin) {
+    const nearest = nearestFirst(products, origin)[0]!;
+    const around = products.filter((product) => bboxesMeet(product.bbox, nearest.bbox));
+    const scale = Math.min(...around.map((product) => product.scale)) as Scale;
+    if (origin.isKnown && !isNear(nearest, origin))
+        return { scale, view: { centre: origin, zoom: NOTHING_NEAR_ZOOM } };
+    return {
+        scale,
+        view: {
+            bbox: bboxAround(
+                nearest,
+                products.filter((product) => product.scale === scale),
+            ),
+        },
+    };
+}
 
 function Selection({ product }: { product: MapProduct }) {
     const [neighbours] = describeNeighbours(product, useAppSelector(selectMySheets));
@@ -51,24 +70,13 @@ function Selection({ product }: { product: MapProduct }) {
 export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProps) {
     const styles = useStyles();
     const map = useRef<LayeredMapHandle>(null);
-    const [nearest] = useState(() => nearestFirst(products, origin)[0]!);
-    const [scale, setScale] = useState<Scale>(() =>
-        products.some(
-            (product) => product.scale === 25000 && isNear(product, centreOf(nearest.bbox)),
-        )
-            ? 25000
-            : nearest.scale,
-    );
+    const [opening] = useState(() => openingOf(products, origin));
+    const [scale, setScale] = useState(opening.scale);
     const atScale = useMemo(
         () => products.filter((product) => product.scale === scale),
         [products, scale],
     );
-    const [opensOn] = useState(() =>
-        !origin.isKnown || isNear(nearest, origin)
-            ? { bbox: bboxAround(nearest, [nearest, ...atScale]) }
-            : { centre: origin, zoom: NOTHING_NEAR_ZOOM },
-    );
-    const [centre, setCentre] = useState(() => centreOf(nearest.bbox));
+    const [centre, setCentre] = useState<Position>(origin);
     const credited = useMemo(
         () => atScale.find((product) => covers(product, centre)) ?? atScale[0],
         [atScale, centre],
@@ -80,7 +88,7 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
     // Not each time that the card changes, or choosing a sheet would move it from under the finger.
     const isFitted = useRef(false);
     function fitOnce() {
-        if (!isFitted.current) map.current?.show(opensOn);
+        if (!isFitted.current) map.current?.show(opening.view);
         isFitted.current = true;
     }
 
@@ -117,10 +125,10 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
         <LayeredMap
             ref={map}
             gridless
-            opensOn={opensOn}
+            opensOn={opening.view}
             overlay={overlay}
             onPress={(at) => select(atScale.find((product) => covers(product, at))?.id)}
-            onMove={(camera: Camera, atRest) => atRest && setCentre(camera.centre)}
+            onMove={(camera, atRest) => atRest && setCentre(camera.centre)}
             {...tiles}
         >
             <ShopSheets products={atScale} selectedId={selectedId} onSelect={select} />

@@ -52,7 +52,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         backgroundColor: colors.paper,
     },
     explore: { position: 'absolute', right: GUTTER, bottom: OVERLAP_PT + GAP },
-    pictureCredit: { position: 'absolute', right: GUTTER, bottom: OVERLAP_PT + 4 },
+    pictureCredit: { position: 'absolute', right: 6, bottom: 6 },
     topBar: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
     solidBar: {
         pointerEvents: 'auto',

@@ -215,6 +215,17 @@ describe('a collection', () => {
     });
 });
 
+test('the vendor is asked for each price once, and again if it could not be reached', async () => {
+    const { product } = await world.give(phone, { max_zoom: 10 });
+    const prices = { [product.id]: { amount: 400, currency: 'JPY', text: '¥400' } };
+    vendor.prices = jest.fn().mockRejectedValueOnce(new Error('Away')).mockResolvedValue(prices);
+    await phone.until(() => {
+        phone.app.prices.request([product]);
+        return product.id in phone.state.shop.prices;
+    });
+    expect([phone.state.shop.prices, vendor.prices.mock.calls.length]).toEqual([prices, 2]);
+});
+
 test.each([
     ['portal', 'stale'],
     [500, 'failed'],

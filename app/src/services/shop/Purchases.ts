@@ -119,7 +119,10 @@ export class Purchases {
         const answer: PurchaseResult | void = await device.billing
             .purchase(intent.product_id, intent.user_id)
             .catch((error) => log.error('Paying', error));
-        if (answer?.status === 'paid') return this.redeem(intent, answer.receipt, 'asked');
+        if (answer?.status === 'paid') {
+            const { receipt } = answer;
+            return this.redeem({ ...intent, receipt }, receipt, 'asked');
+        }
 
         const status = answer?.status;
         if (status === 'awaiting_approval') {

@@ -28,17 +28,19 @@ export class Receipts {
 
     /** Gives the reason if it was not granted. The receipt is then kept, unless that is final. */
     async redeem(open: Intent, receipt: Receipt, prompted: Prompted): Promise<ApiError | null> {
-        const intent = { ...open, receipt };
-        await this.trySaving(intent);
+        const isNew = !open.receipt;
+        const intent = { ...open, receipt, awaiting_approval: open.awaiting_approval && !isNew };
         if (prompted === 'asked') this.show(intent, { step: 'confirming' });
         let product;
         try {
+            if (isNew) await this.refuseIfAnothers(intent);
+            await this.trySaving(intent);
             product = await withDeadline(
                 this.context.device.clock,
                 this.send(intent, receipt, prompted),
             );
         } catch (error) {
-            await this.recordFailure(intent, receipt, error);
+            await this.recordFailure(intent, error);
             if (error instanceof ApiError) return error;
             throw error;
         }
@@ -78,12 +80,6 @@ export class Receipts {
     }
 
     private async send(intent: Intent, receipt: Receipt, prompted: Prompted): Promise<Product> {
-        if (await this.isAnothersUnnamed(intent)) {
-            throw new ApiError(
-                'receipt_held',
-                'That map was bought for another Hachure account. Sign in to that one to use it.',
-            );
-        }
         const isCurrent = () => intent.user_id === this.session.userId;
         if (!isCurrent()) throw new ApiError('signed_out', 'Sign in to carry on.');
         const { product } = await this.session.call(prompted, (token) =>
@@ -94,29 +90,29 @@ export class Receipts {
     }
 
     /** A receipt that names no account goes to the first to send it, so only its buyer may. */
-    private async isAnothersUnnamed({
-        user_id,
-        product_id,
-        names_account,
-    }: Intent): Promise<boolean> {
+    private async refuseIfAnothers({ user_id, product_id }: Intent): Promise<void> {
         const sinceMs = this.context.device.clock.nowMs() - INTENT_LIFE_MS;
-        const isAnothers = (other: Intent) =>
-            other.product_id === product_id &&
-            other.user_id !== user_id &&
-            other.begun_at_ms > sinceMs;
-        const unnamed = (await this.intents.all()).filter(
-            (other) => !other.names_account && other.receipt,
+        const unnamed = (await this.intents.all()).find(
+            (other) =>
+                other.product_id === product_id &&
+                other.receipt &&
+                !other.names_account &&
+                other.begun_at_ms > sinceMs,
         );
-        return names_account && unnamed.some(isAnothers);
+        if (!unnamed || unnamed.user_id === user_id) return;
+        throw new ApiError(
+            'receipt_held',
+            'That map was bought for another Hachure account. Sign in to that one to use it.',
+        );
     }
 
-    private async recordFailure(intent: Intent, receipt: Receipt, error: unknown): Promise<void> {
+    private async recordFailure(intent: Intent, error: unknown): Promise<void> {
         if (error instanceof ApiError && isFinalRefusal(error)) {
             this.show(intent, { step: 'refused', reason: error.message });
             return this.intents.close(intent);
         }
         const isPending = isApiError(error, 'purchase_pending');
-        if (isPending) await this.trySaving({ ...intent, receipt, awaiting_approval: true });
+        if (isPending) await this.trySaving({ ...intent, awaiting_approval: true });
         this.show(intent, {
             step: isPending || intent.awaiting_approval ? 'awaiting_approval' : 'paid_unconfirmed',
         });

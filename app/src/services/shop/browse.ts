@@ -17,7 +17,7 @@ export const COUNTRY_NAMES = { GB: 'Great Britain', FR: 'France' };
 /** Closer in than this, the basic map has nothing more to show. */
 const OFFER_FROM_ZOOM = 10.5;
 const COUNTRY_ZOOM = 7;
-const NEAR_M = 20_000;
+const NEAR_M = 25_000;
 const TOUCHING_DEG = 0.01;
 
 /** Where they are equally near, collections come first, and then the finer sheets. */
