@@ -1,3 +1,4 @@
+import { searchKey } from '@hachure/core';
 import { readFile } from 'node:fs/promises';
 import type { MultiPolygon, Pair } from 'polygon-clipping';
 import { z } from 'zod';
@@ -16,14 +17,18 @@ interface GeoJson {
 }
 
 /** Publishers keep a feature's name under all sorts of keys, so any property may match. */
+function isNamed({ properties }: GeoJson, name: string): boolean {
+    return Object.values(properties ?? {}).some(
+        (value) => searchKey(String(value)) === searchKey(name),
+    );
+}
+
 function polygonsOf(json: GeoJson | null | undefined, featureName?: string): unknown[] {
     switch (json?.type) {
         case 'FeatureCollection':
             return (json.features ?? []).flatMap((feature) => polygonsOf(feature, featureName));
         case 'Feature':
-            return !featureName || Object.values(json.properties ?? {}).includes(featureName)
-                ? polygonsOf(json.geometry)
-                : [];
+            return !featureName || isNamed(json, featureName) ? polygonsOf(json.geometry) : [];
         case 'MultiPolygon':
             return json.coordinates ?? [];
         case 'Polygon':
