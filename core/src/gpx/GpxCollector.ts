@@ -1,20 +1,35 @@
-import type { TrackPoint } from '../records';
-import type { GpxContents } from './contents';
-import { GpxError } from './GpxError';
-import { readDecimal, readName, readTimeMs } from './values';
+import { LEG_MODES, type RouteStop, type TrackPoint } from '../records';
+import { GPX_CREATOR, type GpxContents } from './contents';
+import { notGpx } from './otherFormats';
+import {
+    type Attributes,
+    isHeightM,
+    isSpeedMPerS,
+    isTimeMs,
+    readDecimal,
+    readFigures,
+    readName,
+    readNote,
+    readPoint,
+    readTimeMs,
+} from './values';
+
+const NOTES = ['desc', 'cmt'];
 
 /** The elements that we read, by their parent. A <name> anywhere else is an author's, or a link's. */
 const CHILDREN: Record<string, string[] | undefined> = {
     document: ['gpx'],
     gpx: ['wpt', 'rte', 'trk', 'metadata', 'name'],
     metadata: ['name'],
-    wpt: ['name'],
-    rte: ['rtept', 'name'],
-    rtept: ['ele'],
-    trk: ['trkseg', 'name', 'trkpt'],
+    wpt: ['name', ...NOTES],
+    rte: ['rtept', 'name', ...NOTES],
+    rtept: ['ele', 'name', ...NOTES],
+    trk: ['trkseg', 'name', 'trkpt', ...NOTES],
     trkseg: ['trkpt'],
     trkpt: ['ele', 'time', 'speed'],
 };
+
+const SENSOR_TAG = /(^|:)(hr|heartrate|cad|cadence|power|atemp|temp)$/;
 
 /** Gathers a file's contents from an XML parser's events, and keeps nothing else of it. */
 export class GpxCollector {
@@ -33,12 +48,17 @@ export class GpxCollector {
     private readonly ancestors: string[] = [];
     private xml = '';
 
-    private named: { name: string | null } = this.contents;
+    /** The route, track or waypoint being read, or else the file. */
+    private item: { name: string | null } = this.contents;
+    private note: string | null = null;
     private segment: TrackPoint[] | null = null;
-    private point: TrackPoint = readPoint({ lat: '0', lon: '0' });
+    /** Null while inside a point that is left out. */
+    private point: TrackPoint | null = null;
+    private stop: Partial<RouteStop> | null = null;
+    private shapingPoints: (TrackPoint | null)[] = [];
 
-    readonly open = (tag: string, attributes: () => Record<string, string>): void => {
-        if (this.elementsSeen++ === 0) this.prefix = prefixOfRoot(tag);
+    readonly open = (tag: string, attributes: () => Attributes): void => {
+        if (this.elementsSeen++ === 0) this.openRoot(tag, attributes());
         const name = this.prefix ? tag.replace(this.prefix, '') : tag;
         this.ancestors.push(this.element);
         this.element = CHILDREN[this.element]?.includes(name) ? name : 'other';
@@ -46,8 +66,16 @@ export class GpxCollector {
 
         switch (this.element) {
             case 'trkpt':
+                // Some loggers leave out <trkseg>.
+                if (this.openPoint(attributes()))
+                    (this.segment ?? this.startSegment()).push(this.point!);
+                break;
+            case 'other':
+                this.openExtension(tag, attributes);
+                break;
             case 'rtept':
-                this.point = readPoint(attributes());
+                this.openPoint(attributes());
+                [this.stop, this.shapingPoints] = [null, []];
                 break;
             case 'trkseg':
                 this.startSegment();
@@ -58,10 +86,9 @@ export class GpxCollector {
             case 'rte':
                 this.startItem(this.contents.routes, { name: null, points: [] });
                 break;
-            case 'wpt': {
-                const { lat, lon } = readPoint(attributes());
-                this.startItem(this.contents.waypoints, { name: null, lat, lon });
-            }
+            case 'wpt':
+                this.openPoint(attributes());
+                [this.item, this.note] = [{ name: null }, null];
         }
     };
 
@@ -71,45 +98,98 @@ export class GpxCollector {
     };
 
     readonly close = (): void => {
-        const { element, point } = this;
+        const { element, point, xml } = this;
         this.element = this.ancestors.pop()!;
 
         switch (element) {
             case 'ele':
-                point.ele = this.known(readDecimal(this.xml));
+                if (point) point.ele = this.checked(readDecimal(xml), isHeightM);
                 break;
             case 'time':
-                point.t = this.known(readTimeMs(this.xml));
+                if (point) point.t = this.checked(readTimeMs(xml), isTimeMs);
                 break;
             case 'speed':
-                point.speed_ms = this.known(readDecimal(this.xml));
-                break;
-            case 'trkpt':
-                // Some loggers leave out <trkseg>.
-                (this.segment ?? this.startSegment()).push(point);
-                break;
-            case 'rtept':
-                this.contents.routes
-                    .at(-1)!
-                    .points.push({ lat: point.lat, lon: point.lon, ele: point.ele });
+                // iPhones write -1 for a speed that they do not know.
+                if (point && Number(xml) !== -1)
+                    point.speed_ms = this.checked(readDecimal(xml), isSpeedMPerS);
                 break;
             case 'name':
-                this.named.name = readName(this.xml);
+                if (this.element !== 'rtept') this.item.name = readName(xml);
+                else if (readName(xml)) this.stop = { ...this.stop, name: readName(xml)! };
+                break;
+            case 'desc':
+            case 'cmt':
+                this.note = readNote(xml) ?? this.note;
+                if (xml.trim() && this.element !== 'wpt') this.contents.hasNotes = true;
                 break;
             case 'trkseg':
                 this.segment = null;
                 break;
+            case 'rtept':
+                this.closeRoutePoint();
+                break;
+            case 'wpt':
+                this.closeWaypoint();
+                break;
             case 'trk':
             case 'rte':
-            case 'wpt':
-                this.named = this.contents;
-                this.segment = null;
+                [this.item, this.segment] = [this.contents, null];
         }
     };
 
+    private openRoot(tag: string, { creator }: Attributes): void {
+        this.prefix = tag.slice(0, tag.indexOf(':') + 1);
+        if (tag !== `${this.prefix}gpx`) throw notGpx(`<${tag}>`);
+        if (creator === GPX_CREATOR) this.contents.isOwnExport = true;
+    }
+
+    private openPoint(attributes: Attributes): boolean {
+        this.point = readPoint(attributes);
+        if (!this.point) this.contents.unreadablePoints = (this.contents.unreadablePoints ?? 0) + 1;
+        return this.point !== null;
+    }
+
+    private openExtension(tag: string, attributes: () => Attributes): void {
+        if (!this.ancestors.includes('rtept')) {
+            if (tag === 'hachure:figures') Object.assign(this.item, readFigures(attributes()));
+            else if (!this.contents.hasSensorData && SENSOR_TAG.test(tag))
+                this.contents.hasSensorData = true;
+        } else if (tag === 'hachure:stop') {
+            const leg = LEG_MODES.find((mode) => mode === attributes().leg);
+            if (leg) this.stop = { ...this.stop, leg };
+        } else if (tag.endsWith(':rpt') || tag === 'rpt') {
+            // Garmin keeps the line between two stops inside the first of them.
+            this.shapingPoints.push(readPoint(attributes()));
+        }
+    }
+
+    private closeRoutePoint(): void {
+        const route = this.contents.routes.at(-1)!;
+        if (this.point && this.stop) {
+            const { lat, lon } = this.point;
+            (route.stops ??= []).push({
+                index: route.points.length,
+                lat,
+                lon,
+                leg: 'straight',
+                ...this.stop,
+            });
+        }
+        for (const point of [this.point, ...this.shapingPoints])
+            if (point) route.points.push({ lat: point.lat, lon: point.lon, ele: point.ele });
+    }
+
+    private closeWaypoint(): void {
+        const name = this.item.name ?? this.note;
+        if (this.point)
+            this.contents.waypoints.push({ name, lat: this.point.lat, lon: this.point.lon });
+        if (this.note && this.note !== name) this.contents.hasNotes = true;
+        this.item = this.contents;
+    }
+
     private startItem<Item extends { name: string | null }>(items: Item[], item: Item): void {
         items.push(item);
-        this.named = item;
+        this.item = item;
     }
 
     private startSegment(): TrackPoint[] {
@@ -118,27 +198,9 @@ export class GpxCollector {
         return this.segment;
     }
 
-    private known(value: number): number | null {
-        if (Number.isFinite(value)) return value;
+    private checked(value: number, isPossible: (value: number) => boolean): number | null {
+        if (isPossible(value)) return value;
         if (this.xml.trim()) this.contents.unreadableValues++;
         return null;
     }
-}
-
-function prefixOfRoot(tag: string): string {
-    const prefix = tag.slice(0, tag.indexOf(':') + 1);
-    if (tag !== `${prefix}gpx`) throw new GpxError('not_gpx', `It starts with <${tag}>.`);
-    return prefix;
-}
-
-function readPoint(attributes: Record<string, string>): TrackPoint {
-    const lat = readDecimal(attributes.lat);
-    const lon = readDecimal(attributes.lon);
-    if (!(lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180)) {
-        throw new GpxError(
-            'bad_position',
-            `lat="${attributes.lat ?? ''}" lon="${attributes.lon ?? ''}"`,
-        );
-    }
-    return { lat, lon, ele: null, t: null, acc_m: null, speed_ms: null };
 }

@@ -8,6 +8,9 @@ const MESSAGES = {
     cut_short: 'This GPX file is cut short. Download or export it again.',
     damaged: 'This GPX file is damaged. Download or export it again.',
     bad_position: 'A point in this GPX file has a missing or impossible latitude or longitude.',
+    bad_archive: 'This compressed file is damaged or cut short. Download it again.',
+    locked_archive:
+        'This zip has a password or an unusual compression. Unpack it, and import the GPX files inside.',
     nothing_to_add: 'This GPX file holds no routes, tracks or waypoints.',
 } as const;
 
@@ -18,7 +21,8 @@ export class GpxError extends Error {
     constructor(
         readonly fault: GpxFault,
         readonly detail?: string,
+        message: string = MESSAGES[fault],
     ) {
-        super(MESSAGES[fault]);
+        super(message);
     }
 }

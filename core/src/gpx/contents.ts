@@ -1,12 +1,16 @@
 import type { Position } from '../geo/position';
-import type { RoutePoint, TrackPoint } from '../records';
+import type { Route, RoutePoint, RouteStop, Track, TrackPoint } from '../records';
 
-export interface GpxRoute {
+/** The optional figures are those that its points do not give. Only our own exports hold them. */
+export interface GpxRoute extends Partial<
+    Pick<Route, 'distance_m' | 'ascent_m' | 'ascent_partial'>
+> {
     name: string | null;
     points: RoutePoint[];
+    stops?: RouteStop[];
 }
 
-export interface GpxTrack {
+export interface GpxTrack extends Partial<Pick<Track, 'started_at' | 'ended_at' | 'max_speed_ms'>> {
     name: string | null;
     segments: TrackPoint[][];
 }
@@ -27,4 +31,14 @@ export interface GpxContents extends GpxItems {
     name: string | null;
     /** Heights, times and speeds that made no sense, and were read as unknown. */
     unreadableValues: number;
+    /** Points that were left out for a missing or impossible latitude or longitude. */
+    unreadablePoints?: number;
+    /** It has descriptions or comments, which are not read. */
+    hasNotes?: true;
+    /** It has heart rate, cadence, power or temperature, which are not read. */
+    hasSensorData?: true;
+    isOwnExport?: true;
 }
+
+/** The `creator` of our own exports. */
+export const GPX_CREATOR = 'Hachure';

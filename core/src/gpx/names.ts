@@ -11,15 +11,51 @@ export function fitName(text: string, maxChars = NAME_MAX_CHARS): string {
         .trim();
 }
 
-/** Gives every item a name that fits. Those with none take `fallback`, numbered if they are several. */
+/** The last few words of a name, if they are short enough to keep. */
+const LAST_WORDS = /[ _-](.{1,20})$/;
+
+/** A name that fits. A long one loses its middle, since a series differs at the end: "…Day 3". */
+export function shortName(text: string | null | undefined): string {
+    const name = fitName(text ?? '', Infinity);
+    const ending =
+        name.length > NAME_MAX_CHARS && LAST_WORDS.exec(name.slice(-NAME_MAX_CHARS))?.[1];
+    return ending
+        ? `${fitName(name, NAME_MAX_CHARS - ending.length - 2)}… ${ending}`
+        : fitName(name);
+}
+
+/**
+ * Gives every item a name that fits. Those with none take `fallback`. They are numbered if several
+ * do, as are different names that are shortened to the same one.
+ */
 export function withNames<Item extends { name: string | null }>(
     items: Item[],
     fallback: string,
 ): (Item & { name: string })[] {
-    const named = items.map((item) => ({ ...item, name: fitName(item.name ?? '') }));
-    const unnamed = named.filter(({ name }) => !name);
-    unnamed.forEach((item, index) => (item.name = numbered(fallback, index, unnamed.length)));
+    const named = items.map((item) => ({ ...item, name: shortName(item.name) }));
+    const indexesByName = groupBy([...named.keys()], (index) => named[index]!.name);
+    for (const [name, indexes] of indexesByName) {
+        const fullNames = new Set(
+            indexes.map((index) => fitName(items[index]!.name ?? '', Infinity)),
+        );
+        if (name && fullNames.size === 1) continue;
+        for (const [order, index] of indexes.entries())
+            named[index]!.name = numbered(name || fallback, order, indexes.length);
+    }
     return named;
+}
+
+/** Hermes has no `Map.groupBy`. */
+export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
+    const groups = new Map<string, Item[]>();
+    for (const item of items)
+        if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
+    return groups;
+}
+
+/** '001', 'WP12' or 'Point 3': a name that a program gave. 'Camp 2' is not one. */
+export function isSerialName(name: string): boolean {
+    return /^(wpt?|way ?point|rte?pt?|rpt?|pt?|point|via|shaping ?point)?[ _-]?\d+$/i.test(name);
 }
 
 /** 'Ridge 2', for the second of several things called Ridge. */

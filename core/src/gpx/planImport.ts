@@ -1,120 +1,138 @@
-import { distanceM, type Position } from '../geo/position';
-import { ROUTE_MAX_POINTS } from '../limits';
-import type { Route, RoutePoint, Track, Waypoint } from '../records';
-import { ascentM } from '../tracks/ascent';
-import { lineDistanceM } from '../tracks/lines';
-import { simplifyTo } from '../tracks/simplify';
-import { trackFigures } from '../tracks/tally';
-import type { GpxContents, GpxRoute, GpxTrack } from './contents';
+import type { Position } from '../geo/position';
+import type { TrackPoint } from '../records';
+import { runSteps, type Steps } from '../steps';
+import { type MeasuredTrack, measureTrack } from '../tracks/editTrack';
+import { findBadHeights, findSpikes, isNullIsland } from './badValues';
+import { cleanRecording, STRAY_FIX_M } from './cleanRecording';
+import type { GpxContents, GpxTrack } from './contents';
 import { GpxError } from './GpxError';
-import { fitName, numbered, withNames } from './names';
-import { mergeRepeat, withoutRoutePoints } from './repeats';
+import { type ImportPlan, type LeftOut, NOTHING_LEFT_OUT } from './ImportPlan';
+import { hasMadeUpTimes } from './madeUpTimes';
+import { shortName, withNames } from './names';
+import { cleanLine, joinTrails, type Line, linesFrom, planRoute } from './planRoutes';
+import { mergeCopies, withoutClicks } from './repeats';
+import { changePoints, pointsWhere } from './runs';
 
-type Unsaved<Saved> = Omit<Saved, 'id' | 'updated_at' | 'deleted' | 'origin'>;
-
-export interface PlannedRoute extends Unsaved<Route> {
-    /** How many points the file gave it, where that was more than a route can hold. */
-    simplifiedFrom: number | null;
-}
-
-/** What to add, and what to tell the user of how that differs from the file. */
-export interface ImportPlan {
-    routes: PlannedRoute[];
-    tracks: Unsaved<Track>[];
-    waypoints: Unsaved<Waypoint>[];
-    /** Tracks that became routes, because they have no times. */
+/** A file's lines, sorted into plans and recordings. */
+interface Sorted {
+    lines: Line[];
+    recordings: (GpxTrack & MeasuredTrack)[];
     untimedTracks: number;
-    /** Whether a route was also written as a track or as waypoints, which are left out. */
-    hadRepeats: boolean;
-    /** Routes and tracks left out because they draw no line. */
-    emptyLines: number;
-    unreadableValues: number;
 }
 
-/** Planners start a segment at each stop. Across a wider gap, a leg would be our invention. */
-const JOIN_WITHIN_M = 100;
+const NO_DATE = new Date(0).toISOString();
+const isLine = (points: Position[]) => points.length > 1;
 
 /** Decides what a file adds. It throws a `GpxError` if that is nothing. */
 export function planImport(contents: GpxContents, fileName: string): ImportPlan {
-    const routes = contents.routes.filter(({ points }) => isLine(points));
-    const tracks = contents.tracks.filter(({ segments }) => segments.some(isLine));
-    const recordings: Recording[] = [];
-    let untimedTracks = 0;
-    let repeatedTracks = 0;
-    const emptyLines =
-        contents.routes.length + contents.tracks.length - routes.length - tracks.length;
+    return runSteps(planImportSteps(contents, fileName));
+}
 
-    for (const track of tracks) {
-        const recording = asRecording(track);
-        if (recording) recordings.push(recording);
-        else if (mergeRepeat(routes, track)) repeatedTracks++;
-        else {
-            for (const route of asRoutes(track)) routes.push(route);
-            untimedTracks++;
-        }
+export function* planImportSteps(contents: GpxContents, fileName: string): Steps<ImportPlan> {
+    const placed = contents.waypoints.filter((waypoint) => !isNullIsland(waypoint));
+    const leftOut = {
+        ...NOTHING_LEFT_OUT,
+        unreadableValues: contents.unreadableValues,
+        strayPoints: (contents.unreadablePoints ?? 0) + contents.waypoints.length - placed.length,
+    };
+    const { lines, recordings, untimedTracks } = contents.isOwnExport
+        ? yield* takeAsWritten(contents)
+        : yield* sortLines(contents, leftOut);
+
+    const routes = [];
+    for (const line of lines) {
+        if (isLine(line.points)) routes.push(yield* planRoute(line, leftOut));
+        else leftOut.emptyLines++;
+        yield;
     }
-    const waypoints = withoutRoutePoints(contents.waypoints, routes);
+    const waypoints = contents.isOwnExport ? placed : yield* withoutClicks(placed, routes);
+    leftOut.plannerClicks = placed.length - waypoints.length;
     if (routes.length + recordings.length + waypoints.length === 0)
         throw new GpxError('nothing_to_add');
 
     const title =
-        fitName(contents.name ?? '') || fitName(fileName.replace(/(\.(gpx|xml|txt))+$/i, ''));
+        shortName(contents.name) || shortName(fileName.replace(/(\.(gpx|xml|txt|gz))+$/i, ''));
     return {
-        routes: withNames(routes.map(measured), title || 'Imported route'),
+        routes: withNames(routes, title || 'Imported route'),
         tracks: withNames(recordings, title || 'Imported track'),
         waypoints: withNames(waypoints, title || 'Imported waypoint'),
         untimedTracks,
-        hadRepeats: repeatedTracks > 0 || waypoints.length < contents.waypoints.length,
-        emptyLines,
-        unreadableValues: contents.unreadableValues,
+        hadRepeats: leftOut.routeCopies + leftOut.plannerClicks > 0,
+        ...leftOut,
     };
 }
 
-const isLine = (points: Position[]) => points.length > 1;
+/** Our own exports need no guessing or cleaning, so they come back as they were. */
+function* takeAsWritten({ routes, tracks }: GpxContents): Steps<Sorted> {
+    const recordings = [];
+    for (const track of tracks)
+        recordings.push({ ...(yield* measureTrack(track.segments, NO_DATE)), ...track });
+    return { lines: routes, recordings, untimedTracks: 0 };
+}
 
-type Recording = GpxTrack & Omit<Unsaved<Track>, 'name'>;
+function* sortLines(contents: GpxContents, leftOut: LeftOut): Steps<Sorted> {
+    const sorted: Sorted = { lines: [], recordings: [], untimedTracks: 0 };
+    const routes: Line[] = [];
+    for (const route of contents.routes) routes.push(yield* cleanLine(route, leftOut));
 
-/** Null where no time passes: planners stamp only the first point, or all of them alike. */
-function asRecording({ name, segments }: GpxTrack): Recording | null {
-    let startMs = Infinity;
-    let endMs = -Infinity;
-    for (const { t } of segments.flat()) {
-        if (t !== null && t < startMs) startMs = t;
-        if (t !== null && t > endMs) endMs = t;
+    for (const { name, segments: all } of contents.tracks) {
+        const segments = all.filter((segment) => segment.length > 0);
+        const isTimed = timePasses(segments);
+        const recording = isTimed && (yield* asRecording(segments, leftOut));
+        if (recording) {
+            sorted.recordings.push({ name, ...recording });
+            continue;
+        }
+        const plans = isTimed
+            ? [yield* asTimedPlan(name, segments)]
+            : yield* linesFrom(name, segments);
+        const linesBefore = sorted.lines.length;
+        for (const plan of plans) {
+            const line = yield* cleanLine(plan, leftOut);
+            if (!isLine(line.points)) leftOut.emptyLines++;
+            else if (yield* mergeIntoCopy(routes, line)) leftOut.routeCopies++;
+            else sorted.lines.push(line);
+        }
+        if (plans.length === 0) leftOut.emptyLines++;
+        if (!isTimed && sorted.lines.length > linesBefore) sorted.untimedTracks++;
     }
-    if (endMs <= startMs) return null;
-    return {
-        name,
-        segments: segments.filter((segment) => segment.length > 0),
-        started_at: new Date(startMs).toISOString(),
-        ended_at: new Date(endMs).toISOString(),
-        ...trackFigures(segments),
-    };
+    const drawn = routes.filter(({ points }) => isLine(points));
+    leftOut.emptyLines += routes.length - drawn.length;
+    return { ...sorted, lines: yield* joinTrails([...drawn, ...sorted.lines]) };
 }
 
-/** A route has no gaps, so a track with some becomes several. */
-function asRoutes({ name, segments }: GpxTrack): GpxRoute[] {
-    const lines: RoutePoint[][] = [];
-    for (const segment of segments) {
-        if (!segment[0]) continue;
-        const end = lines.at(-1)?.at(-1);
-        if (!end || distanceM(end, segment[0]) > JOIN_WITHIN_M) lines.push([]);
-        const line = lines.at(-1)!;
-        for (const { lat, lon, ele } of segment) line.push({ lat, lon, ele });
+/** False where a planner stamped only the first point, or all of them alike. */
+function timePasses(segments: TrackPoint[][]): boolean {
+    let firstMs: number | null = null;
+    return segments.some((segment) => segment.some(({ t }) => t !== null && t !== (firstMs ??= t)));
+}
+
+/** Null if its times are made up. */
+function* asRecording(written: TrackPoint[][], leftOut: LeftOut): Steps<MeasuredTrack | null> {
+    const spikes = yield* findSpikes(written, STRAY_FIX_M);
+    const steady = yield* changePoints(written, spikes, () => null);
+    if (!timePasses(steady) || hasMadeUpTimes(steady)) return null;
+    const segments = yield* cleanRecording(steady, leftOut);
+    const badHeights = yield* findBadHeights(segments);
+    leftOut.strayPoints += spikes.size;
+    leftOut.unreadableValues += badHeights.size;
+    const clean = yield* changePoints(segments, badHeights, (point) => ({ ...point, ele: null }));
+    return yield* measureTrack(clean, NO_DATE);
+}
+
+/** A plan with made-up times, which the user may still choose to add as a track. */
+function* asTimedPlan(name: string | null, segments: TrackPoint[][]): Steps<Line> {
+    const asTrack = { ...(yield* measureTrack(segments, NO_DATE)), max_speed_ms: 0 };
+    return { name, points: yield* pointsWhere(segments, () => true), asTrack };
+}
+
+/** Merges a line into the route that is a copy of it, and says whether there was one. */
+function* mergeIntoCopy(routes: Line[], line: Line): Steps<boolean> {
+    for (const [index, route] of routes.entries()) {
+        const merged = isLine(route.points) && (yield* mergeCopies(route, line));
+        if (!merged) continue;
+        routes[index] = merged;
+        return true;
     }
-    return lines.filter(isLine).map((points, index, { length }) => ({
-        name: name && numbered(name, index, length),
-        points,
-    }));
-}
-
-function measured({ name, points: all }: GpxRoute) {
-    const points = simplifyTo(all, ROUTE_MAX_POINTS);
-    return {
-        name,
-        points,
-        distance_m: lineDistanceM(points),
-        ascent_m: ascentM(points.map(({ ele }) => ele)),
-        simplifiedFrom: points.length < all.length ? all.length : null,
-    };
+    return false;
 }

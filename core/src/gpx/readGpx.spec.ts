@@ -30,7 +30,13 @@ describe('readGpx', () => {
         ).toEqual({
             name: 'Lakes',
             waypoints: [{ name: 'Cairn', lat: 54.4, lon: -3.2 }],
-            routes: [{ name: null, points: [{ lat: 1, lon: 2, ele: 0 }] }],
+            routes: [
+                {
+                    name: null,
+                    points: [{ lat: 1, lon: 2, ele: 0 }],
+                    stops: [{ index: 0, lat: 1, lon: 2, leg: 'straight', name: 'Stile' }],
+                },
+            ],
             tracks: [
                 {
                     name: 'Ridge',

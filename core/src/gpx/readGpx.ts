@@ -2,9 +2,11 @@
 /// <reference path="./saxen.d.ts" />
 import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { Parser } from 'saxen';
+import { runSteps, runStepsAsync } from '../steps';
 import type { GpxContents } from './contents';
 import { GpxCollector } from './GpxCollector';
 import { GPX_MAX_BYTES, GpxError } from './GpxError';
+import { notGpx } from './otherFormats';
 
 /** Under a frame's work without a JIT. */
 const SLICE_BYTES = 32_000;
@@ -12,21 +14,15 @@ const HEAD_BYTES = 1024;
 
 /** Reads GPX 1.0 or 1.1, or throws a `GpxError`. */
 export function readGpx(bytes: Uint8Array): GpxContents {
-    const slices = readSlices(bytes);
-    let step = slices.next();
-    while (!step.done) step = slices.next();
-    return step.value;
+    return runSteps(readSlices(bytes));
 }
 
 /** `readGpx`, waiting on `pause` between slices. That is given the share read so far, from 0 to 1. */
-export async function readGpxInSlices(
+export function readGpxInSlices(
     bytes: Uint8Array,
     pause: (shareRead: number) => Promise<unknown>,
 ): Promise<GpxContents> {
-    const slices = readSlices(bytes);
-    let step = slices.next();
-    for (; !step.done; step = slices.next()) await pause(step.value);
-    return step.value;
+    return runStepsAsync(readSlices(bytes), pause);
 }
 
 function* readSlices(bytes: Uint8Array): Generator<number, GpxContents> {
@@ -54,13 +50,24 @@ function* readSlices(bytes: Uint8Array): Generator<number, GpxContents> {
     }
     parser.end();
     if (collector.elementsSeen === 0) throw new GpxError('not_gpx');
+    if (collector.contents.unreadablePoints && !hasPoints(collector.contents))
+        throw new GpxError('bad_position');
     return collector.contents;
+}
+
+function hasPoints({ routes, tracks, waypoints }: GpxContents): boolean {
+    const lines = [
+        waypoints,
+        ...routes.map(({ points }) => points),
+        ...tracks.flatMap(({ segments }) => segments),
+    ];
+    return lines.some((line) => line.length > 0);
 }
 
 /** XML names its encoding by a byte order mark or in its declaration, and is otherwise UTF-8. */
 function decoderFor(bytes: Uint8Array): (slice: Uint8Array) => string {
     const head = legacyHookDecode(bytes.subarray(0, HEAD_BYTES)).trimStart();
-    if (!head.startsWith('<')) throw new GpxError('not_gpx');
+    if (!head.startsWith('<')) throw notGpx(head);
     // .NET programs declare UTF-16 over UTF-8. Real UTF-16 has the mark.
     const declared = /^<\?xml[^>]*encoding\s*=\s*["'](?!utf-16)([^"']+)/i.exec(head)?.[1];
     const encoding = getBOMEncoding(bytes) ?? declared ?? 'utf-8';

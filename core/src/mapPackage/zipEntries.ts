@@ -41,8 +41,8 @@ function inflate(packed: Uint8Array, { name, sizeBytes }: ZipEntry): Uint8Array 
     return bytes.subarray(0, filledBytes);
 }
 
-/** The caller bounds `entry.sizeBytes`; this never holds much more than that. */
-export async function readZipEntry(zip: RandomAccess, entry: ZipEntry): Promise<Uint8Array> {
+/** An entry's bytes as they lie in the zip. */
+export async function readPackedEntry(zip: RandomAccess, entry: ZipEntry) {
     if (entry.encrypted || (entry.method !== STORED && entry.method !== DEFLATED)) {
         throw new PackageError('unsupported_zip', entry.name);
     }
@@ -51,7 +51,13 @@ export async function readZipEntry(zip: RandomAccess, entry: ZipEntry): Promise<
     const header = viewOf(await readExactly(zip, entry.offsetBytes, ZIP_HEADER_BYTES));
     const start = entry.offsetBytes + headerBytes(header, 0);
     const packed = await readExactly(zip, start, entry.packedBytes);
-    return entry.method === STORED ? packed : inflate(packed, entry);
+    return { packed, isDeflated: entry.method === DEFLATED };
+}
+
+/** The caller bounds `entry.sizeBytes`; this never holds much more than that. */
+export async function readZipEntry(zip: RandomAccess, entry: ZipEntry): Promise<Uint8Array> {
+    const { packed, isDeflated } = await readPackedEntry(zip, entry);
+    return isDeflated ? inflate(packed, entry) : packed;
 }
 
 /** Splits a part's byte range, as the API serves it, into its files, without copying them. */

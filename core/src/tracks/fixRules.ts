@@ -3,7 +3,7 @@ import type { TrackPoint } from '../records';
 
 const FIX_MAX_ERROR_M = 50;
 /** 144 km/h, which no walker or rider reaches. */
-const IMPOSSIBLE_M_PER_S = 40;
+export const IMPOSSIBLE_M_PER_S = 40;
 /** A shorter silence is joined with a straight line. */
 export const GAP_AFTER_MS = 10 * 60_000;
 

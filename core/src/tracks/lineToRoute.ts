@@ -1,8 +1,10 @@
+import { distanceM } from '../geo/position';
 import { ROUTE_MAX_POINTS } from '../limits';
 import type { Route, RoutePoint, RouteStop } from '../records';
 import { routeFigures } from '../routes/figures';
 import { stopsOf } from '../routes/stops';
 import { eachPoint, type Steps } from '../steps';
+import { ascentM } from './ascent';
 import { simplifySteps } from './simplify';
 
 /** All of a route that follows from its line. */
@@ -16,14 +18,19 @@ const SIMPLIFIED_MAX_STOPS = ROUTE_MAX_POINTS / 2;
 
 /**
  * One route through all the segments, with a straight leg over each gap. One that is too long is
- * simplified round its stops, whose indexes count through all the segments.
+ * simplified round its stops, whose indexes count through all the segments. Its distance and
+ * ascent stay those of the whole line, which is what will be walked.
  */
 export function* lineToRoute(
     segments: RoutePoint[][],
     allStops: RouteStop[] = [],
 ): Steps<MeasuredRoute> {
     const line: RoutePoint[] = [];
-    yield* eachPoint(segments, ({ lat, lon, ele }) => line.push({ lat, lon, ele }));
+    let distance_m = 0;
+    yield* eachPoint(segments, (point) => {
+        distance_m += distanceM(line[line.length - 1] ?? point, point);
+        line.push({ lat: point.lat, lon: point.lon, ele: point.ele });
+    });
     let [points, stops] = [line, allStops];
     if (line.length > ROUTE_MAX_POINTS) {
         const stopAt = new Map(
@@ -37,12 +44,12 @@ export function* lineToRoute(
             if (stop || corners.has(point)) points.push(point);
         });
     }
-    const { distance_m, ascent_m, ascent_partial } = routeFigures(points);
+    const { ascent_m, ascent_partial } = routeFigures(points);
     return {
         points,
         ...(stops.length > 0 && { stops: stopsOf({ points, stops }) }),
         distance_m,
-        ascent_m,
+        ascent_m: ascent_m === null ? null : ascentM(line.map(({ ele }) => ele)),
         ...(ascent_partial && { ascent_partial }),
     };
 }
