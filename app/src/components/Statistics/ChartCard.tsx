@@ -18,6 +18,8 @@ const AXES = {
 
 /** An empty day still shows, so that the week keeps its shape. */
 const EMPTY_BAR_PT = 3;
+/** The chart keeps a figure inside its plot, so with no room above the tallest bar it lies on it. */
+const HEADROOM = 1.14;
 
 const formatValue = (value: number) =>
     value >= 100 ? formatWhole(value) : String(Number(value.toFixed(1)));
@@ -70,6 +72,11 @@ export function ChartCard({
                                 fill={value > 0 ? colors.teal : colors.rule}
                             />
                         )}
+                        yDomain={
+                            showsValues
+                                ? [0, HEADROOM * Math.max(...data.map(({ value }) => value)) || 1]
+                                : undefined
+                        }
                         legend={false}
                         showValuesOnTopOfBars={showsValues}
                         showYAxisLabels={!showsValues}
