@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import type { Api } from '../../app/src/ports/Api';
 import type { Billing } from '../../app/src/ports/Billing';
 import type { Connection, Device } from '../../app/src/ports/Device';
-import type { Files } from '../../app/src/ports/Files';
+import type { Files, OpenFile } from '../../app/src/ports/Files';
 import { noBilling } from '../../app/src/native/noBilling';
 import { createServices, type Services } from '../../app/src/services/createServices';
 import { FakeClock } from '../fakes/FakeClock';
@@ -35,6 +35,8 @@ export class TestPhone {
     readonly notifications = new FakeNotifications(this.clock);
     /** What was last handed to the clipboard or the share sheet. */
     handedOver: string[] = [];
+    shared?: { fileName: string; bytes: Buffer };
+    readonly openedFiles = new Signal<Promise<OpenFile[]>>();
     readonly preferences = memoryKeyValues();
     readonly secrets = memoryKeyValues();
     private connection: Connection = 'wifi';
@@ -73,7 +75,12 @@ export class TestPhone {
             copyText: async (text) => (this.handedOver = [text]),
             composeSms: async (text) => Boolean((this.handedOver = [text])),
             shareText: async (text) => (this.handedOver = [text]),
-            shareGpx: async (...file) => void (this.handedOver = file),
+            shareFile: async (fileName, fill) => {
+                const pieces: Uint8Array[] = [];
+                await fill((bytes) => pieces.push(bytes.slice()));
+                this.shared = { fileName, bytes: Buffer.concat(pieces) };
+            },
+            watchOpenedFiles: this.openedFiles.watch,
             files: life.guard(Object.assign(Object.create(this.files) as Files, { download })),
             network: { current: async () => this.connection, watch: this.connections.watch },
             preferences: life.guard(this.preferences),

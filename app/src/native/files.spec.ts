@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { nativeFiles } from './files';
 import { network } from './network';
 import { pickFile } from './picker';
-import { shareGpx } from './share';
+import { shareFile } from './share';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'copy' }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -26,7 +26,7 @@ jest.mock('expo-file-system', () => {
         copy: jest.fn(),
         move: jest.fn(),
         delete: jest.fn(),
-        open: jest.fn(() => ({ size: 9, close() {} })),
+        open: jest.fn(() => ({ size: 9, close() {}, writeBytes: jest.fn() })),
     });
     Entry.createDownloadTask = jest.fn();
     return {
@@ -98,8 +98,18 @@ test('a copy that fills the disk is deleted, and the original is not', async () 
     expect(urisOf(File.prototype.delete)).toEqual(['file:///Caches/copy']);
 });
 
-test("an export's name is escaped in its address", async () => {
-    await shareGpx('Crête [2].gpx', '<gpx/>');
+test('an export that fails leaves no file, and is not shared', async () => {
+    await expect(
+        shareFile('a.zip', () => Promise.reject(new Error('No space left'))),
+    ).rejects.toThrow('No space');
+    expect(urisOf(File.prototype.delete)).toContain('file:///Caches/export/a.zip');
+    expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('an export is written in pieces, and its name is escaped in its address', async () => {
+    const pieces = [Uint8Array.of(1), Uint8Array.of(2)];
+    await shareFile('Crête [2].gpx', async (write) => pieces.forEach((piece) => write(piece)));
+    expect(File.prototype.open.mock.results[0].value.writeBytes.mock.calls.flat()).toEqual(pieces);
     expect(shareAsync.mock.lastCall[0]).toBe('file:///Caches/export/Cr%C3%AAte%20%5B2%5D.gpx');
 });
 

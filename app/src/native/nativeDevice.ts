@@ -18,8 +18,9 @@ import { watchForeground } from './foreground';
 import { gps } from './gps';
 import { network } from './network';
 import { notifications } from './notifications';
+import { watchOpenedFiles } from './openedFiles';
 import { pickFile } from './picker';
-import { shareGpx } from './share';
+import { shareFile } from './share';
 
 /** By default a locked iPhone refuses reads, and a recording can relaunch the app in a pocket. */
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
@@ -52,6 +53,7 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
             return openForReading(new File(localUri!), name);
         },
         pickFile,
+        watchOpenedFiles,
         copyText: setStringAsync,
         async composeSms(text) {
             const canSend = await Sms.isAvailableAsync();
@@ -59,7 +61,7 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
             return canSend;
         },
         shareText: (message) => Share.share({ message }),
-        shareGpx,
+        shareFile,
         keepAwake(on) {
             // Android refuses while there is no window, when there is no screen to keep on either.
             (on ? activateKeepAwakeAsync(AWAKE_TAG) : deactivateKeepAwake(AWAKE_TAG)).catch(

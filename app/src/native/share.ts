@@ -1,13 +1,27 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import type { Device } from '../ports/Device';
 
-export async function shareGpx(fileName: string, xml: string): Promise<void> {
+const GPX = { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' };
+const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
+
+export const shareFile: Device['shareFile'] = async (fileName, fill) => {
     // Another app may read the file long after the sheet closes, so it goes only at the next export.
     const folder = new Directory(Paths.cache, 'export');
     if (folder.exists) folder.delete();
     folder.create();
     // Joining would leave square brackets as they are, and Android refuses them in a file's address.
     const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
-    file.write(xml);
-    await shareAsync(file.uri, { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' });
-}
+    file.create();
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+        await fill((bytes) => handle.writeBytes(bytes));
+    } catch (error) {
+        // It may be what filled the disk.
+        file.delete();
+        throw error;
+    } finally {
+        handle.close();
+    }
+    await shareAsync(file.uri, fileName.endsWith('.zip') ? ZIP : GPX);
+};

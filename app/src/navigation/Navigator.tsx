@@ -12,6 +12,8 @@ import { ScreenBoundary } from '../components/Common/ScreenBoundary';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
+import { ImportScreen } from '../components/Import/ImportScreen';
+import { useOpenedFiles } from '../components/Import/useImportFlow';
 import { RepairNotice } from '../components/Launch/RepairNotice';
 import { LegendScreen } from '../components/Legend/LegendScreen';
 import { DetailScreen } from '../components/Library/DetailScreen';
@@ -62,6 +64,7 @@ function TabScreens() {
 
 function PageScreens() {
     useSignInFlow();
+    useOpenedFiles();
 
     return (
         <Stack.Navigator
@@ -78,6 +81,7 @@ function PageScreens() {
             <Stack.Screen name="Legend" component={LegendScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="Trim" component={TrimScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
             <Stack.Screen name="Statistics" component={StatisticsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -18,6 +18,7 @@ export type Pages = {
     Preview: { id: string };
     Legend: undefined;
     Detail: { id: string };
+    Import: undefined;
     Trim: { id: string };
     RouteEditor: undefined;
     Statistics: undefined;

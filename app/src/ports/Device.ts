@@ -43,12 +43,18 @@ export interface Device {
     openBundled(name: BundledFile): Promise<OpenFile>;
     /** Null if the user chooses nothing. */
     pickFile(): Promise<OpenFile | null>;
+    /** Files that other apps hand over, the one that launched the app included. */
+    watchOpenedFiles(listener: (files: Promise<OpenFile[]>) => void): Cancel;
     copyText(text: string): Promise<unknown>;
     /** Opens a new text message, for the user to address. False on a device that sends none. */
     composeSms(text: string): Promise<boolean>;
     /** Opens the system's share sheet. */
     shareText(text: string): Promise<unknown>;
-    shareGpx(fileName: string, xml: string): Promise<void>;
+    /** The same, for a file that `fill` writes a piece at a time. */
+    shareFile(
+        fileName: string,
+        fill: (write: (bytes: Uint8Array) => void) => Promise<void>,
+    ): Promise<void>;
     keepAwake(on: boolean): void;
     watchForeground(listener: (inForeground: boolean) => void): Cancel;
 }

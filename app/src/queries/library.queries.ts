@@ -1,9 +1,8 @@
 import { type PeriodKind, type RecordKind, statisticsPeriod } from '@hachure/core';
+import type { ListRequest } from '../services/library/RecordLists';
 import type { GuestState } from '../storage/recordOwners';
 import type { Summary } from '../storage/summaries';
 import { fromServices, listTag, queries, recordTag } from '../store/queries';
-
-type LineKind = Exclude<RecordKind, 'waypoint'>;
 
 const KINDS: RecordKind[] = ['route', 'track', 'waypoint'];
 
@@ -13,18 +12,12 @@ const tagsOfId = (_data: unknown, _error: unknown, id: string) =>
 
 export const libraryQueries = queries.injectEndpoints({
     endpoints: (build) => ({
-        list: build.query<Summary<LineKind>[], { kind: LineKind; count: number }>({
-            queryFn: fromServices(({ library }, { kind, count }) => library.newest(kind, count)),
+        list: build.query<Summary<ListRequest['kind']>[], ListRequest>({
+            queryFn: fromServices(({ recordLists }, request) => recordLists.page(request)),
             providesTags: (_data, _error, { kind }) => [listTag(kind)],
         }),
         waypoints: build.query({
-            queryFn: fromServices(async ({ library }, _: void) => {
-                const waypoints = await library.newest('waypoint');
-                return {
-                    sound: waypoints.filter(({ damaged, deleted }) => !damaged && !deleted),
-                    damaged: waypoints.filter(({ damaged }) => damaged),
-                };
-            }),
+            queryFn: fromServices(({ recordLists }, _: void) => recordLists.waypoints()),
             providesTags: [listTag('waypoint')],
         }),
         summary: build.query({

@@ -6,7 +6,9 @@ import { Session } from './account/Session';
 import { createContext } from './Context';
 import { Follower } from './following/Follower';
 import { BACKGROUND_SERVICES, createStartup } from './launch';
+import { GpxImporter } from './library/GpxImporter';
 import { Library } from './library/Library';
+import { RecordLists } from './library/RecordLists';
 import { createMapServices } from './maps/createMapServices';
 import { PlaceNames } from './places/PlaceNames';
 import { Drafts } from './routes/Drafts';
@@ -42,6 +44,8 @@ function buildServices(device: Device, getServices: () => unknown) {
         session,
         entitlements,
         library,
+        recordLists: new RecordLists(context, session),
+        gpxImporter: new GpxImporter(context, session, library),
         terrain,
         placeNames,
         account,

@@ -5,12 +5,9 @@ import {
     type Outline,
     outlineOf,
     type Position,
-    runSteps,
     simplifySteps,
     type Steps,
-    type SyncItem,
 } from '@hachure/core';
-import { linesOf } from './recordLines';
 
 /** Enough of a line to draw its thumbnail, without reading the line. */
 export interface Sketch {
@@ -36,5 +33,3 @@ export function* sketchSteps(allLines: Position[][]): Steps<Sketch | null> {
     const lines = (yield* simplifiedLines(allLines, SKETCH_POINTS)).map(outlineOf);
     return lines.length > 0 ? { bbox: bboxOf(lines.flat()), lines } : null;
 }
-
-export const sketchOf = (item: SyncItem) => runSteps(sketchSteps(linesOf(item)));

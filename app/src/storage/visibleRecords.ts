@@ -52,3 +52,31 @@ export function trackTotals(sql: Sql, userId: UserId, spans: { start: Date; end:
         userId,
     );
 }
+
+export function findRoutesOfLength(sql: Sql, userId: UserId, fromM: number, toM: number) {
+    const condition = `${VISIBLE} AND kind = 'route' AND distance_m BETWEEN ? AND ?`;
+    return selectSummaries<'route'>(sql, condition, userId, fromM, toM);
+}
+
+export function findTracksStarted(sql: Sql, userId: UserId, fromMs: number, toMs: number) {
+    const condition = `${VISIBLE} AND kind = 'track' AND dated_ms BETWEEN ? AND ?`;
+    return selectSummaries<'track'>(sql, condition, userId, fromMs, toMs);
+}
+
+/** Every record of a kind, newest first, with only what searching and sorting need. */
+export function listRecords(sql: Sql, userId: UserId, kind: RecordKind) {
+    return sql.all<{ id: string; name: string; distance_m: number }>(
+        `SELECT id, ifnull(CAST(${SUMMARY_JSON} ->> 'name' AS TEXT), '') AS name, distance_m FROM records
+        WHERE ${VISIBLE} AND kind = ? ORDER BY dated_ms DESC`,
+        userId,
+        kind,
+    );
+}
+
+/** In the order of `ids`. */
+export async function findByIds<Kind extends RecordKind>(sql: Sql, userId: UserId, ids: string[]) {
+    const condition = `${VISIBLE} AND id IN (SELECT value FROM json_each(?))`;
+    const found = await selectSummaries<Kind>(sql, condition, userId, JSON.stringify(ids));
+    const byId = new Map(found.map((summary: Summary) => [summary.id, summary as Summary<Kind>]));
+    return ids.flatMap((id) => byId.get(id) ?? []);
+}

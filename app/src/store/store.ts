@@ -4,6 +4,7 @@ import { accountSlice } from '../reducer/account.reducer';
 import { deviceSlice } from '../reducer/device.reducer';
 import { draftSlice } from '../reducer/draft.reducer';
 import { followingSlice } from '../reducer/following.reducer';
+import { importSlice } from '../reducer/import.reducer';
 import { installsSlice } from '../reducer/installs.reducer';
 import { mapSlice } from '../reducer/map.reducer';
 import { noticeSlice } from '../reducer/notice.reducer';
@@ -19,6 +20,7 @@ const reducer = combineSlices(
     deviceSlice,
     draftSlice,
     followingSlice,
+    importSlice,
     installsSlice,
     mapSlice,
     noticeSlice,

@@ -9,7 +9,7 @@ import { controlServer } from '../controlServer';
 import { simulation } from '../simulation';
 import { browserFiles } from './browserFiles';
 import { notifications } from './notifications';
-import { openBundled, pickFile, shareGpx } from './outsideFiles';
+import { openBundled, pickFile, saveToDisk, shareFile, watchOpenedFiles } from './outsideFiles';
 import { compass, gps, watchSettingsVisits } from './sensors';
 
 const PAYMENT_SHEET_MS = 700;
@@ -58,9 +58,10 @@ export async function browserDevice(
         openBundled,
         pickFile,
         copyText: (text) => navigator.clipboard.writeText(text),
-        composeSms: (text) => shareGpx('Text message.txt', text).then(() => true),
-        shareText: (text) => shareGpx('Hachure.txt', text),
-        shareGpx,
+        composeSms: async (text) => (saveToDisk('Text message.txt', [text]), true),
+        shareText: async (text) => saveToDisk('Hachure.txt', [text]),
+        shareFile,
+        watchOpenedFiles,
         watchForeground(listener) {
             const stops = [shared.watchForeground(listener), watchSettingsVisits(listener)];
             return () => stops.forEach((stop) => stop());

@@ -16,27 +16,44 @@ export const openBundled: Device['openBundled'] = async (name) => {
     );
 };
 
+function openBlob(file: File): OpenFile {
+    return opened(
+        file.name,
+        file.size,
+        async (start, length) =>
+            new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
+    );
+}
+
 export const pickFile: Device['pickFile'] = () =>
     new Promise((resolve) => {
         const input = Object.assign(document.createElement('input'), { type: 'file' });
-        input.onchange = input.oncancel = () => {
-            const file = input.files?.[0];
-            if (!file) return resolve(null);
-            resolve(
-                opened(
-                    file.name,
-                    file.size,
-                    async (start, length) =>
-                        new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
-                ),
-            );
-        };
+        input.onchange = input.oncancel = () =>
+            resolve(input.files?.[0] ? openBlob(input.files[0]) : null);
         input.click();
     });
 
-export const shareGpx: Device['shareGpx'] = async (download, xml) => {
-    Object.assign(document.createElement('a'), {
-        download,
-        href: URL.createObjectURL(new Blob([xml])),
-    }).click();
+/** Dropping files on the page stands in for "Open with". */
+export const watchOpenedFiles: Device['watchOpenedFiles'] = (listener) => {
+    const listening = new AbortController();
+    function onDrag(event: DragEvent) {
+        if (!event.dataTransfer?.types.includes('Files')) return;
+        event.preventDefault();
+        if (event.type === 'drop')
+            listener(Promise.resolve([...event.dataTransfer.files].map(openBlob)));
+    }
+    for (const type of ['dragover', 'drop'] as const)
+        window.addEventListener(type, onDrag, { signal: listening.signal });
+    return () => listening.abort();
+};
+
+export function saveToDisk(download: string, pieces: BlobPart[]): void {
+    const href = URL.createObjectURL(new Blob(pieces));
+    Object.assign(document.createElement('a'), { download, href }).click();
+}
+
+export const shareFile: Device['shareFile'] = async (fileName, fill) => {
+    const pieces: BlobPart[] = [];
+    await fill((bytes) => pieces.push(bytes.slice()));
+    saveToDisk(fileName, pieces);
 };

@@ -1,27 +1,28 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector } from '../../providers/services';
 import { useListQuery, useWaypointsQuery } from '../../queries/library.queries';
 import { selectUnsavedDraft } from '../../reducer/draft.reducer';
 import { formatDay } from '../../services/format/dates';
 import { formatCount } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
-import { importGpx } from '../../services/library/gpxFiles';
 import { LIST_PAGE } from '../../services/library/Library';
+import type { ListOrder } from '../../services/library/listOrder';
 import type { Summary } from '../../storage/summaries';
-import { LinkButton } from '../Common/Button';
+import { Button, LinkButton } from '../Common/Button';
 import { RowCard } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
 import { IconDisc } from '../Common/Icon';
 import { List } from '../Common/List';
 import { QueryState } from '../Common/QueryState';
 import { useUnits } from '../Common/useUnits';
+import { usePickGpx } from '../Import/useImportFlow';
 import type { LineKind } from '../Map/CasedLine';
-import { usePrompts, useTask } from '../Prompts/usePrompts';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { SyncReport } from '../Sync/SyncReport';
 import { useStartRecording } from '../Walking/useLocationAccess';
+import { ListTools } from './ListTools';
 import { SketchThumbnail } from './SketchThumbnail';
 import { useStyles } from './style';
 import { SyncBadge } from './SyncBadge';
@@ -45,14 +46,14 @@ function dateOf(summary: Summary<LineKind>): string {
 }
 
 function RecordRow({ summary }: { summary: Summary<LineKind> }) {
-    const { id, kind, name, sketch, distance_m } = summary;
+    const { id, kind, name, sketch, distance_m, damaged } = summary;
     const go = useGo();
     const units = useUnits();
     return (
         <RowCard
             picture={<SketchThumbnail kind={kind} sketch={sketch} />}
             title={name}
-            detail={dotted(formatDay(dateOf(summary)), units.distance(distance_m))}
+            detail={dotted(formatDay(dateOf(summary)), !damaged && units.distance(distance_m))}
             onPress={() =>
                 go.page(summary.sync_state === 'conflict' ? 'Conflict' : 'Detail', { id })
             }
@@ -94,21 +95,24 @@ function DamagedWaypoints() {
 
 export function RecordList({ kind }: { kind: LineKind }) {
     const styles = useStyles();
-    const go = useGo();
-    const services = useServices();
-    const { tell } = usePrompts();
     const openEditor = useOpenEditor();
     const startRecording = useStartRecording();
     const [count, setCount] = useState(LIST_PAGE);
-    const query = useListQuery({ kind, count });
+    const [search, setSearch] = useState('');
+    const [order, setOrder] = useState<ListOrder>('newest');
+    const waypointCount = useWaypointsQuery().data?.sound.length ?? 0;
+    const query = useListQuery({ kind, search, order, count });
     const summaries = query.error ? undefined : query.data;
-    const importing = useTask('Nothing was imported', async () => {
-        const imported = await importGpx(services);
-        if (!imported) return;
-        go.tab('Library', { screen: imported.onlyTracks ? 'Tracks' : 'Routes' });
-        void tell('Imported', imported.report);
-    });
+    const importing = usePickGpx();
+    const isEmpty = !search && !query.isFetching && summaries?.length === 0 && waypointCount === 0;
 
+    const nothing = search ? (
+        <EmptyState icon="magnify" title={`No ${kind} has that name`}>
+            <Button look="quiet" label={`Show all ${kind}s`} onPress={() => setSearch('')} />
+        </EmptyState>
+    ) : (
+        !query.isFetching && <EmptyState {...EMPTY[kind]} />
+    );
     const header = (
         <>
             <SyncReport />
@@ -122,6 +126,13 @@ export function RecordList({ kind }: { kind: LineKind }) {
                 )}
                 <LinkButton icon="file-import-outline" label="Import GPX" {...importing} />
             </View>
+            {summaries && !isEmpty && (
+                <ListTools
+                    {...{ kind, search, order, waypointCount }}
+                    onSearch={setSearch}
+                    onOrder={setOrder}
+                />
+            )}
         </>
     );
     return (
@@ -129,13 +140,7 @@ export function RecordList({ kind }: { kind: LineKind }) {
             items={summaries ?? []}
             renderRow={(summary) => <RecordRow summary={summary} />}
             header={header}
-            empty={
-                summaries ? (
-                    <EmptyState {...EMPTY[kind]} />
-                ) : (
-                    <QueryState query={query} what={`your ${kind}s`} />
-                )
-            }
+            empty={summaries ? nothing : <QueryState query={query} what={`your ${kind}s`} />}
             onEndReached={() => summaries?.length === count && setCount(count * 2)}
         />
     );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { GAP, GUTTER, themedStyles } from '../../theme/theme';
+import { GUTTER, row, themedStyles } from '../../theme/theme';
 
-export const useStyles = themedStyles(({ colors }) => ({
+export const useStyles = themedStyles(() => ({
     links: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -13,9 +13,6 @@ export const useStyles = themedStyles(({ colors }) => ({
     },
     tile: { position: 'absolute' },
     overTiles: StyleSheet.absoluteFill,
-    profile: { flexDirection: 'row', gap: 8 },
-    heights: { justifyContent: 'space-between', alignItems: 'flex-end', paddingBottom: 16 },
-    plot: { flex: 1, gap: 4 },
-    distances: { flexDirection: 'row', justifyContent: 'space-between' },
-    offer: { gap: 8, paddingTop: GAP, borderTopWidth: 1, borderColor: colors.rule },
+    tools: row(8),
+    search: { flex: 1 },
 }));

@@ -14,7 +14,7 @@ import { useSteps } from '../Common/useSteps';
 import { ItemOnMap, useDrawnLines } from '../Library/ItemOnMap';
 import { RecordFigures } from '../Library/RecordFigures';
 import { RecordPage } from '../Library/RecordPage';
-import { Attribution } from '../Map/Attribution';
+import { CornerCredit } from '../Map/InsetMap';
 import { LayeredMap } from '../Map/LayeredMap';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 import { EndSlider } from './EndSlider';
@@ -63,14 +63,7 @@ function Trim({ item, bbox }: { item: TrackItem; bbox: Bbox }) {
         <Page title="Trim track">
             <View style={[styles.body, isLandscape && styles.sideBySide]}>
                 <View style={styles.map}>
-                    <LayeredMap
-                        opensOn={{ bbox }}
-                        overlay={
-                            <View style={styles.credit}>
-                                <Attribution />
-                            </View>
-                        }
-                    >
+                    <LayeredMap opensOn={{ bbox }} overlay={<CornerCredit />}>
                         <Untrimmed item={item} />
                         <ItemOnMap item={kept} />
                     </LayeredMap>

@@ -4,7 +4,6 @@ export const useStyles = themedStyles(({ edge }) => ({
     body: { flex: 1, gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
     sideBySide: { flexDirection: 'row' },
     map: { flex: 1, minHeight: 120, borderRadius: CARD_RADIUS, overflow: 'hidden', ...edge },
-    credit: { alignItems: 'flex-start', position: 'absolute', left: 6, right: 6, bottom: 6 },
     controls: { flexGrow: 0 },
     sideControls: { width: 340 },
     end: { ...row(8), justifyContent: 'space-between', flexWrap: 'wrap' },

@@ -97,7 +97,10 @@ export class Library {
     add(items: NewItem[], alongside?: Alongside): Promise<string[]> {
         return this.change(async (sql) => {
             const ids = items.map(() => this.context.device.newId());
-            for (const [index, item] of items.entries()) await this.write(sql, ids[index]!, item);
+            for (const [index, item] of items.entries()) {
+                if (index > 0) await yieldToUi();
+                await this.write(sql, ids[index]!, item);
+            }
             await alongside?.(sql);
             return ids;
         });

@@ -1,9 +1,58 @@
-import { gpxFileName, type SyncItem, writeGpx } from '@hachure/core';
+import { gpxFileName, type GpxItems, gpxPieces, GpxZipWriter, type SyncItem } from '@hachure/core';
+import { format } from 'date-fns/format';
 import type { Services } from '../createServices';
+import { yieldToUi } from '../yieldToUi';
 
-export function exportGpx(
-    { device }: Pick<Services, 'device'>,
-    { kind, record }: SyncItem,
-): Promise<void> {
-    return device.shareGpx(gpxFileName(record.name), writeGpx({ [`${kind}s`]: [record] }));
+type Needs = Pick<Services, 'device' | 'library' | 'recordLists'>;
+
+const itemsOf = ({ kind, record }: SyncItem): Partial<GpxItems> => ({ [`${kind}s`]: [record] });
+
+async function writeInSlices(items: Partial<GpxItems>, write: (bytes: Uint8Array) => void) {
+    const encoder = new TextEncoder();
+    for (const piece of gpxPieces(items)) {
+        write(encoder.encode(piece));
+        await yieldToUi();
+    }
+}
+
+export function exportGpx({ device }: Pick<Services, 'device'>, item: SyncItem): Promise<void> {
+    return device.shareFile(gpxFileName(item.record.name), (write) =>
+        writeInSlices(itemsOf(item), write),
+    );
+}
+
+export async function exportWaypoints({ device, recordLists }: Needs): Promise<void> {
+    const waypoints = (await recordLists.waypoints()).sound;
+    await device.shareFile('Waypoints.gpx', (write) => writeInSlices({ waypoints }, write));
+}
+
+/** Shares a zip with a GPX file for each route and track. Gives the count of damaged ones left out. */
+export async function exportEverything({ device, library, recordLists }: Needs): Promise<number> {
+    const day = (time: number | string) => format(time, 'yyyy-MM-dd');
+    const { sound: waypoints, damaged } = await recordLists.waypoints();
+    const ids = [
+        ...(await recordLists.idsOldestFirst('route')),
+        ...(await recordLists.idsOldestFirst('track')),
+    ];
+    let damagedCount = damaged.length;
+    await device.shareFile(`Hachure ${day(device.clock.nowMs())}.zip`, async (write) => {
+        const zip = new GpxZipWriter(write);
+        const add = (prefix: string, name: string, items: Partial<GpxItems>) =>
+            zip.add(prefix, name, (writeEntry) => writeInSlices(items, writeEntry));
+        if (waypoints.length > 0) await add('', 'Waypoints', { waypoints });
+        for (const id of ids) {
+            const item = (await library.open(id))?.item;
+            if (item === null) damagedCount++;
+            if (!item || item.record.deleted) continue;
+            if (item.kind === 'track')
+                await add(
+                    `Tracks/${day(item.record.started_at)} `,
+                    item.record.name,
+                    itemsOf(item),
+                );
+            else await add('Routes/', item.record.name, itemsOf(item));
+        }
+        zip.end();
+    });
+    return damagedCount;
 }

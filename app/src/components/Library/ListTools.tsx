@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+import { useServices } from '../../providers/services';
+import { formatCount } from '../../services/format/quantities';
+import { exportEverything, exportWaypoints } from '../../services/library/exportGpx';
+import { LIST_ORDERS, type ListOrder } from '../../services/library/listOrder';
+import { SquareButton } from '../Common/Button';
+import { SearchBox } from '../Common/Input';
+import type { LineKind } from '../Map/CasedLine';
+import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
+import { useStyles } from './style';
+
+const ORDER_LABELS: Record<ListOrder, string> = {
+    newest: 'Newest first',
+    oldest: 'Oldest first',
+    name: 'By name',
+    longest: 'Longest first',
+    shortest: 'Shortest first',
+};
+
+function ExportButton({ waypointCount }: { waypointCount: number }) {
+    const services = useServices();
+    const { menu, tell } = usePrompts();
+    const waypoints = useTask('They could not be exported', () => exportWaypoints(services));
+    const everything = useTask('It could not be exported', async () => {
+        const damagedCount = await exportEverything(services);
+        if (damagedCount > 0)
+            void tell('Exported', `It leaves out ${formatCount(damagedCount, 'damaged record')}.`);
+    });
+    const items: MenuItem[] = [
+        { label: 'Export everything', icon: 'folder-zip-outline', ...everything },
+    ];
+    if (waypointCount > 0)
+        items.push({
+            label: `Export ${formatCount(waypointCount, 'waypoint')}`,
+            icon: 'flag-variant',
+            ...waypoints,
+        });
+    const busy = everything.busy || waypoints.busy;
+    return (
+        <SquareButton
+            label="Export"
+            icon="export-variant"
+            busy={busy}
+            onPress={() => busy || menu('Export as GPX', items)}
+        />
+    );
+}
+
+interface ListToolsProps {
+    kind: LineKind;
+    search: string;
+    order: ListOrder;
+    waypointCount: number;
+    onSearch(search: string): void;
+    onOrder(order: ListOrder): void;
+}
+
+export function ListTools({
+    kind,
+    search,
+    order,
+    waypointCount,
+    onSearch,
+    onOrder,
+}: ListToolsProps) {
+    const styles = useStyles();
+    const { menu } = usePrompts();
+    const orders = LIST_ORDERS.map((each): MenuItem => ({
+        label: ORDER_LABELS[each],
+        icon: each === order ? 'radiobox-marked' : 'radiobox-blank',
+        onPress: () => onOrder(each),
+    }));
+    return (
+        <View style={styles.tools}>
+            <View style={styles.search}>
+                <SearchBox
+                    label={`Search ${kind}s`}
+                    placeholder="Search"
+                    value={search}
+                    onChangeText={onSearch}
+                />
+            </View>
+            <SquareButton
+                label={`Sort: ${ORDER_LABELS[order]}`}
+                icon="sort"
+                onPress={() => menu('Sort', orders)}
+            />
+            <ExportButton waypointCount={waypointCount} />
+        </View>
+    );
+}
