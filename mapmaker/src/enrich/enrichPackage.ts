@@ -11,6 +11,7 @@ import { enrichTasks, runEnrichTask } from './tasks';
 export interface EnrichOptions {
     edition?: number;
     terrainCredit?: string;
+    hills?: string;
 }
 
 /** Writes a sheet's pictures, untouched, with fresh names, heights and paths. It may replace itself. */
@@ -42,7 +43,12 @@ export function enrichPackage(
             ...sheet,
             version: options.edition ?? sheet.version,
             landmarks: sheet.landmarks.length > 0 ? sheet.landmarks : found.landmarks,
-            attribution: withSourceCredits(sheet.attribution, sheet.country, options.terrainCredit),
+            attribution: withSourceCredits(
+                sheet.attribution,
+                sheet.country,
+                options.terrainCredit,
+                options.hills,
+            ),
         };
         return writePackage(toPath, description, contents());
     });
