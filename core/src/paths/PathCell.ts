@@ -9,6 +9,8 @@ import { fromTilePoint, type TilePoint, toTilePoint } from '../geo/tiles';
 export const PATHS_ZOOM = 13;
 /** Coordinates run from 0 to this across a cell, east and south: about 9 cm a unit. */
 export const CELL_UNITS = 32_768;
+/** Cells drawn from different data still join where a path crosses their border within 7 m. */
+export const JOIN_UNITS = 80;
 /** A cell's ice is a bitmap with this many rows and columns. */
 export const ICE_COLUMNS = 64;
 

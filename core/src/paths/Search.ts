@@ -1,14 +1,12 @@
 import FlatQueue from 'flatqueue';
 import type { TilePoint } from '../geo/tiles';
 import type { LinkCost } from './costs';
-import { CELL_UNITS, type PathCell } from './PathCell';
+import { CELL_UNITS, JOIN_UNITS, type PathCell } from './PathCell';
 import { cellKey } from './PathNetwork';
 
 /** A node's id in a search is its cell's number, and then its own in this many bits. */
 const NODE_BITS = 18;
 const NODE_MASK = (1 << NODE_BITS) - 1;
-/** Cells drawn from different data still join where a path crosses their border within 7 m. */
-const JOIN_UNITS = 80;
 /** In place of a link, where a node was reached across a border, or is where the search began. */
 export const NO_LINK = -1;
 

@@ -1,6 +1,5 @@
 // What the router minimises. A cost is in metres of level path, and is never less than the length.
 import type { Travel } from '../records';
-import type { EdgePoint } from './nearestPoints';
 import { ACCESS, EDGE_KINDS, hazardNameOf, type PathCell } from './PathCell';
 
 const KIND_FACTORS: Record<Travel, Record<(typeof EDGE_KINDS)[number], number>> = {
@@ -9,19 +8,9 @@ const KIND_FACTORS: Record<Travel, Record<(typeof EDGE_KINDS)[number], number>> 
 };
 const UNRECORDED_FACTOR = 1.5;
 export const HAZARD_FACTOR = 10;
-/** A tap means a hazard only if no other path is nearly as close, as one is at a summit. */
-const CLEARLY_NEARER_M = 5;
 
 /** The cost of a link, or Infinity where this traveller may not go. */
 export type LinkCost = (cell: PathCell, link: number) => number;
-
-/** The name of the hazard that a tap landed on, given the paths near it, nearest first. */
-export function tappedHazard([nearest, ...others]: EdgePoint[]): string | undefined {
-    if (!nearest) return undefined;
-    const safeOffM = others.find(({ cell, edge }) => !cell.hazards[edge])?.offM ?? Infinity;
-    if (safeOffM - nearest.offM < CLEARLY_NEARER_M) return undefined;
-    return hazardNameOf(nearest.cell, nearest.edge);
-}
 
 /** Hazards are avoided, except for those named in `wanted`. */
 export function linkCosts(travel: Travel, wanted: string[] = []): LinkCost {

@@ -2,15 +2,14 @@ import { distanceM, type Position } from '../geo/position';
 import type { TilePoint } from '../geo/tiles';
 import type { Pause } from '../mapPackage/SheetFiles';
 import type { Travel } from '../records';
-import { HAZARD_FACTOR, type LinkCost, linkCosts, tappedHazard } from './costs';
+import { HAZARD_FACTOR, type LinkCost, linkCosts } from './costs';
 import { lineBetween, lineOfLink, lineToNode } from './edgeLines';
-import { type EdgePoint, nearestPoints } from './nearestPoints';
-import { ACCESS, CELL_UNITS, metresPerPathUnit, positionIn, toPathUnits } from './PathCell';
+import { type LegEnd, pathsMeant } from './legEnds';
+import type { EdgePoint } from './nearestPoints';
+import { CELL_UNITS, metresPerPathUnit, positionIn, toPathUnits } from './PathCell';
 import type { PathNetwork } from './PathNetwork';
 import { NO_LINK, Search, type Step } from './Search';
 
-/** An end farther than this from every path is out on open ground. */
-export const PATH_REACH_M = 250;
 export const PATH_LEG_MAX_M = 50_000;
 /** Open ground costs more than any hazard, so a path other than the nearest must be far better. */
 const OFF_PATH_FACTOR = 2 * HAZARD_FACTOR;
@@ -76,20 +75,17 @@ function alongOneEdge(starts: EdgePoint[], finishes: EdgePoint[], costOf: LinkCo
  */
 export async function findPath(
     network: PathNetwork,
-    { from, to, travel }: { from: Position; to: Position; travel: Travel },
+    { from, to, travel }: { from: LegEnd; to: LegEnd; travel: Travel },
     pause?: Pause,
 ): Promise<Position[] | NoPath> {
     const straightM = distanceM(from, to);
     if (!network.covers(from) || !network.covers(to)) return 'no_data';
     if (straightM > PATH_LEG_MAX_M) return 'too_far';
-    const starts = await nearestPoints(network, from, PATH_REACH_M, ACCESS[travel]);
-    const finishes = await nearestPoints(network, to, PATH_REACH_M, ACCESS[travel]);
+    const { points: starts, hazards: fromHazards } = await pathsMeant(network, from, travel);
+    const { points: finishes, hazards: toHazards } = await pathsMeant(network, to, travel);
     if (starts.length === 0 || finishes.length === 0) return 'no_path_near';
 
-    const costOf = linkCosts(
-        travel,
-        [starts, finishes].flatMap((end) => tappedHazard(end) ?? []),
-    );
+    const costOf = linkCosts(travel, [...fromHazards, ...toHazards]);
     const direct = alongOneEdge(starts, finishes, costOf);
     const entrances = entrancesOf(starts, costOf, 'start');
     const exits = entrancesOf(finishes, costOf, 'finish');

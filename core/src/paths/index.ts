@@ -1,5 +1,6 @@
 export { linkCosts } from './costs';
 export * from './findPath';
+export { PATH_REACH_M } from './legEnds';
 export * from './PathCell';
 export { PathNetwork } from './PathNetwork';
 export { isOnCellBorder, pathsFile, readPathCell } from './pathsFile';

@@ -1,17 +1,13 @@
 import { distanceM, type Position } from '../geo/position';
 import type { Pause } from '../mapPackage/SheetFiles';
 import { findPath, type NoPath } from '../paths/findPath';
+import type { LegEnd } from '../paths/legEnds';
 import type { RoutePoint, Travel } from '../records';
 import { pointsAlong } from '../tracks/lines';
 import { DENSE_HEIGHTS_M } from './GroundHeights';
 import type { Ground } from './hazards';
 
 const SAME_POINT_M = 0.5;
-
-export interface LegEnd extends Position {
-    /** It moves on to a path that is this near. From one farther off, it is reached straight. */
-    snapM?: number;
-}
 
 export function roundedPosition({ lat, lon }: Position): Position {
     return { lat: Math.round(lat * 1e7) / 1e7, lon: Math.round(lon * 1e7) / 1e7 };

@@ -19,7 +19,7 @@ test('screens: routes and tracks', async ({ phone, backend }) => {
     await capture(phone, 'routes');
     await firstRow(phone).click();
     await capture(phone, 'route-detail');
-    await phone.text('Height profile').evaluate((title) => title.scrollIntoView());
+    await phone.text('Hazards').evaluate((title) => title.scrollIntoView());
     await capture(phone, 'route-coverage');
     await phone.tap('Show on map');
     await capture(phone, 'map-route');
@@ -27,9 +27,9 @@ test('screens: routes and tracks', async ({ phone, backend }) => {
     await phone.tap('Routes');
     await firstRow(phone).click();
     await phone.tap('Edit');
-    await phone.map.click({ position: { x: 200, y: 560 } });
+    await phone.map.click({ position: { x: 200, y: 500 } });
     await capture(phone, 'editor');
-    await phone.tap('List points');
+    await phone.tap(/^[\d,]+ stops$/);
     await capture(phone, 'editor-points');
     await phone.tap('Save');
     await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Save' }).click();

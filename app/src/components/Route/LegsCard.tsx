@@ -1,9 +1,7 @@
 import { type CardStop, hazardTotals, type Route, travelOf } from '@hachure/core';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../providers/services';
-import { useCardLegsQuery } from '../../queries/terrain.queries';
 import { bestReference } from '../../services/format/references';
 import { CARD_NOTE, describeLeg } from '../../services/routes/routeCardText';
 import { Button } from '../Common/Button';
@@ -12,7 +10,7 @@ import { QueryState } from '../Common/QueryState';
 import { Text } from '../Common/Text';
 import { ShareCardPanel } from './ShareCardPanel';
 import { useStyles } from './style';
-import { useHazards, useHeights } from './useTerrain';
+import { useCardLegs, useHazards, useHeights } from './useTerrain';
 
 const LEGS_AT_FIRST = 12;
 
@@ -43,7 +41,7 @@ export function LegsCard({ route }: { route: Route }) {
     const [sharing, setSharing] = useState(false);
     const heights = useHeights(route.points).currentData;
     const hazards = useHazards(route.points);
-    const query = useCardLegsQuery(heights ? { route, line: heights.line } : skipToken);
+    const query = useCardLegs(route);
     const legs = query.data;
     if (!heights) return null;
     if (!legs) return <QueryState query={query} what="the route card" />;

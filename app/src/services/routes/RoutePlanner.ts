@@ -23,7 +23,8 @@ const NAMING_M = 150;
 
 /**
  * All that an editor can do to the draft, whatever its layout. Edits wait their turn, since finding
- * a path takes a moment. A stop that is put within `snapM` of a path moves on to it.
+ * a path takes a moment. A stop that is put within `snapM` of a path, or half that of a summit,
+ * moves on to it.
  */
 export class RoutePlanner {
     private readonly mutex = createMutex();
@@ -119,11 +120,9 @@ export class RoutePlanner {
         at: Position,
         snapM: number,
     ): Promise<void> {
-        edit.stops.splice(order, 0, {
-            ...stop,
-            point: { ...roundedPosition(at), ele: null },
-            via: [],
-        });
+        const aimedAt = await this.placeNames.nearest(at, stop.leg === 'straight' ? 0 : snapM / 2);
+        const point = { ...roundedPosition(aimedAt?.kind === 'summit' ? aimedAt : at), ele: null };
+        edit.stops.splice(order, 0, { ...stop, point, via: [] });
         edit.placed = { stop: order, snapM };
         await edit.routeLegTo(order);
         await edit.routeLegTo(order + 1);

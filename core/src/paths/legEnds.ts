@@ -1,0 +1,34 @@
+import type { Position } from '../geo/position';
+import type { Travel } from '../records';
+import { type EdgePoint, nearestPoints } from './nearestPoints';
+import { ACCESS, hazardNameOf } from './PathCell';
+import type { PathNetwork } from './PathNetwork';
+
+/** An end farther than this from every path is out on open ground. */
+export const PATH_REACH_M = 250;
+const CLEARLY_NEARER_M = 5;
+
+export interface LegEnd extends Position {
+    /** It moves on to a path that is this near. From one farther off, it is reached straight. */
+    snapM?: number;
+}
+
+/**
+ * The paths that an end may mean, nearest first, and the hazard that it asks for by lying on it. A
+ * tap at a summit easily lands on the scramble that ends there, so any doubt goes to the easy way.
+ */
+export async function pathsMeant(
+    network: PathNetwork,
+    end: LegEnd,
+    travel: Travel,
+): Promise<{ points: EdgePoint[]; hazards: string[] }> {
+    const points = await nearestPoints(network, end, PATH_REACH_M, ACCESS[travel]);
+    const [nearest] = points;
+    const easy = points.filter(({ cell, edge }) => !cell.hazards[edge]);
+    const doubtM = Math.max(CLEARLY_NEARER_M, (end.snapM ?? 0) / 3);
+    if (!nearest || (easy[0] && easy[0].offM - nearest.offM < doubtM)) {
+        return { points: easy, hazards: [] };
+    }
+    const name = hazardNameOf(nearest.cell, nearest.edge);
+    return { points, hazards: name ? [name] : [] };
+}
