@@ -8,6 +8,10 @@ const WHY_LOCATION =
 const WHY_ALWAYS =
     'Hachure can then be reopened by iOS, if it is closed while you record or follow a route.';
 
+const GPX_UTI = 'com.topografix.gpx';
+/** Mail and messaging apps that do not know GPX call it by the last of these. */
+const GPX_MIME_TYPES = ['application/gpx+xml', 'application/gpx', 'application/octet-stream'];
+
 const config: ExpoConfig = {
     name: 'Hachure',
     slug: 'hachure',
@@ -21,6 +25,30 @@ const config: ExpoConfig = {
         bundleIdentifier: APP_ID,
         supportsTablet: true,
         config: { usesNonExemptEncryption: false },
+        infoPlist: {
+            // This also puts "Open in Hachure" in the share sheet, with no extension.
+            CFBundleDocumentTypes: [
+                {
+                    CFBundleTypeName: 'GPX',
+                    CFBundleTypeRole: 'Viewer',
+                    LSHandlerRank: 'Default',
+                    LSItemContentTypes: [GPX_UTI],
+                },
+            ],
+            UTImportedTypeDeclarations: [
+                {
+                    UTTypeIdentifier: GPX_UTI,
+                    UTTypeDescription: 'GPX',
+                    UTTypeConformsTo: ['public.xml'],
+                    UTTypeTagSpecification: {
+                        'public.filename-extension': ['gpx'],
+                        'public.mime-type': ['application/gpx+xml'],
+                    },
+                },
+            ],
+            // So iOS hands over a copy, which the app deletes once it is open.
+            LSSupportsOpeningDocumentsInPlace: false,
+        },
     },
     android: {
         package: APP_ID,
@@ -29,6 +57,13 @@ const config: ExpoConfig = {
             monochromeImage: './assets/images/adaptive-icon.png',
             backgroundColor: SLATE,
         },
+        intentFilters: [
+            {
+                action: 'VIEW',
+                category: ['DEFAULT'],
+                data: GPX_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+            },
+        ],
         // expo-task-manager persists its jobs, and crashes on the first fix without this.
         permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
         blockedPermissions: [
@@ -57,6 +92,16 @@ const config: ExpoConfig = {
         ['expo-notifications', { icon: './assets/images/mark.png', color: SLATE }],
         ['expo-sensors', { motionPermission: 'Hachure checks whether this device has a compass.' }],
         ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+        [
+            'expo-sharing',
+            {
+                android: {
+                    enabled: true,
+                    singleShareMimeTypes: GPX_MIME_TYPES,
+                    multipleShareMimeTypes: GPX_MIME_TYPES,
+                },
+            },
+        ],
         ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
         // iOS 27 stops an app at launch if it has no scene manifest.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],

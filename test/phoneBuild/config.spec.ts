@@ -7,7 +7,7 @@ import { scratchFolders } from '../support/scratch';
 import { expo, ROOT } from './expo';
 
 const scratch = scratchFolders();
-let plist, entitlements, manifest;
+let strings, plist, entitlements, manifest;
 beforeAll(() => {
     const config = JSON.parse(
         expo('app', ['config', '--type', 'introspect', '--json'], {
@@ -17,6 +17,7 @@ beforeAll(() => {
     plist = config._internal.modResults.ios.infoPlist;
     entitlements = config._internal.modResults.ios.entitlements;
     manifest = config._internal.modResults.android.manifest.manifest;
+    strings = config._internal.modResults.android.strings.resources.string;
 });
 
 test('iOS may run in the background for location alone, and says why in our own words for all that it asks', () => {
@@ -46,6 +47,31 @@ test('Android has what recording needs, and neither background location nor acti
         ]),
     );
     expect(names.filter((name) => /BACKGROUND|ACTIVITY|STORAGE/.test(name))).toEqual([]);
+});
+
+test('iOS offers Hachure for GPX files, and hands over a copy', () => {
+    expect(plist).toMatchObject({
+        CFBundleDocumentTypes: [{ LSItemContentTypes: ['com.topografix.gpx'] }],
+        UTImportedTypeDeclarations: [
+            {
+                UTTypeIdentifier: 'com.topografix.gpx',
+                UTTypeTagSpecification: { 'public.filename-extension': ['gpx'] },
+            },
+        ],
+        LSSupportsOpeningDocumentsInPlace: false,
+    });
+});
+
+test('Android offers Hachure to open or share GPX files, in the window that is already there', () => {
+    const [activity] = manifest.application[0].activity;
+    const actions = activity['intent-filter']
+        .filter(({ data }) =>
+            data?.some(({ $ }) => $['android:mimeType'] === 'application/gpx+xml'),
+        )
+        .map(({ action }) => action[0].$['android:name'].split('.').pop());
+    expect(actions.sort()).toEqual(['SEND', 'SEND_MULTIPLE', 'VIEW']);
+    expect(activity.$['android:launchMode']).toBe('singleTask');
+    expect(strings.find(({ $ }) => $.name === 'share_into_scheme')._).toBe('hachure');
 });
 
 test("Android takes the map view's key from the environment", () => {
