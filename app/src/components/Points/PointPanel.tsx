@@ -1,6 +1,7 @@
 import { useAppSelector, useServices } from '../../providers/services';
 import { type Pin, pinChanged, targetChosen } from '../../reducer/map.reducer';
 import { GRID_NAMES, referenceIn } from '../../services/format/references';
+import { exportGpx } from '../../services/library/exportGpx';
 import { Button, ButtonRow } from '../Common/Button';
 import { Text } from '../Common/Text';
 import { BottomPanel } from '../Prompts/Overlays';
@@ -17,7 +18,7 @@ const GRIDS = ['osgb', 'latlon', 'utm'] as const;
 
 function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
     const styles = useStyles();
-    const { library, store } = useServices();
+    const { device, library, store } = useServices();
     const { askName, attempt, confirm } = usePrompts();
     const withLocation = useLocationAccess();
     const grid_figures = useAppSelector((state) => state.settings.grid_figures);
@@ -47,6 +48,10 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
             suggestion: name,
             save: (chosen) => library.rename(id, chosen).then(close),
         });
+    const share = () =>
+        attempt('It could not be exported', () =>
+            exportGpx({ device }, { kind: 'waypoint', record: { name, ...at } }),
+        );
     async function remove(id: string) {
         if (
             !(await confirm({
@@ -85,7 +90,14 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
                 <Button look="quiet" label="Go to" onPress={goTo} />
             </ButtonRow>
             {waypointId && (
-                <Button look="warning" label="Delete waypoint" onPress={() => remove(waypointId)} />
+                <ButtonRow>
+                    <Button look="plain" label="Export GPX" onPress={share} />
+                    <Button
+                        look="warning"
+                        label="Delete waypoint"
+                        onPress={() => remove(waypointId)}
+                    />
+                </ButtonRow>
             )}
         </BottomPanel>
     );

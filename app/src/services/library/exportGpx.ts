@@ -1,11 +1,12 @@
-import { gpxFileName, type GpxItems, gpxPieces, GpxZipWriter, type SyncItem } from '@hachure/core';
+import { gpxFileName, type GpxItems, gpxPieces, GpxZipWriter } from '@hachure/core';
 import { format } from 'date-fns/format';
 import type { Services } from '../createServices';
 import { yieldToUi } from '../yieldToUi';
+import type { NewItem } from './Library';
 
 type Needs = Pick<Services, 'device' | 'library' | 'recordLists'>;
 
-const itemsOf = ({ kind, record }: SyncItem): Partial<GpxItems> => ({ [`${kind}s`]: [record] });
+const itemsOf = ({ kind, record }: NewItem): Partial<GpxItems> => ({ [`${kind}s`]: [record] });
 
 async function writeInSlices(items: Partial<GpxItems>, write: (bytes: Uint8Array) => void) {
     const encoder = new TextEncoder();
@@ -15,7 +16,7 @@ async function writeInSlices(items: Partial<GpxItems>, write: (bytes: Uint8Array
     }
 }
 
-export function exportGpx({ device }: Pick<Services, 'device'>, item: SyncItem): Promise<void> {
+export function exportGpx({ device }: Pick<Services, 'device'>, item: NewItem): Promise<void> {
     return device.shareFile(gpxFileName(item.record.name), (write) =>
         writeInSlices(itemsOf(item), write),
     );
