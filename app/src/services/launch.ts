@@ -18,7 +18,6 @@ export function createStartup(services: BuiltServices) {
     async function loadState() {
         await loadPreferences(services);
         await services.session.load();
-        await services.entitlements.load();
         await services.recorder.load();
         await services.follower.load();
         await loadMaps(services);

@@ -4,7 +4,10 @@ import type { BuiltServices } from './createServices';
 import { measureFreeBytes } from './maps/space';
 
 /** Catches up with the server now, and whenever there is a new chance of reaching it. */
-export function refreshOnReconnect(services: BuiltServices, signal: AbortSignal): void {
+export async function refreshOnReconnect(
+    services: BuiltServices,
+    signal: AbortSignal,
+): Promise<void> {
     const { store, reportFailure, account, catalogue, entitlements, purchases } = services;
     const refresh = () => {
         if (!store.getState().device.inForeground) return;
@@ -22,5 +25,6 @@ export function refreshOnReconnect(services: BuiltServices, signal: AbortSignal)
     watch(store, (state) => selectSignedIn(state) && selectUserId(state), refresh, signal);
     watch(store, (state) => state.device.connection, refresh, signal);
     watch(store, (state) => state.device.inForeground, refresh, signal);
-    refresh();
+    // Here and not at launch, since validating a whole country's sheets would hold up the map.
+    await entitlements.load().finally(refresh);
 }
