@@ -12,7 +12,7 @@ const SERVERS = {
     'the real server': async () => ({
         api: (await world.phone()).api,
         publish: (sheet) => world.backend.publish(sheet.path),
-        sell: (id) => world.backend.store.sell(id),
+        sell: (id) => world.backend.appStore.sell(id),
         mailedCode: (email) =>
             /\d{8}/.exec(
                 world.backend.mailbox.newestFirst.find(({ to }) => to === email)?.text,

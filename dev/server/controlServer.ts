@@ -17,7 +17,7 @@ interface DeskOptions {
     port: number;
     apiUrl: string;
     operator: OperatorContext;
-    store: LocalAppStore;
+    appStore: LocalAppStore;
     mailbox: Mailbox;
     samples: Sample[];
 }
@@ -35,7 +35,7 @@ export async function startControlServer({
     port,
     apiUrl,
     operator,
-    store,
+    appStore,
     mailbox,
     samples,
 }: DeskOptions) {
@@ -44,7 +44,7 @@ export async function startControlServer({
     control.get('/setup', (_request, response) => {
         response.json({ api_url: apiUrl, logins: LOGINS, samples });
     });
-    control.use('/store', vendorRoutes(operator, store));
+    control.use('/store', vendorRoutes(operator, appStore));
     control.get('/mail', (_request, response) => {
         response.json(mailbox.newestFirst);
     });

@@ -42,7 +42,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
         deskPort = 0,
     } = options;
     await mkdir(dataDir, { recursive: true });
-    const store = await openLocalAppStore(dataDir);
+    const appStore = await openLocalAppStore(dataDir);
     const mailbox = await openMailbox();
     onClose(mailbox.close);
 
@@ -53,7 +53,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
         host,
         port: apiPort,
         smtp: mailbox.smtp,
-        appStore: store.settings,
+        appStore: appStore.settings,
         ...options.settings,
     };
     const operator = await openOperatorContext(settings);
@@ -84,7 +84,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
         port: deskPort,
         apiUrl,
         operator,
-        store,
+        appStore,
         mailbox,
         samples,
     });
@@ -94,7 +94,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
         apiUrl,
         controlUrl: control.url,
         operator,
-        store,
+        appStore,
         mailbox,
         runningApp: () => api!.app,
         startApi,

@@ -78,8 +78,8 @@ test('the store’s own price is shown, and a forged receipt grants nothing', as
     signedIn,
 }) => {
     const { calls } = await signedIn();
-    const [header, , signature] = (await backend.store.sell(SCAFELL)).proof.split('.');
-    const claims = (await backend.store.sell(WASDALE)).proof.split('.')[1];
+    const [header, , signature] = (await backend.appStore.sell(SCAFELL)).proof.split('.');
+    const claims = (await backend.appStore.sell(WASDALE)).proof.split('.')[1];
     const json = { store: 'apple', product_id: WASDALE, proof: `${header}.${claims}.${signature}` };
     await phone.page.route('**/store/receipts', (route) => route.fulfill({ json }));
     const prices = { [WASDALE]: { amount: 400, currency: 'JPY', text: '¥400' } };

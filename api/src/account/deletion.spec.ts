@@ -58,7 +58,7 @@ describe('a deletion request', () => {
 
     it('frees its receipts at once', async () => {
         const [leaver, heir] = [await backend.signUp(), await backend.signUp()];
-        const receipt = backend.store.sell('gb.25k.ny20', { appAccountToken: leaver.id });
+        const receipt = backend.appStore.sell('gb.25k.ny20', { appAccountToken: leaver.id });
         await leaver.calls.post('/maps/purchases').send(receipt).expect(200);
         await leaver.calls.post('/account/deletion');
         await heir.calls.post('/maps/purchases').send(receipt).expect(200);
@@ -78,7 +78,7 @@ describe('a deletion request', () => {
 
     it("removes all that is the account's within 30 days", async () => {
         const [leaver, stayer] = [await backend.signUp(), await backend.signUp()];
-        const receipt = backend.store.sell('gb.25k.ny20', { appAccountToken: leaver.id });
+        const receipt = backend.appStore.sell('gb.25k.ny20', { appAccountToken: leaver.id });
         await leaver.calls.post('/maps/purchases').send(receipt).expect(200);
         await push(leaver, writeOf(aRoute()), writeOf(aTrack()), writeOf(aWaypoint()));
         await push(stayer, writeOf(aRoute()));

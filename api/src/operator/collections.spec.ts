@@ -39,14 +39,14 @@ async function create(...words: string[]): Promise<string> {
 }
 
 async function buy(id: string) {
-    const receipt = backend.store.sell(id);
+    const receipt = backend.appStore.sell(id);
     const { body } = await buyer.calls.post('/maps/purchases').send(receipt).expect(200);
     const revoked = () =>
-        backend.store.sell(id, { ...decodeJwt(receipt.proof), revocationDate: Date.now() });
+        backend.appStore.sell(id, { ...decodeJwt(receipt.proof), revocationDate: Date.now() });
     const refund = () =>
         backend.guest
             .post('/stores/apple/notifications')
-            .send(backend.store.notify('REFUND', revoked()))
+            .send(backend.appStore.notify('REFUND', revoked()))
             .expect(204);
     return { body, refund };
 }

@@ -62,7 +62,7 @@ describe('ownership', () => {
 
         expect(await onSale(id)).toBeUndefined();
         expect(await operator('list')).toMatch(/gb.25k.withdrawn .* withdrawn/);
-        const { body } = await calls.post('/maps/purchases').send(backend.store.sell(id));
+        const { body } = await calls.post('/maps/purchases').send(backend.appStore.sell(id));
         expect(body.product.for_sale).toBe(false);
         await calls.get(`/maps/${id}/download`).expect(200);
         await operator('offer', id);
@@ -72,7 +72,7 @@ describe('ownership', () => {
     it('is revoked beyond the reach of Restore, and can be granted again', async () => {
         const id = 'gb.25k.revoked';
         await backend.publishNoise({ id });
-        const [{ calls, email }, receipt] = [await backend.signUp(), backend.store.sell(id)];
+        const [{ calls, email }, receipt] = [await backend.signUp(), backend.appStore.sell(id)];
         await calls.post('/maps/purchases').send(receipt).expect(200);
 
         expect(await operator('revoke', email, id)).toContain('no longer owns');

@@ -151,7 +151,7 @@ describe('an App Store refund', () => {
     it('is not believed from a stranger', async () => {
         const receipt = appStore.sell(SHEET);
         await redeem(receipt);
-        await notify('REFUND', refunded(receipt), backend.store).expect(422);
+        await notify('REFUND', refunded(receipt), backend.appStore).expect(422);
         expect(await owned()).toHaveLength(1);
     });
 });

@@ -166,7 +166,7 @@ describe('a test purchase', () => {
 
     it.each([
         ['Play', () => play.sell(SHEET, { purchaseType: 0 })],
-        ["Apple's sandbox", () => backend.store.sell(SHEET, { environment: 'Sandbox' })],
+        ["Apple's sandbox", () => backend.appStore.sell(SHEET, { environment: 'Sandbox' })],
     ])('from %s is marked, and counts only while the account is listed', async (_, sell) => {
         const receipt = sell();
         await operator('tester', 'add', buyer.email);
@@ -195,7 +195,7 @@ describe('a server with no store configured', () => {
 
     it('accepts nothing', async () => {
         await redeem(play.sell(SHEET)).expect(503);
-        await redeem(backend.store.sell(SHEET)).expect(503);
+        await redeem(backend.appStore.sell(SHEET)).expect(503);
         expect(await owned()).toEqual([]);
     });
 });

@@ -24,7 +24,7 @@ beforeEach(async () => {
     vendor = {
         ledger: memoryKeyValues(),
         sign: jest.fn(async (productId, appAccountToken) =>
-            world.backend.store.sell(productId, { appAccountToken }),
+            world.backend.appStore.sell(productId, { appAccountToken }),
         ),
         decide: jest.fn(async () => 'paid'),
         isReachable: () => true,
@@ -154,7 +154,7 @@ describe('a payment', () => {
     test.each(['today', 'by the first release'])(
         "made %s stays its buyer's when another account restores",
         async (when) => {
-            if (when !== 'today') vendor.sign.mockResolvedValue(world.backend.store.sell(id));
+            if (when !== 'today') vendor.sign.mockResolvedValue(world.backend.appStore.sell(id));
             failReceipts(503);
             await buy();
             if (when !== 'today')
