@@ -1,4 +1,4 @@
--- Turns an OpenStreetMap extract into the vector tiles that mapmaker reads. For tilemaker 2.2 to 2.4.
+-- Turns an OpenStreetMap extract into the vector tiles that mapmaker reads. For tilemaker 2.2.
 --
 -- Layers and classes are those of OpenMapTiles, with more classes and a `barrier` layer. Tags about
 -- access and difficulty are copied as they are: mapmaker/src/sources/ decides what they mean.
