@@ -14,6 +14,7 @@ import { Document } from '../../storage/Document';
 import { withYields } from '../yieldToUi';
 import type { Context } from '../Context';
 import { BASIC_EDITION, BASIC_IDS } from './basicLayers';
+import type { UnflushedParts } from './checks/UnflushedParts';
 import { BACKDROP_FILE, STAGING_FOLDER } from './folders';
 import type { Inspector } from './Inspector';
 import type { Installer } from './Installer';
@@ -41,12 +42,14 @@ export class BasicMap {
         private readonly context: Context,
         private readonly installer: Installer,
         private readonly inspector: Inspector,
+        private readonly unflushed: UnflushedParts,
     ) {}
 
-    /** Shows what earlier launches unpacked, unless its files may not have reached the disk. */
-    async load(maybeUnflushed: string[]): Promise<void> {
-        const flushed = Object.values(BASIC_IDS).filter((id) => !maybeUnflushed.includes(id));
-        const known = await Promise.all(flushed.map((id) => this.savedManifest(id).read()));
+    /** Shows what earlier launches unpacked. */
+    async load(): Promise<void> {
+        const known = await Promise.all(
+            Object.values(BASIC_IDS).map((id) => this.savedManifest(id).read()),
+        );
         this.context.store.dispatch(
             tileSourcesChanged(
                 known.flatMap((manifest) => (manifest ? tileSourceOf(manifest, false) : [])),
@@ -65,14 +68,14 @@ export class BasicMap {
 
     /** Run at every launch, it also mends losses and follows an update of the app. */
     async unpack(): Promise<void> {
+        await this.unflushed.readBackAll();
         await Promise.all(PACKAGES.map((name) => this.unpackOne(name)));
     }
 
     private async unpackOne(name: BundledFile): Promise<void> {
         const { device, store } = this.context;
         const id = BASIC_IDS[name];
-        await this.inspector.findsDamage(id, 'recent');
-        await this.inspector.findsDamage(id, 'glance');
+        await this.inspector.findsDamage(id, 'sample');
         // Opening the bundle is worth avoiding: Android first copies or hashes the whole file.
         const saved = await this.savedManifest(id).read();
         const isCurrent =

@@ -8,11 +8,10 @@ import { packedBytes } from './packageFiles';
 import { filePaths } from './sharedFolders';
 
 /**
- * `glance` looks for one file of each part, and adds up the lengths of one part's files. `lengths`
- * adds up those of every part. `recent` reads back what may not have reached the disk before the
- * app last stopped. `full` reads back everything.
+ * `sample` looks for one file of each part, and adds up the lengths of one part's files. `lengths`
+ * adds up those of every part. Both read back a part that fails. `full` reads back everything.
  */
-export type Inspection = 'glance' | 'lengths' | 'recent' | 'full';
+export type Inspection = 'sample' | 'lengths' | 'full';
 
 /** Checks a package's files against its records, and clears the hash of any part that is bad. */
 export class Inspector {
@@ -22,15 +21,11 @@ export class Inspector {
     ) {}
 
     async findsDamage(id: string, inspection: Inspection): Promise<boolean> {
-        const records = await (inspection === 'recent'
-            ? this.records.maybeUnflushed(id)
-            : this.records.of(id));
-        if (inspection === 'glance' && (await this.passesSample(id, records))) return false;
-
-        const byLength = inspection === 'glance' || inspection === 'lengths';
+        const records = await this.records.of(id);
+        if (inspection === 'sample' && (await this.passesSample(id, records))) return false;
         let damaged = false;
         for (const record of records) {
-            if (byLength && (await this.hasRightLength(id, record))) continue;
+            if (inspection !== 'full' && (await this.hasRightLength(id, record))) continue;
             damaged = (await this.readBack(id, record)) === 'damaged' || damaged;
         }
         return damaged;

@@ -36,7 +36,7 @@ export function createMapServices(context: Context, session: Session, entitlemen
         tilePlacement: placement,
         unflushedParts: unflushed,
         sheetInstaller: sheets,
-        basicMap: new BasicMap(context, installer, inspector),
+        basicMap: new BasicMap(context, installer, inspector, unflushed),
         myMaps: new MyMaps(context, maps, locks, sheets, checks),
         downloadQueue: new DownloadQueue(context, maps, locks, downloader),
         sideLoader: new SideLoader(context, maps, locks, sheets, checks, installer, entitlements),

@@ -2,7 +2,7 @@ import { bboxesMeet, gapM } from '@hachure/core';
 import type { TileSource } from '../../reducer/installs.reducer';
 import { BASIC_MAP } from '../../reducer/map.reducer';
 import type { Scene } from './layerStack';
-import { drawsAt, mayRequest } from './tileSourceOf';
+import { drawsAt, isCheckedIn } from './tileSourceOf';
 
 const OUTLINES_MAX = 200;
 
@@ -26,11 +26,7 @@ function nearest(sources: TileSource[], { centre }: Scene['view']): TileSource[]
 
 /** The folders that hold the sheets in view, lowest first, and the sheets that can only be outlined. */
 export function foldersInView({ tileSources, chosenLayer, view }: Scene) {
-    const canDraw = (source: TileSource) =>
-        drawsAt(source, view.zoom) &&
-        !source.unchecked?.some(
-            ({ zoom, bbox }) => mayRequest(zoom, view.zoom) && bboxesMeet(bbox, view.bbox),
-        );
+    const canDraw = (source: TileSource) => drawsAt(source, view.zoom) && isCheckedIn(source, view);
 
     const byName = new Map<string, TileFolder>();
     for (const source of chosenLayer === BASIC_MAP ? [] : Object.values(tileSources)) {

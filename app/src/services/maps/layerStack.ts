@@ -5,6 +5,7 @@ import { BASIC_MAP } from '../../reducer/map.reducer';
 import { basicLayers } from './basicLayers';
 import { BACKDROP_FILE, tileFolder } from './folders';
 import { DETAIL_ZOOMS } from './partOrder';
+import { isCheckedIn } from './tileSourceOf';
 import { foldersInView, type TileFolder } from './foldersInView';
 
 export const MAPBOX_CREDIT = '© Mapbox © OpenStreetMap';
@@ -37,7 +38,7 @@ export interface Stack {
 export function stackLayers(scene: Scene): Stack {
     const { rootUri, mapboxToken, underSheets } = scene;
     const basicMap = basicLayers(scene);
-    const { basic } = basicMap;
+    const basic = basicMap.basic.filter((source) => isCheckedIn(source, scene.view));
     const { folders, outlined } = foldersInView(scene);
     const sheets = folders.flatMap(({ sources }) => sources);
 
@@ -77,6 +78,7 @@ export function stackLayers(scene: Scene): Stack {
             ...folders.flatMap(layersOf),
         ],
         ...basicMap,
+        basic,
         sheets,
         outlined,
         credits: [...new Set(online ? [MAPBOX_CREDIT, ...credits] : credits)],

@@ -10,12 +10,10 @@ import { STAGING_FOLDER } from './folders';
 type Services = Context & MapServices;
 
 export async function loadMaps(services: Services): Promise<void> {
-    const { device, log, partRecords, basicMap, installedMaps, tilePlacement, unflushedParts } =
-        services;
+    const { device, log, basicMap, installedMaps, tilePlacement, unflushedParts } = services;
     await device.files.remove(STAGING_FOLDER);
     await basicMap.writeBackdrop();
-    const maybeUnflushed = await partRecords.maybeUnflushedProducts();
-    await basicMap.load(maybeUnflushed);
+    await basicMap.load();
 
     await installedMaps.load();
     // Both come before any download, which could otherwise claim a lost sheet's place in a folder.
@@ -24,8 +22,9 @@ export async function loadMaps(services: Services): Promise<void> {
         await tilePlacement
             .finishMove(product_id)
             .catch((error) => log.error('Moving tiles', error));
-    installedMaps.redraw(installedMaps.all().map((map) => map.product_id));
-    await unflushedParts.load(maybeUnflushed);
+    const kept = installedMaps.all().filter(({ state }) => state !== 'deleting');
+    installedMaps.redraw(kept.map((map) => map.product_id));
+    await unflushedParts.load();
 }
 
 /** Spares the next launch from reading back parts that have had time to reach the disk. */

@@ -1,4 +1,4 @@
-import type { Manifest, Sheet } from '@hachure/core';
+import { type Bbox, bboxesMeet, type Manifest, type Sheet } from '@hachure/core';
 import type { TileSource } from '../../reducer/installs.reducer';
 
 /** iOS asks for tiles up to two zooms deeper than the one that it shows. */
@@ -22,4 +22,11 @@ export function drawsAt(source: TileSource, zoom: number): boolean {
 /** Whether a map view at `viewZoom` may load tiles of `tileZoom`. */
 export function mayRequest(tileZoom: number, viewZoom: number): boolean {
     return tileZoom <= Math.ceil(viewZoom) + IOS_EXTRA_ZOOMS;
+}
+
+/** False while a view could load a tile that has yet to be read back. */
+export function isCheckedIn({ unchecked = [] }: TileSource, view: { zoom: number; bbox: Bbox }) {
+    return !unchecked.some(
+        ({ zoom, bbox }) => mayRequest(zoom, view.zoom) && bboxesMeet(bbox, view.bbox),
+    );
 }

@@ -2,6 +2,7 @@ import { type Camera, gapM, partExtent } from '@hachure/core';
 import { checkingChanged, type Extent, uncheckedChanged } from '../../../reducer/installs.reducer';
 import type { PartRecord, PartRecords } from '../../../storage/PartRecords';
 import type { Context } from '../../Context';
+import { isBasicId } from '../folders';
 import type { Inspector } from '../Inspector';
 import type { InstalledMaps } from '../InstalledMaps';
 import { byRank, LATER_M } from '../partOrder';
@@ -20,11 +21,11 @@ function rank({ extent }: Unchecked, camera: Camera): number {
 }
 
 /**
- * The sheets' parts that an earlier run wrote in its last minutes, which a flat battery may have
+ * The parts that an earlier run wrote in its last minutes, which a flat battery may have
  * truncated. Each is read back once, by whoever needs it first, and is not drawn until then.
  */
 export class UnflushedParts {
-    private readonly bySheet = new Map<string, Set<Unchecked>>();
+    private readonly byPackage = new Map<string, Set<Unchecked>>();
 
     constructor(
         private readonly context: Context,
@@ -33,10 +34,12 @@ export class UnflushedParts {
         private readonly inspector: Inspector,
     ) {}
 
-    async load(ids: string[]): Promise<void> {
-        for (const id of ids.filter((each) => this.installedMaps.get(each))) {
+    async load(): Promise<void> {
+        for (const id of await this.records.maybeUnflushedProducts()) {
+            const state = this.installedMaps.get(id)?.state;
+            if (!isBasicId(id) && (!state || state === 'deleting')) continue;
             const records = await this.records.maybeUnflushed(id);
-            this.bySheet.set(
+            this.byPackage.set(
                 id,
                 new Set(records.map((record) => ({ id, record, extent: partExtent(record) }))),
             );
@@ -45,9 +48,9 @@ export class UnflushedParts {
     }
 
     /** What is in view comes first. */
-    async readBackAll(signal: AbortSignal): Promise<void> {
-        for (const part of this.inViewFirst([...this.bySheet.keys()]))
-            if (!signal.aborted) await (part.check ??= this.check(part));
+    async readBackAll(signal?: AbortSignal): Promise<void> {
+        for (const part of this.inViewFirst([...this.byPackage.keys()]))
+            if (!signal?.aborted) await (part.check ??= this.check(part));
     }
 
     /** Await this before changing any of a sheet's files. */
@@ -56,7 +59,7 @@ export class UnflushedParts {
     }
 
     private inViewFirst(ids: string[]) {
-        const parts = ids.flatMap((id) => [...(this.bySheet.get(id) ?? [])]);
+        const parts = ids.flatMap((id) => [...(this.byPackage.get(id) ?? [])]);
         return byRank(parts, rank, () => this.context.store.getState().map.saved.restingCamera);
     }
 
@@ -65,15 +68,16 @@ export class UnflushedParts {
         try {
             if ((await this.inspector.readBack(id, record)) === 'damaged')
                 await this.installedMaps.changeAll([id], (map) => ({ damaged: map.version > 0 }));
-        } finally {
-            // Even after an error: a walker is better served by the map than by a blank.
-            this.bySheet.get(id)!.delete(part);
-            this.publish(id);
+        } catch (error) {
+            // It is drawn all the same: a walker is better served by the map than by a blank.
+            this.context.log.error('Reading back a part', error);
         }
+        this.byPackage.get(id)!.delete(part);
+        this.publish(id);
     }
 
     private publish(id: string): void {
-        const left = [...this.bySheet.get(id)!];
+        const left = [...this.byPackage.get(id)!];
         const { dispatch } = this.context.store;
         dispatch(uncheckedChanged({ id, unchecked: left.flatMap(({ extent }) => extent ?? []) }));
         dispatch(checkingChanged({ id, checking: left.length > 0 }));

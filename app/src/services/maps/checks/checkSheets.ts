@@ -28,7 +28,7 @@ export async function checkSheets(services: Context & MapServices, signal: Abort
         const map = installedMaps.get(id);
         if (!map) return;
         if (map.state === 'deleting') return sheetInstaller.erase(id);
-        await myMaps.repairIfDamaged(id, isNear ? 'lengths' : 'glance');
+        await myMaps.repairIfDamaged(id, isNear ? 'lengths' : 'sample');
         if (!(await hasRecordCopy(services, id)))
             await writeRecordCopy(services, installedMaps.get(id)!);
         await tilePlacement.shareIfCrowded(id);
