@@ -18,6 +18,7 @@ import { RepairNotice } from '../components/Launch/RepairNotice';
 import { LegendScreen } from '../components/Legend/LegendScreen';
 import { DetailScreen } from '../components/Library/DetailScreen';
 import { LibraryScreen } from '../components/Library/LibraryScreen';
+import { ChooseSheetsScreen } from '../components/MyMaps/ChooseSheetsScreen';
 import { MyMapsScreen } from '../components/MyMaps/MyMapsScreen';
 import { Notices } from '../components/Prompts/Notices';
 import { PromptProvider } from '../components/Prompts/PromptProvider';
@@ -78,6 +79,7 @@ function PageScreens() {
                 getId={({ params }) => params.id}
             />
             <Stack.Screen name="Preview" component={PreviewScreen} />
+            <Stack.Screen name="ChooseSheets" component={ChooseSheetsScreen} />
             <Stack.Screen name="Legend" component={LegendScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="Trim" component={TrimScreen} />

@@ -16,6 +16,8 @@ export type Pages = {
     /** A sheet or a collection. */
     Product: { id: string };
     Preview: { id: string };
+    /** `id` is a collection's. `forRoute` opens on the choice of a route. */
+    ChooseSheets: { id: string; forRoute?: boolean };
     Legend: undefined;
     Detail: { id: string };
     Import: undefined;

@@ -3,14 +3,14 @@ import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { formatBytes, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
-import { selectUnfinished } from '../../services/maps/mapStatus';
+import { selectNotReady } from '../../services/maps/mapStatus';
 import { selectOffer } from '../../services/shop/browse';
 import { type Action, IconButton } from '../Common/Button';
 import { Icon, type IconName } from '../Common/Icon';
 import { Text, type Tone } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { useMapStatusText } from '../MyMaps/useMapStatusText';
-import { useDownload } from '../MyMaps/useMapActions';
+import { useDownload } from '../MyMaps/useDownload';
 import { usePriceText } from '../Shop/usePrices';
 import { useStyles } from './style';
 
@@ -43,10 +43,10 @@ export function Pill({ icon, tone = 'good', title, detail, onPress, close }: Pil
     );
 }
 
-/** Shows that the download queue is at work, what it is waiting for, or that it failed. */
+/** Shows that sheets are being checked or downloaded, what they wait for, or that they failed. */
 export function DownloadPill() {
     const go = useGo();
-    const [first, ...rest] = useAppSelector(selectUnfinished);
+    const [first, ...rest] = useAppSelector(selectNotReady);
     const { line, share } = useMapStatusText(first?.product_id ?? '');
     if (!first) return null;
     return (

@@ -1,28 +1,38 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import type { Sheet } from '@hachure/core';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
+import { selectOpenPurchases } from '../../reducer/shop.reducer';
 import { formatBytes, formatCount } from '../../services/format/quantities';
+import { totalSizeBytes } from '../../services/maps/collectionStatus';
 import { measureFreeBytes } from '../../services/maps/space';
 import { selectMySheets } from '../../services/shop/browse';
 import { Button, LinkButton } from '../Common/Button';
 import { EmptyState } from '../Common/EmptyState';
+import { SearchBox } from '../Common/Input';
 import { List } from '../Common/List';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
+import { OpenPurchases } from '../Shop/OpenPurchases';
+import { type BoughtItem, groupedItems, matchingItems } from './boughtItems';
 import { BoughtRow } from './BoughtRow';
+import { CollectionRow } from './CollectionRow';
 import { StorageCard } from './StorageCard';
 import { useStyles } from './style';
-import { useDownload } from './useMapActions';
+import { useDownload } from './useDownload';
 
-function DownloadAll() {
+/** With more sheets than this, the list can be searched. */
+const SEARCH_FROM_SHEETS = 20;
+
+function DownloadAll({ sheets }: { sheets: Sheet[] }) {
     const download = useDownload();
     const maps = useAppSelector((state) => state.installs.maps);
-    const missing = useAppSelector(selectMySheets).filter(({ id }) => !maps[id]);
+    const missing = sheets.filter(({ id }) => !maps[id]);
     if (missing.length < 2) return null;
-    const size = formatBytes(missing.reduce((sum, sheet) => sum + sheet.size_bytes, 0));
+    const size = formatBytes(totalSizeBytes(missing));
     return (
         <Button
             icon="download"
@@ -53,7 +63,7 @@ function NoMaps() {
     );
 }
 
-function OtherWaysIn() {
+function ImportAndRestore() {
     const { sideLoader, purchases, store } = useServices();
     const { tell } = usePrompts();
     const importFile = useTask('The map was not imported', async () => {
@@ -77,7 +87,21 @@ function OtherWaysIn() {
 
 export function BoughtTab() {
     const services = useServices();
+    const styles = useStyles();
     const sheets = useAppSelector(selectMySheets);
+    const owned = useAppSelector((state) => state.shop.ownedCollections);
+    const hasOpenPurchases = useAppSelector(selectOpenPurchases).length > 0;
+    const [expandedId, setExpandedId] = useState<string | null>(null);
+    const [typed, setTyped] = useState('');
+    const searchable = sheets.length > SEARCH_FROM_SHEETS;
+    const query = searchable ? typed.trim() : '';
+    const items = useMemo(
+        () =>
+            query
+                ? matchingItems(sheets, query)
+                : groupedItems(sheets, Object.values(owned), expandedId),
+        [sheets, owned, expandedId, query],
+    );
     useFocusEffect(
         useCallback(() => {
             services.reportFailure(
@@ -85,20 +109,48 @@ export function BoughtTab() {
             );
         }, [services]),
     );
+
+    const renderRow = (item: BoughtItem) =>
+        'collection' in item ? (
+            <CollectionRow
+                collection={item.collection}
+                expanded={item.id === expandedId}
+                onToggle={() => setExpandedId(item.id === expandedId ? null : item.id)}
+            />
+        ) : (
+            <View style={item.nested && styles.nested}>
+                <BoughtRow sheet={item.sheet} />
+            </View>
+        );
+    const header = (
+        <>
+            {searchable && (
+                <SearchBox
+                    label="Search your maps"
+                    placeholder="Sheet name or code"
+                    value={typed}
+                    onChangeText={setTyped}
+                />
+            )}
+            {sheets.length > 0 && !query && <StorageCard />}
+            <OpenPurchases />
+            {Object.keys(owned).length === 0 && !query && <DownloadAll sheets={sheets} />}
+        </>
+    );
+    const noMatch = (
+        <EmptyState
+            icon="magnify"
+            title="No such sheet"
+            message="None of your sheets has that name or code."
+        />
+    );
     return (
         <List
-            items={sheets}
-            renderRow={(sheet) => <BoughtRow sheet={sheet} />}
-            header={
-                sheets.length > 0 && (
-                    <>
-                        <StorageCard />
-                        <DownloadAll />
-                    </>
-                )
-            }
-            empty={<NoMaps />}
-            footer={<OtherWaysIn />}
+            items={items}
+            renderRow={renderRow}
+            header={(sheets.length > 0 || hasOpenPurchases) && header}
+            empty={query ? noMatch : !hasOpenPurchases && <NoMaps />}
+            footer={<ImportAndRestore />}
         />
     );
 }

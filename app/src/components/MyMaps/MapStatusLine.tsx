@@ -1,22 +1,17 @@
+import type { Collection } from '@hachure/core';
 import { View } from 'react-native';
 import { ProgressBar } from '../Common/ProgressBar';
 import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
-import { useMapStatusText } from './useMapStatusText';
+import { type StatusText, useCollectionStatusText, useMapStatusText } from './useMapStatusText';
 
-export function MapStatusLine({ id }: { id: string }) {
+function StatusLines({ line, warning, advice, share, figures }: StatusText) {
     const styles = useStyles();
-    const { line, warning, problem, share, figures } = useMapStatusText(id);
     return (
         <View style={styles.report}>
             {warning && <Status {...warning} />}
             <Status {...line} />
-            {problem && (
-                <Text type="detail" tone="muted">
-                    {problem}
-                </Text>
-            )}
             {share !== null && (
                 <View style={styles.bar}>
                     <ProgressBar label={line.text} share={share} />
@@ -25,6 +20,19 @@ export function MapStatusLine({ id }: { id: string }) {
                     </Text>
                 </View>
             )}
+            {advice && (
+                <Text type="label" tone="muted">
+                    {advice}
+                </Text>
+            )}
         </View>
     );
+}
+
+export function MapStatusLine({ id }: { id: string }) {
+    return <StatusLines {...useMapStatusText(id)} />;
+}
+
+export function CollectionStatusLine({ collection }: { collection: Collection }) {
+    return <StatusLines {...useCollectionStatusText(collection)} />;
 }

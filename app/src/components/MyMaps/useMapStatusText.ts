@@ -1,7 +1,13 @@
+import type { Collection } from '@hachure/core';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../providers/services';
 import { UNKNOWN_ERROR } from '../../services/errors';
-import { formatBytes, formatDuration } from '../../services/format/quantities';
+import { formatBytes, formatDuration, formatWhole } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
+import {
+    selectCollectionProgress,
+    selectCollectionSheets,
+} from '../../services/maps/collectionStatus';
 import { isUnderWay, type MapStatus, selectMapStatus } from '../../services/maps/mapStatus';
 import type { MapProblem } from '../../storage/installedMaps';
 import type { StatusProps } from '../Common/Status';
@@ -22,6 +28,7 @@ const LINES: Record<MapStatus, StatusProps> = {
     deleting: { icon: 'delete-outline', text: 'Deleting' },
     installed: { icon: 'check-circle', text: 'Installed', tone: 'good' },
     outdated: { icon: 'update', text: 'Outdated: new edition ready', tone: 'link' },
+    import_stopped: { icon: 'alert-circle', text: 'Import cut off', tone: 'danger' },
     failed: { icon: 'alert-circle', text: 'Download failed', tone: 'danger' },
 };
 
@@ -40,11 +47,25 @@ const PROBLEMS: Record<MapProblem, string> = {
     no_space: 'Not enough space. Clear some, then try again.',
     not_owned: 'This map is not on your account.',
     newer_format: 'This edition needs a newer version of Hachure.',
-    import_stopped: 'The import was cut off. Import the file again, or download the rest.',
+    import_stopped: 'Import the file again, or download the rest.',
 };
 
-/** How a map stands, in words. */
-export function useMapStatusText(id: string) {
+/** iOS suspends a hidden app within seconds, and Android freezes one when it chooses. */
+const KEEP_OPEN = 'Keep Hachure open until it finishes.';
+
+export interface StatusText {
+    line: StatusProps;
+    warning?: StatusProps;
+    advice?: string;
+    share: number | null;
+    figures?: string;
+}
+
+const formatShare = ({ doneBytes, totalBytes }: { doneBytes: number; totalBytes: number }) =>
+    `${formatBytes(doneBytes)} of ${formatBytes(totalBytes)}`;
+
+/** How a sheet stands, in words. */
+export function useMapStatusText(id: string): StatusText {
     const status = useAppSelector((state) => selectMapStatus(state, id));
     const map = useAppSelector((state) => state.installs.maps[id]);
     const live = useAppSelector((state) => state.installs.progress[id]);
@@ -57,21 +78,44 @@ export function useMapStatusText(id: string) {
         ? {
               doneBytes: map.version === 0 ? map.bytes_done : 0,
               totalBytes: map.size_bytes,
-              leftS: null,
           }
         : null;
     const progress = live ?? held;
+    const timeLeft = live?.leftS ? `${formatDuration(Math.max(1, live.leftS))} left` : false;
+    const problem = map?.problem ? PROBLEMS[map.problem] : undefined;
     return {
-        status,
         line: map?.damaged && status === 'failed' ? DAMAGED : LINES[status],
-        warning: map?.damaged && map.state === 'queued' ? DAMAGED : null,
-        problem: map?.problem ? PROBLEMS[map.problem] : null,
+        warning: map?.damaged && map.state === 'queued' ? DAMAGED : undefined,
+        advice: map?.state === 'downloading' ? KEEP_OPEN : problem,
         share: progress && progress.doneBytes / progress.totalBytes,
-        figures:
-            progress &&
-            dotted(
-                `${formatBytes(progress.doneBytes)} of ${formatBytes(progress.totalBytes)}`,
-                progress.leftS !== null && `${formatDuration(Math.max(1, progress.leftS))} left`,
-            ),
+        figures: progress ? dotted(formatShare(progress), timeLeft) : undefined,
     };
+}
+
+/** A collection stands as its first unfinished sheet does, with one bar for them all. */
+export function useCollectionStatusText(collection: Collection): StatusText {
+    const { onDevice, usable, absent, unfinished, outdated } = useAppSelector((state) =>
+        selectCollectionSheets(state, collection),
+    );
+    const progress = useAppSelector(
+        (state) => selectCollectionProgress(state, collection),
+        shallowEqual,
+    );
+    const deleting = onDevice.find(({ state }) => state === 'deleting')?.sheet;
+    const leading = unfinished[0] ?? deleting ?? outdated[0];
+    const text = useMapStatusText((leading ?? usable[0]?.sheet)?.id ?? '');
+
+    if (progress) {
+        const { doneCount, totalCount, doneBytes, totalBytes } = progress;
+        const sheets =
+            totalCount > 1 && `sheet ${formatWhole(doneCount + 1)} of ${formatWhole(totalCount)}`;
+        return {
+            ...text,
+            share: doneBytes / totalBytes,
+            figures: dotted(formatShare(progress), sheets),
+        };
+    }
+    if (leading || usable.length === 0 || absent.length === 0) return text;
+    const count = `${formatWhole(usable.length)} of ${formatWhole(usable.length + absent.length)} installed`;
+    return { line: { ...LINES.installed, icon: 'check-circle-outline', text: count }, share: null };
 }

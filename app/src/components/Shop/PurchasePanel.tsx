@@ -7,6 +7,7 @@ import { selectProduct } from '../../services/shop/browse';
 import { selectCollectionsOf, selectSheetsOf } from '../../services/shop/collections';
 import { Button, ButtonRow } from '../Common/Button';
 import { Status } from '../Common/Status';
+import { CollectionDownloads } from '../MyMaps/CollectionDownloads';
 import { MapStatusLine } from '../MyMaps/MapStatusLine';
 import { WifiOnlyToggle } from '../MyMaps/StorageCard';
 import { useMapActions } from '../MyMaps/useMapActions';
@@ -72,16 +73,10 @@ function SheetStep({ sheet }: { sheet: Sheet }) {
 }
 
 function CollectionStep({ collection }: { collection: Collection }) {
-    const go = useGo();
     const sheets = useAppSelector((state) => selectSheetsOf(state, collection));
     const owned = useAppSelector((state) => state.shop.owned);
     if (sheets.every(({ id }) => id in owned))
-        return (
-            <Button
-                label="Download in My Maps"
-                onPress={() => go.tab('MyMaps', { screen: 'Bought' })}
-            />
-        );
+        return <CollectionDownloads collection={collection} />;
     return (
         <>
             <DataGaps sheets={sheets} />

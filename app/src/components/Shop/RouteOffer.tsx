@@ -20,7 +20,7 @@ import { Chips } from '../Common/Chips';
 import { Text } from '../Common/Text';
 import { useUnits } from '../Common/useUnits';
 import { MapStatusLine } from '../MyMaps/MapStatusLine';
-import { useDownload } from '../MyMaps/useMapActions';
+import { useDownload } from '../MyMaps/useDownload';
 import { Checkout } from './Checkout';
 import { DataGaps } from './DataGaps';
 import { ProductRow } from './ProductRow';

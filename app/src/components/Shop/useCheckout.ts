@@ -9,7 +9,7 @@ import { formatBytes, formatCount } from '../../services/format/quantities';
 import { selectMapStatus } from '../../services/maps/mapStatus';
 import { missingBytes } from '../../services/maps/space';
 import { selectSheetsOf } from '../../services/shop/collections';
-import { useDownload } from '../MyMaps/useMapActions';
+import { useDownload } from '../MyMaps/useDownload';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 
 export interface Order {

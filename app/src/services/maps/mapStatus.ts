@@ -18,6 +18,7 @@ export type MapStatus =
     | 'deleting'
     | 'installed'
     | 'outdated'
+    | 'import_stopped'
     | 'failed';
 
 export function isUnderWay({ state }: InstalledMap): boolean {
@@ -67,6 +68,8 @@ export function selectMapStatus(state: State, productId: string): MapStatus {
             return (state.shop.owned[productId]?.version ?? 0) > map.version
                 ? 'outdated'
                 : 'installed';
+        case 'failed':
+            return map.problem === 'import_stopped' ? map.problem : 'failed';
         default:
             return map.state;
     }
@@ -85,11 +88,24 @@ export const selectUnderWay = createSelector([(state: State) => state.installs.m
         .sort((a, b) => place(a) - place(b) || b.queued_at_ms - a.queued_at_ms);
 });
 
-/** The queue, and then whatever has failed: all that a walker should not yet count on. */
+/** The queue, and then whatever has failed. */
 export const selectUnfinished = createSelector(
     [selectUnderWay, (state: State) => state.installs.maps],
     (underWay, maps) => [
         ...underWay,
         ...Object.values(maps).filter((map) => map.state === 'failed'),
+    ],
+);
+
+/** All that a walker should not yet count on: what is being checked, and what is unfinished. */
+export const selectNotReady = createSelector(
+    [
+        selectUnfinished,
+        (state: State) => state.installs.checking,
+        (state: State) => state.installs.maps,
+    ],
+    (unfinished, checking, maps) => [
+        ...Object.keys(checking).flatMap((id) => (checking[id] && maps[id]) || []),
+        ...unfinished.filter((map) => !checking[map.product_id]),
     ],
 );

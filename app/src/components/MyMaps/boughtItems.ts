@@ -1,0 +1,41 @@
+import { type Collection, searchKey, type Sheet } from '@hachure/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+export type BoughtItem = { id: string } & (
+    { collection: Collection } | { sheet: Sheet; nested?: boolean }
+);
+
+const keyOf = weakMapMemoize(({ name, code }: Sheet) => searchKey(`${name} ${code}`));
+const membersOf = weakMapMemoize(({ sheet_ids }: Collection) => new Set(sheet_ids));
+const itemOf = (sheet: Sheet): BoughtItem => ({ id: sheet.id, sheet });
+
+function outsideCollections(sheets: Sheet[], collections: Collection[]): Sheet[] {
+    const members = collections.map((collection) => membersOf(collection));
+    return sheets.filter(({ id }) => !members.some((ids) => ids.has(id)));
+}
+
+/** Each collection, with its sheets if it is the expanded one, and then the sheets that are in none. */
+export function groupedItems(
+    sheets: Sheet[],
+    collections: Collection[],
+    expandedId: string | null,
+): BoughtItem[] {
+    function withSheets(collection: Collection): BoughtItem[] {
+        const members = membersOf(collection);
+        const listed =
+            collection.id === expandedId ? sheets.filter(({ id }) => members.has(id)) : [];
+        return [
+            { id: collection.id, collection },
+            ...listed.map((sheet) => ({ id: sheet.id, sheet, nested: true })),
+        ];
+    }
+    return [
+        ...[...collections].sort((a, b) => a.name.localeCompare(b.name)).flatMap(withSheets),
+        ...outsideCollections(sheets, collections).map(itemOf),
+    ];
+}
+
+export function matchingItems(sheets: Sheet[], query: string): BoughtItem[] {
+    const wanted = searchKey(query);
+    return sheets.filter((sheet) => keyOf(sheet).includes(wanted)).map(itemOf);
+}
