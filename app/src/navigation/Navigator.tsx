@@ -22,6 +22,7 @@ import { ChooseSheetsScreen } from '../components/MyMaps/ChooseSheetsScreen';
 import { MyMapsScreen } from '../components/MyMaps/MyMapsScreen';
 import { Notices } from '../components/Prompts/Notices';
 import { PromptProvider } from '../components/Prompts/PromptProvider';
+import { EditorFindScreen } from '../components/RouteEditor/EditorFindScreen';
 import { RouteEditorScreen } from '../components/RouteEditor/RouteEditorScreen';
 import { AboutScreen } from '../components/Settings/AboutScreen';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
@@ -85,6 +86,7 @@ function PageScreens() {
             <Stack.Screen name="Trim" component={TrimScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
+            <Stack.Screen name="EditorFind" component={EditorFindScreen} />
             <Stack.Screen name="Statistics" component={StatisticsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

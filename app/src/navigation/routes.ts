@@ -23,6 +23,7 @@ export type Pages = {
     Import: undefined;
     Trim: { id: string };
     RouteEditor: undefined;
+    EditorFind: undefined;
     Statistics: undefined;
     Settings: undefined;
     About: undefined;

@@ -1,5 +1,6 @@
 import { isSamePlace } from '@hachure/core';
 import { View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectPlan } from '../../reducer/draft.reducer';
@@ -46,6 +47,7 @@ function WholeRouteButton() {
 
 export function EditorControls({ draft }: { draft: Draft }) {
     const styles = useStyles();
+    const go = useGo();
     const { store, planner } = useServices();
     const { leg_mode, hand } = useAppSelector((state) => state.settings);
     const isSmall = useFrame().height < SMALL_HEIGHT_PT;
@@ -88,6 +90,11 @@ export function EditorControls({ draft }: { draft: Draft }) {
                     aria-label="Map tools"
                     style={[styles.tools, isSmall && styles.beside]}
                 >
+                    <SquareButton
+                        label="Find"
+                        icon="magnify"
+                        onPress={() => go.page('EditorFind')}
+                    />
                     <LayersButton />
                     <LocateButton />
                 </Covering>
