@@ -54,8 +54,8 @@ export const installsSlice = createSlice({
             for (const id in state.progress)
                 if (maps[id]?.state !== 'downloading') delete state.progress[id];
         },
-        mapRemoved(state, { payload: id }: PayloadAction<string>) {
-            for (const byId of Object.values(state)) delete byId[id];
+        mapsRemoved(state, { payload: ids }: PayloadAction<string[]>) {
+            for (const byId of Object.values(state)) for (const id of ids) delete byId[id];
         },
         progressed(
             state,
@@ -90,7 +90,7 @@ export const installsSlice = createSlice({
 
 export const {
     mapsChanged,
-    mapRemoved,
+    mapsRemoved,
     progressed,
     checkingChanged,
     uncheckedChanged,

@@ -78,7 +78,10 @@ export async function saveInstalledMaps(sql: Sql, maps: InstalledMap[]): Promise
     );
 }
 
-export async function deleteInstalledMap(sql: Sql, productId: string): Promise<void> {
+export async function deleteInstalledMaps(sql: Sql, productIds: string[]): Promise<void> {
     for (const table of ['map_parts', 'mobile_allowances', 'installed_maps'])
-        await sql.run(`DELETE FROM ${table} WHERE product_id = ?`, productId);
+        await sql.run(
+            `DELETE FROM ${table} WHERE product_id IN (SELECT value FROM json_each(?))`,
+            JSON.stringify(productIds),
+        );
 }

@@ -32,7 +32,7 @@ export function stripToSheets(phone: Phone): Promise<void> {
         const basic = Object.keys(store.getState().installs.tileSources).filter((id) =>
             id.startsWith('basic'),
         );
-        for (const payload of basic) store.dispatch({ type: 'installs/mapRemoved', payload });
+        store.dispatch({ type: 'installs/mapsRemoved', payload: basic });
     });
 }
 

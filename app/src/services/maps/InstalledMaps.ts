@@ -1,11 +1,12 @@
 import type { Sheet } from '@hachure/core';
-import { mapRemoved, mapsChanged, tileSourcesChanged } from '../../reducer/installs.reducer';
+import { mapsRemoved, mapsChanged, tileSourcesChanged } from '../../reducer/installs.reducer';
 import {
-    deleteInstalledMap,
+    deleteInstalledMaps,
     type InstalledMap,
     loadInstalledMaps,
     saveInstalledMaps,
 } from '../../storage/installedMaps';
+import { isDiskFull } from '../../storage/diskErrors';
 import type { Context } from '../Context';
 import { mapFolder } from './folders';
 import { stoppedState } from './mapStatus';
@@ -106,9 +107,24 @@ export class InstalledMaps {
         return this.save(maps.map((map) => ({ ...map, ...changesTo(map) })));
     }
 
-    async remove(id: string): Promise<void> {
-        await this.context.database.transaction((sql) => deleteInstalledMap(sql, id));
-        this.context.store.dispatch(mapRemoved(id));
+    /** Comes before their files are removed, so that the next launch finishes a cut-off deletion. */
+    async markDeleting(ids: string[]): Promise<void> {
+        const mark = () => this.changeAll(ids, () => ({ state: 'deleting' }));
+        // With no room even for this, removing the files makes the room.
+        await this.context.reserve
+            .use(mark)
+            .catch((error) => isDiskFull(error) || Promise.reject(error));
+    }
+
+    /** Skips any that has been imported again since it was marked. */
+    async removeDeleted(ids: string[]): Promise<void> {
+        const { database, reserve, store } = this.context;
+        const deleted = ids.filter((id) => this.get(id)?.state === 'deleting');
+        const removed = reserve.use(() =>
+            database.transaction((sql) => deleteInstalledMaps(sql, deleted)),
+        );
+        store.dispatch(mapsRemoved(deleted));
+        await removed;
     }
 
     /** Has map views load these sheets' tiles afresh, if there are any yet. */

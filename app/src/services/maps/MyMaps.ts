@@ -1,6 +1,5 @@
 import type { Sheet } from '@hachure/core';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { isDiskFull } from '../../storage/diskErrors';
 import type { Context } from '../Context';
 import type { SheetChecks } from './checks/SheetChecks';
 import { KeptRanges } from './download/KeptRanges';
@@ -11,6 +10,9 @@ import type { MapLocks } from './MapLocks';
 import { isUnderWay, stoppedState } from './mapStatus';
 import type { SheetInstaller } from './SheetInstaller';
 import { measureFreeBytes, requireSpace } from './space';
+
+/** Removing records one at a time would redraw the list thousands of times for a country. */
+const DELETE_BATCH = 100;
 
 /** What the user can do with their sheets, one or a collection at a time. */
 export class MyMaps {
@@ -65,14 +67,14 @@ export class MyMaps {
             });
     }
 
-    /** They are marked first, so that the next launch finishes a deletion that is cut off. */
     async delete(...ids: string[]): Promise<void> {
-        const mark = () => this.installedMaps.changeAll(ids, () => ({ state: 'deleting' }));
-        // With no room even for that, removing the files makes the room.
-        await this.context.reserve
-            .use(mark)
-            .catch((error) => isDiskFull(error) || Promise.reject(error));
-        for (const id of ids) await this.locks.preempt(id, () => this.sheetInstaller.erase(id));
+        await this.installedMaps.markDeleting(ids);
+        for (let start = 0; start < ids.length; start += DELETE_BATCH) {
+            const batch = ids.slice(start, start + DELETE_BATCH);
+            for (const id of batch)
+                await this.locks.preempt(id, () => this.sheetInstaller.removeFiles(id));
+            await this.installedMaps.removeDeleted(batch);
+        }
         await measureFreeBytes(this.context);
     }
 

@@ -68,11 +68,15 @@ export class SheetInstaller {
 
     /** The record goes last: until then it keeps other sheets off these tiles' places. */
     async erase(id: string): Promise<void> {
+        await this.installedMaps.markDeleting([id]);
+        await this.removeFiles(id);
+        await this.installedMaps.removeDeleted([id]);
+    }
+
+    async removeFiles(id: string): Promise<void> {
         await this.unflushed.readBack(id);
-        if (!this.installedMaps.get(id)) return;
         await this.placement.removeSharedTiles(id);
         await this.context.device.files.remove(mapFolder(id));
-        await this.context.reserve.use(() => this.installedMaps.remove(id));
     }
 
     private drawAsItFills({ id, max_zoom }: SheetManifest) {

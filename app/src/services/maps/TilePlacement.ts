@@ -67,14 +67,14 @@ export class TilePlacement {
     }
 
     async removeSharedTiles(id: string): Promise<void> {
-        const map = this.installedMaps.get(id)!;
-        if (!map.shared_folder) return;
+        const map = this.installedMaps.get(id);
+        if (!map?.shared_folder) return;
         const folder = tileFolder(id, map.shared_folder);
         await this.mutex(async () => {
             const sharing = this.installedMaps
                 .all()
                 .filter((each) => each.shared_folder === map.shared_folder);
-            if (sharing.length === 1) await this.files.remove(folder);
+            if (sharing.every(({ state }) => state === 'deleting')) await this.files.remove(folder);
         });
         const names = await listSharedTiles(this.files, map);
         for (const name of names) await this.files.remove(`${folder}/${name}`);
