@@ -1,29 +1,29 @@
 import { Command } from 'commander';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { SECTIONS } from '../legend/sections';
-import { paintSwatch, SWATCH } from '../legend/swatch';
+import { paintSwatch } from '../legend/swatch';
 import { toSharp } from '../package/tileImages';
 import { outOption } from './options';
 
+/** Keeps the picture within 2,048 pixels each way, which any phone can hold as one texture. */
+const COLUMNS = 4;
+
 async function writeLegend({ out }: { out: string }): Promise<void> {
-    const rows: Uint8Array[] = [];
-    const index = Object.entries(SECTIONS).map(([title, swatches]) => ({
+    const pictures: Promise<Buffer>[] = [];
+    const sections = Object.entries(SECTIONS).map(([title, swatches]) => ({
         title,
-        entries: Object.entries(swatches).map(([label, swatch]) => ({
-            label,
-            row: rows.push(new Uint8Array(paintSwatch(swatch).pixels)) - 1,
-        })),
+        entries: Object.entries(swatches).map(([label, swatch]) => {
+            const index = pictures.push(toSharp(paintSwatch(swatch)).png().toBuffer()) - 1;
+            return { label, row: Math.floor(index / COLUMNS), column: index % COLUMNS };
+        }),
     }));
-    const sprite = toSharp({
-        pixels: new Uint8ClampedArray(Buffer.concat(rows)),
-        width: SWATCH.widthPx,
-        height: SWATCH.heightPx * rows.length,
-    });
+    const sprite = sharp(await Promise.all(pictures), { join: { across: COLUMNS } });
     await mkdir(out, { recursive: true });
     await sprite.removeAlpha().png({ compressionLevel: 9 }).toFile(join(out, 'legend.png'));
-    await writeFile(join(out, 'legend.json'), `${JSON.stringify(index, null, 4)}\n`);
-    console.log(`legend.png and legend.json, ${rows.length} symbols`);
+    await writeFile(join(out, 'legend.json'), `${JSON.stringify(sections, null, 4)}\n`);
+    console.log(`legend.png and legend.json, ${pictures.length} symbols`);
 }
 
 export const legendCommand = new Command('legend')

@@ -7,14 +7,16 @@ import { Status } from '../Common/Status';
 import { Text } from '../Common/Text';
 import { SWATCH, useStyles } from './style';
 
-const ROWS = groups.flatMap(({ entries }) => entries).length;
+const ENTRIES = groups.flatMap(({ entries }) => entries);
+const ROWS = 1 + Math.max(...ENTRIES.map(({ row }) => row));
+const COLUMNS = 1 + Math.max(...ENTRIES.map(({ column }) => column));
 const CAUTIONS = [
-    'Green marks rights of way in England and Wales, as OpenStreetMap records them. It is not the legal record. A red path may or may not be one, and any path may be faint on the ground.',
-    'Not every scramble or small cliff is marked, and access land is not shown.',
-    'Some sheets have no rights of way, crags or walls. Their page in the shop says so.',
+    'Green paths are rights of way, though this is not the legal record. Other paths may not be.',
+    'Paths may be faint on the ground, and not every scramble or cliff is marked.',
+    'Access land is not shown. The shop says if a sheet also lacks rights of way, crags or walls.',
 ];
 
-/** mapmaker draws the swatches with the sheets' own code, as one tall picture. */
+/** mapmaker draws the swatches with the sheets' own code, as one picture. */
 export function LegendScreen() {
     const styles = useStyles();
     return (
@@ -27,15 +29,16 @@ export function LegendScreen() {
                 </Card>
                 {groups.map(({ title, entries }) => (
                     <Card key={title} title={title}>
-                        {entries.map(({ label, row }) => (
-                            <View key={row} style={styles.entry}>
+                        {entries.map(({ label, row, column }) => (
+                            <View key={label} style={styles.entry}>
                                 <View aria-hidden style={styles.swatch}>
                                     <Image
                                         source={swatches}
                                         style={{
-                                            width: SWATCH.width,
+                                            width: COLUMNS * SWATCH.width,
                                             height: ROWS * SWATCH.height,
                                             top: -row * SWATCH.height,
+                                            left: -column * SWATCH.width,
                                         }}
                                     />
                                 </View>
