@@ -4,7 +4,7 @@ import { useAppSelector } from '../../providers/services';
 import type { FollowedRoute } from '../../storage/following';
 import type { State } from '../../store/store';
 import { Direction, Ends } from '../Library/ItemOnMap';
-import { CasedLine } from '../Map/CasedLine';
+import { MapLine } from '../Map/MapLine';
 import { HazardMarks } from '../Route/HazardMarks';
 
 /** iOS rebuilds a whole line on any change, so the fade advances in steps. */
@@ -24,8 +24,8 @@ function SplitLine({ route: { points, lengthM } }: { route: FollowedRoute }) {
     const inOrder = useMemo(() => (reversed ? [...points].reverse() : points), [points, reversed]);
     return (
         <>
-            <CasedLine kind="walked" points={behind} />
-            <CasedLine kind="route" points={ahead} />
+            <MapLine kind="walked" points={behind} />
+            <MapLine kind="route" points={ahead} />
             <HazardMarks points={points} />
             <Direction points={inOrder} fromM={reversed ? lengthM - alongM : alongM} />
             <Ends start={inOrder[0]!} finish={inOrder.at(-1)!} />

@@ -12,7 +12,7 @@ import type { Query } from '../Common/QueryState';
 import { useUnits } from '../Common/useUnits';
 import { useFollow } from '../Following/useFollow';
 import { ItemOnMap } from '../Library/ItemOnMap';
-import type { LineKind } from '../Map/CasedLine';
+import type { LineKind } from '../Map/MapLine';
 import { PanelRow } from '../Walking/PanelRow';
 import { Pill } from './Pills';
 

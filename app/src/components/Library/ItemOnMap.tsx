@@ -18,7 +18,7 @@ import { linesOf } from '../../storage/recordLines';
 import { simplifiedLines } from '../../storage/sketch';
 import { useTheme } from '../../theme/theme';
 import { useSteps } from '../Common/useSteps';
-import { CasedLine } from '../Map/CasedLine';
+import { MapLine } from '../Map/MapLine';
 import { EndMark } from '../Map/EndMark';
 import { useScene } from '../Map/scene';
 import { WaypointFlag } from '../Points/PointsOnMap';
@@ -108,7 +108,7 @@ export function ItemOnMap({ item }: { item: SyncItem }) {
     return (
         <>
             {lines.map((points, index) => (
-                <CasedLine key={index} kind={item.kind} points={points} />
+                <MapLine key={index} kind={item.kind} points={points} />
             ))}
             {item.kind === 'route' && <HazardMarks points={item.record.points} />}
             {item.kind === 'route' && <Direction points={item.record.points} />}

@@ -5,7 +5,7 @@ import { exportEverything, exportWaypoints } from '../../services/library/export
 import { LIST_ORDERS, type ListOrder } from '../../services/library/listOrder';
 import { SquareButton } from '../Common/Button';
 import { SearchBox } from '../Common/Input';
-import type { LineKind } from '../Map/CasedLine';
+import type { LineKind } from '../Map/MapLine';
 import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
 import { useStyles } from './style';
 

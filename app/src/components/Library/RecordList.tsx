@@ -18,7 +18,7 @@ import { List } from '../Common/List';
 import { QueryState } from '../Common/QueryState';
 import { useUnits } from '../Common/useUnits';
 import { usePickGpx } from '../Import/useImportFlow';
-import type { LineKind } from '../Map/CasedLine';
+import type { LineKind } from '../Map/MapLine';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { SyncReport } from '../Sync/SyncReport';
 import { useStartRecording } from '../Walking/useLocationAccess';

@@ -7,9 +7,14 @@ import { thumbnailTiles } from '../../services/maps/thumbnailTiles';
 import type { Sketch } from '../../storage/sketch';
 import { useTheme } from '../../theme/theme';
 import { THUMBNAIL, useStyles as useCommonStyles } from '../Common/style';
-import { LINE_LOOKS, type LineKind } from '../Map/CasedLine';
+import type { LineKind } from '../Map/MapLine';
 import { Thumbnail, useImageUri } from '../Shop/pictures';
 import { useStyles } from './style';
+
+const LINE_LOOKS = {
+    route: { core: 'route', casing: 'routeCasing' },
+    track: { core: 'track', casing: 'mapHalo' },
+} as const;
 
 function Tile({ path, frame }: { path: string; frame: ImageStyle }) {
     const styles = useStyles();

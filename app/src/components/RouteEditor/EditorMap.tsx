@@ -9,7 +9,7 @@ import {
 } from '../../reducer/map.reducer';
 import type { State } from '../../store/store';
 import { useMapCamera } from '../Home/useMapCamera';
-import { CasedLine } from '../Map/CasedLine';
+import { MapLine } from '../Map/MapLine';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { PointsOnMap } from '../Points/PointsOnMap';
 import { HazardMarks } from '../Route/HazardMarks';
@@ -52,7 +52,7 @@ export function EditorMap({ points, markM, overlay }: EditorMapProps) {
             onPress={(at) => planner.add(at, snapDistanceM(store.getState().map.camera))}
             overlay={overlay}
         >
-            <CasedLine kind="route" points={points} />
+            <MapLine kind="route" points={points} />
             <HazardMarks points={points} />
             <PointsOnMap onOpen={({ at }) => planner.add(at)} />
             <WalkerOnMap />

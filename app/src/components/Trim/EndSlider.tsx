@@ -54,8 +54,8 @@ export function EndSlider({
                     lowerLimit={lowest}
                     upperLimit={highest}
                     onValueChange={moveTo}
-                    minimumTrackTintColor={isStart ? colors.outline : colors.raspberry}
-                    maximumTrackTintColor={isStart ? colors.raspberry : colors.outline}
+                    minimumTrackTintColor={isStart ? colors.outline : colors.track}
+                    maximumTrackTintColor={isStart ? colors.track : colors.outline}
                     thumbTintColor={colors.button}
                     style={styles.slider}
                 />

@@ -6,7 +6,7 @@ import type { Fix } from '../../ports/Sensors';
 import { useAppSelector, useMapView } from '../../providers/services';
 import { selectTrueHeadingDeg } from '../../services/walking/bearings';
 import { useTheme } from '../../theme/theme';
-import { CasedLine } from '../Map/CasedLine';
+import { MapLine } from '../Map/MapLine';
 import { BEAM, useStyles } from './style';
 
 const CIRCLE_CORNERS = 40;
@@ -92,7 +92,7 @@ export function WalkerOnMap() {
 
 const SettledTrack = memo(function SettledTrack() {
     return useAppSelector((state) => state.recording.line.settled).map((points, index) => (
-        <CasedLine key={index} kind="track" points={points} />
+        <MapLine key={index} kind="track" points={points} />
     ));
 });
 
@@ -103,7 +103,7 @@ export function LiveTrack() {
     return (
         <>
             <SettledTrack />
-            <CasedLine kind="track" points={points} />
+            <MapLine kind="track" points={points} />
         </>
     );
 }

@@ -3,18 +3,13 @@ import { memo } from 'react';
 import { useMapView } from '../../providers/services';
 import { useTheme } from '../../theme/theme';
 
-export const LINE_LOOKS = {
-    route: { core: 'route', casing: 'routeCasing' },
-    track: { core: 'track', casing: 'mapHalo' },
-} as const;
-
-export type LineKind = keyof typeof LINE_LOOKS;
+export type LineKind = 'route' | 'track';
 
 /**
  * A route is a translucent band, so that the path and the names beneath it can still be read. A
  * track is a cased line, in a colour that the maps use for nothing.
  */
-export const CasedLine = memo(function CasedLine({
+export const MapLine = memo(function MapLine({
     kind,
     points,
 }: {
