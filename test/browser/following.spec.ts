@@ -15,11 +15,13 @@ const POINTS = Object.entries({
     return { lat, lon, ele };
 });
 
-/** The share of the screen that is map, with no control, card or bar over it. */
+const NO_DOUBLE_TAP = { delay: 500 };
+
+/** The share of the map that has no control, card or bar over it. */
 const clearShare = (phone) =>
     phone.map.evaluate((map) => {
         let [clear, all] = [0, 0];
-        for (let y = 2; y < innerHeight; y += 4) {
+        for (let y = 2; y < map.clientHeight; y += 4) {
             for (let x = 2; x < innerWidth; x += 8, all++)
                 clear += Number(map.contains(document.elementFromPoint(x, y)));
         }
@@ -81,12 +83,12 @@ test('a route is followed, strayed from and finished, with a recording and a tar
         ]) {
             await page.setViewportSize({ width, height });
             for (const toggle of ['Show less', 'Show more']) {
-                for (const name of ['Show me my own reference', 'Layers', toggle])
+                for (const name of ['Show me my own reference', 'Layers', 'Stop', toggle])
                     await expect(phone.button(name)).toBeInViewport({ ratio: 0.99 });
-                await phone.tap(toggle);
+                await phone.button(toggle).click(NO_DOUBLE_TAP);
             }
         }
-        await phone.tap('Show less');
+        await phone.button('Show less').click(NO_DOUBLE_TAP);
     });
 
     await test.step('straying sounds an alert, and coming back another', async () => {

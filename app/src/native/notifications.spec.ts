@@ -18,6 +18,7 @@ test('an alert sounds and vibrates at once, in view or not, and a delayed one on
     expect(await handleNotification()).toMatchObject({ shouldPlaySound: true });
 
     const alert = { id: 'route', title: 'Off', body: 'There' };
+    Expo.getPermissionsAsync.mockResolvedValue({ granted: true });
     await notifications.show(alert);
     await notifications.show({ ...alert, delayS: 120 });
     const requests = Expo.scheduleNotificationAsync.mock.calls.flat();
@@ -27,6 +28,11 @@ test('an alert sounds and vibrates at once, in view or not, and a delayed one on
         { channelId: 'route-alerts', type: 'timeInterval', seconds: 120 },
     ]);
     expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+
+    Expo.getPermissionsAsync.mockResolvedValue({ granted: false });
+    await notifications.show(alert);
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(2);
+    expect(Expo.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
 });
 
 test('Android gets its channel before the prompt', async () => {

@@ -37,6 +37,8 @@ export const notifications: Notifications = {
     async show({ id, title, body, delayS }) {
         // This needs no permission, so an app in view vibrates even if notifications are refused.
         if (!delayS) Vibration.vibrate(VIBRATION_MS);
+        // iOS can reject a notification that is not allowed, instead of dropping it.
+        if (!(await Expo.getPermissionsAsync()).granted) return;
         const { TIME_INTERVAL } = Expo.SchedulableTriggerInputTypes;
         await Expo.scheduleNotificationAsync({
             identifier: id,

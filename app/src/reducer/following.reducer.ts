@@ -28,8 +28,11 @@ export const followingSlice = createSlice({
     },
     selectors: {
         selectIsGuiding: ({ route, guidance }) => route !== null && !guidance.progress?.arrived,
+        /** The route's nearest point, while the walker is not on it. */
+        selectRejoinPoint: ({ guidance: { progress } }) =>
+            progress && (!progress.place || progress.straying.offRoute) ? progress.nearest : null,
     },
 });
 
 export const { followingChanged } = followingSlice.actions;
-export const { selectIsGuiding } = followingSlice.selectors;
+export const { selectIsGuiding, selectRejoinPoint } = followingSlice.selectors;

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import type { Fix } from '../../ports/Sensors';
 import { useAppSelector, useServices } from '../../providers/services';
+import { selectRejoinPoint } from '../../reducer/following.reducer';
 import { type Target, targetChosen } from '../../reducer/map.reducer';
 import { settingsChanged } from '../../reducer/settings.reducer';
 import { bestReference, NO_VALUE } from '../../services/format/references';
@@ -43,7 +43,9 @@ function HeadingCard() {
     const styles = useStyles();
     const { headingDeg, name, bearingDeg } = useAppSelector(selectNorth);
     const { hasCompass, heading, fix } = useAppSelector((state) => state.position);
-    const target = useAppSelector((state) => state.map.saved.target);
+    const aim = useAppSelector(
+        (state) => selectRejoinPoint(state) ?? state.map.saved.target?.at ?? null,
+    );
     const isUnreliable = heading?.reliable === false;
     const reading = (
         <View role="group" aria-label="Heading" style={styles.reading}>
@@ -72,10 +74,7 @@ function HeadingCard() {
     }
     return (
         <Card>
-            <Rose
-                headingDeg={headingDeg ?? 0}
-                targetDeg={fix && target && bearingDeg(fix, target.at)}
-            >
+            <Rose headingDeg={headingDeg ?? 0} targetDeg={fix && aim && bearingDeg(fix, aim)}>
                 {reading}
             </Rose>
             {isUnreliable && <Status urgent icon="alert-circle" tone="danger" text={CALIBRATE} />}
@@ -109,9 +108,8 @@ function FixCards({ fix }: { fix: Fix }) {
     );
 }
 
-function TargetCard({ target }: { target: Target }) {
+function TargetCard({ target, onStop }: { target: Target; onStop?(): void }) {
     const styles = useStyles();
-    const dispatch = useDispatch();
     return (
         <Card style={styles.target}>
             <WayArrow to={target.at} />
@@ -121,12 +119,14 @@ function TargetCard({ target }: { target: Target }) {
                     {useDistanceAndBearing(target.at) ?? 'Waiting for your position'}
                 </Text>
             </View>
-            <IconButton
-                label={`Stop going to ${target.name}`}
-                icon="close"
-                tone="text"
-                onPress={() => dispatch(targetChosen(null))}
-            />
+            {onStop && (
+                <IconButton
+                    label={`Stop going to ${target.name}`}
+                    icon="close"
+                    tone="text"
+                    onPress={onStop}
+                />
+            )}
         </Card>
     );
 }
@@ -138,6 +138,7 @@ export function CompassScreen() {
     const hasCompass = useAppSelector((state) => state.position.hasCompass);
     const fix = useAppSelector((state) => state.position.fix);
     const target = useAppSelector((state) => state.map.saved.target);
+    const rejoinAt = useAppSelector(selectRejoinPoint);
     const trueNorth = useAppSelector((state) => state.settings.true_north);
     useCompass();
     useEffect(() => reportFailure(location.ask()), [reportFailure, location]);
@@ -148,7 +149,13 @@ export function CompassScreen() {
                 {allowed ? (
                     <>
                         <HeadingCard />
-                        {target && <TargetCard target={target} />}
+                        {rejoinAt && <TargetCard target={{ name: 'The route', at: rejoinAt }} />}
+                        {target && (
+                            <TargetCard
+                                target={target}
+                                onStop={() => store.dispatch(targetChosen(null))}
+                            />
+                        )}
                         {fix ? <FixCards fix={fix} /> : <AwaitingFix />}
                         {hasCompass && (
                             <Card>

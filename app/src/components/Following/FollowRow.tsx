@@ -10,7 +10,7 @@ import { Figure } from '../Common/Figures';
 import { Icon } from '../Common/Icon';
 import { Text, type Tone } from '../Common/Text';
 import { useUnits } from '../Common/useUnits';
-import { PanelRow } from '../Walking/PanelRow';
+import { PanelFigures, PanelRow } from '../Walking/PanelRow';
 import { useStyles } from '../Walking/style';
 import { useDistanceAndBearing } from '../Walking/useDistanceAndBearing';
 import { WayArrow } from '../Walking/WayArrow';
@@ -45,11 +45,11 @@ export function RouteLeft({ route, place, children }: RouteLeftProps) {
     return (
         <>
             <View style={styles.row}>
-                <View style={styles.figures}>
+                <PanelFigures>
                     <Figure compact ticking label="To go" value={units.distance(distance_m)} />
                     <Figure compact ticking label="To climb" value={ascent} />
                     <Figure compact ticking {...arrival} />
-                </View>
+                </PanelFigures>
                 {children}
             </View>
             {(nextStop || sunset) && (

@@ -9,7 +9,7 @@ import { Attribution } from '../Map/Attribution';
 import { Covering } from '../Map/Covering';
 import { MapOverlay } from '../Map/MapFrame';
 import { SyncPill } from '../Sync/SyncReport';
-import { useTimeLimitNotice } from '../Walking/useRecordingControls';
+import { TimeLimitDialog } from '../Walking/TimeLimitDialog';
 import { ControlColumn } from './ControlColumn';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { LocatingPill } from './LocatingPill';
@@ -46,13 +46,12 @@ function Crosshair() {
 
 export function MapControls() {
     const styles = useStyles();
-    const { isTablet, isShort, isNarrow, isLandscape } = useFrame();
+    const { isTablet, isShort, isLandscape } = useFrame();
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
     const isOnWalk = useAppSelector(selectIsOnWalk);
     const isRecording = useAppSelector((state) => state.recording.current !== null);
     const [expanded, setExpanded] = useState(false);
     if (expanded && !isOnWalk) setExpanded(false);
-    useTimeLimitNotice();
     const panels = (
         <Covering style={[styles.panels, isShort && styles.shortPanels]}>
             <WelcomeCard />
@@ -61,6 +60,7 @@ export function MapControls() {
     );
     return (
         <>
+            <TimeLimitDialog />
             <Crosshair />
             <MapOverlay edges={isTablet ? ['top', 'bottom'] : ['top', 'left', 'right']}>
                 <Covering style={[styles.top, isShort && styles.topAcross]}>
@@ -81,17 +81,12 @@ export function MapControls() {
                     >
                         <View style={[styles.margin, leftHanded && styles.marginMirrored]}>
                             <Covering style={[styles.credits, leftHanded && styles.marginMirrored]}>
-                                <ScaleBar />
+                                {!(expanded && isShort) && <ScaleBar />}
                                 <Attribution />
                             </Covering>
                             {isLandscape && panels}
                         </View>
-                        <ControlColumn
-                            across={
-                                isShort ||
-                                (!isLandscape && !isTablet && (expanded || (isNarrow && isOnWalk)))
-                            }
-                        />
+                        <ControlColumn across={isShort || (expanded && !isTablet)} />
                     </View>
                     {!isLandscape && panels}
                     {isRecording && <DoubleTapGuard />}

@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
 import { Button, IconButton } from '../Common/Button';
 import { FollowDetails } from '../Following/FollowDetails';
@@ -31,6 +32,7 @@ function WayBackButton() {
  */
 export function WalkPanel({ expanded, onToggle }: { expanded: boolean; onToggle(): void }) {
     const styles = useStyles();
+    const { isNarrow } = useFrame();
     const route = useAppSelector((state) => state.following.route);
     const target = useAppSelector((state) => state.map.saved.target);
     const recording = useAppSelector((state) => state.recording.current);
@@ -47,26 +49,31 @@ export function WalkPanel({ expanded, onToggle }: { expanded: boolean; onToggle(
         />
     );
     return (
-        <ScrollView role="region" aria-label="Your walk" bounces={false} style={styles.walkPanel}>
-            {route && (
-                <View role="group" aria-label="Following">
-                    <FollowRow route={route} toggle={toggle} />
-                    {expanded && <FollowDetails route={route} />}
-                </View>
-            )}
-            {(expanded || !route) && (
-                <>
-                    <ShownRow kind="route" />
-                    <ShownRow kind="track" />
-                </>
-            )}
-            {target && <TargetRow target={target} brief={isCrowded} />}
-            <LocationWarnings />
-            {writeFailure && (
-                <PanelWarning
-                    text={`The track is not being stored, so keep Hachure open. ${writeFailure}`}
-                />
-            )}
+        <View role="region" aria-label="Your walk" style={styles.walkPanel}>
+            <ScrollView bounces={false} style={styles.walkDetails}>
+                {route && (
+                    <View role="group" aria-label="Following">
+                        <FollowRow route={route} toggle={toggle} />
+                        {expanded && <FollowDetails route={route} />}
+                    </View>
+                )}
+                {(expanded || !route) && (
+                    <>
+                        <ShownRow kind="route" />
+                        <ShownRow kind="track" />
+                    </>
+                )}
+                {target && <TargetRow target={target} brief={isCrowded} />}
+                <LocationWarnings />
+                {writeFailure && (
+                    <PanelWarning
+                        text={`The track is not being stored, so keep Hachure open. ${writeFailure}`}
+                    />
+                )}
+                {expanded && recording && !recording.interruption && route?.id !== null && (
+                    <WayBackButton />
+                )}
+            </ScrollView>
             {recording && (
                 <View
                     role="group"
@@ -77,13 +84,16 @@ export function WalkPanel({ expanded, onToggle }: { expanded: boolean; onToggle(
                         <InterruptionQuestion recording={recording} />
                     ) : (
                         <>
-                            {expanded && route?.id !== null && <WayBackButton />}
                             {!isCrowded && <RecordingDetails recording={recording} />}
-                            <RecordingRow recording={recording} toggle={!route && toggle} />
+                            <RecordingRow
+                                recording={recording}
+                                toggle={!route && toggle}
+                                withHeight={route !== null && !expanded && !isNarrow}
+                            />
                         </>
                     )}
                 </View>
             )}
-        </ScrollView>
+        </View>
     );
 }

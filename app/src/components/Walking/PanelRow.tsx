@@ -1,10 +1,14 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFrame } from '../../providers/FrameProvider';
 import { type Action, Button } from '../Common/Button';
 import { Status } from '../Common/Status';
 import { Text, type Tone } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { useStyles } from './style';
+
+const COLUMN_PT = 78;
+const NARROW_COLUMN_PT = 62;
 
 interface PanelRowProps extends PropsWithChildren {
     icon: ReactNode;
@@ -31,6 +35,22 @@ export function PanelRow({ icon, title, detail, tone, onPress, children }: Panel
                 </View>
             </Touchable>
             {children}
+        </View>
+    );
+}
+
+/** Figures in columns of one width, so that they line up from row to row. */
+export function PanelFigures({ children }: PropsWithChildren) {
+    const styles = useStyles();
+    const minWidth = useFrame().isNarrow ? NARROW_COLUMN_PT : COLUMN_PT;
+    const figures = Children.toArray(children);
+    return (
+        <View style={styles.figures}>
+            {figures.map((figure, index) => (
+                <View key={index} style={index < figures.length - 1 && { minWidth }}>
+                    {figure}
+                </View>
+            ))}
         </View>
     );
 }

@@ -14,6 +14,7 @@ import { Text } from '../Common/Text';
 import { useNowMs } from '../Common/useNowMs';
 import { useUnits } from '../Common/useUnits';
 import { CurrentSpeed, Height } from './FixFigures';
+import { PanelFigures } from './PanelRow';
 import { useStyles } from './style';
 import { useRecordingControls } from './useRecordingControls';
 
@@ -27,6 +28,10 @@ function Elapsed({ recording }: { recording: Recording }) {
     return <Figure compact ticking label={label} value={value} />;
 }
 
+function CurrentHeight() {
+    return <Height compact fix={useAppSelector(selectFreshFix)} />;
+}
+
 export function RecordingDetails({ recording: { tally } }: { recording: Recording }) {
     const styles = useStyles();
     const units = useUnits();
@@ -34,31 +39,40 @@ export function RecordingDetails({ recording: { tally } }: { recording: Recordin
     const average = averageMPerS === null ? NO_VALUE : units.speedFigure(averageMPerS);
     const { ascentM } = tally.climb;
     return (
-        <View style={styles.details}>
-            <CurrentSpeed compact />
-            <Figure compact ticking label={`${units.speedName} avg`} value={average} />
-            <Height compact fix={useAppSelector(selectFreshFix)} />
-            <Figure
-                compact
-                ticking
-                label="Ascent"
-                value={ascentM === null ? NO_VALUE : units.height(ascentM)}
-            />
+        <View style={styles.row}>
+            <PanelFigures>
+                <CurrentSpeed compact />
+                <Figure compact ticking label={`${units.speedName} avg`} value={average} />
+                <CurrentHeight />
+                <Figure
+                    compact
+                    ticking
+                    label="Ascent"
+                    value={ascentM === null ? NO_VALUE : units.height(ascentM)}
+                />
+            </PanelFigures>
         </View>
     );
 }
 
-export function RecordingRow({ recording, toggle }: { recording: Recording; toggle: ReactNode }) {
+interface RecordingRowProps {
+    recording: Recording;
+    toggle: ReactNode;
+    withHeight: boolean;
+}
+
+export function RecordingRow({ recording, toggle, withHeight }: RecordingRowProps) {
     const styles = useStyles();
     const { long } = useUnits();
     const { pause, resume, stop } = useRecordingControls();
     const distance = (recording.tally.distanceM / long.metres).toFixed(2);
     return (
         <View style={styles.row}>
-            <View style={styles.figures}>
+            <PanelFigures>
                 <Elapsed recording={recording} />
                 <Figure compact ticking label={long.name} value={distance} />
-            </View>
+                {withHeight && <CurrentHeight />}
+            </PanelFigures>
             {recording.state === 'paused' ? (
                 <IconButton icon="play-circle" size={CONTROL_PT} label="Resume" onPress={resume} />
             ) : (

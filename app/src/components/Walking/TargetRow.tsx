@@ -22,7 +22,7 @@ export function TargetRow({ target: { name, at }, brief }: { target: Target; bri
                 <Text type="tag" numberOfLines={1} style={styles.shrink}>
                     {name}
                 </Text>
-                <Text type="label" tone="muted" maxFontSizeMultiplier={1.3}>
+                <Text type="label" tone="muted" maxFontSizeMultiplier={1.3} style={styles.grow}>
                     {way}
                 </Text>
             </View>

@@ -2,12 +2,6 @@ import { StyleSheet } from 'react-native';
 import { centredBox, GAP, row, TARGET, themedStyles } from '../../theme/theme';
 
 export const BEAM = 76;
-const FIGURES = {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 8,
-} as const;
 
 export const useStyles = themedStyles(({ colors, lifted }) => ({
     here: centredBox(BEAM),
@@ -27,10 +21,9 @@ export const useStyles = themedStyles(({ colors, lifted }) => ({
     shrink: { flexShrink: 1 },
     row: { ...row(0), minHeight: TARGET, paddingLeft: GAP },
     rowBody: { ...row(8), flex: 1, minHeight: TARGET, paddingVertical: 3 },
-    figures: { ...FIGURES, flex: 1, paddingRight: GAP },
-    details: { ...FIGURES, paddingHorizontal: GAP, paddingTop: 6 },
+    figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 9 },
     line: { ...row(6), paddingHorizontal: GAP, paddingBottom: 2 },
     warning: { ...row(0), paddingLeft: GAP },
     warningText: { flex: 1, paddingVertical: 6, paddingRight: 4 },
-    block: { padding: GAP, gap: 8 },
+    block: { paddingHorizontal: GAP, paddingVertical: 8, gap: 8 },
 }));

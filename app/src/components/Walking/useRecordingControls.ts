@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useServices } from '../../providers/services';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { suggestTrackName } from '../../services/walking/trackName';
 import { usePrompts } from '../Prompts/usePrompts';
@@ -41,20 +40,4 @@ export function useRecordingControls() {
         carryOn: control(() => recorder.carryOn()),
         endThere: control(() => recorder.endAtInterruption().then(stop)),
     };
-}
-
-export function useTimeLimitNotice(): void {
-    const { recorder, reportFailure } = useServices();
-    const { tell } = usePrompts();
-    const cappedTrack = useAppSelector((state) => state.recording.cappedTrack);
-    const announce = useEffectEvent(async (name: string) => {
-        await tell(
-            'Recording stopped after 24 hours',
-            `That is the longest that a track can be. It is saved as ${name}.`,
-        );
-        await recorder.dismissCapNotice();
-    });
-    useEffect(() => {
-        if (cappedTrack) reportFailure(announce(cappedTrack));
-    }, [cappedTrack, reportFailure]);
 }
