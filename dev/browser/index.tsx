@@ -16,6 +16,8 @@ import * as walker from './walker';
 async function main() {
     const setup = (await controlServer.get<Setup>('/setup')).data;
     const sqlite = browserSqlite();
+    // A browser can reopen a write-ahead log only in this mode, and the next pragma reads the file.
+    await sqlite.exec('PRAGMA locking_mode = EXCLUSIVE');
     // A browser's flush to disk is slow, and a tab has no battery to go flat.
     await sqlite.exec('PRAGMA synchronous = OFF');
     const services = createServices(
