@@ -44,7 +44,17 @@ export class FakeAccounts implements AccountApi, SyncApi {
     private readonly sessions = new Map<string, Account>();
 
     mailedCode = (email: string) => this.accounts.get(email)?.resetCode;
-    backUp = (email: string) => this.accounts.get(email)!.cloud.backUp();
+
+    /** Gives the function that restores the account's records, and so ends any session opened since. */
+    backUp(email: string): () => void {
+        const restoreRecords = this.accounts.get(email)!.cloud.backUp();
+        const tokens = new Set(this.sessions.keys());
+        return () => {
+            restoreRecords();
+            for (const token of this.sessions.keys())
+                if (!tokens.has(token)) this.sessions.delete(token);
+        };
+    }
 
     /** What the server does 28 days after a deletion request. */
     purge(email: string): void {
@@ -133,7 +143,8 @@ export class FakeAccounts implements AccountApi, SyncApi {
     }
 
     private endSessions(account: Account): void {
-        for (const [token, holder] of this.sessions) if (holder === account) this.sessions.delete(token);
+        for (const [token, holder] of this.sessions)
+            if (holder === account) this.sessions.delete(token);
     }
 
     protected answerFor<Result>(
@@ -141,7 +152,9 @@ export class FakeAccounts implements AccountApi, SyncApi {
         call: keyof Api,
         work: (account: Account) => Result,
     ): Promise<Result> {
-        return this.answer(call, () => work(unlessClosed(this.sessions.get(token) ?? refuse('signed_out'))));
+        return this.answer(call, () =>
+            work(unlessClosed(this.sessions.get(token) ?? refuse('signed_out'))),
+        );
     }
 
     protected async answer<Result>(call: keyof Api, work: () => Result): Promise<Result> {

@@ -185,6 +185,7 @@ export class SyncHistory {
             moved = false;
             for (const phone of this.phones) {
                 await sync(phone);
+                if (phone.state.account.expired) await this.signIn(phone).then(() => sync(phone));
                 moved ||=
                     phone.state.sync.counts.toSend + (await phone.app.account.unsyncedCount()) > 0;
                 await this.choose(phone, this.serial + round);
