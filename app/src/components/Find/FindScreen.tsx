@@ -82,7 +82,7 @@ export function FindPage({ isTab, onFound }: FindPageProps) {
                     >
                         {origin && (
                             <Text type="detail" tone="muted">
-                                {`${units.distance(distanceM(origin, result.at))} ${origin.isWalker ? 'from you' : 'from the map’s centre'}`}
+                                {`${units.distance(distanceM(origin, result.at))} ${origin.isWalker ? 'from you' : 'from map centre'}`}
                             </Text>
                         )}
                     </RowCard>

@@ -54,8 +54,8 @@ export function WelcomeCard() {
     if (isPastLimit)
         return (
             <MapCard
-                title="The basic map has no more detail"
-                message="It is not one to find your way by. A walking map shows every path, stream and contour."
+                title="No more detail here"
+                message="The basic map is not one to find your way by. A walking map adds paths and streams."
                 action={action}
                 onDismiss={() => dispatch(basicLimitSeen())}
             />

@@ -1,6 +1,7 @@
 // What the app draws at walking zooms, where there is no sheet and the basic map has no lettering.
 import { namesIn } from '@hachure/core';
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { useAppSelector, useMapView } from '../../providers/services';
 import { selectNamesRevision, useLandmarksQuery } from '../../queries/places.queries';
 import { gridBetween, namesBetween } from '../../services/maps/bareGround';
@@ -28,15 +29,18 @@ export function PlaceNames() {
     const names = useMemo(() => namesBetween(sheets, data ?? [], view.zoom), [sheets, data, view]);
     return names.map(({ name, ...at }) => (
         <Marker key={`${name} ${at.lon}`} at={at}>
-            <Text
-                type="tag"
-                tone="mapInk"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1}
-                style={styles.placeName}
-            >
-                {namesIn(name)[0]}
-            </Text>
+            <View style={styles.place}>
+                <View style={styles.placeDot} />
+                <Text
+                    type="tag"
+                    tone="mapInk"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1}
+                    style={styles.placeName}
+                >
+                    {namesIn(name)[0]}
+                </Text>
+            </View>
         </Marker>
     ));
 }

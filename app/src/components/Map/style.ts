@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { NAME_ROOM } from '../../services/maps/bareGround';
 import { CARD_RADIUS, centredBox, GUTTER, row, themedStyles } from '../../theme/theme';
 
+const PLACE_DOT = 8;
+
 export const useStyles = themedStyles(({ colors, edge }) => ({
     fill: { flex: 1 },
     behindTabBar: { marginBottom: -CARD_RADIUS },
@@ -24,6 +26,19 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     },
     start: { backgroundColor: colors.installed },
     bothEnds: { width: 46, flexDirection: 'row' },
+    // A marker is centred on its position, so it is as tall above the dot as the name is beneath.
+    place: {
+        height: 2 * NAME_ROOM.downPt,
+        paddingTop: NAME_ROOM.downPt - PLACE_DOT / 2,
+        alignItems: 'center',
+        gap: 3,
+    },
+    placeDot: {
+        ...centredBox(PLACE_DOT),
+        borderWidth: 1,
+        borderColor: colors.mapHalo,
+        backgroundColor: colors.mapInk,
+    },
     placeName: {
         maxWidth: NAME_ROOM.acrossPt,
         paddingHorizontal: 4,

@@ -1,8 +1,5 @@
 import {
-    type Camera,
-    gapM,
     type Manifest,
-    metresPerPoint,
     openPackage,
     type Part,
     partExtent,
@@ -18,23 +15,13 @@ import type { UnflushedParts } from './checks/UnflushedParts';
 import { BACKDROP_FILE, STAGING_FOLDER } from './folders';
 import type { Inspector } from './Inspector';
 import type { Installer } from './Installer';
+import { isOnScreen } from './partOrder';
 import { tileSourceOf } from './tileSourceOf';
 
 /** A plain tile of the paper's colour. Android turns bundled images into resources, not files. */
 const BACKDROP_PNG_BASE64 =
     'iVBORw0KGgoAAAANSUhEUgAAAQAAAAEAAQMAAABmvDolAAAAA1BMVEXv7eBOHsWeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAH0lEQVRo3u3BAQ0AAADCoPdPbQ43oAAAAAAAAAAAvg0hAAABfxmcpwAAAABJRU5ErkJggg==';
 const PACKAGES = Object.keys(BASIC_IDS) as BundledFile[];
-/** From the centre of a tablet's screen to a corner. */
-const VIEW_RADIUS_PT = 700;
-
-function isInView(part: Part, camera: Camera, maxZoom: number): boolean {
-    const extent = partExtent(part);
-    return (
-        extent !== null &&
-        Math.abs(extent.zoom - Math.min(camera.zoom, maxZoom)) < 1 &&
-        gapM(extent.bbox, camera.centre) < VIEW_RADIUS_PT * metresPerPoint(camera)
-    );
-}
 
 /** Unpacks the maps that ship inside the app, since map views read only loose tiles. */
 export class BasicMap {
@@ -91,8 +78,11 @@ export class BasicMap {
             // A map view remembers missing tiles, so it is redrawn whenever its own have all arrived.
             // The installer takes those first, and follows the user if they move.
             const redraw = () => store.dispatch(tileSourcesChanged([tileSource]));
-            const isShown = (part: Part) =>
-                isInView(part, store.getState().map.saved.restingCamera, tileSource.max_zoom);
+            const isShown = (part: Part) => {
+                const extent = partExtent(part);
+                const camera = store.getState().map.saved.restingCamera;
+                return extent !== null && isOnScreen(extent, tileSource.max_zoom, camera);
+            };
             if (![...left].some(isShown)) redraw();
             const hasWork = left.size > 0;
             await this.installer.install(source, {

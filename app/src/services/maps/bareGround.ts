@@ -20,8 +20,8 @@ import { spacedOut } from './spacedOut';
 
 /** Further out than this, only every tenth line is drawn. */
 const EVERY_KM_FROM_ZOOM = 12;
-/** A name is wrapped to fit this. */
-export const NAME_ROOM = { acrossPt: 120, downPt: 40, most: 30 };
+/** A name hangs beneath its dot, wrapped to fit this. */
+export const NAME_ROOM = { acrossPt: 120, downPt: 44, most: 30 };
 /** Enough halvings to find a sheet's edge to a metre along a leg of four kilometres. */
 const EDGE_HALVINGS = 12;
 
@@ -67,7 +67,7 @@ export function namesBetween(sheets: Footprint[], places: readonly Place[], zoom
     const touchesSheet = (place: Place) => {
         const { x, y } = toTilePoint(place, zoom);
         return [-0.5, 0, 0.5].some((across) =>
-            [-0.5, 0.5].some((down) => {
+            [0, 1].some((down) => {
                 const edge = fromTilePoint(
                     {
                         x: x + (across * NAME_ROOM.acrossPt) / TILE_PT,

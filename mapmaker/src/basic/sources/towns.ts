@@ -50,7 +50,17 @@ const WALKING_CENTRES = [
     'Chamonix-Mont-Blanc',
 ];
 const UNKNOWN_HEIGHT = '-9999';
-const ENGLISH_NAMES: Record<string, string> = { Gaillimh: 'Galway' };
+/** GeoNames has these few in Irish, and the rest of Ireland in English. */
+const ENGLISH_NAMES: Record<string, string> = {
+    'An Muileann gCearr': 'Mullingar',
+    'An Ros': 'Rush',
+    'Cill Airne': 'Killarney',
+    'Cluain Meala': 'Clonmel',
+    'Droichead Nua': 'Newbridge',
+    Gaillimh: 'Galway',
+    Leifear: 'Lifford',
+    'Trá Mhór': 'Tramore',
+};
 
 function importanceOf({ name, code, country, population }: Row): number {
     const weighted = Number(population) * WEIGHTS[code]!;
