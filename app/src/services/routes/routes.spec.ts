@@ -8,6 +8,7 @@ import {
     tilesIn,
 } from '@hachure/core';
 import { intoParts, writePackage } from '@hachure/mapmaker';
+import { buyAndSideLoad } from '../../../../test/support/buyAndSideLoad';
 import { fakePhones } from '../../../../test/support/fakePhones';
 import { writeNoiseSheet } from '../../../../test/support/packages';
 import { newRoute, wander } from '../../../../test/support/walks';
@@ -22,7 +23,7 @@ const draw = (points) =>
     phone.app.store.dispatch(draftOpened({ points, stops: [], basedOn: null, undo: [], redo: [] }));
 const drawn = () => phone.state.draft.current.points.map(({ lon }) => lon);
 
-/** Installs a sheet with a ridge, 500 m high, that runs north along 3.22° W. */
+/** Installs a format 1 sheet with a ridge, 500 m high, that runs north along 3.22° W. */
 async function installRidge() {
     const { manifest } = await writeNoiseSheet(`${scratch()}/flat.zip`);
     const files = tilesIn(manifest.bbox, HEIGHTS_ZOOM).map((tile) => {
@@ -35,18 +36,13 @@ async function installRidge() {
         });
         return { name: heightsFile(tile), bytes: new Uint8Array(posts.buffer) };
     });
-    phone.picked = `${scratch()}/ridge.zip`;
-    api.publish(
-        await writePackage(
-            phone.picked,
-            manifest,
-            intoParts(files, ({ name }) => name),
-        ),
+    const path = `${scratch()}/ridge.zip`;
+    await writePackage(
+        path,
+        { ...manifest, format: 1 },
+        intoParts(files, ({ name }) => name),
     );
-    await phone.signUp();
-    await phone.app.session.call('asked', (token) => api.redeem(token, api.sell(manifest.id)));
-    await phone.until(() => phone.app.entitlements.includes(manifest.id));
-    await phone.app.sideLoader.importPicked();
+    await buyAndSideLoad(phone, api, path);
 }
 async function savedAscentM(points) {
     draw(points);
