@@ -12,10 +12,6 @@ const UP_SCAFELL_PIKE = ['NY 182 074', 'NY 195 074', 'NY 209 075', 'NY 215 072']
     }),
 );
 
-test.beforeEach(({ backend }) =>
-    backend.operator.catalogue.setPrice(LAKES, { amount_minor: 349, currency: 'GBP' }),
-);
-
 test('a guest far away finds the Lake District, previews it, and buys it with little space', async ({
     phone,
     backend,
@@ -40,14 +36,23 @@ test('a guest far away finds the Lake District, previews it, and buys it with li
         await capture(phone, 'shop-sheets');
     });
 
-    await test.step('a reference finds the sheets of both scales, and their collection', async () => {
+    await test.step('a search finds the sheets of both scales that cover it, and their collection', async () => {
         await phone.tap('Show as a list');
-        await phone.field('Search maps').fill('NY 2154 0721');
-        await expect(phone.group('Wasdale')).toBeHidden();
-        for (const name of ['Central Fells', 'Lake District'])
-            await expect(phone.group(name)).toBeVisible();
+        for (const [text, covering, other] of [
+            ['NY21', 'Borrowdale', 'Wasdale'],
+            ['Wasdale Head', 'Wasdale', 'Borrowdale'],
+            ['NY 2154 0721', 'Scafell and Langdale', 'Wasdale'],
+            ['Lake District', 'Wasdale', 'Chamonix'],
+            ['Langdale Pikes', 'Scafell and Langdale', 'Wasdale'],
+        ]) {
+            await phone.field('Search maps').fill(text);
+            await expect(phone.group(other)).toBeHidden();
+            for (const name of [covering, 'Central Fells', 'Lake District'])
+                await expect(phone.group(name)).toBeVisible();
+        }
         await capture(phone, 'shop-search');
         await phone.group('Scafell and Langdale').click();
+        await expect(phone.text('Does not show rights of way, crags or walls.')).toBeVisible();
         await capture(phone, 'sheet-page');
     });
 
@@ -61,9 +66,9 @@ test('a guest far away finds the Lake District, previews it, and buys it with li
 
     await test.step('buying carries on after sign-in, warns of space first, and is confirmed', async () => {
         await phone.group('Lake District').click();
-        await expect(phone.text(/^Saves £\d.\d\d on buying them one by one/)).toBeVisible();
+        await expect(phone.text('Saves £2.97 on buying them one by one.')).toBeVisible();
         await capture(phone, 'collection');
-        await phone.tap('Buy for £3.49');
+        await phone.tap('Buy for £4.99');
         await phone.signIn(await backend.signUp(), { fromMenu: false });
         await expect(phone.text('Not enough space')).toBeVisible();
         expect(await backend.sql('SELECT 1 FROM purchases')).toEqual([]);
@@ -77,8 +82,10 @@ test('a guest far away finds the Lake District, previews it, and buys it with li
 
 test('one button buys the cheapest maps for a route, and installs just those that it needs', async ({
     phone,
+    backend,
     signedIn,
 }) => {
+    await backend.operator.catalogue.setPrice(LAKES, { amount_minor: 349, currency: 'GBP' });
     await signedIn();
     await phone.add(newRoute('Scafell Pike', UP_SCAFELL_PIKE));
     await phone.visit('Routes & Tracks');

@@ -1,6 +1,7 @@
 import { parseReference } from '@hachure/core';
 import { expect } from '@playwright/test';
 import { bigCatalogue } from '../support/bigCatalogue';
+import { capture } from './support/capture';
 import { SCAFELL, test, WASDALE } from './support/fixtures';
 import { seeThroughPixels, shareOfMap, stripToSheets } from './support/pixels';
 
@@ -117,6 +118,7 @@ test('every answer from the store has its own state, and approval brings the map
     await expect(phone.group('Wasdale')).toContainText('Awaiting approval');
     await phone.visit('My Maps', 'Bought');
     await expect(phone.group('Wasdale').first()).toContainText('Awaiting approval');
+    await capture(phone, 'bought-awaiting-approval');
 
     await phone.page.evaluate(() => window.hachure.services.device.billing.approveAll());
     await phone.relaunch();

@@ -43,7 +43,7 @@ test('screens: owning maps', async ({ phone, signedIn }) => {
     await capture(phone, 'my-maps-notice');
 
     await phone.visit('My Maps', 'Shop');
-    await phone.text('£1.99').click();
+    await phone.map.getByText('Wasdale', { exact: true }).click();
     await capture(phone, 'shop-selection');
     await phone.set({ storeAnswer: 'declined', linkBytesPerS: 100_000 });
     await phone.tap('Buy for £1.99');

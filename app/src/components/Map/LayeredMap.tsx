@@ -149,7 +149,7 @@ function SizedMap({
                 {...surface}
             >
                 {scene.bare && !gridless && <KilometreGrid />}
-                {scene.bare && <PlaceNames />}
+                {scene.bare && !underSheets && <PlaceNames />}
                 {children}
             </Surface>
             <View style={styles.dim} />

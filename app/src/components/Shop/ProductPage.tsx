@@ -34,7 +34,7 @@ export function ProductPage({
 }: ProductPageProps) {
     const styles = useStyles();
     const { top, left, right, bottom } = useSafeAreaInsets();
-    const { height, isLandscape, isShort } = useFrame();
+    const { height, isLandscape, isNarrow, isShort } = useFrame();
     const [factsReachBack, setFactsReachBack] = useState(false);
     const picturePt = Math.round(height * PICTURE_SHARE);
     const hasBar = factsReachBack && !isLandscape;
@@ -72,7 +72,7 @@ export function ProductPage({
                 <View style={[styles.purchaseBand, { paddingBottom: bottom }]}>
                     <View style={[styles.purchasePanel, styles.stack]}>
                         <PurchasePanel product={product} />
-                        {footnote && !isShort && (
+                        {footnote && !isNarrow && !isShort && (
                             <Text type="detail" tone="muted" style={styles.centred}>
                                 {footnote}
                             </Text>

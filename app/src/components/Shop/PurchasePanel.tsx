@@ -63,11 +63,14 @@ function SheetStep({ sheet }: { sheet: Sheet }) {
             (!state.account.user && sheet.id in state.installs.maps),
     );
     if (!product || isMine) return <OwnedSheet sheet={sheet} />;
-    if (!product.for_sale) return <SoldInCollections sheet={product} />;
     return (
         <>
             <DataGaps sheets={[product]} />
-            <Checkout orders={[{ product }]} />
+            {product.for_sale ? (
+                <Checkout orders={[{ product }]} />
+            ) : (
+                <SoldInCollections sheet={product} />
+            )}
         </>
     );
 }

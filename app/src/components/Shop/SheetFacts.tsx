@@ -13,6 +13,8 @@ import { Text } from '../Common/Text';
 import { useUnits } from '../Common/useUnits';
 import { InsetMap } from '../Map/InsetMap';
 import { SheetOutline } from '../Map/SheetOutline';
+import { DataGaps } from './DataGaps';
+import { useOwnership } from './ownership';
 import { PriceOrStatus, ProductRow } from './ProductRow';
 import { RoutesCompleted } from './RoutesCompleted';
 
@@ -25,6 +27,8 @@ function surroundings([west, south, east, north]: Bbox): Bbox {
 export function SheetFacts({ sheet }: { sheet: Sheet }) {
     const units = useUnits();
     const neighbours = describeNeighbours(sheet, useAppSelector(selectMySheets));
+    // Until then, what its data lacks is said beside the price.
+    const isBought = useOwnership(sheet.id) !== 'forSale';
     const extras = [
         sheet.has_paths && 'paths for routes to follow',
         sheet.has_heights && 'heights for ascent',
@@ -56,6 +60,7 @@ export function SheetFacts({ sheet }: { sheet: Sheet }) {
                     {extras.length > 0 && ` Carries ${formatList(extras)}.`} Yours to keep, on all
                     your devices.
                 </Text>
+                {isBought && <DataGaps sheets={[sheet]} />}
                 <RoutesCompleted sheet={sheet} />
                 {neighbours.map((line) => (
                     <Status key={line} icon="puzzle-outline" tone="good" text={line} />

@@ -80,7 +80,7 @@ function OutlineKey() {
 /** What to do next on the shop's map, while no sheet is chosen. */
 export function ShopGuide(props: ShopGuideProps) {
     const styles = useStyles();
-    const { isShort } = useFrame();
+    const { isNarrow, isShort } = useFrame();
     const { view } = useScene();
     const inView = useProductsInView(props.products);
     const central = useMemo(() => nearestFirst(inView, view.centre)[0], [inView, view]);
@@ -99,7 +99,7 @@ export function ShopGuide(props: ShopGuideProps) {
                 </Text>
                 <OutlineKey />
             </View>
-            {collection && !isShort && (
+            {collection && !isNarrow && !isShort && (
                 <View style={styles.ruledOff}>
                     <ProductRow inset product={collection}>
                         <PriceOrStatus product={collection} />

@@ -29,13 +29,6 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
     const productIds = orders.map(({ product }) => product.id);
     const what = orders.length === 1 ? orders[0]!.product.name : formatCount(orders.length, 'map');
 
-    /** If the user is signed out, notes what to buy on their return. */
-    function awaitsSignIn(): boolean {
-        const isSignedOut = !selectSignedIn(store.getState());
-        if (isSignedOut) store.dispatch(signInAwaited(productIds));
-        return isSignedOut;
-    }
-
     async function acceptsSpace(wanted: Sheet[]): Promise<boolean | null> {
         const bytes = await missingBytes(services, wanted);
         if (bytes === 0) return true;
@@ -62,7 +55,9 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
     }
 
     const checkout = useTask('The purchase did not finish', async () => {
-        if (awaitsSignIn())
+        const isSignedIn = selectSignedIn(store.getState());
+        store.dispatch(signInAwaited(isSignedIn ? [] : productIds));
+        if (!isSignedIn)
             return go.page('SignIn', {
                 reason: `Sign in to buy ${what}. Your maps stay yours, on every device.`,
             });
@@ -71,8 +66,10 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
             ({ product, sheets }) => sheets ?? selectSheetsOf(store.getState(), product),
         );
         if (!(await acceptsSpace([...wanted, ...alsoDownload]))) return;
-        // The session may turn out to have expired, which also opens sign-in.
-        const wentThrough = await payForEach().finally(awaitsSignIn);
+        const wentThrough = await payForEach().finally(() => {
+            // A session that turns out to have expired also opens sign-in.
+            if (store.getState().account.expired) store.dispatch(signInAwaited(productIds));
+        });
         const toAskAbout = [
             ...wanted.filter(({ id }) => selectMapStatus(store.getState(), id) === 'mobile_data'),
             ...(wentThrough ? alsoDownload : []),
