@@ -32,7 +32,7 @@ function WayBackButton() {
  */
 export function WalkPanel({ expanded, onToggle }: { expanded: boolean; onToggle(): void }) {
     const styles = useStyles();
-    const { isNarrow } = useFrame();
+    const { isNarrow, isShort } = useFrame();
     const route = useAppSelector((state) => state.following.route);
     const target = useAppSelector((state) => state.map.saved.target);
     const recording = useAppSelector((state) => state.recording.current);
@@ -40,7 +40,8 @@ export function WalkPanel({ expanded, onToggle }: { expanded: boolean; onToggle(
     const hasShown = [useIsShown('route'), useIsShown('track')].includes(true);
     if (!route && !target && !recording && !hasShown) return null;
 
-    const isCrowded = !expanded && (route !== null || (recording !== null && hasShown));
+    const sharesRoom = hasShown || (target !== null && (isNarrow || isShort));
+    const isCrowded = !expanded && (route !== null || (recording !== null && sharesRoom));
     const toggle = (
         <IconButton
             label={expanded ? 'Show less' : 'Show more'}
@@ -70,21 +71,24 @@ export function WalkPanel({ expanded, onToggle }: { expanded: boolean; onToggle(
                         text={`The track is not being stored, so keep Hachure open. ${writeFailure}`}
                     />
                 )}
-                {expanded && recording && !recording.interruption && route?.id !== null && (
-                    <WayBackButton />
+                {expanded && recording && !recording.interruption && (
+                    <>
+                        {route?.id !== null && <WayBackButton />}
+                        <RecordingDetails recording={recording} />
+                    </>
                 )}
             </ScrollView>
             {recording && (
                 <View
                     role="group"
                     aria-label="Recording"
-                    style={(route || target || hasShown) && styles.afterRule}
+                    style={(expanded || route || target || hasShown) && styles.afterRule}
                 >
                     {recording.interruption ? (
                         <InterruptionQuestion recording={recording} />
                     ) : (
                         <>
-                            {!isCrowded && <RecordingDetails recording={recording} />}
+                            {!isCrowded && !expanded && <RecordingDetails recording={recording} />}
                             <RecordingRow
                                 recording={recording}
                                 toggle={!route && toggle}
