@@ -1,0 +1,1 @@
+export { MapLine as CasedLine } from './MapLine';
