@@ -52,7 +52,7 @@ const ChoosableSheet = memo(function ChoosableSheet({
     const tone = chosen ? 'onSlate' : 'slate';
     return (
         <>
-            <SheetOutline outline={sheet.outline} ownership={ownership} selected={chosen} />
+            <SheetOutline outline={sheet.outline} ownership={ownership} />
             {(named || look !== 'absent') && (
                 <Marker
                     key={look}

@@ -1,14 +1,11 @@
 import { bboxOf, type Collection, outlineOf, type Position } from '@hachure/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
 import type { Pages } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
 import { UserError } from '../../services/errors';
-import { formatBytes, formatCount, formatScale } from '../../services/format/quantities';
-import { dotted } from '../../services/format/text';
-import { totalSizeBytes } from '../../services/maps/collectionStatus';
+import { formatScale } from '../../services/format/quantities';
 import { covers } from '../../services/maps/covers';
 import { selectCollection, selectSheetsOf } from '../../services/shop/collections';
 import { Button, ButtonRow } from '../Common/Button';
@@ -16,46 +13,19 @@ import { Card } from '../Common/Card';
 import { Chips } from '../Common/Chips';
 import { EmptyState } from '../Common/EmptyState';
 import { Page } from '../Common/Page';
-import { Text } from '../Common/Text';
-import { useUnits } from '../Common/useUnits';
 import { Attribution } from '../Map/Attribution';
-import { CasedLine } from '../Map/CasedLine';
+import { MapLine } from '../Map/MapLine';
 import { Covering } from '../Map/Covering';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { MapOverlay } from '../Map/MapFrame';
 import { usePrompts } from '../Prompts/usePrompts';
 import { useShopTiles } from '../Shop/useShopTiles';
+import { ChoiceSummary } from './ChoiceSummary';
 import { ChoosableSheets, tappableZoom } from './ChoosableSheets';
 import { RouteChoice } from './RouteChoice';
 import { useStyles } from './style';
 import { useDownload } from './useDownload';
 import { useSheetChoice } from './useSheetChoice';
-
-type Choice = ReturnType<typeof useSheetChoice>;
-
-function Summary({ chosen, route, isTappable }: Choice & { isTappable: boolean }) {
-    const units = useUnits();
-    const freeBytes = useAppSelector((state) => state.device.space?.freeBytes);
-    function headline() {
-        if (chosen.length > 0)
-            return dotted(formatCount(chosen.length, 'sheet'), formatBytes(totalSizeBytes(chosen)));
-        if (route) return 'Nothing more to download';
-        return isTappable ? 'Tap the sheets that you want' : 'Tap an area to see its sheets';
-    }
-    const outside =
-        route && route.outsideM > 0 && `${units.distance(route.outsideM)} lies off these sheets`;
-    return (
-        <View aria-live="polite">
-            <Text type="strong">{headline()}</Text>
-            <Text type="detail" tone="muted" numberOfLines={2}>
-                {dotted(
-                    route?.name ?? false,
-                    outside || (freeBytes !== undefined && `${formatBytes(freeBytes)} free`),
-                )}
-            </Text>
-        </View>
-    );
-}
 
 function SheetPicker({ collection, forRoute }: { collection: Collection; forRoute: boolean }) {
     const styles = useStyles();
@@ -107,7 +77,7 @@ function SheetPicker({ collection, forRoute }: { collection: Collection; forRout
             <Covering style={styles.foot}>
                 <Attribution />
                 <Card overMap style={styles.choice}>
-                    <Summary {...choice} isTappable={isTappable} />
+                    <ChoiceSummary {...choice} isTappable={isTappable} />
                     <ButtonRow>
                         <Button
                             look="quiet"
@@ -141,7 +111,7 @@ function SheetPicker({ collection, forRoute }: { collection: Collection; forRout
                     chosenIds={new Set(chosen.map(({ id }) => id))}
                     onToggle={toggle}
                 />
-                {route && <CasedLine kind="route" points={route.points} />}
+                {route && <MapLine kind="route" points={route.points} />}
             </LayeredMap>
             {asksRoute && (
                 <RouteChoice

@@ -43,6 +43,6 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         borderRadius: CONTROL_RADIUS,
         backgroundColor: colors.mapHalo,
     },
-    chosenTag: { backgroundColor: colors.bought },
+    chosenTag: { backgroundColor: colors.slate },
     heldTag: { backgroundColor: colors.mint },
 }));

@@ -2,7 +2,7 @@ import type { Collection } from '@hachure/core';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../providers/services';
 import { UNKNOWN_ERROR } from '../../services/errors';
-import { formatBytes, formatDuration, formatWhole } from '../../services/format/quantities';
+import { formatBytes, formatDuration, formatWhole, GLUE } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import {
     selectCollectionProgress,
@@ -108,7 +108,8 @@ export function useCollectionStatusText(collection: Collection): StatusText {
     if (progress) {
         const { doneCount, totalCount, doneBytes, totalBytes } = progress;
         const sheets =
-            totalCount > 1 && `sheet ${formatWhole(doneCount + 1)} of ${formatWhole(totalCount)}`;
+            totalCount > 1 &&
+            ['sheet', formatWhole(doneCount + 1), 'of', formatWhole(totalCount)].join(GLUE);
         return {
             ...text,
             share: doneBytes / totalBytes,

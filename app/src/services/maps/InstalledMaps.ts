@@ -99,7 +99,7 @@ export class InstalledMaps {
             problem: null,
         };
         await writeRecordCopy(this.context, { ...this.get(sheet.id)!, ...changes });
-        await this.changeAll([sheet.id], () => changes);
+        await this.changeAll([sheet.id], ({ state }) => (state === 'deleting' ? {} : changes));
     }
 
     changeAll(ids: string[], changesTo: (map: InstalledMap) => Partial<InstalledMap>) {

@@ -74,6 +74,7 @@ export class SheetInstaller {
     }
 
     async removeFiles(id: string): Promise<void> {
+        if (this.installedMaps.get(id)?.state !== 'deleting') return;
         await this.unflushed.readBack(id);
         await this.placement.removeSharedTiles(id);
         await this.context.device.files.remove(mapFolder(id));
