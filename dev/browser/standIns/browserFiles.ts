@@ -19,6 +19,14 @@ export async function browserFiles(): Promise<Files> {
         upgrade: (database) => STORES.forEach((name) => database.createObjectStore(name)),
     });
     const sizes = new Map<string, number>(await disk.getAll('sizes'));
+    const children = new Map<string, Set<string>>();
+    function addToParent(path: string) {
+        const parent = parentOf(path);
+        children.set(parent, (children.get(parent) ?? new Set<string>()).add(path));
+    }
+    const pathsIn = (folder: string) => [...(children.get(folder) ?? [])];
+    const treeOf = (path: string): string[] => [path, ...pathsIn(path).flatMap(treeOf)];
+    for (const path of sizes.keys()) addToParent(path);
     const imageUris = new Map<string, string>();
     // The app empties its staging folder at launch, so that need never reach the disk.
     const staged = new Map<string, Uint8Array>();
@@ -44,6 +52,7 @@ export async function browserFiles(): Promise<Files> {
         usedBytes -= Math.max(0, sizes.get(path) ?? 0);
         imageUris.delete(path);
         staged.delete(path);
+        children.get(parentOf(path))?.delete(path);
         if (!sizes.delete(path) || path.startsWith(STAGING_FOLDER)) return;
         await store((transaction) =>
             STORES.forEach((name) => transaction.objectStore(name).delete(path)),
@@ -55,6 +64,7 @@ export async function browserFiles(): Promise<Files> {
             throw new Error(`There is no folder for ${path}`);
         void drop(path);
         sizes.set(path, bytes?.length ?? FOLDER);
+        addToParent(path);
         usedBytes += bytes?.length ?? 0;
         if (path.startsWith(STAGING_FOLDER)) return void (bytes && staged.set(path, bytes));
         await store((transaction) => {
@@ -75,10 +85,7 @@ export async function browserFiles(): Promise<Files> {
         sizeBytes: async (path) => (isFile(path) ? sizes.get(path)! : null),
         read: async (path) =>
             isFile(path) ? (staged.get(path) ?? (await disk.get('contents', path)) ?? null) : null,
-        list: async (folder) =>
-            [...sizes.keys()]
-                .filter((path) => parentOf(path) === folder)
-                .map((path) => path.slice(folder.length + 1)),
+        list: async (folder) => pathsIn(folder).map((path) => path.slice(folder.length + 1)),
         async makeFolder(folder) {
             const paths = folder
                 .split('/')
@@ -98,12 +105,7 @@ export async function browserFiles(): Promise<Files> {
             await put(toPath, bytes);
             await drop(fromPath);
         },
-        remove: async (path) =>
-            void (await Promise.all(
-                [...sizes.keys()]
-                    .filter((each) => each === path || each.startsWith(`${path}/`))
-                    .map(drop),
-            )),
+        remove: async (path) => void (await Promise.all(treeOf(path).map(drop))),
         download: async (request) => files.write(request.toPath, await fetchOverLink(request)),
         space: async () => ({
             freeBytes: Math.max(0, simulation.get().freeBytes - usedBytes),
