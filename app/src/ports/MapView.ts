@@ -9,6 +9,8 @@ export interface TileLayer {
     tileSizePx: number;
     /** Deeper than this, its tiles are enlarged, by log2(tileSizePx) levels at most. */
     deepestZoom?: number;
+    /** Change it only with the key: iOS lifts a layer that changes above the others. */
+    opacity?: number;
 }
 
 export interface MapHandle {

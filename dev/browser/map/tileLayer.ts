@@ -7,7 +7,10 @@ const hole = (sizePx: number) =>
     Object.assign(document.createElement('canvas'), { width: sizePx, height: sizePx });
 
 /** Draws a layer as react-native-maps does: a missing tile is a hole, and enlarging has a limit. */
-export function tileLayer({ urlTemplate, tileSizePx, deepestZoom }: TileLayer, files: Files) {
+export function tileLayer(
+    { urlTemplate, tileSizePx, deepestZoom, opacity }: TileLayer,
+    files: Files,
+) {
     const empty = hole(tileSizePx);
 
     async function read(url: string): Promise<Blob | null> {
@@ -20,6 +23,7 @@ export function tileLayer({ urlTemplate, tileSizePx, deepestZoom }: TileLayer, f
     }
 
     return new OlTileLayer({
+        opacity,
         maxZoom: deepestZoom === undefined ? undefined : deepestZoom + Math.log2(tileSizePx),
         source: new ImageTile({
             maxZoom: deepestZoom,

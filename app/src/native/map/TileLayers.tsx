@@ -21,6 +21,7 @@ export function TileLayers({ layers, children }: Pick<SurfaceProps, 'layers' | '
                     urlTemplate={layer.urlTemplate}
                     tileSize={layer.tileSizePx}
                     maximumNativeZ={layer.deepestZoom}
+                    opacity={layer.opacity}
                     shouldReplaceMapContent={index === 0}
                     zIndex={stacksByMounting ? undefined : lowestZIndex + index}
                 />

@@ -1,6 +1,7 @@
 import { MAX_ZOOM, viewBbox } from '@hachure/core';
 import { namesBetween } from './bareGround';
 import { BASIC_IDS, basicLayers } from './basicLayers';
+import { stackLayers } from './layerStack';
 
 const WORLD = [-180, -85, 180, 85];
 const ATLAS = [-10.5, 41.3, 9.7, 61];
@@ -14,7 +15,7 @@ const tileSources = Object.fromEntries(
         [BASIC_IDS.atlasGround, ATLAS, 10, 10],
     ].map(([id, bbox, min_zoom, max_zoom]) => [
         id,
-        { id, bbox, min_zoom, max_zoom, tile_size_px: 512 },
+        { id, bbox, min_zoom, max_zoom, tile_size_px: 512, scale: null },
     ]),
 );
 
@@ -37,6 +38,19 @@ it.each([
 
 it("keeps the world's lettering where the atlas is out of view", () => {
     expect(layersAt(5.2, { lat: 28, lon: 87 })).toBe('world');
+});
+
+it('fades the ground, as a new layer, once it is a blur', () => {
+    const groundAt = (zoom) =>
+        stackLayers({
+            tileSources,
+            chosenLayer: null,
+            rootUri: '',
+            mapboxToken: null,
+            view: { centre: EDALE, zoom, bbox: ATLAS },
+        }).layers.at(-1);
+    expect([14, 16].map((zoom) => groundAt(zoom).opacity)).toEqual([undefined, 0.5]);
+    expect(groundAt(16).key).not.toBe(groundAt(14).key);
 });
 
 describe('names beside a sheet', () => {

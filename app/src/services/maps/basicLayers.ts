@@ -1,4 +1,5 @@
 import { bboxesMeet } from '@hachure/core';
+import type { TileLayer } from '../../ports/MapView';
 import type { TileSource } from '../../reducer/installs.reducer';
 import type { Scene, Stack } from './layerStack';
 import { drawsAt } from './tileSourceOf';
@@ -20,6 +21,14 @@ export const BASIC_EDITION = 2;
 const LETTERING_ZOOMS = 1.5;
 /** A map view may ask for tiles this much deeper than the zoom that it shows. */
 const LOOK_AHEAD_ZOOMS = 2.5;
+/** From here in, a road is a broad band of colour, against which a route would be lost. */
+const FADE = { fromZoom: 14.5, opacity: 0.5 };
+
+export function fadedIfBlurred(layer: TileLayer, zoom: number): TileLayer {
+    return zoom < FADE.fromZoom
+        ? layer
+        : { ...layer, key: `${layer.key}/faded`, opacity: FADE.opacity };
+}
 
 /** The basic map's packages to draw in a view, lowest first. */
 export function basicLayers({

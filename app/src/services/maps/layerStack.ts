@@ -2,7 +2,7 @@ import type { Bbox, Camera } from '@hachure/core';
 import type { TileLayer } from '../../ports/MapView';
 import type { TileSource } from '../../reducer/installs.reducer';
 import { BASIC_MAP } from '../../reducer/map.reducer';
-import { basicLayers } from './basicLayers';
+import { basicLayers, fadedIfBlurred } from './basicLayers';
 import { BACKDROP_FILE, tileFolder } from './folders';
 import { DETAIL_ZOOMS } from './partOrder';
 import { isCheckedIn } from './tileSourceOf';
@@ -70,9 +70,9 @@ export function stackLayers(scene: Scene): Stack {
     return {
         layers: [
             backdrop,
-            ...basic.flatMap((source) =>
-                layersOf({ sources: [source], revision: source.revision }),
-            ),
+            ...basic
+                .flatMap((source) => layersOf({ sources: [source], revision: source.revision }))
+                .map((layer) => fadedIfBlurred(layer, scene.view.zoom)),
             ...(online ? [mapbox] : []),
             ...(underSheets?.layers ?? []),
             ...folders.flatMap(layersOf),
