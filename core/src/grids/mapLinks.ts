@@ -4,7 +4,7 @@ const COMMA = String.raw`(?:,|%2C)(?:\+|%20)?`;
 const PAIR = LAT + COMMA + LON;
 
 /** A `geo:` address, or a link with or without its scheme. */
-export const LINK = /\b(?:(?:geo|https?):\S+|(?:[a-z]+\.)+[a-z]{2,}\/\S*)/gi;
+export const LINK = /\b(?:(?:geo|https?):\S+|(?:[a-z]+\.){1,4}(?:com|org|net|[a-z]{2})\/\S*)/gi;
 
 /** A link's pin comes before the centre of its view, which may be miles from it. */
 const FORMS = [
@@ -15,7 +15,8 @@ const FORMS = [
     `[?&]ll=${PAIR}`,
     `[?&]m?lat=${LAT}&m?(?:lon|lng)=${LON}`,
     `/(?:place|search)/${PAIR}`,
-    `/@${PAIR}`,
+    `/dir/(?:[^/]*/)+${PAIR}(?:/@|/data|/?$)`,
+    `^(?!.*/dir/).*/@${PAIR}`,
     String.raw`#(?:map=)?[\d.]+/${LAT}/${LON}`,
     String.raw`^geo:(?!0,0\?)${PAIR}`,
 ].map((form) => new RegExp(form, 'i'));

@@ -23,13 +23,16 @@ const LETTERS = 'A-ZÀ-Ž';
 const QUANTITY = String.raw`(?<![\d.])\d{1,4}(?:\.\d+)? ?(?:K?M|FT|[AP]M)\b`;
 const REFERENCE_LETTERS = [
     String.raw`(?:LAT|LON|[NSEWOXY]|M[EN])(?![${LETTERS}'])`,
-    String.raw`[HNOST][A-Z] ?\d{3}`, // A National Grid square
+    String.raw`[HNST][A-Z] ?\d{3}`, // A National Grid square
     String.raw`(?<=(?<![\d.])\d\d? ?[C-X]? ?)[A-Z]{1,3}(?: [A-Z]{2})? ?\d{3}`, // A UTM band or square
 ].join('|');
 /** What may stand round a reference, and is no part of one: a word, a height or a time. */
 const OTHER_TEXT = new RegExp(
     String.raw`${QUANTITY}|(?<![${LETTERS}])(?!${REFERENCE_LETTERS})[${LETTERS}][${LETTERS}']*|[^${LETTERS}\d .,°'"+-]`,
 );
+/** Tidying leaves these of the words in "NY 215 072 West Wall" and "le refuge est 45.83, 6.86". */
+const STRAY_COMPASS_LETTER =
+    /^E (?![^A-Z]*[NS]\b)|^[NSW] (?=[A-Z]{2})|(?<=[HNST][A-Z][\d ]+),? [NSEW]$/g;
 
 const digitsIn = (text: string) => text.replace(/\D/g, '').length;
 
@@ -42,15 +45,19 @@ function readTidied(text: string): Reference | null {
     );
 }
 
-/** Among words, "3, 4" and "10.30, 11.45" are more likely counts, prices or times than places. */
+/** Among words, "10.30, 11.45" and "07700 900123" are more likely times or a phone number. */
 function readUnmistakable(text: string): Reference | null {
-    const isUnmistakable = digitsIn(text) >= 6 && /[A-Z°]|[ ,]-\d|[.,]\d{3}|\d{6}/.test(text);
+    const isUnmistakable =
+        digitsIn(text) >= 6 && /[A-Z°]|[ ,]-\d|[.,]\d{3}|\d{6}\D*\d{6}/.test(text);
     return isUnmistakable ? readTidied(text) : null;
 }
 
 /** Reads one or more references side by side. None unless they account for the whole run. */
 function readRun(untrimmed: string): Reference[] {
-    const run = tidyReference(untrimmed.replace(/^[ ,.-]* |[ -]+$/g, ''));
+    const run = tidyReference(untrimmed.replace(/^[ ,.-]* |[ -]+$/g, '')).replace(
+        STRAY_COMPASS_LETTER,
+        '',
+    );
     if (run.length > RUN_MAX_CHARS) return [];
     const whole = readUnmistakable(run);
     if (whole) return [whole];

@@ -16,6 +16,7 @@ it.each([
     'www.google.com/maps/@54.4542,-3.2116,15z',
     'https://www.google.com/maps/dir/?api=1&destination=54.4542,-3.2116',
     'https://osmand.net/map?pin=54.4542,-3.2116#15/54.4/-3.3',
+    'https://www.google.com/maps/dir/54.1,-3.1/54.4542,-3.2116/@54.3,-3.15,11z',
     'Lat: 54.4542 Lon: -3.2116 Alt: 978 m',
     '54.4542, -3.2116, 978m',
     '54-27.252N 003-12.696W',
@@ -26,6 +27,7 @@ it.each([
 it.each([
     'Start: NY 215 072',
     'NY 215 072 (summit)',
+    'NY 215 072 West Wall',
     'Scafell Pike - NY215072 - 978 m',
     'go to ny 215 072 10am!',
 ])('finds the square in %j', readsAs(NY_215_072));
@@ -34,6 +36,7 @@ it.each([
     'https://www.geoportail.gouv.fr/carte?c=6.8652,45.8326&z=15',
     'Départ : N 45.832600° / E 6.865200°',
     'Coordonnées GPS : 45.8326, 6.8652',
+    'Le refuge est 45.8326, 6.8652',
     'Sommet à 45,8326 6,8652',
 ])('finds Mont Blanc in %j', readsAs(MONT_BLANC));
 
@@ -59,6 +62,9 @@ it.each([
     ['Keswick CA12 5JR', { kind: 'words' }],
     ['CA12 5JR, UK', { kind: 'words' }],
     ['Greenwich SE10 9NF', { kind: 'words' }],
+    ['Call 07700 900123', { kind: 'words' }],
+    ['St.Bees/Whitehaven', { kind: 'words' }],
+    ['google.com/maps/dir/Kendal/Keswick/@54.3,-3.15,11z', { kind: 'linkWithoutPosition' }],
     ['Chamonix 74400', { kind: 'words' }],
 ])('takes %j, with the map in Wasdale, as %j', (text, query) => {
     expect(classifyQuery(text, WASDALE)).toMatchObject(query);
