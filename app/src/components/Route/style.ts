@@ -19,7 +19,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     onCursor: { position: 'absolute', left: -DOT / 2, marginTop: -DOT / 2 },
     onMap: { ...centredBox(20), borderWidth: 3 },
 
-    aboveLine: { paddingBottom: 36 },
+    aboveLine: { paddingBottom: 44 },
     warning: {
         ...centredBox(24),
         borderWidth: 2,

@@ -4,10 +4,8 @@ import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectPlan } from '../../reducer/draft.reducer';
-import { settingsChanged } from '../../reducer/settings.reducer';
 import type { Draft } from '../../storage/drafts';
 import { SquareButton } from '../Common/Button';
-import { Chips } from '../Common/Chips';
 import { BackButton } from '../Common/Page';
 import { LayersButton, LocateButton } from '../Home/MapButtons';
 import { ScaleBar } from '../Home/ScaleBar';
@@ -15,13 +13,8 @@ import { Attribution } from '../Map/Attribution';
 import { Covering } from '../Map/Covering';
 import { MapOverlay } from '../Map/MapFrame';
 import { type MenuItem, usePrompts } from '../Prompts/usePrompts';
+import { LegModeButton, LegModeChips } from './LegMode';
 import { SMALL_HEIGHT_PT, useStyles } from './style';
-
-const LEG_MODES = [
-    ['walk', 'Walk'],
-    ['cycle', 'Cycle'],
-    ['straight', 'Straight'],
-] as const;
 
 function WholeRouteButton() {
     const { planner } = useServices();
@@ -48,15 +41,16 @@ function WholeRouteButton() {
 export function EditorControls({ draft }: { draft: Draft }) {
     const styles = useStyles();
     const go = useGo();
-    const { store, planner } = useServices();
-    const { leg_mode, hand } = useAppSelector((state) => state.settings);
-    const isSmall = useFrame().height < SMALL_HEIGHT_PT;
-    const leftHanded = hand === 'left';
+    const { planner } = useServices();
+    const { height, isShort } = useFrame();
+    const isSmall = height < SMALL_HEIGHT_PT;
+    const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
     return (
         <MapOverlay edges={['top', 'left', 'right']}>
             <Covering style={styles.top}>
                 <BackButton />
                 <View style={styles.spacer} />
+                {isSmall && <LegModeButton />}
                 <SquareButton
                     label="Undo"
                     icon="undo"
@@ -71,15 +65,11 @@ export function EditorControls({ draft }: { draft: Draft }) {
                 />
                 <WholeRouteButton />
             </Covering>
-            <Covering style={styles.modes}>
-                <Chips
-                    on="map"
-                    label="Next leg"
-                    options={LEG_MODES}
-                    value={leg_mode}
-                    onChange={(mode) => store.dispatch(settingsChanged({ leg_mode: mode }))}
-                />
-            </Covering>
+            {!isSmall && (
+                <Covering style={styles.modes}>
+                    <LegModeChips />
+                </Covering>
+            )}
             <View style={[styles.foot, leftHanded && styles.mirrored]}>
                 <Covering style={[styles.margin, leftHanded && styles.marginMirrored]}>
                     <ScaleBar />
@@ -88,7 +78,7 @@ export function EditorControls({ draft }: { draft: Draft }) {
                 <Covering
                     role="toolbar"
                     aria-label="Map tools"
-                    style={[styles.tools, isSmall && styles.beside]}
+                    style={[styles.tools, isShort && styles.beside]}
                 >
                     <SquareButton
                         label="Find"

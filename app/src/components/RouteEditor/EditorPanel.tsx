@@ -30,10 +30,16 @@ export function EditorPanel({ draft, ...marker }: { draft: Draft } & ProfileMark
     const profile = useMemo(() => heightProfile([heights?.line ?? []], PROFILE_SAMPLES), [heights]);
 
     const hasRoomForAll = isTablet && isLandscape;
-    const profilePt = isTablet ? 110 : height < SMALL_HEIGHT_PT && !isLandscape ? 34 : 60;
+    const isSmall = height < SMALL_HEIGHT_PT;
+    const profilePt = isTablet || isLandscape ? 110 : isSmall ? 34 : 60;
     const stop = selected !== null && !listOpen && !hasRoomForAll && plan[selected];
     const list = (
-        <View style={[styles.list, isLandscape ? styles.fill : { height: height * 0.28 }]}>
+        <View
+            style={[
+                styles.list,
+                isLandscape ? styles.fill : { height: height * (isSmall ? 0.22 : 0.28) },
+            ]}
+        >
             <StopList />
         </View>
     );

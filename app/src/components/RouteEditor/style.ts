@@ -15,7 +15,7 @@ export const useStyles = themedStyles(({ colors, edge, lifted }) => ({
     fill: { flex: 1 },
     beside: { flexDirection: 'row' },
     mirrored: { flexDirection: 'row-reverse' },
-    top: { ...row(10), pointerEvents: 'box-none' },
+    top: { ...row(7), pointerEvents: 'box-none' },
     spacer: { flex: 1, pointerEvents: 'none' },
     modes: { alignSelf: 'flex-start', pointerEvents: 'box-none' },
     foot: {

@@ -1,13 +1,14 @@
-import { legPoints, lineDistanceM, positionAtDistance } from '@hachure/core';
+import { LEG_MODES, legPoints, lineDistanceM, positionAtDistance } from '@hachure/core';
 import { useServices } from '../../providers/services';
 import { selectPlan } from '../../reducer/draft.reducer';
 import { type MenuItem, usePrompts } from '../Prompts/usePrompts';
+import { LEG_ICONS } from './LegMode';
 
-const LEG_CHOICES = [
-    { leg: 'walk', label: 'Walk here along paths', icon: 'walk' },
-    { leg: 'cycle', label: 'Cycle here', icon: 'bike' },
-    { leg: 'straight', label: 'Go straight here', icon: 'vector-line' },
-] as const;
+const LEG_LABELS = {
+    walk: 'Walk here along paths',
+    cycle: 'Cycle here',
+    straight: 'Go straight here',
+};
 
 /** Opens the menu of what can be done to a stop, and to the leg that leads to it. */
 export function useStopMenu() {
@@ -30,8 +31,9 @@ export function useStopMenu() {
             planner.insertBefore(order, positionAtDistance(points)(lineDistanceM(points) / 2));
         }
         const legItems: MenuItem[] = [
-            ...LEG_CHOICES.filter(({ leg }) => leg !== mode).map(({ leg, ...item }) => ({
-                ...item,
+            ...LEG_MODES.filter((leg) => leg !== mode).map((leg) => ({
+                label: LEG_LABELS[leg],
+                icon: LEG_ICONS[leg],
                 onPress: () => planner.setLeg(order, leg),
             })),
             { label: 'Insert a stop before', icon: 'plus', onPress: insert },
