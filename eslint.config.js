@@ -50,7 +50,7 @@ module.exports = defineConfig(
         },
     },
     { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-    forbid(['{api,app,mapmaker}/**']),
+    forbid(['{api,app,desktop,mapmaker}/**']),
     forbid(['core/**'], frameworks),
     forbid(['core/src/node.ts']),
     forbid(['app/src/**'], layers('native')),

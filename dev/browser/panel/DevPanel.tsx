@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import type { Services } from '../../../app/src/services/createServices';
 import type { Setup } from '../controlServer';
-import { billing } from '../standIns/browserDevice';
+import { billing } from '../standIns/simulatedPhone';
 import { Choice } from './Choice';
 import { ActionButton } from './ActionButton';
 import './panel.css';

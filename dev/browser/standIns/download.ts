@@ -1,10 +1,9 @@
-import { type Download, DownloadStatusError, TransferError } from '../../../app/src/ports/Files';
+import { type Download, TransferError } from '../../../app/src/ports/Files';
+import { fetchBytes } from '../../../desktop/src/device/fetchBytes';
 import { simulation } from '../simulation';
 
 const PACKET_BYTES = 64_000;
 let linkFreeAtMs = 0;
-
-const cutOff = (error: Error) => Promise.reject(new TransferError(error.message));
 
 /** All downloads share one link of the panel's speed. */
 async function crossLink(bytes: number): Promise<void> {
@@ -15,16 +14,10 @@ async function crossLink(bytes: number): Promise<void> {
     await new Promise((resume) => setTimeout(resume, linkFreeAtMs - performance.now()));
 }
 
-export async function fetchOverLink({
-    url,
-    headers,
-    signal,
-    onProgress,
-}: Download): Promise<Uint8Array> {
+export async function fetchOverLink(request: Download): Promise<Uint8Array> {
+    const { signal, onProgress } = request;
     await crossLink(0);
-    const response = await fetch(url, { headers, signal, cache: 'no-store' }).catch(cutOff);
-    if (!response.ok) throw new DownloadStatusError(response.status);
-    const bytes = new Uint8Array(await response.arrayBuffer().catch(cutOff));
+    const bytes = await fetchBytes({ ...request, onProgress: () => undefined });
     for (let sentBytes = 0; sentBytes < bytes.length; sentBytes += PACKET_BYTES) {
         await crossLink(Math.min(PACKET_BYTES, bytes.length - sentBytes));
         if (signal.aborted) throw new TransferError('Cancelled');

@@ -1,10 +1,9 @@
 import { type IDBPTransaction, openDB } from 'idb';
 import type { Files } from '../../../app/src/ports/Files';
 import { STAGING_FOLDER } from '../../../app/src/services/maps/folders';
-import { simulation } from '../simulation';
-import { fetchOverLink } from './download';
+import { fetchBytes } from './fetchBytes';
 
-const TOTAL_BYTES = 64_000_000_000;
+export const FILES_DATABASE = 'files';
 /** What stands for a folder's size. */
 const FOLDER = -1;
 const STORES = ['sizes', 'contents'];
@@ -13,9 +12,9 @@ type Change = (transaction: IDBPTransaction<unknown, string[], 'readwrite'>) => 
 
 const parentOf = (path: string) => path.slice(0, Math.max(0, path.lastIndexOf('/')));
 
-/** Files in IndexedDB, no more forgiving than a phone's: folders must exist, and the disk fills. */
-export async function browserFiles(): Promise<Files> {
-    const disk = await openDB('files', 1, {
+/** Files in IndexedDB, which stores thousands of tiles far faster than the browser's file system. */
+export async function browserFiles(): Promise<Files & { usedBytes(): number }> {
+    const disk = await openDB(FILES_DATABASE, 1, {
         upgrade: (database) => STORES.forEach((name) => database.createObjectStore(name)),
     });
     const sizes = new Map<string, number>(await disk.getAll('sizes'));
@@ -94,11 +93,7 @@ export async function browserFiles(): Promise<Files> {
                 paths.filter((path) => !sizes.has(path)).map((path) => put(path, null)),
             );
         },
-        async write(path, bytes) {
-            if (usedBytes + bytes.length > simulation.get().freeBytes)
-                throw new Error('No space left on device');
-            await put(path, bytes);
-        },
+        write: put,
         async replace(fromPath, toPath) {
             const bytes = await files.read(fromPath);
             if (!bytes) throw new Error(`There is no ${fromPath}`);
@@ -106,11 +101,11 @@ export async function browserFiles(): Promise<Files> {
             await drop(fromPath);
         },
         remove: async (path) => void (await Promise.all(treeOf(path).map(drop))),
-        download: async (request) => files.write(request.toPath, await fetchOverLink(request)),
-        space: async () => ({
-            freeBytes: Math.max(0, simulation.get().freeBytes - usedBytes),
-            totalBytes: TOTAL_BYTES,
-        }),
+        download: async (request) => files.write(request.toPath, await fetchBytes(request)),
+        async space() {
+            const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+            return { freeBytes: quota - usage, totalBytes: quota };
+        },
     };
-    return files;
+    return { ...files, usedBytes: () => usedBytes };
 }

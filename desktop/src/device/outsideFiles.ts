@@ -33,7 +33,7 @@ export const pickFile: Device['pickFile'] = () =>
         input.click();
     });
 
-/** Dropping files on the page stands in for "Open with". */
+/** Files that are dropped anywhere on the page. */
 export const watchOpenedFiles: Device['watchOpenedFiles'] = (listener) => {
     const listening = new AbortController();
     function onDrag(event: DragEvent) {

@@ -1,16 +1,16 @@
 import type { Receipt } from '@hachure/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import { systemClock } from '../../../app/src/ports/Clock';
 import type { Device } from '../../../app/src/ports/Device';
 import { httpApi } from '../../../app/src/services/api/httpApi';
+import { browserDevice } from '../../../desktop/src/device/browserDevice';
+import { saveToDisk } from '../../../desktop/src/device/outsideFiles';
 import { FakeBilling } from '../../../test/fakes/FakeBilling';
 import { controlServer } from '../controlServer';
 import { simulation } from '../simulation';
-import { browserFiles } from './browserFiles';
 import { notifications } from './notifications';
-import { openBundled, pickFile, saveToDisk, shareFile, watchOpenedFiles } from './outsideFiles';
 import { compass, gps, watchSettingsVisits } from './sensors';
+import { simulatedFiles } from './simulatedFiles';
 
 const PAYMENT_SHEET_MS = 700;
 const isOnline = () => simulation.get().connection !== 'offline';
@@ -28,42 +28,27 @@ export const billing = new FakeBilling({
     isReachable: isOnline,
 });
 
-/** Stand-ins for all that a browser lacks. `shared` is what works there as it does on a phone. */
-export async function browserDevice(
-    apiUrl: string,
-    shared: Pick<Device, 'sqlite' | 'sha256' | 'watchForeground'>,
-): Promise<Device> {
+/** The desktop's browser device, with stand-ins for all that a phone has besides. */
+export async function simulatedPhone(apiUrl: string): Promise<Device> {
     const http = axios.create({ baseURL: apiUrl });
     http.interceptors.request.use((request) =>
         isOnline() ? request : Promise.reject(new Error('No connection')),
     );
+    const browser = browserDevice(httpApi(http), await simulatedFiles());
     return {
-        ...shared,
-        api: httpApi(http),
+        ...browser,
         billing,
-        clock: systemClock,
         compass,
-        files: await browserFiles(),
         gps,
         network: {
             current: async () => simulation.get().connection,
             watch: (listener) => simulation.watch(() => listener(simulation.get().connection)),
         },
         notifications,
-        preferences: AsyncStorage,
-        secrets: AsyncStorage,
-        reserveBytes: 0,
         mapboxToken: simulation.get().mapboxToken,
-        newId: () => crypto.randomUUID(),
-        openBundled,
-        pickFile,
-        copyText: (text) => navigator.clipboard.writeText(text),
         composeSms: async (text) => (saveToDisk('Text message.txt', [text]), true),
-        shareText: async (text) => saveToDisk('Hachure.txt', [text]),
-        shareFile,
-        watchOpenedFiles,
         watchForeground(listener) {
-            const stops = [shared.watchForeground(listener), watchSettingsVisits(listener)];
+            const stops = [browser.watchForeground(listener), watchSettingsVisits(listener)];
             return () => stops.forEach((stop) => stop());
         },
         keepAwake: (on) => void document.body.toggleAttribute('data-awake', on),
