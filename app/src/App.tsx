@@ -1,47 +1,11 @@
-import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
-import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
-import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider } from 'react-redux';
-import { LaunchGate } from './components/Launch/LaunchGate';
+import { type AppProps, AppProviders } from './AppProviders';
 import { Navigator } from './navigation/Navigator';
-import type { MapView } from './ports/MapView';
-import { FrameProvider } from './providers/FrameProvider';
-import { MapViewContext, ServicesContext } from './providers/services';
-import { ThemeProvider } from './providers/ThemeProvider';
-import type { Services } from './services/createServices';
 
-const FONT_FILES = {
-    DMSans_400Regular,
-    DMSans_500Medium,
-    DMSans_700Bold,
-    ...MaterialCommunityIcons.font,
-};
-
-export function App({ services, mapView }: { services: Services; mapView: MapView }) {
-    const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+/** The app on a phone or a tablet. */
+export function App(props: AppProps) {
     return (
-        <GestureHandlerRootView>
-            <StatusBar style="dark" />
-            <SafeAreaProvider>
-                <Provider store={services.store}>
-                    <ServicesContext value={services}>
-                        <MapViewContext value={mapView}>
-                            <FrameProvider>
-                                <ThemeProvider>
-                                    <LaunchGate waiting={!fontsLoaded && !fontError}>
-                                        <Navigator />
-                                    </LaunchGate>
-                                </ThemeProvider>
-                            </FrameProvider>
-                        </MapViewContext>
-                    </ServicesContext>
-                </Provider>
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <AppProviders {...props}>
+            <Navigator />
+        </AppProviders>
     );
 }

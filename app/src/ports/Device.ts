@@ -2,6 +2,7 @@ import type { Sha256 } from '@hachure/core';
 import type { Api } from './Api';
 import type { Billing } from './Billing';
 import type { Cancel, Clock } from './Clock';
+import type { Desktop } from './Desktop';
 import type { Files, OpenFile } from './Files';
 import type { Notifications } from './Notifications';
 import type { Compass, Gps } from './Sensors';
@@ -28,6 +29,8 @@ export interface Device {
     billing: Billing;
     clock: Clock;
     compass: Compass;
+    /** Absent on a phone or a tablet. */
+    desktop?: Desktop;
     files: Files;
     gps: Gps;
     network: Network;

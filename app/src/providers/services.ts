@@ -10,3 +10,4 @@ export const MapViewContext = createContext<MapView | null>(null);
 export const useServices = () => use(ServicesContext)!;
 export const useMapView = () => use(MapViewContext)!;
 export const useAppSelector = useSelector.withTypes<State>();
+export const useIsDesktop = () => useServices().device.desktop !== undefined;

@@ -40,6 +40,11 @@ export class Database implements Sql {
         return this.exclusively(() => inTransaction(sqlite, () => work(sql)));
     }
 
+    /** Resolves once every call that has been made so far has ended. */
+    idle(): Promise<void> {
+        return this.mutex(async () => undefined);
+    }
+
     /** Damage shows only when its page is read, so any call may have to repair it and start again. */
     private exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
         const attempt = async () => {

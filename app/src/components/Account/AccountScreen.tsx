@@ -2,9 +2,8 @@ import type { User } from '@hachure/core';
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector } from '../../providers/services';
 import { useGuestRecordsQuery } from '../../queries/library.queries';
-import { formatCount } from '../../services/format/quantities';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
@@ -17,12 +16,13 @@ import { SyncReport } from '../Sync/SyncReport';
 import { useSync } from '../Sync/useSync';
 import { useStyles } from './style';
 import { useOfferAttach } from './useOfferAttach';
+import { useSignOut } from './useSignOut';
 
 function SignedIn({ user }: { user: User }) {
     const styles = useStyles();
     const go = useGo();
-    const { account, store } = useServices();
-    const { attempt, confirm } = usePrompts();
+    const signOut = useSignOut();
+    const { attempt } = usePrompts();
     const sync = useSync();
     const keptApart = Object.values(useGuestRecordsQuery('local').data ?? {}).reduce(
         (sum, count) => sum + count,
@@ -31,19 +31,6 @@ function SignedIn({ user }: { user: User }) {
     const offerAttach = useOfferAttach();
     const expired = useAppSelector((state) => state.account.expired);
 
-    async function signOut() {
-        const unsynced = await account.unsyncedCount();
-        const warning =
-            unsynced > 0
-                ? `${formatCount(unsynced, 'change')} will stay unsynced, on this device only. `
-                : '';
-        const walk = store.getState().recording.current
-            ? 'Your recording will be stopped and saved. '
-            : '';
-        const message = `${walk}${warning}Your routes, tracks and waypoints are hidden until you sign in again. Installed maps keep working.`;
-        if (await confirm({ title: 'Sign out?', message, yes: 'Sign out', danger: unsynced > 0 }))
-            await account.signOut();
-    }
     return (
         <>
             <Card>

@@ -1,5 +1,5 @@
 import { fromTilePoint, TILE_PT, toTilePoint } from '@hachure/core';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
 import { centredOnUserChanged, mapMoved, type Pin, pinChanged } from '../../reducer/map.reducer';
 import { FollowedLine } from '../Following/FollowedLine';
@@ -23,7 +23,7 @@ function DistantSheets() {
     ));
 }
 
-export function MapScreen() {
+export function MapScreen({ children }: PropsWithChildren) {
     const { store } = useServices();
     const [map, setMap] = useState<LayeredMapHandle | null>(null);
     const chosenLayer = useAppSelector((state) => state.map.saved.chosenLayer);
@@ -33,7 +33,7 @@ export function MapScreen() {
     function openPoint(point: Omit<Pin, 'panelOpen'>) {
         store.dispatch(pinChanged({ ...point, panelOpen: true }));
         store.dispatch(centredOnUserChanged(false));
-        // Slides the map up if the sheet would hide the point.
+        // Slides the map up if the panel would hide the point.
         const { centre, zoom } = store.getState().map.camera;
         const middle = toTilePoint(centre, zoom);
         const clearY = toTilePoint(point.at, zoom).y + POINT_CLEARANCE_PT / TILE_PT;
@@ -60,6 +60,7 @@ export function MapScreen() {
                 <LiveTrack />
                 <PointsOnMap onOpen={openPoint} />
                 <WalkerOnMap />
+                {children}
             </LayeredMap>
             <PointPanel />
         </BehindTabBar>

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Pages } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useFrame } from '../../providers/FrameProvider';
-import { useServices } from '../../providers/services';
+import { useIsDesktop, useServices } from '../../providers/services';
 import { shownChanged } from '../../reducer/map.reducer';
 import { formatMoment } from '../../services/format/dates';
 import { exportGpx } from '../../services/library/exportGpx';
@@ -19,12 +19,11 @@ import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
 import { HazardsCard } from '../Route/HazardsCard';
 import { LegsCard } from '../Route/LegsCard';
 import { ProfileMarker } from '../Route/ProfileMarker';
-import { RecordProfile } from '../Route/RecordProfile';
-import { RouteSummary } from '../Route/RouteSummary';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { CoverageCard } from './CoverageCard';
 import { ItemOnMap } from './ItemOnMap';
-import { type LineItem, RecordFigures } from './RecordFigures';
+import type { LineItem } from './RecordFigures';
+import { RecordOverview } from './RecordOverview';
 import { RecordPage } from './RecordPage';
 import { SyncBadge } from './SyncBadge';
 import { TrackTimes } from './TrackTimes';
@@ -37,6 +36,8 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
     const services = useServices();
     const { library, store } = services;
 
+    // A desktop shows the line on its main map, with the figures and the profile beneath.
+    const isDesktop = useIsDesktop();
     const { height } = useFrame();
     const { askName, menu } = usePrompts();
     const remove = useDeleteRecord(summary);
@@ -84,42 +85,33 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
             }
         >
             <Column>
-                {sketch && (
+                {sketch && !isDesktop && (
                     <InsetMap bbox={sketch.bbox} heightPt={Math.max(180, height * 0.3)}>
                         <ItemOnMap item={item} />
                         {markM !== null && <ProfileMarker lines={lines} markM={markM} />}
                     </InsetMap>
                 )}
                 <Card>
+                    {!isDesktop && <RecordOverview item={item} markM={markM} onMark={onMark} />}
                     {item.kind === 'track' ? (
-                        <>
-                            <RecordFigures record={item.record} />
-                            <RecordProfile
-                                segments={lines}
-                                whyNone="This track has no heights."
-                                markM={markM}
-                                onMark={onMark}
-                            />
-                            <TrackTimes track={item.record} />
-                        </>
+                        <TrackTimes track={item.record} />
                     ) : (
-                        <>
-                            <RouteSummary route={item.record} markM={markM} onMark={onMark} />
-                            <Text type="detail" tone="muted">
-                                Changed {formatMoment(item.record.updated_at)}
-                            </Text>
-                        </>
+                        <Text type="detail" tone="muted">
+                            Changed {formatMoment(item.record.updated_at)}
+                        </Text>
                     )}
                     <SyncBadge summary={summary} />
-                    <ButtonRow>
-                        <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
-                        <Button
-                            icon="navigation"
-                            label="Follow"
-                            disabled={!sketch}
-                            {...following}
-                        />
-                    </ButtonRow>
+                    {!isDesktop && (
+                        <ButtonRow>
+                            <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
+                            <Button
+                                icon="navigation"
+                                label="Follow"
+                                disabled={!sketch}
+                                {...following}
+                            />
+                        </ButtonRow>
+                    )}
                     <ButtonRow>
                         {item.kind === 'route' && (
                             <Button

@@ -7,13 +7,14 @@ import { GUTTER } from '../../theme/theme';
 import { IconButton } from '../Common/Button';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
+import { useFocusTrap } from './useFocusTrap';
 
 interface OverlayProps extends PropsWithChildren {
     title: string;
     onClose(): void;
 }
 
-function SheetHeading({ title, onClose }: OverlayProps) {
+function PanelHeading({ title, onClose }: OverlayProps) {
     const styles = useStyles();
     return (
         <View style={styles.heading}>
@@ -29,7 +30,7 @@ function SheetHeading({ title, onClose }: OverlayProps) {
     );
 }
 
-const SHEET_WIDTH = 520;
+const PANEL_WIDTH = 520;
 const ASIDE_WIDTH = 390;
 const UNDIMMED = { colors: { backdrop: 'transparent' } };
 
@@ -44,7 +45,7 @@ export function BottomPanel({
     const { width, height, isShort } = useFrame();
     // In points, since on iOS Paper shares a style out between two views and percentages go astray.
     const frame = {
-        width: Math.min(width, isShort ? ASIDE_WIDTH : SHEET_WIDTH),
+        width: Math.min(width, isShort ? ASIDE_WIDTH : PANEL_WIDTH),
         maxHeight: height - top - GUTTER,
         marginRight: right,
         paddingBottom: bottom,
@@ -59,8 +60,13 @@ export function BottomPanel({
                 style={styles.atFoot}
                 contentContainerStyle={[styles.sheet, isShort && styles.aside, frame]}
             >
-                <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.body}>
-                    <SheetHeading title={title} onClose={onClose} />
+                <ScrollView
+                    ref={useFocusTrap(onClose)}
+                    role="dialog"
+                    aria-label={title}
+                    contentContainerStyle={styles.body}
+                >
+                    <PanelHeading title={title} onClose={onClose} />
                     {children}
                 </ScrollView>
             </Modal>
@@ -85,6 +91,7 @@ export function Dialog({ title, onClose, children }: OverlayProps) {
                         contentContainerStyle={styles.wholeHeight}
                     >
                         <ScrollView
+                            ref={useFocusTrap(onClose)}
                             role="alertdialog"
                             style={styles.dialog}
                             aria-label={title}
