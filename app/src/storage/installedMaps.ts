@@ -1,7 +1,18 @@
-import { sheetSchema } from '@hachure/core';
+import { type Bbox, type Outline, sheetSchema } from '@hachure/core';
 import { z } from 'zod';
 import type { Sql } from './Database';
 import { parseStored } from './parseStored';
+
+const isListOf = (type: 'number' | 'string') => (value: unknown) =>
+    Array.isArray(value) && value.every((item) => typeof item === type);
+const isNumbers = isListOf('number');
+
+/** Checking each corner and landmark with a schema of its own would add half to the load's time. */
+const storedSheet = sheetSchema.extend({
+    bbox: z.custom<Bbox>(isNumbers),
+    outline: z.custom<Outline>((corners) => Array.isArray(corners) && corners.every(isNumbers)),
+    landmarks: z.custom<string[]>(isListOf('string')),
+});
 
 export const installedMapSchema = z.object({
     product_id: z.string(),
@@ -13,7 +24,7 @@ export const installedMapSchema = z.object({
     bytes_done: z.number(),
     source: z.enum(['cloud', 'sideload']),
     /** What is drawn. During an update it is still the old edition. */
-    sheet: sheetSchema,
+    sheet: storedSheet,
     /** Its record was lost, so `sheet` and `version` are guesses from the files. */
     inferred: z.boolean().optional(),
     /** Where its tiles are, if not in its own folder. */

@@ -17,7 +17,7 @@ import { SearchBox } from '../Common/Input';
 import { List } from '../Common/List';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 import { OpenPurchases } from '../Shop/OpenPurchases';
-import { type BoughtItem, groupedItems, matchingItems } from './boughtItems';
+import { type BoughtItem, groupedItems, matchingItems, outsideCollections } from './boughtItems';
 import { BoughtRow } from './BoughtRow';
 import { CollectionRow } from './CollectionRow';
 import { StorageCard } from './StorageCard';
@@ -27,16 +27,19 @@ import { useDownload } from './useDownload';
 /** With more sheets than this, the list can be searched. */
 const SEARCH_FROM_SHEETS = 20;
 
+/** For the sheets that are in no collection. Each collection has its own buttons. */
 function DownloadAll({ sheets }: { sheets: Sheet[] }) {
     const download = useDownload();
     const maps = useAppSelector((state) => state.installs.maps);
-    const missing = sheets.filter(({ id }) => !maps[id]);
+    const collections = Object.values(useAppSelector((state) => state.shop.ownedCollections));
+    const missing = outsideCollections(sheets, collections).filter(({ id }) => !maps[id]);
     if (missing.length < 2) return null;
+    const what = collections.length > 0 ? formatCount(missing.length, 'single sheet') : 'all';
     const size = formatBytes(totalSizeBytes(missing));
     return (
         <Button
             icon="download"
-            label={`Download all · ${size}`}
+            label={`Download ${what} · ${size}`}
             onPress={() => download(missing)}
         />
     );
@@ -134,7 +137,7 @@ export function BoughtTab() {
             )}
             {sheets.length > 0 && !query && <StorageCard />}
             <OpenPurchases />
-            {Object.keys(owned).length === 0 && !query && <DownloadAll sheets={sheets} />}
+            {!query && <DownloadAll sheets={sheets} />}
         </>
     );
     const noMatch = (

@@ -9,7 +9,7 @@ const keyOf = weakMapMemoize(({ name, code }: Sheet) => searchKey(`${name} ${cod
 const membersOf = weakMapMemoize(({ sheet_ids }: Collection) => new Set(sheet_ids));
 const itemOf = (sheet: Sheet): BoughtItem => ({ id: sheet.id, sheet });
 
-function outsideCollections(sheets: Sheet[], collections: Collection[]): Sheet[] {
+export function outsideCollections(sheets: Sheet[], collections: Collection[]): Sheet[] {
     const members = collections.map((collection) => membersOf(collection));
     return sheets.filter(({ id }) => !members.some((ids) => ids.has(id)));
 }

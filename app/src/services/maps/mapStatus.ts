@@ -75,7 +75,7 @@ export function selectMapStatus(state: State, productId: string): MapStatus {
     }
 }
 
-/** Whether starting a download now would spend mobile data, which needs the user's say-so. */
+/** Whether starting a download now would spend mobile data, which needs the user's agreement. */
 export function selectWouldUseMobileData({ device, settings }: State): boolean {
     return device.connection === 'mobile' && !settings.wifi_only;
 }
