@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
+import { useIsDesktop } from '../providers/services';
 import { type MapRequest, mapRequested } from '../reducer/map.reducer';
 import type { Pages, Tabs } from './routes';
 
@@ -8,11 +9,14 @@ import type { Pages, Tabs } from './routes';
 export function useGo() {
     const navigation = useNavigation();
     const dispatch = useDispatch();
+    const isDesktop = useIsDesktop();
     return useMemo(() => {
         function page<Name extends keyof Pages>(screen: Name, params?: Pages[Name]) {
             navigation.dispatch(CommonActions.navigate('Pages', { screen, params, pop: true }));
         }
-        function tab<Name extends keyof Tabs>(screen: Name, params?: Tabs[Name]) {
+        function tab<Name extends keyof Tabs>(name: Name, params?: Tabs[Name]) {
+            // A desktop's map has no tab: it lies beside the others.
+            const screen = isDesktop && name === 'Map' ? 'Find' : name;
             page('Tabs', { screen, params } as Pages['Tabs']);
         }
         function map(request: MapRequest) {
@@ -20,5 +24,5 @@ export function useGo() {
             tab('Map');
         }
         return { page, tab, map, back: () => navigation.goBack() };
-    }, [navigation, dispatch]);
+    }, [navigation, dispatch, isDesktop]);
 }

@@ -52,6 +52,7 @@ export interface MarkerProps {
     at: Position;
     level?: number;
     onPress?(): void;
+    onRightClick?(): void;
     /** Makes the marker draggable. */
     onDrop?(at: Position): void;
     /** Centred on the position, over everything else. */

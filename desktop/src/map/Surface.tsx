@@ -20,6 +20,12 @@ import type { SurfaceProps } from '../../../app/src/ports/MapView';
 import { useServices } from '../../../app/src/providers/services';
 import { tileLayer } from './tileLayer';
 
+const KEYBOARD_TARGET = {
+    tabIndex: 0,
+    role: 'application',
+    'aria-label': 'Map. Arrow keys move it, plus and minus zoom, and Enter clicks its centre.',
+};
+
 export const toCoordinate = ({ lat, lon }: Position) => fromLonLat([lon, lat]);
 
 export function toPosition(coordinate: Coordinate): Position {
@@ -85,6 +91,10 @@ export function Surface(props: SurfaceProps) {
             event.preventDefault();
             latest().onLongPress?.(toPosition(map.getEventCoordinate(event)));
         };
+        // The arrow keys move the map, so this lets the keyboard alone plan a route.
+        target.onkeydown = ({ key }) => {
+            if (key === 'Enter') latest().onPress?.(toPosition(view.getCenter()!));
+        };
         map.setTarget(target);
         return () => {
             unByKey(keys);
@@ -119,6 +129,8 @@ export function Surface(props: SurfaceProps) {
         <>
             <div
                 ref={element}
+                className="map"
+                {...(!still && KEYBOARD_TARGET)}
                 data-testid="map"
                 data-layers={layers.map(({ key }) => key.split('/')[0]).join(' ')}
                 style={{

@@ -11,6 +11,8 @@ import { createPortal } from 'react-dom';
 import type { AreaProps, LineProps, MapView, MarkerProps } from '../../../app/src/ports/MapView';
 import { CanvasContext, Surface, toCoordinate, toPosition } from './Surface';
 
+const MAIN_BUTTON = 0;
+
 function useShape(geometry: Geometry, style: Style): null {
     const { shapes } = use(CanvasContext)!;
     useEffect(() => {
@@ -46,7 +48,14 @@ function Area({ points, color, widthPt: width, fillColor }: AreaProps) {
     );
 }
 
-function Marker({ at: { lat, lon }, level = 0, onPress, onDrop, children }: MarkerProps) {
+function Marker({
+    at: { lat, lon },
+    level = 0,
+    onPress,
+    onRightClick,
+    onDrop,
+    children,
+}: MarkerProps) {
     const { map } = use(CanvasContext)!;
     const touchable = !!(onPress ?? onDrop);
     const [overlay] = useState(
@@ -66,21 +75,24 @@ function Marker({ at: { lat, lon }, level = 0, onPress, onDrop, children }: Mark
         });
     }, [overlay, lat, lon, level, touchable]);
 
-    function onPointerDown({ currentTarget, pointerId }: PointerEvent) {
+    function onPointerDown({ currentTarget, pointerId, button }: PointerEvent) {
         dragged.current = false;
-        currentTarget.setPointerCapture(pointerId);
+        if (button === MAIN_BUTTON) currentTarget.setPointerCapture(pointerId);
     }
     function onPointerMove({ currentTarget, pointerId, nativeEvent }: PointerEvent) {
         if (!onDrop || !currentTarget.hasPointerCapture(pointerId)) return;
         dragged.current = true;
         overlay.setPosition(map.getEventCoordinate(nativeEvent));
     }
-    const onPointerUp = () =>
-        dragged.current ? onDrop?.(toPosition(overlay.getPosition()!)) : onPress?.();
+    function onPointerUp({ button }: PointerEvent) {
+        if (dragged.current) onDrop?.(toPosition(overlay.getPosition()!));
+        else if (button === MAIN_BUTTON) onPress?.();
+    }
 
     return createPortal(
         <div
             {...{ onPointerDown, onPointerMove, onPointerUp }}
+            onContextMenu={onRightClick}
             style={{
                 display: 'flex',
                 width: 'max-content',

@@ -1,6 +1,6 @@
 import type { ProfilePoint } from '@hachure/core';
 import { memo, useRef } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent, type PointerEvent, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { dotted } from '../../services/format/text';
 import { useTheme } from '../../theme/theme';
@@ -15,7 +15,7 @@ const MIN_RANGE_M = 60;
 export interface ProfileMark {
     /** How far along the line to put a marker. */
     markM?: number | null;
-    /** Lets a finger drag the marker. */
+    /** Lets a finger drag the marker, and a mouse carry it. */
     onMark?(distanceM: number): void;
 }
 
@@ -79,8 +79,12 @@ export function HeightProfile({
     const toShare = (value: number) => Math.max(0, Math.min(1, value));
     const share = toShare(((markM ?? 0) - startM) / lengthM);
     const marked = markM === null ? null : profile[Math.round(share * (profile.length - 1))]!;
-    const drag = ({ nativeEvent: { pageX } }: GestureResponderEvent) =>
-        onMark?.(startM + lengthM * toShare((pageX - plot.current.leftPt) / plot.current.widthPt));
+    const markAt = (acrossPt: number) =>
+        onMark?.(startM + lengthM * toShare(acrossPt / plot.current.widthPt));
+    const hover = ({ nativeEvent: { pointerType, offsetX } }: PointerEvent) =>
+        pointerType === 'mouse' && markAt(offsetX);
+    const drag = ({ nativeEvent }: GestureResponderEvent) =>
+        markAt(nativeEvent.pageX - plot.current.leftPt);
     function grab(event: GestureResponderEvent) {
         // Once the finger leaves the chart, Android measures `locationX` from some other view.
         plot.current.leftPt = event.nativeEvent.pageX - event.nativeEvent.locationX;
@@ -110,6 +114,7 @@ export function HeightProfile({
                 onResponderTerminationRequest={() => false}
                 onResponderGrant={grab}
                 onResponderMove={drag}
+                onPointerMove={hover}
             >
                 <View style={[styles.chart, { height: heightPt }]}>
                     <Hills profile={profile} floorM={floorM} ceilingM={ceilingM} />

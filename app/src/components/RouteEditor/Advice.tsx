@@ -1,6 +1,6 @@
 import { hazardTotals, PATH_LEG_MAX_M, type RoutePoint } from '@hachure/core';
 import { View } from 'react-native';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector, useIsDesktop, useServices } from '../../providers/services';
 import { type LegNote, selectPlan } from '../../reducer/draft.reducer';
 import { Button } from '../Common/Button';
 import { Status } from '../Common/Status';
@@ -10,7 +10,12 @@ import { useHazards } from '../Route/useTerrain';
 import { useStyles } from './style';
 
 const HAZARDS_NAMED = 2;
-const HINTS = [
+const MOUSE_HINTS = [
+    'Click the map where the route starts.',
+    'Now click where you want to go.',
+    'Click to go on. Drag a stop to move it, or a small dot to add one between.',
+];
+const TOUCH_HINTS = [
     'Tap the map where the route starts.',
     'Now tap where you want to go.',
     'Tap to go on. Hold a stop to move it, or a small dot to add one between.',
@@ -31,6 +36,7 @@ export function Advice({ points }: { points: RoutePoint[] }) {
     const styles = useStyles();
     const units = useUnits();
     const { planner } = useServices();
+    const hints = useIsDesktop() ? MOUSE_HINTS : TOUCH_HINTS;
     const plan = useAppSelector(selectPlan);
     const note = useAppSelector((state) => state.draft.note);
     const hazards = hazardTotals(useHazards(points).data?.stretches ?? []).map(
@@ -52,7 +58,7 @@ export function Advice({ points }: { points: RoutePoint[] }) {
                     <Text type="detail" tone={note ? 'text' : 'muted'}>
                         {note
                             ? noteText(note, way, units.distance(PATH_LEG_MAX_M))
-                            : HINTS[Math.min(plan.length, 2)]}
+                            : hints[Math.min(plan.length, 2)]}
                     </Text>
                 )}
             </View>

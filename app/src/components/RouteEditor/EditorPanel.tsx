@@ -1,18 +1,18 @@
-import { heightProfile, routeFigures, travelOf } from '@hachure/core';
-import { useMemo, useState } from 'react';
+import { routeFigures, travelOf } from '@hachure/core';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useFrame } from '../../providers/FrameProvider';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector, useIsDesktop, useServices } from '../../providers/services';
 import { selectPlan } from '../../reducer/draft.reducer';
 import { formatCount } from '../../services/format/quantities';
 import type { Draft } from '../../storage/drafts';
 import { Button, ButtonRow } from '../Common/Button';
-import { Text } from '../Common/Text';
-import { HeightProfile, PROFILE_SAMPLES, type ProfileMark } from '../Route/HeightProfile';
+import type { ProfileMark } from '../Route/HeightProfile';
 import { RouteFigureRow } from '../Route/RouteFigureRow';
 import { useHeights } from '../Route/useTerrain';
 import { Advice } from './Advice';
+import { EditorProfile } from './EditorProfile';
 import { StopList, StopRow } from './StopList';
 import { SMALL_HEIGHT_PT, useStyles } from './style';
 import { useSaveDraft } from './useSaveDraft';
@@ -27,7 +27,6 @@ export function EditorPanel({ draft, ...marker }: { draft: Draft } & ProfileMark
     const selected = useAppSelector((state) => state.draft.selected);
     const [listOpen, setListOpen] = useState(false);
     const heights = useHeights(draft.points).data;
-    const profile = useMemo(() => heightProfile([heights?.line ?? []], PROFILE_SAMPLES), [heights]);
 
     const hasRoomForAll = isTablet && isLandscape;
     const isSmall = height < SMALL_HEIGHT_PT;
@@ -43,16 +42,9 @@ export function EditorPanel({ draft, ...marker }: { draft: Draft } & ProfileMark
             <StopList />
         </View>
     );
-    const chart =
-        profile.length > 0 ? (
-            <HeightProfile profile={profile} heightPt={profilePt} {...marker} />
-        ) : (
-            <View style={[styles.noProfile, { minHeight: profilePt + 18 }]}>
-                <Text type="detail" tone="muted">
-                    {heights?.line[1] ? 'Your maps have no heights here' : 'Height profile'}
-                </Text>
-            </View>
-        );
+    const chart = !useIsDesktop() && (
+        <EditorProfile points={draft.points} heightPt={profilePt} {...marker} />
+    );
     return (
         <SafeAreaView
             edges={isLandscape ? ['top', 'bottom', 'left', 'right'] : ['bottom']}

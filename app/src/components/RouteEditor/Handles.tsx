@@ -17,6 +17,7 @@ import { EndMark } from '../Map/EndMark';
 import { useScene } from '../Map/scene';
 import { snapDistanceM } from './snapping';
 import { useStyles } from './style';
+import { useStopMenu } from './useStopMenu';
 
 /** A long route has handles only where there is room for them. Zooming in brings out the rest. */
 const HANDLE_ROOM = { acrossPt: 24, downPt: 24, most: 70 };
@@ -39,6 +40,7 @@ const StopHandle = memo(function StopHandle({
     const styles = useStyles();
     const { store, planner } = useServices();
     const { Marker } = useMapView();
+    const openMenu = useStopMenu();
     const toggle = () => store.dispatch(stopSelected(selected ? null : order));
     function drop(to: Position) {
         const { camera } = store.getState().map;
@@ -51,6 +53,7 @@ const StopHandle = memo(function StopHandle({
             level={8}
             onPress={finish || selected ? toggle : () => planner.revisit(order)}
             onDrop={drop}
+            onRightClick={() => openMenu(order)}
         >
             <View
                 accessible

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useFrame } from '../../providers/FrameProvider';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
 import type { Draft } from '../../storage/drafts';
 import { usePrompts } from '../Prompts/usePrompts';
@@ -23,22 +23,28 @@ const LEAVING = {
 function Editor({ draft }: { draft: Draft }) {
     const styles = useStyles();
     const { isLandscape } = useFrame();
+    const isDesktop = useIsDesktop();
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
     // The mark belongs to the line that it was put on, and goes with the next edit.
     const [mark, setMark] = useState<{ on: Draft; distanceM: number }>();
     const markM = mark?.on === draft ? mark.distanceM : null;
+    const marker = { markM, onMark: (distanceM: number) => setMark({ on: draft, distanceM }) };
+    const across = leftHanded || isDesktop ? styles.mirrored : styles.beside;
     return (
-        <View style={[styles.fill, isLandscape && (leftHanded ? styles.mirrored : styles.beside)]}>
-            <EditorMap
-                points={draft.points}
-                markM={markM}
-                overlay={<EditorControls draft={draft} />}
-            />
-            <EditorPanel
-                draft={draft}
-                markM={markM}
-                onMark={(distanceM) => setMark({ on: draft, distanceM })}
-            />
+        <View style={[styles.fill, isLandscape && across]}>
+            <View style={styles.fill}>
+                <EditorMap
+                    points={draft.points}
+                    markM={markM}
+                    overlay={<EditorControls draft={draft} />}
+                />
+                {isDesktop && (
+                    <View style={[styles.panel, styles.summary]}>
+                        <EditorProfile points={draft.points} heightPt={110} {...marker} />
+                    </View>
+                )}
+            </View>
+            <EditorPanel draft={draft} {...marker} />
         </View>
     );
 }
