@@ -36,7 +36,8 @@ it('keeps the basic map within 70 MB, with every layer in it', () => {
 
 it.each([
     ['Keswick', -3.13, 54.6],
-    ['Lerwick', -1.15, 60.15],
+    ['Scalloway', -1.28, 60.14],
+    ['Killarney', -9.51, 52.05],
     ['Chamonix-Mont-Blanc', 6.87, 45.92],
     ['Ajaccio', 8.74, 41.92],
 ])('files %s where the app looks for it', (name, lon, lat) => {
