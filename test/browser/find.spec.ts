@@ -71,7 +71,9 @@ test('the search key waits for the server, and never jumps to what is uncertain'
             lon: -2.33,
         },
     ]);
-    await submit(await phone.open(), 'SE10');
+    await (await phone.open()).tap('Locate me');
+    await expectCamera(phone, 54.46, 10.7);
+    await submit(phone, 'SE10');
     await expectCamera(phone, 51.48, 10.7);
 
     await submit(phone, 'Barsdale Head');
