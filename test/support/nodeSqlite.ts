@@ -11,9 +11,12 @@ async function rethrowing<Result>(work: () => Result): Promise<Result> {
     }
 }
 
+/** The addon is built with a 16 MB page cache. Phones have SQLite's default of 2 MB. */
+const open = (path: string) => new BetterSqlite(path).exec('PRAGMA cache_size = -2000');
+
 export function nodeSqlite(path: string): Sqlite & { readonly database: BetterSqlite.Database } {
     const asidePath = path.replace(/\.db$/, '.damaged.db');
-    let database = new BetterSqlite(path);
+    let database = open(path);
     return {
         exec: (script) => rethrowing(() => void database.exec(script)),
         run: (sql, ...values) => rethrowing(() => database.prepare(sql).run(values)),
@@ -27,7 +30,7 @@ export function nodeSqlite(path: string): Sqlite & { readonly database: BetterSq
                 if (existsSync(path + suffix)) renameSync(path + suffix, asidePath + suffix);
             }
             writeFileSync(asidePath, header, { flag: 'r+' });
-            database = new BetterSqlite(path);
+            database = open(path);
         },
         get database() {
             return database;

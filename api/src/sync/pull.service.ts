@@ -4,6 +4,8 @@ import { RecordRepository } from './record.repository';
 import { fitReply, type PlannedReply, totalBytes } from './reply';
 
 const PAGE_MAX_RECORDS = 500;
+/** A phone holds several pages until it collects garbage, so their size sets its peak memory. */
+const PAGE_MAX_BYTES = 250_000;
 
 @Injectable()
 export class PullService {
@@ -20,6 +22,7 @@ export class PullService {
             waiting
                 .slice(0, PAGE_MAX_RECORDS)
                 .map((change) => (change.run_id === runId ? { ...change, size_bytes: 0 } : change)),
+            PAGE_MAX_BYTES,
         );
         const wanted = page.filter(({ run_id }) => run_id !== runId);
         return {

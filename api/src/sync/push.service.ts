@@ -12,6 +12,8 @@ import { writeIdRule, writeSchema } from './interfaces/sync.dto';
 import { type Change, isOverQuota, RecordRepository } from './record.repository';
 import { fitReply, type PlannedReply, totalBytes } from './reply';
 
+const CONFLICT_COPIES_MAX_BYTES = 1_000_000;
+
 /** A conflict, before the server's copy has been read. */
 interface Conflict {
     write_id: string;
@@ -95,6 +97,7 @@ export class PushService {
     private planReply(userId: string, outcomes: Outcome[]): PlannedReply<PushResults> {
         const included = fitReply(
             outcomes.flatMap((outcome) => ('change' in outcome ? outcome.change : [])),
+            CONFLICT_COPIES_MAX_BYTES,
         );
         return {
             sizeBytes: totalBytes(included),

@@ -66,5 +66,10 @@ export const pushResultsSchema = component<PushResults>(
 
 export const pullPageSchema = component<PullPage>(
     'PullPage',
-    z.object({ changes: z.array(serverCopy), cursor: timeRule.nullable(), more: z.boolean(), newest_version: timeRule.optional() }),
+    z.object({
+        changes: z.array(serverCopy),
+        cursor: timeRule.nullable(),
+        more: z.boolean(),
+        newest_version: timeRule.optional(),
+    }),
 );
