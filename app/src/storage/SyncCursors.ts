@@ -15,15 +15,13 @@ const cursorSchema = z.object({
         .object({ since: z.string().nullable(), newest_version: z.string() })
         .nullable()
         .default(null),
-});
-const storedSchema = cursorSchema.extend({
-    // The first release's cursors name no database. A migration gave its databases this id.
-    database: databaseIdSchema.default({ id: 'first', saves: 0 }),
+    /** The first release's cursors name no database. A migration gave its databases this id. */
+    database: databaseIdSchema.nullable().default({ id: 'first', saves: 0 }),
 });
 
 export type SyncCursor = z.infer<typeof cursorSchema>;
 
-const NO_CURSOR: SyncCursor = { last_pulled_at: null, synced_at_ms: null, unfinished: null };
+const NOTHING_PULLED = { last_pulled_at: null, synced_at_ms: null, unfinished: null };
 const keyOf = (userId: string | null) => `sync/${userId}`;
 
 /**
@@ -42,19 +40,28 @@ export class SyncCursors {
 
     async read(userId: string | null): Promise<SyncCursor> {
         const json = await this.device.preferences.getItem(keyOf(userId));
-        const stored = json && parseStored(this.sql.log, storedSchema, json);
-        if (!stored) return NO_CURSOR;
-        const { database, ...cursor } = stored;
-        const current = await this.databaseId.read();
-        return current?.id === database.id && current.saves >= database.saves ? cursor : NO_CURSOR;
+        const cursor = json ? parseStored(this.sql.log, cursorSchema, json) : null;
+        const database = await this.databaseId.read();
+        return database &&
+            cursor?.database?.id === database.id &&
+            cursor.database.saves <= database.saves
+            ? cursor
+            : { ...NOTHING_PULLED, database };
     }
 
     /** Call it after the page is committed, so that a kill repeats a page and never skips one. */
-    async save(userId: string, cursor: SyncCursor): Promise<void> {
-        const { id, saves } = (await this.databaseId.read()) ?? { id: this.device.newId(), saves: 0 };
-        const database = { id, saves: saves + 1 };
+    async save(userId: string, cursor: SyncCursor): Promise<SyncCursor> {
+        const current = await this.databaseId.read();
+        // The database has been repaired since the cursor was read.
+        if (current?.id !== cursor.database?.id) return { ...NOTHING_PULLED, database: current };
+        const database = {
+            id: current?.id ?? this.device.newId(),
+            saves: (current?.saves ?? 0) + 1,
+        };
+        const saved = { ...cursor, database };
         await this.databaseId.write(database);
-        await this.device.preferences.setItem(keyOf(userId), JSON.stringify({ ...cursor, database }));
+        await this.device.preferences.setItem(keyOf(userId), JSON.stringify(saved));
+        return saved;
     }
 
     forget(userId: string | null): Promise<void> {

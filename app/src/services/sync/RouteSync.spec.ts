@@ -142,6 +142,18 @@ describe('the cursor', () => {
         expect(await visible()).toEqual(all('synced'));
     });
 
+    test('does not count for a database that is repaired during a sync', async () => {
+        await sync();
+        const { pull } = api;
+        jest.spyOn(api, 'pull').mockImplementationOnce(async (...values) => {
+            await phone.app.database.run("DELETE FROM records WHERE kind = 'track'");
+            await phone.app.database.run("REPLACE INTO documents VALUES ('database_id', 'null')");
+            return pull(...values);
+        });
+        await sync().then(() => sync());
+        expect(await visible()).toEqual(all('synced'));
+    });
+
     test('does not count for an older copy of the database', async () => {
         await sync();
         await phone.kill();

@@ -29,7 +29,11 @@ export class SyncRun {
     }
 
     async call<Result>(request: (token: string, options: SyncOptions) => Promise<Result>) {
-        const options = { run_id: this.id, newest_version: await this.newestVersion(), signal: this.signal };
+        const options = {
+            run_id: this.id,
+            newest_version: await this.newestVersion(),
+            signal: this.signal,
+        };
         this.stopIfCancelled();
         return this.services.session
             .call(this.prompted, (token) => request(token, options))
@@ -37,8 +41,7 @@ export class SyncRun {
     }
 
     async saveCursor(changes: Partial<SyncCursor>): Promise<void> {
-        this.cursor = { ...this.cursor, ...changes };
-        await this.services.cursors.save(this.userId, this.cursor);
+        this.cursor = await this.services.cursors.save(this.userId, { ...this.cursor, ...changes });
     }
 
     get counts(): SyncCounts {
@@ -62,6 +65,9 @@ export class SyncRun {
     private async newestVersion(): Promise<string | undefined> {
         const { last_pulled_at, unfinished } = this.cursor;
         const held = await newestHeldVersion(this.services.database, this.userId);
-        return [held, last_pulled_at, unfinished?.newest_version].flatMap((version) => version ?? []).sort().at(-1);
+        return [held, last_pulled_at, unfinished?.newest_version]
+            .flatMap((version) => version ?? [])
+            .sort()
+            .at(-1);
     }
 }
