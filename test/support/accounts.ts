@@ -5,10 +5,16 @@ import type { TestPhone } from './TestPhone';
 export async function recordsOn({ app: { library } }: TestPhone): Promise<string[]> {
     const kinds = ['route', 'track', 'waypoint'] as const;
     const lists = await Promise.all(kinds.map((kind) => library.newest(kind)));
-    return lists.flat().map(({ name, sync_state }) => `${name} ${sync_state}`).sort();
+    return lists
+        .flat()
+        .map(({ name, sync_state }) => `${name} ${sync_state}`)
+        .sort();
 }
 
-export async function signInAndSync<Phone extends TestPhone>(phone: Phone, credentials: Credentials) {
+export async function signInAndSync<Phone extends TestPhone>(
+    phone: Phone,
+    credentials: Credentials,
+) {
     await phone.app.account.signIn(await phone.api.signIn(credentials));
     await phone.app.routeSync.run('asked');
     return phone;

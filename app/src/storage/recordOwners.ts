@@ -19,10 +19,12 @@ const OF_USER = 'SELECT key FROM records WHERE user_id = ?';
 const guestRecording = z.object({ started_at: z.string(), sync_state: guestState });
 
 /** A recording that a guest began, and that was still running when somebody signed in. */
-export const guestRecordingDocument = (sql: Sql) => new Document(sql, 'guest_recording', guestRecording);
+export const guestRecordingDocument = (sql: Sql) =>
+    new Document(sql, 'guest_recording', guestRecording);
 
 /** The account that last signed in here with this address. */
-export const userIdDocument = (sql: Sql, email: string) => new Document(sql, `user_id/${email}`, z.string());
+export const userIdDocument = (sql: Sql, email: string) =>
+    new Document(sql, `user_id/${email}`, z.string());
 
 export function findAttachable(sql: Sql, state: GuestState, userId: string | null) {
     return selectSummaries(sql, ATTACHABLE, state, userId);
@@ -68,5 +70,8 @@ export function moveRecords(sql: RecordTransaction, fromId: string, user_id: str
 export async function eraseAccount(sql: RecordTransaction, userId: string): Promise<void> {
     const erase = 'DELETE FROM records WHERE user_id = ? RETURNING id, kind';
     sql.changed.push(...(await sql.all<RecordRef>(erase, userId)));
-    await sql.run(`DELETE FROM documents WHERE key GLOB 'user_id/*' AND json = json_quote(?)`, userId);
+    await sql.run(
+        `DELETE FROM documents WHERE key GLOB 'user_id/*' AND json = json_quote(?)`,
+        userId,
+    );
 }

@@ -10,7 +10,8 @@ import { Toggle } from '../Common/Toggle';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 
 const FINAL = 'This cannot be undone. You will be signed out on every device.';
-const RECORDS_STAY = 'The routes, tracks and waypoints on this device. They show only while nobody is signed in. Sync first if you want them all here.';
+const RECORDS_STAY =
+    'The routes, tracks and waypoints on this device. They show only while nobody is signed in. Sync first if you want them all here.';
 
 export function DeletionScreen() {
     const go = useGo();
@@ -20,17 +21,15 @@ export function DeletionScreen() {
     const [eraseHere, setEraseHere] = useState(false);
     const request = useTask('The request was not sent', async () => {
         const message = eraseHere ? `${FINAL} This device's copies will be erased too.` : FINAL;
-        if (await confirm({ title: 'Delete your account?', message, yes: 'Delete', danger: true })) await account.requestDeletion({ eraseHere }).then(go.back);
+        if (await confirm({ title: 'Delete your account?', message, yes: 'Delete', danger: true }))
+            await account.requestDeletion({ eraseHere }).then(go.back);
     });
     const going = [
         'Your account and e-mail address',
         'The routes, tracks and waypoints on our server',
         `Your bought maps (${formatCount(ownedCount, 'sheet')}). Restore purchases can put them on another account.`,
     ];
-    const staying = [
-        ...(eraseHere ? [] : [RECORDS_STAY]),
-        'The maps that are already installed',
-    ];
+    const staying = [...(eraseHere ? [] : [RECORDS_STAY]), 'The maps that are already installed'];
     return (
         <Page title="Data deletion">
             <Column>
@@ -45,7 +44,12 @@ export function DeletionScreen() {
                     ))}
                 </Card>
                 <Card>
-                    <Toggle label="Erase this device's copies too" hint="The account's routes, tracks and waypoints" value={eraseHere} onChange={setEraseHere} />
+                    <Toggle
+                        label="Erase this device's copies too"
+                        hint="The account's routes, tracks and waypoints"
+                        value={eraseHere}
+                        onChange={setEraseHere}
+                    />
                 </Card>
                 <Button look="danger" label="Request data deletion" {...request} />
             </Column>

@@ -42,7 +42,11 @@ function AskForCode({ email, onNext }: { email: string; onNext(step: Step): void
             <Card style={styles.form}>
                 {form.field('email', EMAIL_INPUT)}
                 {form.submitButton('Send code')}
-                <Button look="quiet" label="I already have a code" onPress={form.whenValid((values) => onNext({ ...values, code: 'held' }))} />
+                <Button
+                    look="quiet"
+                    label="I already have a code"
+                    onPress={form.whenValid((values) => onNext({ ...values, code: 'held' }))}
+                />
             </Card>
         </>
     );
@@ -58,7 +62,9 @@ function EnterCode({ email, code }: Step) {
     return (
         <>
             <Text tone="muted">
-                {code === 'sent' ? `If ${email} has an account, a code is on its way.` : `Enter the newest code that was sent to ${email}.`}{' '}
+                {code === 'sent'
+                    ? `If ${email} has an account, a code is on its way.`
+                    : `Enter the newest code that was sent to ${email}.`}{' '}
                 Your other devices will be signed out.
             </Text>
             <Card style={styles.form}>
@@ -76,7 +82,11 @@ export function ResetPassword({ typedEmail }: { typedEmail: string }) {
     return (
         <>
             <EnterCode {...step} />
-            <Button look="plain" label="Send another code" onPress={() => setStep({ ...step, code: 'none' })} />
+            <Button
+                look="plain"
+                label="Send another code"
+                onPress={() => setStep({ ...step, code: 'none' })}
+            />
         </>
     );
 }

@@ -45,10 +45,8 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
     const [mode, setMode] = useState<keyof typeof MODES>('signIn');
     const [resetting, setResetting] = useState(false);
     const { title, submit, other, schema, password } = MODES[mode];
-    const form = useAccountForm(
-        schema,
-        { email: user?.email ?? '', password: '' },
-        (credentials) => signIn(credentials.email, () => api[mode](credentials)),
+    const form = useAccountForm(schema, { email: user?.email ?? '', password: '' }, (credentials) =>
+        signIn(credentials.email, () => api[mode](credentials)),
     );
 
     useEffect(() => {

@@ -102,5 +102,11 @@ export function useAccountForm<Values extends Record<string, string>>(
         </>
     );
 
-    return { field, submitButton, whenValid: form.handleSubmit, values: form.getValues, clearErrors: form.clearErrors };
+    return {
+        field,
+        submitButton,
+        whenValid: form.handleSubmit,
+        values: form.getValues,
+        clearErrors: form.clearErrors,
+    };
 }

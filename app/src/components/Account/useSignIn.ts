@@ -8,10 +8,14 @@ export function useSignIn() {
     const { account, store } = useServices();
     const { confirm } = usePrompts();
     return async (email: string, request: () => Promise<SessionGrant>) => {
-        const { account: { user }, recording } = store.getState();
+        const {
+            account: { user },
+            recording,
+        } = store.getState();
         if (recording.current && user && user.email !== email) {
             const message = `It belongs to ${user.email}, so it will be stopped and saved to that account.`;
-            if (!(await confirm({ title: 'Stop the recording?', message, yes: 'Stop and save' }))) return;
+            if (!(await confirm({ title: 'Stop the recording?', message, yes: 'Stop and save' })))
+                return;
         }
         try {
             await account.signIn(await request());

@@ -61,7 +61,7 @@ export function SyncPill() {
                 title={describeProgress(sync)}
                 detail={describeLastRun(sync)}
                 onPress={() => go.tab('Library')}
- close={cancel}
+                close={cancel}
             />
         );
     return (

@@ -30,7 +30,10 @@ export function describeFailure({ failure, counts: { refused } }: Sync): string 
     return `${formatCount(refused, 'change')} could not be sent.`;
 }
 
-export function describeOutcome(sync: Sync, { hasConflicts, undecided }: { hasConflicts: boolean; undecided?: string }): string {
+export function describeOutcome(
+    sync: Sync,
+    { hasConflicts, undecided }: { hasConflicts: boolean; undecided?: string },
+): string {
     const failure = describeFailure(sync);
     if (failure) return `Not synced. ${failure}`;
     if (hasConflicts) return 'Choose between versions to finish syncing.';

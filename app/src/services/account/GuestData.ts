@@ -1,4 +1,10 @@
-import { attachGuestRecords, findAttachable, guestRecordingDocument, type GuestState, keepGuestRecordsLocal } from '../../storage/recordOwners';
+import {
+    attachGuestRecords,
+    findAttachable,
+    guestRecordingDocument,
+    type GuestState,
+    keepGuestRecordsLocal,
+} from '../../storage/recordOwners';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
 import type { Session } from './Session';
@@ -15,9 +21,11 @@ export class GuestData {
     async count(state: GuestState) {
         const { database } = this.context;
         const claimed = await guestRecordingDocument(database).read();
-        const isRecording = claimed?.sync_state === state && claimed.started_at === this.recordingStart;
+        const isRecording =
+            claimed?.sync_state === state && claimed.started_at === this.recordingStart;
         const counts = { route: 0, track: 0, waypoint: 0, recording: Number(isRecording) };
-        for (const { kind } of await findAttachable(database, state, this.session.userId)) counts[kind]++;
+        for (const { kind } of await findAttachable(database, state, this.session.userId))
+            counts[kind]++;
         return counts;
     }
 
@@ -28,14 +36,20 @@ export class GuestData {
             await (attaching ? attachGuestRecords(sql, state, userId) : keepGuestRecordsLocal(sql));
             const claimed = await guestRecordingDocument(sql).read();
             if (claimed?.sync_state === state)
-                await guestRecordingDocument(sql).write(attaching ? null : { ...claimed, sync_state: 'local' });
+                await guestRecordingDocument(sql).write(
+                    attaching ? null : { ...claimed, sync_state: 'local' },
+                );
         });
     }
 
     /** Call it as a guest signs in. Their recording is then saved as the guest's, unless attached. */
     async claimRecording(): Promise<void> {
         const started_at = this.recordingStart;
-        if (started_at) await guestRecordingDocument(this.context.database).write({ started_at, sync_state: 'pending' });
+        if (started_at)
+            await guestRecordingDocument(this.context.database).write({
+                started_at,
+                sync_state: 'pending',
+            });
     }
 
     private get recordingStart(): string | null {

@@ -91,7 +91,9 @@ export class Transport {
             });
         } catch (error) {
             if (!isAxiosError(error)) throw error;
-            throw transfer.signal.aborted && !signal?.aborted ? new SilenceError() : new ApiError('unreachable');
+            throw transfer.signal.aborted && !signal?.aborted
+                ? new SilenceError()
+                : new ApiError('unreachable');
         } finally {
             isDone = true;
             cancelTimer();

@@ -96,7 +96,8 @@ export class RouteSync {
             });
             await this.showLastRun();
         } catch (error) {
-            if (!(error instanceof Cancelled)) store.dispatch(syncChanged({ failure: errorMessage(error) }));
+            if (!(error instanceof Cancelled))
+                store.dispatch(syncChanged({ failure: errorMessage(error) }));
         }
         store.dispatch(syncChanged({ phase: 'idle' }));
     }
@@ -104,7 +105,8 @@ export class RouteSync {
     private async pushAndPull(run: SyncRun): Promise<void> {
         // A server that cannot take a long track may still give changes, unless it has gone silent.
         const pushFailure = await pushPending(run).catch((error) =>
-            isApiError(error, 'storage_full', 'server_error', 'unreachable') && !(error instanceof SilenceError)
+            isApiError(error, 'storage_full', 'server_error', 'unreachable') &&
+            !(error instanceof SilenceError)
                 ? error
                 : Promise.reject(error),
         );
@@ -119,7 +121,10 @@ export class RouteSync {
         await library.change((sql) => markNewerAsPending(sql, run.userId, version));
         // An unfinished pull skipped records that were due on later pages, and may now be older.
         const { since } = run.cursor.unfinished ?? { since: run.cursor.last_pulled_at };
-        await run.saveCursor({ last_pulled_at: since && since > version ? version : since, unfinished: null });
+        await run.saveCursor({
+            last_pulled_at: since && since > version ? version : since,
+            unfinished: null,
+        });
         store.dispatch(syncChanged({ phase: 'pushing', counts: NO_COUNTS }));
     }
 

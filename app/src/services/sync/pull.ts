@@ -20,7 +20,9 @@ async function pullPage(run: SyncRun, pushFailed: boolean): Promise<boolean> {
     const isSynced = !more && !pushFailed && run.counts.refused === 0;
     await run.saveCursor({
         last_pulled_at: cursor,
-        unfinished: newest_version ? { since: last_pulled_at, ...unfinished, newest_version } : null,
+        unfinished: newest_version
+            ? { since: last_pulled_at, ...unfinished, newest_version }
+            : null,
         ...(isSynced && { synced_at_ms: clock.nowMs() }),
     });
     return more;

@@ -2,7 +2,15 @@ import { PUSH_MAX_WRITES, type WriteResult } from '@hachure/core';
 import { isApiError } from '../../ports/Api';
 import { readItem, type RecordTransaction } from '../../storage/records';
 import type { Summary } from '../../storage/summaries';
-import { addToOutbox, clearRefusals, countUnsynced, findPushable, type OutboxEntry, readOutbox, saveRefusal } from '../../storage/syncTables';
+import {
+    addToOutbox,
+    clearRefusals,
+    countUnsynced,
+    findPushable,
+    type OutboxEntry,
+    readOutbox,
+    saveRefusal,
+} from '../../storage/syncTables';
 import { DAMAGED } from '../library/Library';
 import { applyWriteResult } from './merge';
 import type { SyncRun } from './SyncRun';
@@ -59,15 +67,21 @@ async function send(run: SyncRun, batch: OutboxEntry[]): Promise<void> {
         if (!isApiError(error, 'too_large', 'invalid')) throw error;
         // One bad record must not hold up the rest, so halve the batch to isolate it.
         const half = batch.length >> 1;
-        if (half > 0) return send(run, batch.slice(0, half)).then(() => send(run, batch.slice(half)));
-        results = writes.map(({ write_id }) => ({ write_id, status: 'refused', message: error.message }));
+        if (half > 0)
+            return send(run, batch.slice(0, half)).then(() => send(run, batch.slice(half)));
+        results = writes.map(({ write_id }) => ({
+            write_id,
+            status: 'refused',
+            message: error.message,
+        }));
     }
     // A write to be retried stays in the outbox, and so is in the next batch.
     const answered = batch
         .map((sent, index) => ({ sent, result: results[index]! }))
         .filter(({ result }) => !('retry' in result));
     await library.change(async (sql) => {
-        for (const { sent, result } of answered) await applyWriteResult(sql, run.userId, sent, result);
+        for (const { sent, result } of answered)
+            await applyWriteResult(sql, run.userId, sent, result);
     });
     run.count('sent', answered.filter(({ result }) => result.status === 'stored').length);
     run.count('refused', answered.filter(({ result }) => result.status === 'refused').length);
