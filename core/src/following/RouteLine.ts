@@ -56,14 +56,16 @@ export class RouteLine {
         };
     }
 
-    /** Every pass within the radius, in the route's order. */
-    passesNear({ lat, lon }: Position, radiusM: number): Pass[] {
-        const { lats, lons, stepM } = this;
+    /** Every pass within the radius, in the route's order, on all of it or on one stretch. */
+    passesNear({ lat, lon }: Position, radiusM: number, fromM = 0, toM = Infinity): Pass[] {
+        const { lats, lons } = this;
+        const stepM = this.stepM || 1;
+        const end = Math.min(lats.length - 1, toM / stepM);
         const metresPerDegEast = METRES_PER_DEG * Math.cos(lat * RADIANS_PER_DEG);
         const passes: Pass[] = [];
         let closing: Pass | null = null;
         let lastM = Infinity;
-        for (let index = 0; index < lats.length - 1;) {
+        for (let index = Math.max(0, Math.floor(fromM / stepM)); index < end;) {
             const x = (lon - lons[index]!) * metresPerDegEast;
             const y = (lat - lats[index]!) * METRES_PER_DEG;
             const legX = (lons[index + 1]! - lons[index]!) * metresPerDegEast;
@@ -76,7 +78,7 @@ export class RouteLine {
             const isClosing = offsetM <= lastM && offsetM <= radiusM;
             closing = isClosing ? { alongM: (index + share) * stepM, offsetM } : null;
             lastM = offsetM;
-            index += Math.max(1, Math.floor((offsetM * SKIP_SHARE - radiusM) / (stepM || 1)));
+            index += Math.max(1, Math.floor((offsetM * SKIP_SHARE - radiusM) / stepM));
         }
         return closing ? [...passes, closing] : passes;
     }

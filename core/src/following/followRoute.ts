@@ -70,7 +70,7 @@ export function followRoute(
 }
 
 function advance(line: RouteLine, before: RouteProgress, fix: RouteFix, offRouteM: number) {
-    const passes = line.passesNear(fix, offRouteM);
+    const { passes, earlier, isNewStride } = search(line, before.match, fix, offRouteM);
     const { alongM, offsetM } =
         passes.length > 0 ? nearestOf(passes) : line.nearestPass(fix, before.nearest.alongM);
     const { t, acc_m, lat, lon } = fix;
@@ -91,17 +91,15 @@ function advance(line: RouteLine, before: RouteProgress, fix: RouteFix, offRoute
         farthestM: 0,
     };
     const unseenM = (UNSEEN_M_PER_S * Math.max(0, t - last.lastMs)) / 1000;
-    const afterDropout = t - last.lastMs >= DROPOUT_MS;
-    const candidates = nextCandidates(line, last.candidates, {
+    const candidates = nextCandidates(line, earlier, {
         passes,
         accuracyM: acc_m,
         unseenM: before.straying.offRoute ? 0 : unseenM,
-        mayBeWrong: !before.straying.offRoute && !afterDropout,
+        mayBeWrong: !before.straying.offRoute && t - last.lastMs < DROPOUT_MS,
     });
-    const hasMoved = !before.match || distanceM(last.from, here) >= Math.max(STRIDE_M, 2 * acc_m);
     const match = {
         ...last,
-        ...((hasMoved || afterDropout) && { candidates, from: here }),
+        ...(isNewStride && { candidates, from: here }),
         lastMs: t,
         farthestM: Math.max(last.farthestM, distanceM(last.joinedAt, here)),
     };
@@ -109,6 +107,21 @@ function advance(line: RouteLine, before: RouteProgress, fix: RouteFix, offRoute
     const arrived =
         remainingM(line.lengthM, place) <= ARRIVAL_M && hasSetOut(line, match, place.alongM);
     return { place, nearest, straying, arrived, match };
+}
+
+/** Within a stride, a fix that is near the leading candidate needs only that stretch searched. */
+function search(line: RouteLine, match: RouteProgress['match'], fix: RouteFix, offRouteM: number) {
+    const earlier = match?.candidates ?? [];
+    const strideM = Math.max(STRIDE_M, 2 * fix.acc_m);
+    const isNewStride =
+        !match || fix.t - match.lastMs >= DROPOUT_MS || distanceM(match.from, fix) >= strideM;
+    if (!isNewStride && earlier[0]) {
+        const { alongM } = earlier[0];
+        const radiusM = offRouteM * ON_ROUTE_SHARE;
+        const passes = line.passesNear(fix, radiusM, alongM - strideM, alongM + strideM);
+        if (passes.length > 0) return { passes, earlier: [earlier[0]], isNewStride };
+    }
+    return { passes: line.passesNear(fix, offRouteM), earlier, isNewStride };
 }
 
 /** Being at the finish is not arriving, for someone who joined the route there. */

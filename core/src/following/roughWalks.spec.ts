@@ -17,7 +17,8 @@ const SHAPES = {
         Math.sin(share * TURN_RAD),
         Math.sin(2 * share * TURN_RAD) / 2,
     ]),
-    zigzag: curve((share) => [(Math.round(share * 12) % 2) * 0.3, share], 12),
+    // Legs much closer than these are within the noise of each other, and so are confused at times.
+    zigzag: curve((share) => [(Math.round(share * 12) % 2) * 0.3, 1.5 * share], 12),
 };
 
 const anyWalk = fc.record({

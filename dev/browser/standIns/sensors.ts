@@ -72,10 +72,14 @@ export const compass: Compass = {
 
 /** Changing a permission means leaving the app for the system's settings, and coming back. */
 export function watchSettingsVisits(listener: (inForeground: boolean) => void) {
-    const describe = () => simulation.get().location + (simulation.get().compass === 'absent');
+    function describe() {
+        const { location, compass, allowsNotifications } = simulation.get();
+        return [location, compass === 'absent', allowsNotifications].join();
+    }
     let last = describe();
     return simulation.watch(() => {
-        if (last !== (last = describe()))
-            [false, true].forEach((inForeground) => listener(inForeground));
+        if (last === (last = describe())) return;
+        listener(false);
+        setTimeout(() => listener(true));
     });
 }

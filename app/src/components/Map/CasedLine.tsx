@@ -1,1 +1,0 @@
-export { MapLine as CasedLine } from './MapLine';
