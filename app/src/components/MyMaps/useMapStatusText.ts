@@ -52,6 +52,7 @@ const PROBLEMS: Record<MapProblem, string> = {
 
 /** iOS suspends a hidden app within seconds, and Android freezes one when it chooses. */
 const KEEP_OPEN = 'Keep Hachure open until it finishes.';
+const ACTIVE: MapStatus[] = ['downloading', 'importing', 'updating', 'repairing'];
 
 export interface StatusText {
     line: StatusProps;
@@ -86,7 +87,7 @@ export function useMapStatusText(id: string): StatusText {
     return {
         line: map?.damaged && status === 'failed' ? DAMAGED : LINES[status],
         warning: map?.damaged && map.state === 'queued' ? DAMAGED : undefined,
-        advice: map?.state === 'downloading' ? KEEP_OPEN : problem,
+        advice: ACTIVE.includes(status) ? KEEP_OPEN : problem,
         share: progress && progress.doneBytes / progress.totalBytes,
         figures: progress ? dotted(formatShare(progress), timeLeft) : undefined,
     };

@@ -12,7 +12,7 @@ import type { SheetInstaller } from './SheetInstaller';
 import { measureFreeBytes, requireSpace } from './space';
 
 /** Removing records one at a time would redraw the list thousands of times for a country. */
-const DELETE_BATCH = 100;
+const DELETE_BATCH_MS = 2000;
 
 /** What the user can do with their sheets, one or a collection at a time. */
 export class MyMaps {
@@ -69,11 +69,14 @@ export class MyMaps {
 
     async delete(...ids: string[]): Promise<void> {
         await this.installedMaps.markDeleting(ids);
-        for (let start = 0; start < ids.length; start += DELETE_BATCH) {
-            const batch = ids.slice(start, start + DELETE_BATCH);
-            for (const id of batch)
+        const { clock } = this.context.device;
+        for (let next = 0; next < ids.length;) {
+            const [first, untilMs] = [next, clock.nowMs() + DELETE_BATCH_MS];
+            do {
+                const id = ids[next++]!;
                 await this.locks.preempt(id, () => this.sheetInstaller.removeFiles(id));
-            await this.installedMaps.removeDeleted(batch);
+            } while (next < ids.length && clock.nowMs() < untilMs);
+            await this.installedMaps.removeDeleted(ids.slice(first, next));
         }
         await measureFreeBytes(this.context);
     }

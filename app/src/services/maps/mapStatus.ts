@@ -53,17 +53,25 @@ export function waitReasonOf(
     return map.mobile_data_agreed ? null : 'mobile_data';
 }
 
+function activityOf(map: InstalledMap): MapStatus {
+    if (map.source === 'sideload') return 'importing';
+    if (map.version === 0) return 'downloading';
+    return map.damaged ? 'repairing' : 'updating';
+}
+
 export function selectMapStatus(state: State, productId: string): MapStatus {
     const map = state.installs.maps[productId];
     if (!map) return 'not_installed';
     if (state.installs.checking[productId]) return 'checking';
     switch (map.state) {
         case 'queued':
-            return waitReasonOf(map, selectConditions(state)) ?? 'queued';
+            // The first in the queue is about to start. Calling it queued would only flicker.
+            return (
+                waitReasonOf(map, selectConditions(state)) ??
+                (map === selectUnderWay(state)[0] ? activityOf(map) : 'queued')
+            );
         case 'downloading':
-            if (map.source === 'sideload') return 'importing';
-            if (map.version === 0) return 'downloading';
-            return map.damaged ? 'repairing' : 'updating';
+            return activityOf(map);
         case 'installed':
             return (state.shop.owned[productId]?.version ?? 0) > map.version
                 ? 'outdated'
