@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 const run = promisify(execFile);
 
-// These are the commands that docs/deployment.md gives.
+// These are the commands in docs/deployment.md, except that the database is emptied and reused.
 
 export async function backUp(databaseUrl: string, path: string): Promise<void> {
     await run('pg_dump', ['--no-owner', '--file', path, databaseUrl]);
