@@ -3,7 +3,11 @@ import { findChromium } from './test/browser/support/chromium';
 
 export default defineConfig({
     testDir: 'test/browser',
-    testMatch: '*.spec.ts',
+    projects: [
+        { name: 'desktop build', testMatch: 'desktop/build.setup.ts' },
+        { name: 'desktop', testMatch: 'desktop/*.spec.ts', dependencies: ['desktop build'] },
+        { name: 'phone', testMatch: '*.spec.ts', testIgnore: 'desktop/*' },
+    ],
     globalSetup: './test/browser/support/serveApp.ts',
     fullyParallel: true,
     forbidOnly: !!process.env.CI,

@@ -4,6 +4,7 @@ import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { Settings, StorageSettings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
+import { DesktopModule } from './desktop/desktop.module';
 import { EntitlementModule } from './entitlement/entitlement.module';
 import { HealthController } from './health/health.controller';
 import { MapModule } from './map/map.module';
@@ -22,6 +23,7 @@ import { SyncModule } from './sync/sync.module';
         PlaceModule,
         PurchaseModule,
         SyncModule,
+        DesktopModule,
     ],
     controllers: [HealthController],
 })

@@ -1,4 +1,5 @@
 import type { Settings } from '@hachure/api';
+import { join } from 'node:path';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -7,6 +8,7 @@ export const LOCAL_SETTINGS = {
     host: LOOPBACK,
     databaseConnections: 8,
     proxyHops: 0,
+    desktopDir: join(__dirname, '../../desktop/dist'),
     logLevels: ['warn'],
     mailFrom: 'Hachure <no-reply@hachure.test>',
     bcryptCost: 4,

@@ -82,6 +82,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
         port: env.PORT,
         tls: env.TLS_CERT_FILE && { cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE },
         proxyHops: env.TLS_PROXY_HOPS ?? 0,
+        desktopDir: resolve(__dirname, '../../../desktop/dist'),
         logLevels: ['log'],
         smtp: {
             host: env.SMTP_HOST,

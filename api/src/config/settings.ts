@@ -36,6 +36,8 @@ export abstract class Settings extends StorageSettings {
     abstract port: number;
     abstract tls?: { cert: Buffer; key: Buffer };
     abstract proxyHops: number;
+    /** The desktop app's build. */
+    abstract desktopDir?: string;
     abstract logLevels: LogLevel[];
     abstract smtp: SmtpSettings;
     abstract mailFrom: string;

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { queries } from '../store/queries';
 
 export interface SyncCounts {
     toSend: number;
@@ -13,6 +14,8 @@ interface SyncState {
     counts: SyncCounts;
     failure: string | null;
     lastSyncedAtMs: number | null;
+    /** Counts writes to the library, after which the desktop syncs by itself. */
+    libraryWrites: number;
 }
 
 export const NO_COUNTS: SyncCounts = { toSend: 0, sent: 0, received: 0, refused: 0 };
@@ -21,6 +24,7 @@ const initialState: SyncState = {
     counts: NO_COUNTS,
     failure: null,
     lastSyncedAtMs: null,
+    libraryWrites: 0,
 };
 
 export const syncSlice = createSlice({
@@ -32,6 +36,8 @@ export const syncSlice = createSlice({
             ...payload,
         }),
     },
+    extraReducers: (builder) =>
+        builder.addCase(queries.util.invalidateTags, (state) => void state.libraryWrites++),
 });
 
 export const { syncChanged } = syncSlice.actions;

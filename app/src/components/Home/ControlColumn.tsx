@@ -1,4 +1,4 @@
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { SquareButton } from '../Common/Button';
 import { Covering } from '../Map/Covering';
 import { useSync } from '../Sync/useSync';
@@ -10,6 +10,7 @@ export function ControlColumn({ across }: { across: boolean }) {
     const styles = useStyles();
     const startRecording = useStartRecording();
     const sync = useSync();
+    const isDesktop = useIsDesktop();
     const recording = useAppSelector((state) => state.recording.current !== null);
     return (
         <Covering
@@ -20,7 +21,7 @@ export function ControlColumn({ across }: { across: boolean }) {
             <SquareButton {...sync} />
             <LayersButton />
             <LocateButton />
-            {!recording && (
+            {!recording && !isDesktop && (
                 <SquareButton
                     hot
                     label="Record a track"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { centredOnUserChanged } from '../../reducer/map.reducer';
 import { selectFreshFix } from '../../reducer/position.reducer';
 import { SquareButton } from '../Common/Button';
@@ -23,6 +23,7 @@ export function LocateButton() {
     const following = useAppSelector((state) => state.map.centredOnUser);
     const hasFix = useAppSelector((state) => selectFreshFix(state) !== null);
     const follow = () => dispatch(centredOnUserChanged(true));
+    if (useIsDesktop()) return null;
     return following ? (
         <SquareButton
             label="Stop following me"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { formatScale } from '../../services/format/quantities';
 import { bestReference, GRID_NAMES, NO_VALUE } from '../../services/format/references';
 import { dotted } from '../../services/format/text';
@@ -53,16 +53,18 @@ export function Readout() {
     return (
         <View style={styles.pill}>
             <CentreReference />
-            <Touchable
-                aria-label="Show me my own reference"
-                onPress={() => withLocation('give your grid reference', () => setOwnOpen(true))}
-                style={styles.me}
-            >
-                <Icon name="map-marker-account" />
-                <Text type="currentLabel" tone="link">
-                    Me
-                </Text>
-            </Touchable>
+            {!useIsDesktop() && (
+                <Touchable
+                    aria-label="Show me my own reference"
+                    onPress={() => withLocation('give your grid reference', () => setOwnOpen(true))}
+                    style={styles.me}
+                >
+                    <Icon name="map-marker-account" />
+                    <Text type="currentLabel" tone="link">
+                        Me
+                    </Text>
+                </Touchable>
+            )}
             {ownOpen && <OwnPositionPanel onClose={() => setOwnOpen(false)} />}
         </View>
     );

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useDispatch } from 'react-redux';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { useRecordQuery, useWaypointsQuery } from '../../queries/library.queries';
 import { shownChanged } from '../../reducer/map.reducer';
 import { dotted } from '../../services/format/text';
@@ -61,6 +61,7 @@ export function ShownRow({ kind }: { kind: LineKind }) {
     const dispatch = useDispatch();
     const units = useUnits();
     const { follow } = useFollow();
+    const isDesktop = useIsDesktop();
     const { summary, item } = useShown(kind).currentData ?? {};
     if (!summary || summary.kind === 'waypoint') return null;
     const figures = dotted(
@@ -74,7 +75,7 @@ export function ShownRow({ kind }: { kind: LineKind }) {
             detail={item ? figures : DAMAGED}
             onPress={() => go.page('Detail', { id: summary.id })}
         >
-            {item && item.kind !== 'waypoint' && (
+            {item && item.kind !== 'waypoint' && !isDesktop && (
                 <Button look="plain" label="Follow" onPress={() => follow(item.record)} />
             )}
             <IconButton

@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { DesktopController } from './desktop.controller';
+
+@Module({ controllers: [DesktopController] })
+export class DesktopModule {}

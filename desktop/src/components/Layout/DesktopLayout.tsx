@@ -1,0 +1,54 @@
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { ScreenBoundary } from '../../../../app/src/components/Common/ScreenBoundary';
+import type { Pages } from '../../../../app/src/navigation/routes';
+import { FrameProvider } from '../../../../app/src/providers/FrameProvider';
+import { MapPane } from './MapPane';
+import { NavigationRail } from './NavigationRail';
+import { useStyles } from './style';
+import { useShortcuts } from './useShortcuts';
+
+/** Screens with a map of their own, which take the place of the main one. */
+const WIDE_SCREENS = [
+    'RouteEditor',
+    'EditorFind',
+    'MyMaps',
+    'Product',
+    'Preview',
+    'ChooseSheets',
+    'Trim',
+    'Conflict',
+    'Statistics',
+];
+
+/** The rail, the open page beside it, and the map in the rest of the window. */
+export function DesktopLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
+    const styles = useStyles();
+    const page = state.routes[state.index]!;
+    const names = state.routes.map((route) =>
+        route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Library') : route.name,
+    );
+    const screen = names[state.index]!;
+    const isWide = WIDE_SCREENS.includes(screen);
+    useShortcuts(screen);
+    return (
+        <View style={styles.window}>
+            <NavigationRail openScreens={names} />
+            <View role="main" style={isWide ? styles.fill : styles.sidePanel}>
+                <FrameProvider>{children}</FrameProvider>
+            </View>
+            {!isWide && (
+                <View role="region" aria-label="Map" style={styles.fill}>
+                    <ScreenBoundary isTab>
+                        <MapPane
+                            openId={
+                                screen === 'Detail' ? (page.params as Pages['Detail']).id : null
+                            }
+                        />
+                    </ScreenBoundary>
+                </View>
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,24 @@
+import { GAP, GUTTER, themedStyles } from '../../../../app/src/theme/theme';
+
+export const useStyles = themedStyles(({ colors, edge }) => ({
+    window: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+    fill: { flex: 1 },
+    rail: { flexGrow: 0, flexShrink: 0, width: 88, backgroundColor: colors.slate },
+    railItems: { flexGrow: 1, padding: 8, gap: 4 },
+    mark: { width: 48, height: 48, alignSelf: 'center', marginVertical: GAP },
+    railItem: { alignItems: 'center', gap: 2, paddingVertical: 10, borderRadius: 8 },
+    currentItem: { backgroundColor: colors.slateWell },
+    sidePanel: {
+        width: 400,
+        borderRightWidth: Math.max(1, edge.borderWidth),
+        borderColor: colors.rule,
+    },
+    profile: {
+        height: 200,
+        padding: GUTTER,
+        gap: GAP,
+        borderTopWidth: Math.max(1, edge.borderWidth),
+        borderColor: colors.rule,
+        backgroundColor: colors.card,
+    },
+}));
