@@ -1,7 +1,7 @@
 import { readGpx, writeGpx } from '@hachure/core';
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { newTrack, wander } from '../support/walks';
+import { newRoute, newTrack, wander } from '../support/walks';
 import { SCAFELL, test } from './support/fixtures';
 
 const gpxFile = (items) => ({ name: 'walk.gpx', buffer: Buffer.from(writeGpx(items)) });
@@ -99,7 +99,7 @@ test('an imported route of 2,000 points opens in the editor with only a few hand
         gpxFile({ routes: [{ name: 'Long', points: wander(6000, 0) }] }),
     );
     await expect(phone.text(/simplified from 6,000 points to 2,000/)).toBeVisible();
-    await phone.tap('OK');
+    await phone.tap('Add 1 route');
     await phone.group('Long').click();
     await phone.tap('Edit');
     await expect(phone.text('A route holds 2,000 points at most.')).toBeVisible();
@@ -117,7 +117,8 @@ test('statistics sum the tracks, go back in time, and follow the units', async (
         newTrack('Last year', 601, +new Date(new Date().getFullYear() - 1, 5)),
     ];
     await phone.pickFile('Import GPX', gpxFile({ tracks: tracks.map(({ record }) => record) }));
-    await phone.tap('OK');
+    await phone.tap('Add 2 tracks');
+    await expect(phone.group('Today')).toContainText('Pending');
     await phone.visit('Settings');
     await phone.choose('Miles and feet');
     await phone.visit('Statistics');
@@ -127,4 +128,25 @@ test('statistics sum the tracks, go back in time, and follow the units', async (
     await phone.page.getByRole('tab', { name: 'Year' }).click();
     await phone.tap('Earlier year');
     await expect(phone.page.getByRole('radio', { name: /^10.min\s*Moving time/ })).toBeVisible();
+});
+
+test('the list is drawn after the account changes twice while it is hidden', async ({
+    phone,
+    signedIn,
+}) => {
+    // Rows of two heights, whose average does not round exactly.
+    const names = ['Scafell Pike by the Corridor Route and Mickledore', 'Gable', 'Sty Head'];
+    const user = await signedIn();
+    await phone.add(...names.map((name) => newRoute(name)));
+    await phone.tap('Routes');
+    await expect(phone.group('Gable')).toBeVisible();
+    await phone.visit('Account');
+    for (let change = 0; change < 2; change++) {
+        await phone.tap('Sign out');
+        await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+        await phone.tap('Sign in or sign up');
+        await phone.signIn(user, { fromMenu: false });
+    }
+    await phone.tap('Back');
+    for (const name of names) await expect(phone.group(name)).toBeInViewport();
 });
