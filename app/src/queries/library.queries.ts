@@ -10,6 +10,7 @@ const KINDS: RecordKind[] = ['route', 'track', 'waypoint'];
 const tagsOfId = (_data: unknown, _error: unknown, id: string) =>
     KINDS.map((kind) => recordTag({ kind, id }));
 
+// Large results are frozen and not shared, or Immer and structural sharing would each walk them.
 export const libraryQueries = queries.injectEndpoints({
     endpoints: (build) => ({
         list: build.query<Summary<ListRequest['kind']>[], ListRequest>({
@@ -17,7 +18,10 @@ export const libraryQueries = queries.injectEndpoints({
             providesTags: (_data, _error, { kind }) => [listTag(kind)],
         }),
         waypoints: build.query({
-            queryFn: fromServices(({ recordLists }, _: void) => recordLists.waypoints()),
+            queryFn: fromServices(async ({ recordLists }, _: void) =>
+                Object.freeze(await recordLists.waypoints()),
+            ),
+            structuralSharing: false,
             providesTags: [listTag('waypoint')],
         }),
         summary: build.query({
@@ -25,7 +29,6 @@ export const libraryQueries = queries.injectEndpoints({
             providesTags: tagsOfId,
         }),
         record: build.query({
-            // Immer and structural sharing would each walk every point. Immer skips what is frozen.
             queryFn: fromServices(async ({ library }, id: string) =>
                 Object.freeze(await library.open(id)),
             ),

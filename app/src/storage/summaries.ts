@@ -34,7 +34,8 @@ export type Summary<Kind extends RecordKind = RecordKind> = Extract<RecordFields
         damaged?: true;
     };
 
-type Row = Pick<Summary, 'id' | 'kind'> & { brief: string; deleted: number; dated_ms: number };
+type Row = Pick<Summary, 'key' | 'id' | 'kind' | 'edits' | 'refusal'> &
+    SyncMetadata & { brief: string; deleted: number; dated_ms: number };
 
 /** The summary's JSON, for use in SQL, whose JSON functions throw on malformed text. */
 export const SUMMARY_JSON = `iif(json_valid(brief), brief, '{}')`;
@@ -64,8 +65,18 @@ export async function selectSummaries<Kind extends RecordKind>(
         ...values,
     );
     return rows.map((row) => {
-        const { brief, deleted, dated_ms, ...columns } = row;
-        const fields = parseStored<object>(sql.log, SUMMARY_SCHEMAS[row.kind], brief);
-        return Object.assign(fields ?? placeholderFor(row), columns) as Summary<Kind>;
+        const { key, id, kind, user_id, sync_state, server_version, edits, refusal } = row;
+        const fields =
+            parseStored<object>(sql.log, SUMMARY_SCHEMAS[kind], row.brief) ?? placeholderFor(row);
+        return Object.assign(fields, {
+            key,
+            id,
+            kind,
+            user_id,
+            sync_state,
+            server_version,
+            edits,
+            refusal,
+        }) as Summary<Kind>;
     });
 }
