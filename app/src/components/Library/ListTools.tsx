@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../providers/services';
 import { formatCount } from '../../services/format/quantities';
@@ -5,6 +6,7 @@ import { exportEverything, exportWaypoints } from '../../services/library/export
 import { LIST_ORDERS, type ListOrder } from '../../services/library/listOrder';
 import { SquareButton } from '../Common/Button';
 import { SearchBox } from '../Common/Input';
+import { ProgressBar } from '../Common/ProgressBar';
 import type { LineKind } from '../Map/MapLine';
 import { type MenuItem, usePrompts, useTask } from '../Prompts/usePrompts';
 import { useStyles } from './style';
@@ -17,12 +19,20 @@ const ORDER_LABELS: Record<ListOrder, string> = {
     shortest: 'Shortest first',
 };
 
-function ExportButton({ waypointCount }: { waypointCount: number }) {
+interface ExportButtonProps {
+    waypointCount: number;
+    /** Null when it is over. */
+    onProgress(shareDone: number | null): void;
+}
+
+function ExportButton({ waypointCount, onProgress }: ExportButtonProps) {
     const services = useServices();
     const { menu, tell } = usePrompts();
     const waypoints = useTask('They could not be exported', () => exportWaypoints(services));
     const everything = useTask('It could not be exported', async () => {
-        const damagedCount = await exportEverything(services);
+        const damagedCount = await exportEverything(services, onProgress).finally(() =>
+            onProgress(null),
+        );
         if (damagedCount > 0)
             void tell('Exported', `It leaves out ${formatCount(damagedCount, 'damaged record')}.`);
     });
@@ -65,27 +75,31 @@ export function ListTools({
 }: ListToolsProps) {
     const styles = useStyles();
     const { menu } = usePrompts();
+    const [exportedShare, setExportedShare] = useState<number | null>(null);
     const orders = LIST_ORDERS.map((each): MenuItem => ({
         label: ORDER_LABELS[each],
         icon: each === order ? 'radiobox-marked' : 'radiobox-blank',
         onPress: () => onOrder(each),
     }));
     return (
-        <View style={styles.tools}>
-            <View style={styles.search}>
-                <SearchBox
-                    label={`Search ${kind}s`}
-                    placeholder="Search"
-                    value={search}
-                    onChangeText={onSearch}
+        <>
+            <View style={styles.tools}>
+                <View style={styles.search}>
+                    <SearchBox
+                        label={`Search ${kind}s`}
+                        placeholder="Search"
+                        value={search}
+                        onChangeText={onSearch}
+                    />
+                </View>
+                <SquareButton
+                    label={`Sort: ${ORDER_LABELS[order]}`}
+                    icon="sort"
+                    onPress={() => menu('Sort', orders)}
                 />
+                <ExportButton waypointCount={waypointCount} onProgress={setExportedShare} />
             </View>
-            <SquareButton
-                label={`Sort: ${ORDER_LABELS[order]}`}
-                icon="sort"
-                onPress={() => menu('Sort', orders)}
-            />
-            <ExportButton waypointCount={waypointCount} />
-        </View>
+            {exportedShare !== null && <ProgressBar label="Exporting" share={exportedShare} />}
+        </>
     );
 }

@@ -104,14 +104,14 @@ export function RecordList({ kind }: { kind: LineKind }) {
     const query = useListQuery({ kind, search, order, count });
     const summaries = query.error ? undefined : query.data;
     const importing = usePickGpx();
-    const isEmpty = !search && !query.isFetching && summaries?.length === 0 && waypointCount === 0;
+    const isEmpty = !search && query.currentData?.length === 0 && waypointCount === 0;
 
     const nothing = search ? (
         <EmptyState icon="magnify" title={`No ${kind} has that name`}>
             <Button look="quiet" label={`Show all ${kind}s`} onPress={() => setSearch('')} />
         </EmptyState>
     ) : (
-        !query.isFetching && <EmptyState {...EMPTY[kind]} />
+        query.currentData && <EmptyState {...EMPTY[kind]} />
     );
     const header = (
         <>

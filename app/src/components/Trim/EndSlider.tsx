@@ -48,6 +48,9 @@ export function EndSlider({
                 />
                 <Slider
                     accessibilityLabel={label}
+                    aria-valuenow={Math.round((100 * index) / (pointCount - 1))}
+                    aria-valuemin={0}
+                    aria-valuemax={100}
                     value={index}
                     step={1}
                     maximumValue={pointCount - 1}

@@ -54,9 +54,9 @@ function Trim({ item, bbox }: { item: TrackItem; bbox: Bbox }) {
     );
 
     const saving = useTask('It was not trimmed', async () => {
-        const message = 'The grey parts will be cut off, and cannot be brought back.';
+        const message = 'What lies before this start and after this finish cannot be brought back.';
         if (await confirm({ title: `Trim ${record.name}?`, message, yes: 'Trim', danger: true }))
-            await library.trim(record.id, first, last).then(go.back);
+            await library.trim(record, first, last).then(go.back);
     });
 
     return (

@@ -1,6 +1,7 @@
 import {
     type Bbox,
     measureTrack,
+    type NamedRecord,
     type Period,
     type RecordKind,
     type Route,
@@ -136,8 +137,10 @@ export class Library {
     }
 
     /** Keeps a track's points from `first` to `last`, counting through all its segments. */
-    trim(id: string, first: number, last: number): Promise<void> {
+    trim({ id, updated_at }: NamedRecord, first: number, last: number): Promise<void> {
         return this.edit(id, ({ record }) => {
+            if (record.updated_at !== updated_at)
+                throw new UserError('It was not trimmed', 'A sync has just changed this track.');
             const { segments, started_at } = record as Track;
             const kept = trimSegments(segments, first, last);
             return runStepsAsync(measureTrack(kept, started_at), yieldToUi);

@@ -6,13 +6,19 @@ import type { NewItem } from './Library';
 
 type Needs = Pick<Services, 'device' | 'library' | 'recordLists'>;
 
+/** Compressing this much takes about a frame with no JIT. */
+const WRITE_BYTES = 32_000;
+
 const itemsOf = ({ kind, record }: NewItem): Partial<GpxItems> => ({ [`${kind}s`]: [record] });
 
 async function writeInSlices(items: Partial<GpxItems>, write: (bytes: Uint8Array) => void) {
     const encoder = new TextEncoder();
     for (const piece of gpxPieces(items)) {
-        write(encoder.encode(piece));
-        await yieldToUi();
+        const bytes = encoder.encode(piece);
+        for (let start = 0; start < bytes.length; start += WRITE_BYTES) {
+            write(bytes.subarray(start, start + WRITE_BYTES));
+            await yieldToUi();
+        }
     }
 }
 
@@ -28,7 +34,10 @@ export async function exportWaypoints({ device, recordLists }: Needs): Promise<v
 }
 
 /** Shares a zip with a GPX file for each route and track. Gives the count of damaged ones left out. */
-export async function exportEverything({ device, library, recordLists }: Needs): Promise<number> {
+export async function exportEverything(
+    { device, library, recordLists }: Needs,
+    onProgress?: (shareDone: number) => void,
+): Promise<number> {
     const day = (time: number | string) => format(time, 'yyyy-MM-dd');
     const { sound: waypoints, damaged } = await recordLists.waypoints();
     const ids = [
@@ -41,7 +50,8 @@ export async function exportEverything({ device, library, recordLists }: Needs):
         const add = (prefix: string, name: string, items: Partial<GpxItems>) =>
             zip.add(prefix, name, (writeEntry) => writeInSlices(items, writeEntry));
         if (waypoints.length > 0) await add('', 'Waypoints', { waypoints });
-        for (const id of ids) {
+        for (const [index, id] of ids.entries()) {
+            onProgress?.(index / ids.length);
             const item = (await library.open(id))?.item;
             if (item === null) damagedCount++;
             if (!item || item.record.deleted) continue;

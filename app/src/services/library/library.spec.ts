@@ -26,7 +26,10 @@ test("trimming changes a track's points, figures and date, and leaves it to be s
     await phone.signUp();
     const [id] = await library.add([track]);
     await routeSync.run('asked');
-    await library.trim(id, 60, 360);
+    const seen = await library.summary(id);
+    phone.clock.offsetMs += 1000;
+    await library.trim(seen, 60, 360);
+    await expect(library.trim(seen, 60, 360)).rejects.toThrow('changed');
     expect(await library.open(id)).toMatchObject({
         summary: {
             name: 'Gable',
