@@ -8,6 +8,7 @@ import { DesktopModule } from './desktop/desktop.module';
 import { EntitlementModule } from './entitlement/entitlement.module';
 import { HealthController } from './health/health.controller';
 import { MapModule } from './map/map.module';
+import { PageModule } from './page/page.module';
 import { PlaceModule } from './place/place.module';
 import { PurchaseModule } from './purchase/purchase.module';
 import { SyncModule } from './sync/sync.module';
@@ -20,6 +21,7 @@ import { SyncModule } from './sync/sync.module';
         AuthModule,
         EntitlementModule,
         MapModule,
+        PageModule,
         PlaceModule,
         PurchaseModule,
         SyncModule,

@@ -11,6 +11,7 @@ export const LOCAL_SETTINGS = {
     desktopDir: join(__dirname, '../../desktop/dist'),
     logLevels: ['warn'],
     mailFrom: 'Hachure <no-reply@hachure.test>',
+    operator: 'the developer of this copy',
     bcryptCost: 4,
     triesPerAddress: 100_000,
     triesPerEmail: 1000,

@@ -41,6 +41,8 @@ export abstract class Settings extends StorageSettings {
     abstract logLevels: LogLevel[];
     abstract smtp: SmtpSettings;
     abstract mailFrom: string;
+    /** Who runs this server, and how to reach them, for the privacy page. */
+    abstract operator: string;
     abstract bcryptCost: number;
     abstract triesPerAddress: number;
     abstract triesPerEmail: number;
