@@ -7,8 +7,9 @@ import { Text } from '../Common/Text';
 import { useStyles } from './style';
 
 const READING_MS_PER_CHAR = 50;
+const HEADER_PT = 70;
 
-/** At the top and transparent to touch, since every screen's main controls are at the foot. */
+/** Below Back and the title, and transparent to touch. Every screen's main controls are at the foot. */
 export function Notices() {
     const dispatch = useDispatch();
     const styles = useStyles();
@@ -21,7 +22,7 @@ export function Notices() {
             visible
             duration={2000 + text.length * READING_MS_PER_CHAR}
             onDismiss={() => dispatch(noticeShown(null))}
-            wrapperStyle={[styles.noticeBand, { top }]}
+            wrapperStyle={[styles.noticeBand, { top: top + HEADER_PT }]}
             style={styles.notice}
             pointerEvents="none"
         >
