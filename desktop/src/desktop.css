@@ -1,3 +1,14 @@
+body {
+    margin: 0;
+}
+
+#root {
+    display: flex;
+    height: 100vh;
+    min-width: 800px;
+    overflow: hidden;
+}
+
 @media (hover: hover) {
     :is([role='button'], [role='tab'], [role='radio'], [role='switch'], [role='link']):hover:not(
             [aria-disabled='true']

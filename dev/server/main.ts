@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { OPEN_DATA_DIR } from '../../test/support/openDataDir';
 import { databaseNameOf, devDatabaseUrl, ensureDatabase } from './database';
@@ -29,12 +30,25 @@ function startApp(controlUrl: string) {
     });
 }
 
+/** The API serves the real build. It goes on behind the phone app, which is wanted sooner. */
+function buildDesktop() {
+    const build = spawn('npm', ['run', 'build', '-w', 'desktop'], {
+        stdio: ['ignore', 'ignore', 'inherit'],
+    });
+    setPriority(build.pid!, constants.priority.PRIORITY_LOW);
+    return build.on('exit', (code) => {
+        if (code !== null)
+            console.log(`The desktop companion ${code ? 'failed to build' : 'is built'}.`);
+    });
+}
+
 function directions({ apiUrl, controlUrl }: Backend): string {
     const logins = LOGINS.map(
         ({ email, password, note }) => `  ${email.padEnd(20)} ${password}  ${note}`,
     );
     return [
-        `\nOpen Hachure at http://localhost:${APP_PORT}\n`,
+        `\nOpen Hachure at http://localhost:${APP_PORT}`,
+        `The desktop companion is at ${apiUrl}, once it says below that it is built.\n`,
         `  API   ${apiUrl}  (described at /openapi.json)`,
         `  Control server  ${controlUrl}  (the fake store and the mailbox)\n`,
         ...logins,
@@ -60,8 +74,10 @@ async function main(): Promise<void> {
     console.log(directions(backend));
 
     const app = startApp(backend.controlUrl);
+    const desktopBuild = buildDesktop();
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => app.kill());
     const [exitCode] = await once(app, 'exit');
+    desktopBuild.kill();
     await backend.close();
     process.exitCode = app.killed ? 0 : exitCode;
 }

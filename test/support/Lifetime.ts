@@ -18,7 +18,7 @@ export class Lifetime {
         return new Proxy(port, {
             get: (target, name) => {
                 const member: unknown = Reflect.get(target, name);
-                if (typeof member !== 'function' || name === 'urlOf') return member;
+                if (typeof member !== 'function' || /^urlOf|Url$/.test(String(name))) return member;
                 return (...values: unknown[]) => this.call(() => member.apply(target, values));
             },
         });

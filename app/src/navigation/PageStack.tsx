@@ -20,9 +20,10 @@ import { ProductScreen } from '../components/Shop/ProductScreen';
 import { StatisticsScreen } from '../components/Statistics/StatisticsScreen';
 import { ConflictScreen } from '../components/Sync/ConflictScreen';
 import { TrimScreen } from '../components/Trim/TrimScreen';
+import { useProductLinks } from './productLinks';
 import type { Pages } from './routes';
 
-const Stack = createNativeStackNavigator<Pages>();
+export const Stack = createNativeStackNavigator<Pages>();
 
 interface PageStackProps extends PropsWithChildren {
     /** What lies under every page. */
@@ -34,6 +35,7 @@ interface PageStackProps extends PropsWithChildren {
 export function PageStack({ tabs, layout, children }: PageStackProps) {
     useSignInFlow();
     useOpenedFiles();
+    useProductLinks();
 
     return (
         <Stack.Navigator

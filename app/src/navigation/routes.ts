@@ -28,6 +28,8 @@ export type Pages = {
     Settings: undefined;
     About: undefined;
     Compass: undefined;
+    /** Only on a desktop. */
+    Print: undefined;
     Conflict: { id: string };
     Deletion: undefined;
     Account: undefined;

@@ -10,6 +10,7 @@ import VectorSource from 'ol/source/Vector';
 import View from 'ol/View';
 import {
     createContext,
+    use,
     useEffect,
     useEffectEvent,
     useImperativeHandle,
@@ -33,10 +34,11 @@ export function toPosition(coordinate: Coordinate): Position {
     return { lat, lon };
 }
 
-function createCanvas({ initialCamera, still }: SurfaceProps) {
+function createCanvas({ initialCamera, still }: SurfaceProps, pixelRatio?: number) {
     const shapes = new VectorSource();
     const map = new OlMap({
         controls: [],
+        pixelRatio,
         // OpenLayers takes any two quick clicks for a double one, however far apart they are.
         interactions: still ? [] : defaultInteractions({ doubleClickZoom: false }),
         layers: [
@@ -59,12 +61,15 @@ function createCanvas({ initialCamera, still }: SurfaceProps) {
     return { map, shapes, tiles: new Map<string, Layer>() };
 }
 
+/** For maps that are drawn finer than the screen, to be printed. */
+export const PixelRatioContext = createContext<number | undefined>(undefined);
 export const CanvasContext = createContext<ReturnType<typeof createCanvas> | null>(null);
 
 export function Surface(props: SurfaceProps) {
     const { ref, layers, still, children } = props;
     const { files } = useServices().device;
-    const [canvas] = useState(() => createCanvas(props));
+    const pixelRatio = use(PixelRatioContext);
+    const [canvas] = useState(() => createCanvas(props, pixelRatio));
     const element = useRef<HTMLDivElement>(null);
     const latest = useEffectEvent(() => props);
 

@@ -5,11 +5,12 @@ import { FindScreen } from '../../../app/src/components/Find/FindScreen';
 import { LibraryScreen } from '../../../app/src/components/Library/LibraryScreen';
 import { MyMapsScreen } from '../../../app/src/components/MyMaps/MyMapsScreen';
 import { NavigationRoot } from '../../../app/src/navigation/NavigationRoot';
-import { PageStack } from '../../../app/src/navigation/PageStack';
+import { PageStack, Stack } from '../../../app/src/navigation/PageStack';
 import type { Tabs } from '../../../app/src/navigation/routes';
 import { useAppSelector } from '../../../app/src/providers/services';
 import { selectUserId } from '../../../app/src/reducer/account.reducer';
 import { DesktopLayout } from '../components/Layout/DesktopLayout';
+import { PrintScreen } from '../components/Print/PrintScreen';
 import { linking } from './linking';
 
 const Root = createNativeStackNavigator();
@@ -38,7 +39,9 @@ function PageScreens() {
             layout={({ state, children }) => (
                 <DesktopLayout state={state}>{children}</DesktopLayout>
             )}
-        />
+        >
+            <Stack.Screen name="Print" component={PrintScreen} />
+        </PageStack>
     );
 }
 

@@ -25,6 +25,7 @@ export const linking: LinkingOptions<{ Pages: NavigatorScreenParams<Pages> }> = 
                     Product: 'shop/:id',
                     Preview: 'shop/:id/preview',
                     ChooseSheets: 'my-maps/:id',
+                    Print: 'print',
                     Statistics: 'statistics',
                     Legend: 'legend',
                     Settings: 'settings',

@@ -128,6 +128,9 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                                 onPress={() => go.page('Trim', { id })}
                             />
                         )}
+                        {isDesktop && sketch && (
+                            <Button look="quiet" label="Print" onPress={() => go.page('Print')} />
+                        )}
                         <Button look="quiet" label="Export GPX" {...exporting} />
                     </ButtonRow>
                 </Card>

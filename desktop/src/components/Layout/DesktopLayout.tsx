@@ -19,6 +19,7 @@ const WIDE_SCREENS = [
     'ChooseSheets',
     'Trim',
     'Conflict',
+    'Print',
     'Statistics',
 ];
 

@@ -12,7 +12,10 @@ import { useGo } from '../../../../app/src/navigation/useGo';
 import { useStyles } from './style';
 
 const TABS = TAB_DESTINATIONS.filter(({ name }) => name !== 'Map');
-const PAGES = PAGE_DESTINATIONS.filter(({ name }) => name !== 'Compass');
+const PAGES: typeof PAGE_DESTINATIONS = [
+    { name: 'Print', label: 'Print', icon: 'printer' },
+    ...PAGE_DESTINATIONS.filter(({ name }) => name !== 'Compass'),
+];
 
 /** `openScreens` runs from the tab at the bottom of the stack to the page on top. */
 export function NavigationRail({ openScreens }: { openScreens: string[] }) {

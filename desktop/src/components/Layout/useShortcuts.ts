@@ -30,6 +30,7 @@ export function useShortcuts(screen: string): void {
     const actions: Record<string, () => void> = {
         '/': search,
         'Ctrl+f': () => (searchBox() ? searchBox()?.focus() : search()),
+        ...(screen !== 'Print' && { 'Ctrl+p': () => go.page('Print') }),
         ...(isEditing && {
             'Ctrl+z': () => planner.undo(),
             'Ctrl+Shift+z': () => planner.redo(),
