@@ -1,4 +1,4 @@
-import type { Position } from '../geo/position';
+import { METRES_PER_DEG, type Position, RADIANS_PER_DEG } from '../geo/position';
 import { type TilePoint, toTilePoint } from '../geo/tiles';
 
 /**
@@ -25,21 +25,39 @@ export function postsAcross(file: Uint8Array): number | null {
     return Number.isInteger(posts) && posts >= 2 && posts <= HEIGHT_POSTS ? posts : null;
 }
 
-/** The height at a position, from the file that covers it. */
-export function heightAtM(file: Uint8Array, at: Position): number | null {
+/** The four posts round a position, and how far east and south it lies between them, from 0 to 1. */
+function squareAt(file: Uint8Array, at: Position) {
     const posts = postsAcross(file);
     if (posts === null) return null;
     const { x, y } = toTilePoint(at, HEIGHTS_ZOOM);
     const column = (x % 1) * (posts - 1);
     const row = (y % 1) * (posts - 1);
-    let blend = 0;
-    for (let south = 0; south <= 1; south++) {
-        for (let east = 0; east <= 1; east++) {
-            const offset = 2 * ((Math.floor(row) + south) * posts + Math.floor(column) + east);
-            const post = file[offset]! | (file[offset + 1]! << 8);
-            if (post === 0) return null;
-            blend += post * Math.abs(1 - east - (column % 1)) * Math.abs(1 - south - (row % 1));
-        }
-    }
+    const first = Math.floor(row) * posts + Math.floor(column);
+    const post = (index: number) => file[2 * index]! | (file[2 * index + 1]! << 8);
+    const nw = post(first);
+    const ne = post(first + 1);
+    const sw = post(first + posts);
+    const se = post(first + posts + 1);
+    return nw && ne && sw && se
+        ? { nw, ne, sw, se, posts, east: column % 1, south: row % 1 }
+        : null;
+}
+
+/** The height at a position, from the file that covers it. */
+export function heightAtM(file: Uint8Array, at: Position): number | null {
+    const square = squareAt(file, at);
+    if (!square) return null;
+    const { nw, ne, sw, se, east, south } = square;
+    const blend = (nw + (ne - nw) * east) * (1 - south) + (sw + (se - sw) * east) * south;
     return blend / 10 + FLOOR_M;
+}
+
+/** The hillside's steepness at a position, whichever way it falls. */
+export function slopeAtDeg(file: Uint8Array, at: Position): number | null {
+    const square = squareAt(file, at);
+    if (!square) return null;
+    const { nw, ne, sw, se, posts } = square;
+    const tileM = (360 / 2 ** HEIGHTS_ZOOM) * METRES_PER_DEG * Math.cos(at.lat * RADIANS_PER_DEG);
+    const riseM = Math.hypot(ne + se - nw - sw, sw + se - nw - ne) / 2 / 10;
+    return Math.atan(riseM / (tileM / (posts - 1))) / RADIANS_PER_DEG;
 }

@@ -21,6 +21,8 @@ export const ACCESS = { walk: 1, cycle: 2, unrecorded: 4 } as const;
 
 /** One cell of the graph. Edges run between nodes, and either way. */
 export interface PathCell extends TilePoint {
+    toPosition(x: number, y: number): Position;
+
     /** Each node's x and y. Those on the cell's border come first. */
     nodes: Uint16Array;
     borderNodeCount: number;
@@ -59,6 +61,17 @@ export function toPathUnits(at: Position): TilePoint {
 
 export function positionIn(cell: TilePoint, x: number, y: number): Position {
     return fromTilePoint({ x: cell.x + x / CELL_UNITS, y: cell.y + y / CELL_UNITS }, PATHS_ZOOM);
+}
+
+/** `positionIn` for one cell, without the trigonometry: across a cell, a parabola is right to a millimetre. */
+export function projectionOf(cell: TilePoint): PathCell['toPosition'] {
+    const { lat: north, lon: west } = positionIn(cell, 0, 0);
+    const half = CELL_UNITS / 2;
+    const middle = positionIn(cell, half, half);
+    const bend = (positionIn(cell, 0, CELL_UNITS).lat - 2 * middle.lat + north) / (2 * half * half);
+    const latPerUnit = (middle.lat - north) / half - bend * half;
+    const lonPerUnit = (middle.lon - west) / half;
+    return (x, y) => ({ lat: north + y * (latPerUnit + y * bend), lon: west + x * lonPerUnit });
 }
 
 export function metresPerPathUnit({ lat }: Position): number {

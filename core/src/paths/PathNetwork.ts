@@ -14,11 +14,15 @@ export const cellKey = (x: number, y: number) => (x << PATHS_ZOOM) + y;
 /** The paths of any number of sheets, read a cell at a time as they are needed. */
 export class PathNetwork {
     private readonly cells = new Map<number, PathCell | null>();
+    /** Tried first, since a line's points are asked about in turn. */
+    private lastCovering?: SheetFiles;
 
     constructor(private readonly sheets: SheetFiles[]) {}
 
     covers(at: Position): boolean {
-        return this.sheets.some((sheet) => sheetCovers(sheet, at));
+        if (this.lastCovering && sheetCovers(this.lastCovering, at)) return true;
+        this.lastCovering = this.sheets.find((sheet) => sheetCovers(sheet, at));
+        return this.lastCovering !== undefined;
     }
 
     /** Null where no sheet carries it. */

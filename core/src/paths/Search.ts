@@ -1,14 +1,15 @@
 import FlatQueue from 'flatqueue';
 import type { TilePoint } from '../geo/tiles';
-import type { LinkCost } from './costs';
+import { type LinkCost, NO_WAY } from './costs';
 import { CELL_UNITS, JOIN_UNITS, type PathCell } from './PathCell';
 import { cellKey } from './PathNetwork';
 
 /** A node's id in a search is its cell's number, and then its own in this many bits. */
 const NODE_BITS = 18;
 const NODE_MASK = (1 << NODE_BITS) - 1;
-/** In place of a link, where a node was reached across a border, or is where the search began. */
-export const NO_LINK = -1;
+/** How a node was reached, where that was not by a link. */
+const AT_START = -1;
+const ACROSS_BORDER = -2;
 
 const side = (units: number) => (units === 0 ? -1 : units === CELL_UNITS ? 1 : 0);
 
@@ -19,7 +20,7 @@ interface Visited {
     /** The goal, in this cell's units. */
     goalX: number;
     goalY: number;
-    costs: Float64Array;
+    costs: Int32Array;
     settled: Uint8Array;
     previousIds: Int32Array;
     arrivalLinks: Int32Array;
@@ -30,7 +31,7 @@ interface Visited {
 export interface Step {
     cell: PathCell;
     node: number;
-    /** The link that led here. */
+    /** The link that led here. Negative at the start, and after crossing a border. */
     link: number;
 }
 
@@ -45,7 +46,8 @@ export class Search {
 
     constructor(
         private readonly goal: TilePoint,
-        private readonly unitM: number,
+        /** The least that it can cost to go one cell unit. */
+        private readonly unitCost: number,
         private readonly costOf: LinkCost,
         /** Only a way that costs less than this is of interest. */
         private bestCost: number,
@@ -60,7 +62,7 @@ export class Search {
             firstId: this.visited.length << NODE_BITS,
             goalX: Math.round(this.goal.x) - x * CELL_UNITS,
             goalY: Math.round(this.goal.y) - y * CELL_UNITS,
-            costs: new Float64Array(count).fill(Infinity),
+            costs: new Int32Array(count).fill(NO_WAY),
             settled: new Uint8Array(count),
             previousIds: new Int32Array(count),
             arrivalLinks: new Int32Array(count),
@@ -73,12 +75,12 @@ export class Search {
 
     startAt(cell: PathCell, node: number, cost: number): void {
         const visited = this.addCell(cell, cell)!;
-        if (cost < visited.costs[node]!) this.reach(visited, node, cost, -1, NO_LINK);
+        if (cost < visited.costs[node]!) this.reach(visited, node, cost, -1, AT_START);
     }
 
     finishAt(cell: PathCell, node: number, cost: number): void {
         const costs = (this.addCell(cell, cell)!.finishCosts ??= new Map());
-        costs.set(node, Math.min(cost, costs.get(node) ?? Infinity));
+        costs.set(node, Math.min(cost, costs.get(node) ?? NO_WAY));
     }
 
     /** Looks at up to `count` nodes, and says whether the search is over. */
@@ -91,7 +93,8 @@ export class Search {
             const visited = this.visited[id >> NODE_BITS]!;
             const node = id & NODE_MASK;
             const { cell, costs, settled } = visited;
-            const onBorder = node < cell.borderNodeCount;
+            const hasCrossed = visited.arrivalLinks[node] === ACROSS_BORDER;
+            const onBorder = node < cell.borderNodeCount && !hasCrossed;
             if (onBorder && this.across(cell, node) === undefined) return false;
             queue.pop();
             if (settled[node]) continue;
@@ -100,11 +103,14 @@ export class Search {
             const cost = costs[node]!;
             if (visited.finishCosts) this.tryFinish(id, cost, visited.finishCosts.get(node));
             if (onBorder) this.crossBorder(cell, node, cost, id);
-            const { firstLink, links, linkStarts } = cell;
+            const { firstLink, links, linkStarts, borderNodeCount } = cell;
             for (let index = firstLink[node]!, end = firstLink[node + 1]!; index < end; index++) {
                 const link = links[index]!;
                 const next = linkStarts[link ^ 1]!;
                 if (settled[next]) continue;
+                const isDeadEnd =
+                    firstLink[next + 1]! - firstLink[next]! === 1 && next >= borderNodeCount;
+                if (isDeadEnd && !visited.finishCosts?.has(next)) continue;
                 const total = cost + costOf(cell, link);
                 if (total < costs[next]!) this.reach(visited, next, total, id, link);
             }
@@ -124,7 +130,7 @@ export class Search {
         return steps.reverse();
     }
 
-    private tryFinish(id: number, cost: number, finishCost = Infinity): void {
+    private tryFinish(id: number, cost: number, finishCost = NO_WAY): void {
         if (cost + finishCost >= this.bestCost) return;
         this.bestCost = cost + finishCost;
         this.finishId = id;
@@ -137,7 +143,10 @@ export class Search {
         visited.costs[node] = cost;
         visited.previousIds[node] = fromId;
         visited.arrivalLinks[node] = link;
-        this.queue.push(visited.firstId + node, cost + Math.sqrt(dx * dx + dy * dy) * this.unitM);
+        this.queue.push(
+            visited.firstId + node,
+            cost + ((Math.sqrt(dx * dx + dy * dy) * this.unitCost) | 0),
+        );
     }
 
     /** The cell on the other side of a border node. Undefined, and then wanted, if not yet added. */
@@ -159,9 +168,10 @@ export class Search {
             const dx = nodes[2 * other]! - x;
             if (dx > JOIN_UNITS || dx < -JOIN_UNITS) continue;
             const gap = Math.abs(dx) + Math.abs(nodes[2 * other + 1]! - y);
-            const total = cost + gap * this.unitM;
-            if (gap <= JOIN_UNITS && total < neighbour.costs[other]! && !neighbour.settled[other]) {
-                this.reach(neighbour, other, total, id, NO_LINK);
+            if (gap > JOIN_UNITS) continue;
+            const total = cost + Math.ceil(gap * this.unitCost);
+            if (total < neighbour.costs[other]! && !neighbour.settled[other]) {
+                this.reach(neighbour, other, total, id, ACROSS_BORDER);
             }
         }
     }

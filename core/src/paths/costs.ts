@@ -1,4 +1,5 @@
-// What the router minimises. A cost is in metres of level path, and is never less than the length.
+// What the router minimises. A cost is in decimetres of level path, and never less than the length.
+// It is a whole number because, with no JIT, every fraction is an object to allocate.
 import type { Travel } from '../records';
 import { ACCESS, EDGE_KINDS, hazardNameOf, type PathCell } from './PathCell';
 
@@ -9,7 +10,11 @@ const KIND_FACTORS: Record<Travel, Record<(typeof EDGE_KINDS)[number], number>> 
 const UNRECORDED_FACTOR = 1.5;
 export const HAZARD_FACTOR = 10;
 
-/** The cost of a link, or Infinity where this traveller may not go. */
+export const COST_PER_M = 10;
+/** More than any route can cost. */
+export const NO_WAY = 2 ** 29;
+
+/** The cost of a link, or `NO_WAY` where this traveller may not go. */
 export type LinkCost = (cell: PathCell, link: number) => number;
 
 /** Hazards are avoided, except for those named in `wanted`. */
@@ -21,10 +26,10 @@ export function linkCosts(travel: Travel, wanted: string[] = []): LinkCost {
     return (cell, link) => {
         const edge = link >> 1;
         const access = cell.access[edge]!;
-        if (!(access & allowed)) return Infinity;
+        if (!(access & allowed)) return NO_WAY;
         let factor = factors[cell.kinds[edge]!]!;
         if (access & unrecorded) factor *= UNRECORDED_FACTOR;
         if (cell.hazards[edge] && !isWanted(cell, edge)) factor *= HAZARD_FACTOR;
-        return cell.lengthsM[edge]! * factor + cell.climbsM[link]!;
+        return ((cell.lengthsM[edge]! * factor + cell.climbsM[link]!) * COST_PER_M + 1) | 0;
     };
 }

@@ -1,39 +1,42 @@
 // Whole and part edges as positions.
 import type { Position } from '../geo/position';
 import type { EdgePoint } from './nearestPoints';
-import { type PathCell, positionIn } from './PathCell';
+import type { PathCell } from './PathCell';
 
-const positionOf = ({ cell, x, y }: EdgePoint) => positionIn(cell, x, y);
+const positionOf = ({ cell, x, y }: EdgePoint) => cell.toPosition(x, y);
 
-/** A cell's points from `first` up to, and without, `end`. */
-function pointsOf(cell: PathCell, first: number, end: number): Position[] {
-    const line: Position[] = [];
-    for (let point = first; point < end; point++) {
-        line.push(positionIn(cell, cell.points[2 * point]!, cell.points[2 * point + 1]!));
+/** Adds a cell's points to a line, in either direction: those after `from`, as far as `to`. */
+function addPoints(line: Position[], cell: PathCell, from: number, to: number): Position[] {
+    const { points, toPosition } = cell;
+    const step = Math.sign(to - from);
+    for (let point = from; point !== to;) {
+        point += step;
+        line.push(toPosition(points[2 * point]!, points[2 * point + 1]!));
     }
     return line;
 }
 
-/** Without its first point, at which the link before it ended. */
-export function lineOfLink(cell: PathCell, link: number): Position[] {
+/** Carries a line on along a link that starts where it ends. */
+export function addLink(line: Position[], cell: PathCell, link: number): void {
     const first = cell.firstPoint[link >> 1]!;
-    const end = cell.firstPoint[(link >> 1) + 1]!;
-    return link & 1 ? pointsOf(cell, first, end - 1).reverse() : pointsOf(cell, first + 1, end);
+    const last = cell.firstPoint[(link >> 1) + 1]! - 1;
+    if (link & 1) addPoints(line, cell, last, first);
+    else addPoints(line, cell, first, last);
 }
 
 /** From a point on an edge back to the node that `link` leaves from. */
 export function lineToNode(point: EdgePoint, link: number): Position[] {
     const { cell, edge, afterPoint } = point;
-    return [positionOf(point)].concat(
-        link & 1
-            ? pointsOf(cell, afterPoint + 1, cell.firstPoint[edge + 1]!)
-            : pointsOf(cell, cell.firstPoint[edge]!, afterPoint + 1).reverse(),
-    );
+    return link & 1
+        ? addPoints([positionOf(point)], cell, afterPoint, cell.firstPoint[edge + 1]! - 1)
+        : addPoints([positionOf(point)], cell, afterPoint + 1, cell.firstPoint[edge]!);
 }
 
 /** Between two points on the same edge. */
 export function lineBetween(from: EdgePoint, to: EdgePoint): Position[] {
-    if (from.share > to.share) return lineBetween(to, from).reverse();
-    const between = pointsOf(from.cell, from.afterPoint + 1, to.afterPoint + 1);
-    return [positionOf(from), ...between, positionOf(to)];
+    if (from.afterPoint > to.afterPoint) return lineBetween(to, from).reverse();
+    return [
+        ...addPoints([positionOf(from)], from.cell, from.afterPoint, to.afterPoint),
+        positionOf(to),
+    ];
 }

@@ -1,4 +1,4 @@
-export { linkCosts } from './costs';
+export { COST_PER_M, linkCosts, NO_WAY } from './costs';
 export * from './findPath';
 export { PATH_REACH_M } from './legEnds';
 export * from './PathCell';

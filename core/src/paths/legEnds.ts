@@ -1,7 +1,7 @@
 import type { Position } from '../geo/position';
 import type { Travel } from '../records';
 import { type EdgePoint, nearestPoints } from './nearestPoints';
-import { ACCESS, hazardNameOf } from './PathCell';
+import { hazardNameOf } from './PathCell';
 import type { PathNetwork } from './PathNetwork';
 
 /** An end farther than this from every path is out on open ground. */
@@ -13,6 +13,11 @@ export interface LegEnd extends Position {
     snapM?: number;
 }
 
+export interface PathsMeant {
+    points: EdgePoint[];
+    hazards: string[];
+}
+
 /**
  * The paths that an end may mean, nearest first, and the hazard that it asks for by lying on it. A
  * tap at a summit easily lands on the scramble that ends there, so any doubt goes to the easy way.
@@ -21,9 +26,11 @@ export async function pathsMeant(
     network: PathNetwork,
     end: LegEnd,
     travel: Travel,
-): Promise<{ points: EdgePoint[]; hazards: string[] }> {
-    const points = await nearestPoints(network, end, PATH_REACH_M, ACCESS[travel]);
+    reachM: number,
+): Promise<PathsMeant> {
+    const points = await nearestPoints(network, end, Math.max(reachM, end.snapM ?? 0), travel);
     const [nearest] = points;
+    if (!nearest && reachM < PATH_REACH_M) return pathsMeant(network, end, travel, PATH_REACH_M);
     const easy = points.filter(({ cell, edge }) => !cell.hazards[edge]);
     const doubtM = Math.max(CLEARLY_NEARER_M, (end.snapM ?? 0) / 3);
     if (!nearest || (easy[0] && easy[0].offM - nearest.offM < doubtM)) {

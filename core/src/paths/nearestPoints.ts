@@ -1,6 +1,7 @@
 import type { Position } from '../geo/position';
 import type { TilePoint } from '../geo/tiles';
-import { CELL_UNITS, metresPerPathUnit, type PathCell, toPathUnits } from './PathCell';
+import type { Travel } from '../records';
+import { ACCESS, CELL_UNITS, metresPerPathUnit, type PathCell, toPathUnits } from './PathCell';
 import type { PathNetwork } from './PathNetwork';
 
 /** The point of one edge that is nearest to some position. `x` and `y` are in its cell's units. */
@@ -46,16 +47,18 @@ function nearestOn(cell: PathCell, edge: number, x: number, y: number, unitM: nu
     return nearest;
 }
 
-/** A point on every edge within reach that has any of the `access` bits, nearest first. */
+/** A point on every edge within reach that is open to a traveller, or is a hazard. Nearest first. */
 export async function nearestPoints(
     network: PathNetwork,
     position: Position,
     reachM: number,
-    access: number,
+    wanted: Travel | 'any' | 'hazard',
 ): Promise<EdgePoint[]> {
     const at = toPathUnits(position);
     const unitM = metresPerPathUnit(position);
     const reach = reachM / unitM;
+    const access =
+        wanted === 'walk' || wanted === 'cycle' ? ACCESS[wanted] : ACCESS.walk | ACCESS.cycle;
     const found: EdgePoint[] = [];
     for (const cell of await network.cellsNear(at, reach)) {
         const { boxes } = cell;
@@ -65,7 +68,9 @@ export async function nearestPoints(
         const top = Math.floor(y - reach);
         const right = Math.ceil(x + reach);
         const bottom = Math.ceil(y + reach);
-        for (let box = 0, end = boxes.length; box < end; box += 4) {
+        const listed = wanted === 'hazard' && cell.hazardEdges;
+        for (let index = 0, count = (listed || cell.kinds).length; index < count; index++) {
+            const box = 4 * (listed ? listed[index]! : index);
             if (boxes[box]! > right || boxes[box + 2]! < left) continue;
             if (boxes[box + 1]! > bottom || boxes[box + 3]! < top) continue;
             if (!(cell.access[box >> 2]! & access)) continue;

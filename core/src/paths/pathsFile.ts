@@ -2,7 +2,7 @@
 // first so that each is aligned. All is little-endian, so reading one copies it and parses nothing.
 import type { TilePoint } from '../geo/tiles';
 import { PackageError } from '../mapPackage/PackageError';
-import { CELL_UNITS, type PathCell } from './PathCell';
+import { CELL_UNITS, type PathCell, projectionOf } from './PathCell';
 
 const ARRAY_TYPES = {
     firstLink: Uint32Array,
@@ -63,7 +63,13 @@ export function readPathCell(file: Uint8Array, { x, y }: TilePoint): PathCell {
     });
     if (offset < file.length) throw damaged();
 
-    const cell: PathCell = { x, y, borderNodeCount: 0, ...Object.fromEntries(arrays) };
+    const cell: PathCell = {
+        x,
+        y,
+        toPosition: projectionOf({ x, y }),
+        borderNodeCount: 0,
+        ...Object.fromEntries(arrays),
+    };
     const { nodes } = cell;
     for (let at = 0; at < nodes.length && isOnCellBorder(nodes[at]!, nodes[at + 1]!); at += 2) {
         cell.borderNodeCount++;

@@ -1,7 +1,7 @@
 import { bboxesMeet } from '../geo/outline';
-import { distanceM, METRES_PER_DEG, type Position, RADIANS_PER_DEG } from '../geo/position';
+import { distanceM, type Position } from '../geo/position';
 import { tileBbox, toTilePoint } from '../geo/tiles';
-import { heightAtM, HEIGHTS_ZOOM, heightsFile } from '../mapPackage/heights';
+import { heightAtM, HEIGHTS_ZOOM, heightsFile, slopeAtDeg } from '../mapPackage/heights';
 import { type Pause, sheetCovers, type SheetFiles } from '../mapPackage/SheetFiles';
 import type { RoutePoint } from '../records';
 import { lineDistanceM, pointsAlong } from '../tracks/lines';
@@ -13,7 +13,6 @@ const TILES_KEPT = 48;
 export const DENSE_HEIGHTS_M = 50;
 /** A point's height that is this near the map's is taken to have come from a map. */
 const SAME_HEIGHT_M = 5;
-const SLOPE_ACROSS_M = 50;
 
 /** The heights that any number of sheets carry, in either package format. */
 export class GroundHeights {
@@ -21,25 +20,12 @@ export class GroundHeights {
 
     constructor(private readonly sheets: SheetFiles[]) {}
 
-    async at(position: Position): Promise<number | null> {
-        const { x, y } = toTilePoint(position, HEIGHTS_ZOOM);
-        const copies = this.tiles.get(heightsFile({ x, y })) ?? (await this.read(x, y));
-        for (const { sheet, file } of copies) {
-            const heightM = file && sheetCovers(sheet, position) ? heightAtM(file, position) : null;
-            if (heightM !== null) return heightM;
-        }
-        return null;
+    at(position: Position): Promise<number | null> {
+        return this.lookUp(position, heightAtM);
     }
 
-    /** The hillside's steepness, whichever way it falls. */
-    async slopeDeg({ lat, lon }: Position): Promise<number | null> {
-        const northDeg = SLOPE_ACROSS_M / 2 / METRES_PER_DEG;
-        const eastDeg = northDeg / Math.cos(lat * RADIANS_PER_DEG);
-        const riseM = async (north: number, east: number) =>
-            ((await this.at({ lat: lat + north, lon: lon + east })) ?? NaN) -
-            ((await this.at({ lat: lat - north, lon: lon - east })) ?? NaN);
-        const steepestM = Math.hypot(await riseM(northDeg, 0), await riseM(0, eastDeg));
-        return steepestM >= 0 ? Math.atan(steepestM / SLOPE_ACROSS_M) / RADIANS_PER_DEG : null;
+    slopeDeg(position: Position): Promise<number | null> {
+        return this.lookUp(position, slopeAtDeg);
     }
 
     /**
@@ -80,6 +66,16 @@ export class GroundHeights {
     private async aboveGroundM(point: RoutePoint): Promise<number | null> {
         const groundM = await this.at(point);
         return point.ele === null || groundM === null ? null : point.ele - groundM;
+    }
+
+    private async lookUp(position: Position, valueAt: typeof heightAtM): Promise<number | null> {
+        const { x, y } = toTilePoint(position, HEIGHTS_ZOOM);
+        const copies = this.tiles.get(heightsFile({ x, y })) ?? (await this.read(x, y));
+        for (const { sheet, file } of copies) {
+            const value = file && sheetCovers(sheet, position) ? valueAt(file, position) : null;
+            if (value !== null) return value;
+        }
+        return null;
     }
 
     private async read(x: number, y: number) {

@@ -1,7 +1,7 @@
 import { distanceM, type Position, positionBetween } from '../geo/position';
 import type { Pause } from '../mapPackage/SheetFiles';
 import { nearestPoints } from '../paths/nearestPoints';
-import { ACCESS, EDGE_HAZARDS, hazardNameOf, isOnIce, toPathUnits } from '../paths/PathCell';
+import { EDGE_HAZARDS, hazardNameOf, isOnIce, toPathUnits } from '../paths/PathCell';
 import type { PathNetwork } from '../paths/PathNetwork';
 import { lineDistanceM, pointsAlong } from '../tracks/lines';
 import type { GroundHeights } from './GroundHeights';
@@ -57,21 +57,23 @@ export function hazardTotals(stretches: HazardStretch[]) {
     return [...totals.values()];
 }
 
-async function hazardAt({ paths, heights }: Ground, at: Position): Promise<Hazard | null> {
-    const near = await nearestPoints(paths, at, ON_PATH_M, ACCESS.walk | ACCESS.cycle);
-    // A rough line between a crest and the easy path below it may mean either, so it gets the warning.
-    const risky = near.find(
-        ({ cell, edge, offM }) => cell.hazards[edge] && offM <= 2 * near[0]!.offM,
-    );
-    if (risky) {
-        const { cell, edge } = risky;
-        return { kind: EDGE_HAZARDS[cell.hazards[edge]!]!, name: hazardNameOf(cell, edge) };
-    }
-    if (near.length > 0) return null;
+async function openGroundHazard({ paths, heights }: Ground, at: Position): Promise<Hazard | null> {
     const units = toPathUnits(at);
     const [cell] = await paths.cellsNear(units, 0);
     if (cell && isOnIce(cell, units)) return { kind: 'glacier' };
     return ((await heights.slopeDeg(at)) ?? 0) >= STEEP_GROUND_DEG ? { kind: 'steep' } : null;
+}
+
+async function hazardAt(ground: Ground, at: Position): Promise<Hazard | null> {
+    const [risky] = await nearestPoints(ground.paths, at, ON_PATH_M, 'hazard');
+    const ifOffPath = risky ? null : await openGroundHazard(ground, at);
+    if (!risky && !ifOffPath) return null;
+    const [nearest] = await nearestPoints(ground.paths, at, ON_PATH_M, 'any');
+    if (!nearest) return ifOffPath;
+    // A rough line between a crest and the easy path below it may mean either, so it gets the warning.
+    if (!risky || risky.offM > 2 * nearest.offM) return null;
+    const { cell, edge } = risky;
+    return { kind: EDGE_HAZARDS[cell.hazards[edge]!]!, name: hazardNameOf(cell, edge) };
 }
 
 /** The dangerous ground that the sheets know of under any line. Finding none does not make it safe. */

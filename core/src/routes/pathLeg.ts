@@ -1,8 +1,8 @@
 import { distanceM, type Position } from '../geo/position';
 import type { Pause } from '../mapPackage/SheetFiles';
-import { findPath, type NoPath } from '../paths/findPath';
+import { findPath, type Leg, type NoPath } from '../paths/findPath';
 import type { LegEnd } from '../paths/legEnds';
-import type { RoutePoint, Travel } from '../records';
+import type { RoutePoint } from '../records';
 import { pointsAlong } from '../tracks/lines';
 import { DENSE_HEIGHTS_M } from './GroundHeights';
 import type { Ground } from './hazards';
@@ -19,11 +19,12 @@ export function roundedPosition({ lat, lon }: Position): Position {
  */
 export async function pathLeg(
     { paths, heights }: Ground,
-    leg: { from: LegEnd; to: LegEnd; travel: Travel },
+    leg: Leg,
     pause?: Pause,
 ): Promise<RoutePoint[] | NoPath> {
     const path = await findPath(paths, leg, pause);
     if (typeof path === 'string') return path;
+    await pause?.();
     const offPath = (end: LegEnd, onPath: Position) =>
         distanceM(end, onPath) > Math.max(end.snapM ?? 0, SAME_POINT_M) ? [end] : [];
     const line = [...offPath(leg.from, path[0]!), ...path, ...offPath(leg.to, path.at(-1)!)];

@@ -1,6 +1,6 @@
 // A route as its editor sees it: every point that can be dragged, each with the leg that leads to it.
 import { ROUTE_MAX_POINTS } from '../limits';
-import type { LegMode, Route, RoutePoint, RouteStop } from '../records';
+import type { LegMode, Route, RoutePoint } from '../records';
 import { runSteps } from '../steps';
 import { lineToRoute } from '../tracks/lineToRoute';
 import { stopsOf } from './stops';

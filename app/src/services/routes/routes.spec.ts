@@ -11,7 +11,7 @@ import { intoParts, writePackage } from '@hachure/mapmaker';
 import { buyAndSideLoad } from '../../../../test/support/buyAndSideLoad';
 import { fakePhones } from '../../../../test/support/fakePhones';
 import { writeNoiseSheet } from '../../../../test/support/packages';
-import { newRoute, wander } from '../../../../test/support/walks';
+import { newRoute } from '../../../../test/support/walks';
 import { draftOpened } from '../../reducer/draft.reducer';
 import { routesServedBy, totalM, uncovered } from './coverage';
 
