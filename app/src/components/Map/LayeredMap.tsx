@@ -11,6 +11,7 @@ import {
     type ReactNode,
     type Ref,
     useCallback,
+    useEffect,
     useImperativeHandle,
     useMemo,
     useRef,
@@ -108,8 +109,11 @@ function SizedMap({
         [size],
     );
     useImperativeHandle(ref, () => ({ show }), [show]);
-    // A control can appear just after a fit, as a shown route's label does.
-    const refit = () => fitted.current && show(fitted.current.request);
+    // A control can appear just after a fit, as a shown route's label does, or the map be resized.
+    const refit = useCallback(() => {
+        if (fitted.current) show(fitted.current.request);
+    }, [show]);
+    useEffect(refit, [refit]);
 
     const scene = useMemo(() => {
         const view = {
