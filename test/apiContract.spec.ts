@@ -161,11 +161,32 @@ describe.each(Object.entries(SERVERS))('%s', (_, open) => {
         );
     });
 
-    test('stops syncing once deletion is requested', async () => {
+    test("leaves a run's own writes out of its pull, and notices a version that it never issued", async () => {
+        const run_id = randomUUID();
+        const [{ version }] = await api.push(token, [write(newWaypoint('Cairn'))], { run_id });
+        const page = await api.pull(token, null, { run_id, newest_version: version });
+        expect(page).toEqual({ changes: [], cursor: version, more: false });
+        await expect(
+            api.pull(token, null, { newest_version: '2999-01-01T00:00:00.000Z' }),
+        ).rejects.toMatchObject({
+            code: 'server_restored',
+            fields: { restored_to: version },
+        });
+    });
+
+    test('refuses every call once deletion is requested', async () => {
+        const { id } = await api.account(token);
+        await api.accountStatus(id);
         expect((await api.requestDeletion(token)).deletion_requested_at).not.toBeNull();
-        expect([await refusal(api.pull(token, null)), await refusal(api.push(token, []))]).toEqual([
-            'deletion_requested',
-            'deletion_requested',
-        ]);
+        const calls = [
+            api.pull(token, null),
+            api.push(token, []),
+            api.account(token),
+            api.signIn(credentials),
+            api.accountStatus(id),
+        ];
+        expect(await Promise.all(calls.map(refusal))).toEqual(
+            calls.map(() => 'deletion_requested'),
+        );
     });
 });
