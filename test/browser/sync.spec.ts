@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { newRoute, newTrack } from '../support/walks';
+import { capture } from './support/capture';
 import { test } from './support/fixtures';
+
+const SEARCH = 'Place, postcode or grid reference';
 
 async function sync(phone) {
     await expect(phone.button('Route Sync')).toHaveAttribute('aria-busy', 'false');
@@ -96,6 +99,10 @@ test('a forgotten password is reset by a mailed code, with errors beside their f
     await phone.tap('Reset password');
     await phone.tap('Send code');
     await expect.poll(() => backend.mailbox.newestFirst.length).toBe(1);
+    await phone.tap('Back to signing in');
+    await phone.tap('Reset password');
+    await capture(phone, 'reset-again');
+    await phone.tap('I already have a code');
     await phone.field('Code').fill(/\d{8}/.exec(backend.mailbox.newestFirst[0].text)[0]);
     await phone.field('New password').fill('remembered now');
     await phone.tap('Change password');
@@ -104,12 +111,14 @@ test('a forgotten password is reset by a mailed code, with errors beside their f
     await expect(phone.button('Sign out')).toBeVisible();
 });
 
-test('signing out warns of unsynced work; a deletion request flags the account and keeps it', async ({
+test('signing out warns of unsynced work; after a deletion it stays, and the next account sees none of it', async ({
     phone,
     backend,
     signedIn,
 }) => {
     const user = await signedIn();
+    await phone.tap('Find');
+    await phone.field(SEARCH).fill('My house');
     await phone.visit('Account');
     await expect(phone.text(/^Last synced/)).toBeVisible();
     await phone.add(newRoute('Unsynced'));
@@ -118,6 +127,7 @@ test('signing out warns of unsynced work; a deletion request flags the account a
     await phone.tap('Cancel');
     await phone.tap('Request data deletion');
     await expect(phone.text(/^Your bought maps/)).toBeVisible();
+    await capture(phone, 'deletion-choice');
     await phone.tap('Request data deletion');
     await phone.tap('Delete');
     await expect(phone.text('You are not signed in')).toBeVisible();
@@ -126,4 +136,25 @@ test('signing out warns of unsynced work; a deletion request flags the account a
     expect(
         await backend.sql('SELECT id FROM users WHERE deletion_requested_at IS NOT NULL'),
     ).toEqual([{ id: user.id }]);
+
+    await phone.signIn(await backend.signUp());
+    await phone.visit('Routes & Tracks');
+    await expect(phone.text('No routes yet')).toBeVisible();
+    await phone.tap('Find');
+    await expect(phone.field(SEARCH)).toHaveValue('');
+});
+
+test('a hung sync can be cancelled, and the next one goes through', async ({ phone, signedIn }) => {
+    await signedIn();
+    await phone.add(newRoute('Corridor'));
+    await phone.page.route('**/sync/push*', () => undefined, { times: 1 });
+    await sync(phone);
+    await capture(phone, 'sync-on-the-map');
+    await phone.visit('Routes & Tracks');
+    await capture(phone, 'sync-under-way');
+    await phone.tap('Cancel sync');
+    await expect(phone.text(/^Not synced. The sync was cancelled/)).toBeVisible();
+    await capture(phone, 'sync-cancelled-notice');
+    await sync(phone);
+    await expect(phone.group('Corridor')).toContainText('Synced');
 });
