@@ -100,7 +100,7 @@ test('an imported route of 2,000 points opens in the editor with only a few hand
     );
     await expect(phone.text(/simplified from 6,000 points to 2,000/)).toBeVisible();
     await phone.tap('Add 1 route');
-    await phone.group('Long').click();
+    await phone.group('Long').filter({ hasText: 'Pending' }).click();
     await phone.tap('Edit');
     await expect(phone.text('A route holds 2,000 points at most.')).toBeVisible();
     expect(await phone.picture(/^Point /).count()).toBeLessThanOrEqual(70);

@@ -1,19 +1,25 @@
 // GPX as another program would write it, since our own exports are trusted when they are imported.
+import type { Position, TrackPoint } from '@hachure/core';
 
-function pointXml(tag: string, { lat, lon, ele = null, t = null, name = '', xml = '' }) {
+type Point = Position & Partial<TrackPoint> & { name?: string; xml?: string };
+type Name = string | null;
+
+function pointXml(tag: string, { lat, lon, ele = null, t = null, name = '', xml = '' }: Point) {
     const height = ele === null ? '' : `<ele>${ele}</ele>`;
     const time = t === null ? '' : `<time>${new Date(t).toISOString()}</time>`;
     return `<${tag} lat="${lat}" lon="${lon}">${height}${time}${nameXml(name)}${xml}</${tag}>\n`;
 }
 
-const nameXml = (name) => (name ? `<name><![CDATA[${name}]]></name>` : '');
-const pointsXml = (tag, points) => points.map((point) => pointXml(tag, point)).join('');
+const nameXml = (name: Name) => (name ? `<name><![CDATA[${name}]]></name>` : '');
+const pointsXml = (tag: string, points: Point[]) =>
+    points.map((point) => pointXml(tag, point)).join('');
 
-export const wpt = (point) => pointXml('wpt', point);
+export const wpt = (point: Point) => pointXml('wpt', point);
 
-export const rte = (name, points) => `<rte>${nameXml(name)}${pointsXml('rtept', points)}</rte>`;
+export const rte = (name: Name, points: Point[]) =>
+    `<rte>${nameXml(name)}${pointsXml('rtept', points)}</rte>`;
 
-export function trk(name, ...segments) {
+export function trk(name: Name, ...segments: Point[][]) {
     const xml = segments.map((points) => `<trkseg>${pointsXml('trkpt', points)}</trkseg>`);
     return `<trk>${nameXml(name)}${xml.join('')}</trk>`;
 }
