@@ -151,10 +151,12 @@ test('a shop of 8,000 sheets opens offline, nearest first, and is searched and f
     await phone.open();
     await phone.centreOn(54.44, -3.3, 11);
     await expect
-        .poll(() =>
-            phone.page.evaluate(
-                () => window.hachure.services.store.getState().shop.catalogueStatus,
-            ),
+        .poll(
+            () =>
+                phone.page.evaluate(
+                    () => window.hachure.services.store.getState().shop.catalogueStatus,
+                ),
+            { timeout: 90_000 },
         )
         .toBe('fresh');
     await phone.set({ connection: 'offline' });

@@ -1,6 +1,6 @@
 import { bboxesMeet, type MapProduct, type Position, type Scale } from '@hachure/core';
 import { useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector } from '../../providers/services';
 import { formatScale } from '../../services/format/quantities';
@@ -94,29 +94,31 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
 
     const overlay = (
         <MapOverlay edges={[]}>
-            <View style={styles.bar}>
+            <Covering style={styles.bar} onLayout={fitOnce}>
                 <Chips on="map" label="Scale" options={SCALES} value={scale} onChange={setScale} />
                 <SquareButton
                     label="Show as a list"
                     icon="format-list-bulleted"
                     onPress={onSwitchView}
                 />
-            </View>
+            </Covering>
             <Covering style={styles.foot} onLayout={fitOnce}>
                 <Attribution />
                 <Card overMap style={styles.selection}>
-                    {selected ? (
-                        <Selection key={selected.id} product={selected} />
-                    ) : (
-                        <>
-                            <ShopGuide
-                                products={atScale}
-                                scaleName={formatScale(scale)}
-                                onShow={(request) => map.current?.show(request)}
-                            />
-                            {notice}
-                        </>
-                    )}
+                    <ScrollView tabIndex={0} contentContainerStyle={styles.selectionContent}>
+                        {selected ? (
+                            <Selection key={selected.id} product={selected} />
+                        ) : (
+                            <>
+                                <ShopGuide
+                                    products={atScale}
+                                    scaleName={formatScale(scale)}
+                                    onShow={(request) => map.current?.show(request)}
+                                />
+                                {notice}
+                            </>
+                        )}
+                    </ScrollView>
                 </Card>
             </Covering>
         </MapOverlay>

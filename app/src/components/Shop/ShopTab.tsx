@@ -33,7 +33,7 @@ const SAVED_COPY_NOTICES: Partial<Record<keyof typeof NOTHING_TO_SHOW, StatusPro
     stale: { icon: 'cloud-off-outline', text: 'Offline. This is the shop as you last saw it.' },
     failed: {
         icon: 'alert-circle-outline',
-        text: 'Our server has a fault. This is the shop as you last saw it.',
+        text: 'The shop has a fault. This is how you last saw it.',
     },
 };
 

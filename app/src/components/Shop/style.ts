@@ -11,6 +11,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     bar: { ...row(8), justifyContent: 'space-between', pointerEvents: 'box-none' },
     filters: { flexDirection: 'row', gap: GUTTER },
     foot: {
+        flexShrink: 1,
         alignItems: 'flex-start',
         marginTop: 'auto',
         gap: 8,
@@ -18,7 +19,8 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         maxWidth: 440,
         pointerEvents: 'box-none',
     },
-    selection: { alignSelf: 'stretch', padding: GAP },
+    selection: { flexShrink: 1, alignSelf: 'stretch', padding: GAP },
+    selectionContent: { gap: GAP },
     ruledOff: { paddingTop: GAP, borderTopWidth: 1, borderColor: colors.rule },
     stack: { gap: 8 },
     centred: { textAlign: 'center' },
