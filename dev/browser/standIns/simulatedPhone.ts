@@ -1,6 +1,6 @@
 import type { Receipt } from '@hachure/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import type { Device } from '../../../app/src/ports/Device';
 import { httpApi } from '../../../app/src/services/api/httpApi';
 import { browserDevice } from '../../../desktop/src/device/browserDevice';
@@ -32,7 +32,9 @@ export const billing = new FakeBilling({
 export async function simulatedPhone(apiUrl: string): Promise<Device> {
     const http = axios.create({ baseURL: apiUrl });
     http.interceptors.request.use((request) =>
-        isOnline() ? request : Promise.reject(new Error('No connection')),
+        isOnline()
+            ? request
+            : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK)),
     );
     const browser = browserDevice(httpApi(http), await simulatedFiles());
     return {
