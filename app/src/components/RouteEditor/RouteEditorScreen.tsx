@@ -10,6 +10,7 @@ import { usePrompts } from '../Prompts/usePrompts';
 import { EditorControls } from './EditorControls';
 import { EditorMap } from './EditorMap';
 import { EditorPanel } from './EditorPanel';
+import { EditorProfile } from './EditorProfile';
 import { useStyles } from './style';
 
 const LEAVING = {
