@@ -13,8 +13,9 @@ jest.mock('expo-file-system', () => ({
             uri,
             exists: mockDisk.has(uri),
             delete: () => mockDisk.delete(uri),
-            async move(target) {
-                if (mockDisk.has(target.uri)) throw new Error('Destination already exists');
+            async move(target, { overwrite }) {
+                if (mockDisk.has(target.uri) && !overwrite)
+                    throw new Error('Destination already exists');
                 mockDisk.set(target.uri, mockDisk.get(uri)).delete(uri);
             },
             open: () => ({

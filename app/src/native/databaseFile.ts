@@ -15,14 +15,15 @@ export function nativeSqlite(): Sqlite {
         asidePath: async () => `${defaultDatabaseDirectory}/${ASIDE_NAME}`,
         async setAside(header) {
             await close();
-            for (const suffix of ['-wal', '']) {
-                const [file, aside] = [fileNamed(NAME + suffix), fileNamed(ASIDE_NAME + suffix)];
-                if (aside.exists) aside.delete();
-                if (file.exists) await file.move(aside);
-            }
-            const handle = fileNamed(ASIDE_NAME).open();
+            const handle = fileNamed(NAME).open();
             handle.writeBytes(header);
             handle.close();
+            // The move comes last, so that all this can be done again after a kill. SQLite itself
+            // deletes the log that is left beside an empty database.
+            const [log, asideLog] = [fileNamed(`${NAME}-wal`), fileNamed(`${ASIDE_NAME}-wal`)];
+            if (asideLog.exists) asideLog.delete();
+            if (log.exists) await log.copy(asideLog);
+            await fileNamed(NAME).move(fileNamed(ASIDE_NAME), { overwrite: true });
         },
     };
 }

@@ -11,6 +11,8 @@ export type StartService = (signal: AbortSignal) => unknown;
 export class Startup<Name extends string> {
     private loading?: Promise<unknown>;
     private readonly running = new Map<Name, { stop: AbortController; begun: Promise<unknown> }>();
+    /** What they had begun keeps running until the next `start`, which begins them afresh. */
+    private readonly failed = new Set<Name>();
 
     constructor(
         private readonly context: Pick<Context, 'reportFailure'>,
@@ -29,10 +31,12 @@ export class Startup<Name extends string> {
     /** Resolves as soon as the map can be shown, having waited on neither network nor tiles. */
     async start(names = Object.keys(this.services) as Name[]): Promise<void> {
         await this.load();
+        this.stop(names.filter((name) => this.failed.delete(name)));
         for (const name of names.filter((each) => !this.running.has(each))) {
             const stop = new AbortController();
             const begun = (async () => this.services[name](stop.signal))();
             this.running.set(name, { stop, begun });
+            begun.catch(() => this.failed.add(name));
             this.context.reportFailure(begun);
         }
     }

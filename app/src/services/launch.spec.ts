@@ -68,6 +68,14 @@ test('trying again after a failed launch listens once, and stopping lets go of a
     expect(listeners()).toEqual({ redux: 0, network: 0, foreground: 0, gps: 0 });
 });
 
+test('a service that fails to start stops no other, and is tried again at the next start', async () => {
+    const { startup, drafts } = phone.app;
+    const start = jest.spyOn(drafts, 'start').mockRejectedValueOnce(new Error('Busy'));
+    for (let launches = 0; launches < 3; launches++)
+        await startup.start().then(() => startup.settled());
+    expect([start.mock.calls.length, network.listeners.size]).toEqual([2, 1]);
+});
+
 test('one service can be stopped while the others run', async () => {
     const { startup, store } = phone.app;
     await startup.start();

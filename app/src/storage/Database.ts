@@ -71,7 +71,8 @@ export class Database implements Sql {
             this.onRepaired(await salvage(sqlite));
             await preferences.removeItem(SALVAGING_KEY);
         }
-        await sqlite.exec('PRAGMA foreign_keys = ON');
+        // Builds of SQLite differ in the size of their cache. This is 2 MB.
+        await sqlite.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -2000');
         await migrate(sqlite);
         this.isOpen = true;
     }
