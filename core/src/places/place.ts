@@ -7,8 +7,18 @@ import { searchKey } from './searchKey';
 const CITY_POPULATION = 100_000;
 const TOWN_POPULATION = 2500;
 const SAME_PLACE_M = 2000;
-/** Buttermere is a lake and a village. Other kinds vary by source: one's town is another's village. */
-const DISTINCT_KINDS: Place['kind'][] = ['summit', 'water'];
+/**
+ * Buttermere is a lake and a village, and Edale a village and a station. Other kinds vary by source:
+ * one's town is another's village.
+ */
+const DISTINCT_KINDS: Place['kind'][] = [
+    'summit',
+    'water',
+    'station',
+    'parking',
+    'campsite',
+    'pub',
+];
 
 export function settlementKind(population: number): 'city' | 'town' | 'village' {
     if (population >= CITY_POPULATION) return 'city';
@@ -33,7 +43,7 @@ export function namesIn(name: string): string[] {
     return name.split(/ - | ?\(|, |\)/).filter(Boolean);
 }
 
-function isSamePlace(a: Place, b: Place): boolean {
+function isDuplicate(a: Place, b: Place): boolean {
     if (a.kind.startsWith('postcode')) return searchKey(a.name) === searchKey(b.name);
     if (distanceM(a, b) >= SAME_PLACE_M) return false;
     if (a.kind !== b.kind && [a, b].some(({ kind }) => DISTINCT_KINDS.includes(kind))) return false;
@@ -47,7 +57,7 @@ export function distinctPlaces<Kind extends Place>(places: Kind[], most: number)
     const kept: Kind[] = [];
     for (const place of places) {
         if (kept.length === most) break;
-        if (!kept.some((other) => isSamePlace(other, place))) kept.push(place);
+        if (!kept.some((other) => isDuplicate(other, place))) kept.push(place);
     }
     return kept;
 }

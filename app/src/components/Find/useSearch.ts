@@ -17,6 +17,11 @@ function wordsOf(query: ClassifiedQuery): string {
     return query.kind === 'words' || query.kind === 'referenceOrPostcode' ? query.text : '';
 }
 
+/** So that "Ely" goes to Ely, and not to a waypoint called "Lovely view". */
+function wholeNamesFirst(results: SearchResult[]): SearchResult[] {
+    return results.sort((a, b) => Number(b.match === 'whole') - Number(a.match === 'whole'));
+}
+
 function destinationOf(query: ClassifiedQuery, [first]: SearchResult[], found: PlaceSearch) {
     if (query.kind === 'ambiguous') return null;
     const isPlain = query.kind !== 'referenceOrPostcode';
@@ -45,8 +50,7 @@ export function useSearch(text: string): Search {
     const results = [
         ...postcode,
         ...references.map((reference) => fromReference(reference, settings)),
-        ...fromWaypoints(waypoints, text, settings),
-        ...places,
+        ...wholeNamesFirst([...fromWaypoints(waypoints, text, settings), ...places]),
     ];
     return { ...found, query, results, destination: destinationOf(query, results, found) };
 }
