@@ -37,9 +37,10 @@ export async function browserFiles(): Promise<Files & { usedBytes(): number }> {
         batch ??= {
             changes: [],
             stored: Promise.resolve().then(() => {
-                const transaction = disk.transaction(STORES, 'readwrite');
-                batch!.changes.forEach((apply) => apply(transaction));
+                const { changes } = batch!;
                 batch = null;
+                const transaction = disk.transaction(STORES, 'readwrite');
+                changes.forEach((apply) => apply(transaction));
                 return transaction.done;
             }),
         };
@@ -47,12 +48,17 @@ export async function browserFiles(): Promise<Files & { usedBytes(): number }> {
         return batch.stored;
     }
 
-    async function drop(path: string): Promise<void> {
+    /** Takes it out of the index in memory, and says whether it was there. */
+    function forget(path: string): boolean {
         usedBytes -= Math.max(0, sizes.get(path) ?? 0);
         imageUris.delete(path);
         staged.delete(path);
         children.get(parentOf(path))?.delete(path);
-        if (!sizes.delete(path) || path.startsWith(STAGING_FOLDER)) return;
+        return sizes.delete(path);
+    }
+
+    async function drop(path: string): Promise<void> {
+        if (!forget(path) || path.startsWith(STAGING_FOLDER)) return;
         await store((transaction) =>
             STORES.forEach((name) => transaction.objectStore(name).delete(path)),
         );
@@ -61,7 +67,7 @@ export async function browserFiles(): Promise<Files & { usedBytes(): number }> {
     async function put(path: string, bytes: Uint8Array | null): Promise<void> {
         if (parentOf(path) && sizes.get(parentOf(path)) !== FOLDER)
             throw new Error(`There is no folder for ${path}`);
-        void drop(path);
+        forget(path);
         sizes.set(path, bytes?.length ?? FOLDER);
         addToParent(path);
         usedBytes += bytes?.length ?? 0;
@@ -70,6 +76,9 @@ export async function browserFiles(): Promise<Files & { usedBytes(): number }> {
             void transaction.objectStore('sizes').put([path, bytes?.length ?? FOLDER], path);
             // A copy, or IndexedDB would keep the whole buffer that these bytes are a view of.
             if (bytes) void transaction.objectStore('contents').put(bytes.slice(), path);
+        }).catch((error) => {
+            forget(path);
+            throw error;
         });
     }
 

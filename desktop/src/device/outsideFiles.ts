@@ -2,13 +2,19 @@ import { Asset } from 'expo-asset';
 import { BUNDLED } from '../../../app/assets/bundled';
 import type { Device } from '../../../app/src/ports/Device';
 import type { OpenFile } from '../../../app/src/ports/Files';
+import { UserError } from '../../../app/src/services/errors';
 
 function opened(name: string, sizeBytes: number, read: OpenFile['read']): OpenFile {
     return { name, sizeBytes, read, close: async () => undefined };
 }
 
 export const openBundled: Device['openBundled'] = async (name) => {
-    const response = await fetch(Asset.fromModule(BUNDLED[name]).uri);
+    const response = await fetch(Asset.fromModule(BUNDLED[name]).uri).catch(() => null);
+    if (!response?.ok)
+        throw new UserError(
+            'No basic map',
+            'The basic map could not be fetched. Reload when you are connected.',
+        );
     // Held in memory, since a blob takes a round trip for each of thousands of reads.
     const bytes = new Uint8Array(await response.arrayBuffer());
     return opened(name, bytes.length, async (start, length) =>

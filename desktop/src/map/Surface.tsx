@@ -88,7 +88,7 @@ export function Surface(props: SurfaceProps) {
             map.on('moveend', () => report(true)),
             map.on('pointerdrag', () => latest().onPan?.()),
             map.on('click', ({ coordinate }) => latest().onPress?.(toPosition(coordinate))),
-            // Tests and screenshots wait on this.
+            // Printing and tests wait on this.
             map.on('precompose', () => target.setAttribute('data-drawing', '')),
             map.on('rendercomplete', () => target.removeAttribute('data-drawing')),
         ];

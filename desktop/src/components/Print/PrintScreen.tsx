@@ -9,12 +9,13 @@ import { Chips } from '../../../../app/src/components/Common/Chips';
 import { Column, Page } from '../../../../app/src/components/Common/Page';
 import { Status } from '../../../../app/src/components/Common/Status';
 import { useFrame } from '../../../../app/src/providers/FrameProvider';
-import { useAppSelector } from '../../../../app/src/providers/services';
+import { useAppSelector, useServices } from '../../../../app/src/providers/services';
 import { useRecordQuery } from '../../../../app/src/queries/library.queries';
 import { formatCount, formatScale } from '../../../../app/src/services/format/quantities';
 import { linesOf } from '../../../../app/src/storage/recordLines';
 import { SIDE_PANEL_PT, useStyles } from '../Layout/style';
 import { MAX_PAGES, pagesAlong, pagesOver, type Paper } from './pageLayout';
+import { pagesDrawn } from './pagesDrawn';
 import { PrintedPages } from './PrintedPages';
 
 const SCALES = ([25000, 50000] as const).map((scale) => [scale, formatScale(scale)] as const);
@@ -26,6 +27,7 @@ const ORIENTATIONS = [
 /** Prints the map's view, or the route or track that is shown on it. */
 export function PrintScreen() {
     const styles = useStyles();
+    const { store } = useServices();
     const { width, height } = useFrame();
     const { shown, restingCamera } = useAppSelector((state) => state.map.saved);
     const item = useRecordQuery(shown.route ?? shown.track ?? skipToken).currentData?.item;
@@ -40,6 +42,14 @@ export function PrintScreen() {
         () => (line ? pagesAlong(linesOf(line), paper) : pagesOver(view, paper)),
         [line, view, paper],
     );
+
+    const [isPreparing, setPreparing] = useState(false);
+    async function print() {
+        setPreparing(true);
+        await pagesDrawn(store);
+        setPreparing(false);
+        window.print();
+    }
 
     return (
         <View style={[styles.sidePanel, styles.wholeHeight]}>
@@ -79,7 +89,8 @@ export function PrintScreen() {
                             <Button
                                 icon="printer"
                                 label={`Print ${formatCount(cameras.length, 'map')}`}
-                                onPress={() => window.print()}
+                                busy={isPreparing}
+                                onPress={print}
                             />
                             <Status
                                 icon="ruler"
