@@ -102,8 +102,9 @@ test('an imported route of 2,000 points opens in the editor with only a few hand
     await phone.tap('Add 1 route');
     await phone.group('Long').filter({ hasText: 'Pending' }).click();
     await phone.tap('Edit');
-    await expect(phone.text('A route holds 2,000 points at most.')).toBeVisible();
-    expect(await phone.picture(/^Point /).count()).toBeLessThanOrEqual(70);
+    await expect(phone.button('2,000 stops')).toBeVisible();
+    expect(await phone.picture(/^Stop /).count()).toBeLessThanOrEqual(70);
+    await phone.tap('More');
     await phone.tap('Reverse');
     await phone.tap('Back');
     await phone.tap('Discard');
