@@ -21,6 +21,7 @@ export async function refreshOnReconnect(
         refreshes.forEach(reportFailure);
     };
 
+    purchases.start(signal);
     watch(store, selectUserId, () => reportFailure(entitlements.load()), signal);
     watch(store, (state) => selectSignedIn(state) && selectUserId(state), refresh, signal);
     watch(store, (state) => state.device.connection, refresh, signal);

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector } from '../../providers/services';
 import { formatBytes, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { selectNotReady } from '../../services/maps/mapStatus';
@@ -11,6 +11,7 @@ import { Text, type Tone } from '../Common/Text';
 import { Touchable } from '../Common/Touchable';
 import { useMapStatusText } from '../MyMaps/useMapStatusText';
 import { useDownload } from '../MyMaps/useDownload';
+import { useCanBuy } from '../Shop/useCanBuy';
 import { usePriceText } from '../Shop/usePrices';
 import { useStyles } from './style';
 
@@ -65,11 +66,11 @@ export function DownloadPill() {
 export function OfferPill() {
     const go = useGo();
     const download = useDownload();
-    const { billing } = useServices().device;
+    const canBuy = useCanBuy();
     const product = useAppSelector(selectOffer);
     const owned = useAppSelector((state) => !!product && product.id in state.shop.owned);
     const price = usePriceText(product);
-    if (!product || !(owned || billing.connected)) return null;
+    if (!product || !(owned || canBuy)) return null;
     return (
         <Pill
             icon={owned ? 'download' : 'map-plus'}

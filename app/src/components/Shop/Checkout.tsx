@@ -2,6 +2,7 @@ import type { Sheet } from '@hachure/core';
 import { useAppSelector, useServices } from '../../providers/services';
 import type { Purchase } from '../../reducer/shop.reducer';
 import { formatCount } from '../../services/format/quantities';
+import { selectPurchaseOf } from '../../services/shop/checkoutState';
 import { totalPriceOf } from '../../services/shop/Prices';
 import { Button, ButtonRow } from '../Common/Button';
 import { Status, type StatusProps } from '../Common/Status';
@@ -58,12 +59,18 @@ export function Checkout({ orders, alsoDownload = [] }: CheckoutProps) {
     const { purchases, device } = useServices();
     const products = orders.map(({ product }) => product);
     const total = totalPriceOf(products, useLocalPrices(products));
-    const purchase = useAppSelector(({ shop }) =>
-        products.map(({ id }) => shop.purchases[id]).find(Boolean),
+    const purchase = useAppSelector((state) =>
+        selectPurchaseOf(
+            state,
+            products.map(({ id }) => id),
+        ),
     );
     const buy = useCheckout(orders, alsoDownload);
     const check = useTask('The purchase could not be checked', () => purchases.resume());
+    const verb = orders.length > 1 ? `Buy ${formatCount(orders.length, 'map')}` : 'Buy';
+    const label = total ? `${verb} for ${total.text}` : verb;
 
+    if (device.desktop) return <device.desktop.BuyOnPhone label={label} products={products} />;
     if (!device.billing.connected) {
         return (
             <Status
@@ -78,7 +85,6 @@ export function Checkout({ orders, alsoDownload = [] }: CheckoutProps) {
             : purchase && ANSWERS[purchase.step];
     const wait = purchase && WAITS[purchase.step];
     const awaiting = purchase?.step === 'awaiting_approval';
-    const verb = orders.length > 1 ? `Buy ${formatCount(orders.length, 'map')}` : 'Buy';
     return (
         <>
             {answer && <Status urgent {...answer} />}
@@ -89,7 +95,7 @@ export function Checkout({ orders, alsoDownload = [] }: CheckoutProps) {
                     {awaiting && <Button label="Check again" {...check} />}
                     <Button
                         look={awaiting ? 'quiet' : 'main'}
-                        label={wait ?? (total ? `${verb} for ${total.text}` : verb)}
+                        label={wait ?? label}
                         busy={!!wait || buy.busy}
                         onPress={buy.onPress}
                     />

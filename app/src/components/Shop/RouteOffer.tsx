@@ -2,9 +2,10 @@ import { isCollection, type Sheet } from '@hachure/core';
 import { useMemo, useState } from 'react';
 import { shallowEqual, useDispatch } from 'react-redux';
 import { useAppSelector } from '../../providers/services';
-import { routeOfferChosen } from '../../reducer/shop.reducer';
+import { routeOfferChosen, selectOpenPurchases } from '../../reducer/shop.reducer';
 import { formatBytes, formatCount } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
+import { totalSizeBytes } from '../../services/maps/collectionStatus';
 import { type MapStatus, selectMapStatus } from '../../services/maps/mapStatus';
 import type { Stretch } from '../../services/routes/coverage';
 import { selectObtainable } from '../../services/shop/browse';
@@ -39,15 +40,15 @@ const WAITING_FOR_USER: MapStatus[] = [
     'signed_out',
 ];
 
-function formatSize(sheets: Sheet[]): string {
-    return formatBytes(sheets.reduce((sum, { size_bytes }) => sum + size_bytes, 0));
-}
-
 function usePlans(gaps: Stretch[]) {
     const sheets = useAppSelector(selectObtainable);
     const collections = useAppSelector((state) => state.shop.collections);
     const owned = useAppSelector((state) => state.shop.owned);
-    const market = useMemo(() => ({ collections, owned }), [collections, owned]);
+    const openIds = useAppSelector(
+        (state) => selectOpenPurchases(state).map(({ id }) => id),
+        shallowEqual,
+    );
+    const market = useMemo(() => ({ collections, owned, openIds }), [collections, owned, openIds]);
     const parts = useMemo(() => sheetsAlong(gaps, sheets), [gaps, sheets]);
     const prices = useLocalPrices(useMemo(() => choicesFor(parts, market).flat(), [parts, market]));
     return useMemo(
@@ -70,7 +71,8 @@ function OfferRow({ product, sheets, lengthM }: PlanRow) {
             </Text>
             {isCollection(product) && sheets.length < product.sheet_ids.length && (
                 <Text type="detail" tone="muted">
-                    Downloads {formatCount(sheets.length, 'sheet')}, {formatSize(sheets)}
+                    Downloads {formatCount(sheets.length, 'sheet')},{' '}
+                    {formatBytes(totalSizeBytes(sheets))}
                 </Text>
             )}
             {isOwned && <MapStatusLine id={product.id} />}
@@ -84,7 +86,7 @@ function DownloadButton({ sheets }: { sheets: Sheet[] }) {
         sheets.length > 0 && (
             <Button
                 icon="download"
-                label={dotted('Download', formatSize(sheets))}
+                label={dotted('Download', formatBytes(totalSizeBytes(sheets)))}
                 onPress={() => download(sheets)}
             />
         )

@@ -2,7 +2,7 @@ import { previewTileOf, type Sheet } from '@hachure/core';
 import { useMemo } from 'react';
 import { Image, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector } from '../../providers/services';
 import { formatBytes } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import type { State } from '../../store/store';
@@ -13,6 +13,7 @@ import { useSheetPicture } from './pictures';
 import { ProductPage } from './ProductPage';
 import { SheetFacts } from './SheetFacts';
 import { useStyles } from './style';
+import { useCanBuy } from './useCanBuy';
 import { selectShopTilesReachable } from './useShopTiles';
 
 function SheetPicture({ sheet }: { sheet: Sheet }) {
@@ -60,9 +61,9 @@ function selectDownloadForecast({ device: { connection, space }, settings }: Sta
 }
 
 export function SheetPage({ sheet }: { sheet: Sheet }) {
-    const { billing } = useServices().device;
+    const canBuy = useCanBuy();
     const forecast = useAppSelector((state) =>
-        sheet.id in state.installs.maps || !(billing.connected || sheet.id in state.shop.owned)
+        sheet.id in state.installs.maps || !(canBuy || sheet.id in state.shop.owned)
             ? null
             : selectDownloadForecast(state),
     );

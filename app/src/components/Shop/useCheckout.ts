@@ -8,6 +8,7 @@ import { selectOwns, signInAwaited } from '../../reducer/shop.reducer';
 import { formatBytes, formatCount } from '../../services/format/quantities';
 import { selectMapStatus } from '../../services/maps/mapStatus';
 import { missingBytes } from '../../services/maps/space';
+import { selectOpenCollections } from '../../services/shop/checkoutState';
 import { selectSheetsOf } from '../../services/shop/collections';
 import { useDownload } from '../MyMaps/useDownload';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
@@ -41,6 +42,19 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
         });
     }
 
+    /** A question and not a refusal, because no vendor says when an approval is turned down. */
+    async function acceptsOverlap(): Promise<boolean | null> {
+        const [pending] = selectOpenCollections(store.getState(), productIds);
+        if (!pending) return true;
+        return confirm({
+            title: 'You may pay twice',
+            message: `${pending.name} is awaiting approval, and includes this map. Buy only if that request was turned down.`,
+            yes: 'Buy anyway',
+            no: 'Wait',
+            danger: true,
+        });
+    }
+
     async function payForEach(): Promise<boolean> {
         for (const { product, sheets } of orders) {
             await purchases.buy(
@@ -62,6 +76,7 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
                 reason: `Sign in to buy ${what}. Your maps stay yours, on every device.`,
             });
 
+        if (!(await acceptsOverlap())) return;
         const wanted = orders.flatMap(
             ({ product, sheets }) => sheets ?? selectSheetsOf(store.getState(), product),
         );

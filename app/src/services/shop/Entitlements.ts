@@ -69,7 +69,7 @@ export class Entitlements {
             this.context.device.api.entitlements(token, this.etag),
         );
         if (!list || userId !== this.session.userId) return;
-        // Overtaken by a purchase, this list lacks that, and the one shown lacks this one's news.
+        // A sheet was bought while this list was on its way, so it may lack that sheet: ask again.
         if (serial < this.shownSerial && this.etag === null) await this.fetch(prompted);
         else await this.save(list, serial);
     }

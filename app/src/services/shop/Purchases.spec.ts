@@ -1,6 +1,7 @@
 import { FakeBilling } from '../../../../test/fakes/FakeBilling';
 import { memoryKeyValues } from '../../../../test/fakes/memory';
 import { reaches, realWorld, statusOn } from '../../../../test/support/world';
+import { selectPurchaseOf } from './checkoutState';
 
 const world = realWorld();
 let phone, id, vendor, credentials;
@@ -74,6 +75,15 @@ describe('paying', () => {
         await phone.billing.charge(id);
         await buy();
         expect([owned(), vendor.sign.mock.calls.length]).toEqual([true, 1]);
+    });
+
+    test('a cancelled try at one map does not hide the payment for another', async () => {
+        vendor.decide.mockResolvedValueOnce('cancelled');
+        await buy();
+        const ids = [id, (id = (await world.publish({ max_zoom: 10 })).id)];
+        failReceipts(503);
+        await buy();
+        expect(selectPurchaseOf(phone.state, ids)).toEqual({ step: 'paid_unconfirmed' });
     });
 
     test('with no room to download, the purchase is still confirmed', async () => {
@@ -174,6 +184,31 @@ describe('a payment', () => {
         },
     );
 
+    test("that the first release left awaiting approval stays its buyer's too", async () => {
+        vendor.sign.mockResolvedValue(world.backend.appStore.sell(id));
+        vendor.decide.mockResolvedValue('awaiting_approval');
+        await buy();
+        phone.query(
+            "UPDATE purchase_intents SET json = json_remove(json, '$.names_account') RETURNING 1",
+        );
+        await phone.app.session.end();
+        await phone.signUp();
+        await phone.billing.approveAll();
+        expect((await phone.app.purchases.restore()).addedCount).toBe(0);
+        await phone.app.session.end();
+        await signIn();
+        await reaches(phone, id, 'installed');
+    });
+
+    test('is not sent again once the app has stopped its services', async () => {
+        failReceipts(503);
+        await buy();
+        phone.app.startup.stop();
+        const resume = jest.spyOn(phone.app.purchases, 'resume');
+        phone.clock.advance(60_000);
+        expect(resume).not.toHaveBeenCalled();
+    });
+
     test('that is forged is refused with a reason, and dropped', async () => {
         vendor.sign.mockResolvedValue({ store: 'apple', product_id: id, proof: 'e30.e30.e30' });
         await buy();
@@ -201,6 +236,24 @@ describe('a collection', () => {
         phone.picked = sheets[1].path;
         await phone.app.sideLoader.importPicked();
         expect(statusOn(phone, sheets[1].id)).toBe('installed');
+    });
+
+    test('that is pending shows on its sheets, and once it is paid none of them can be charged for', async () => {
+        const { collection, sheets } = await world.publishCollection([small, small]);
+        await phone.until(async () => {
+            await phone.app.catalogue.refresh();
+            return phone.state.shop.collections.some((each) => each.id === collection.id);
+        });
+        ({ id } = sheets[0]);
+        vendor.decide.mockResolvedValueOnce('awaiting_approval');
+        await phone.app.purchases.buy(collection);
+        expect(selectPurchaseOf(phone.state, [id])).toEqual({ step: 'awaiting_approval' });
+
+        failReceipts(503);
+        await phone.billing.approveAll();
+        await phone.app.purchases.resume();
+        await expect(buy()).rejects.toMatchObject({ title: 'Already paid for' });
+        expect(vendor.decide).toHaveBeenCalledTimes(1);
     });
 
     test('that only the vendor knows of is restored on a new phone, beside the account’s maps', async () => {

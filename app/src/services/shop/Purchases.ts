@@ -1,6 +1,6 @@
-import type { Product, Receipt } from '@hachure/core';
+import type { Offer, Product, Receipt } from '@hachure/core';
 import type { PurchaseResult } from '../../ports/Billing';
-import type { Cancel } from '../../ports/Clock';
+import { type Cancel, onAbort } from '../../ports/Clock';
 import { selectSignedIn, signInWanted } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { type Intent, PurchaseIntents } from '../../storage/PurchaseIntents';
@@ -9,6 +9,7 @@ import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { MyMaps } from '../maps/MyMaps';
 import type { Catalogue } from './Catalogue';
+import { selectOpenCollections } from './checkoutState';
 import { withDeadline } from './deadline';
 import type { Entitlements } from './Entitlements';
 import { INTENT_LIFE_MS, isFinalRefusal, Receipts } from './Receipts';
@@ -27,6 +28,7 @@ export class Purchases {
     private readonly intents: PurchaseIntents;
     private readonly receipts: Receipts;
     private readonly busy = new Set<string>();
+    private running?: AbortSignal;
     private cancelRetry?: Cancel;
 
     constructor(
@@ -40,6 +42,12 @@ export class Purchases {
         this.receipts = new Receipts(context, session, this.intents, entitlements, myMaps);
     }
 
+    /** Until `signal` aborts, a receipt that the server could not take is sent again by itself. */
+    start(signal: AbortSignal): void {
+        this.running = signal;
+        onAbort(signal, () => this.cancelRetry?.());
+    }
+
     /** A sheet downloads once it is bought. Of a collection, only those in `downloadIds` do. */
     async buy(product: Pick<Product, 'id' | 'name'>, downloadIds?: string[]): Promise<void> {
         const { store } = this.context;
@@ -50,10 +58,11 @@ export class Purchases {
             const earlier = open.find(
                 ({ product_id, granted }) => product_id === product.id && !granted,
             );
-            if (earlier?.receipt) await this.redeem(earlier, earlier.receipt, 'asked');
-            else if (await this.isOwnedElsewhere(product))
-                await this.receipts.download(intent, product);
-            else await this.pay(intent, earlier);
+            if (earlier?.receipt) return this.redeem(earlier, earlier.receipt, 'asked');
+            const { owned, for_sale } = await this.fetchOffer(product.id);
+            if (owned) return this.receipts.download(intent, product);
+            this.requireBuyable(product, for_sale);
+            return this.pay({ ...intent, names_account: earlier?.names_account ?? true }, earlier);
         });
     }
 
@@ -96,20 +105,25 @@ export class Purchases {
     }
 
     /** Asks the server, since the product may have been bought or withdrawn while its page was open. */
-    private async isOwnedElsewhere({ id, name }: Pick<Product, 'id' | 'name'>): Promise<boolean> {
-        const { device, reportFailure } = this.context;
+    private fetchOffer(id: string): Promise<Offer> {
+        const { api, clock } = this.context.device;
         const ask = async () => {
-            const offer = await this.session.call('asked', (token) => device.api.offer(token, id));
+            const offer = await this.session.call('asked', (token) => api.offer(token, id));
             if (offer.owned) await this.entitlements.refresh('asked');
             return offer;
         };
-        const { owned, for_sale } = await withDeadline(device.clock, ask());
-        if (owned || for_sale) return owned;
-        reportFailure(this.catalogue.refresh());
-        throw new UserError(
-            'No longer on sale',
-            `${name} has been withdrawn, so it cannot be bought.`,
+        return withDeadline(clock, ask());
+    }
+
+    private requireBuyable({ id, name }: Pick<Product, 'id' | 'name'>, forSale: boolean): void {
+        const state = this.context.store.getState();
+        const paid = selectOpenCollections(state, [id]).find(
+            (collection) => state.shop.purchases[collection.id]?.step !== 'awaiting_approval',
         );
+        if (paid) throw new UserError('Already paid for', `${name} comes with ${paid.name}.`);
+        if (forSale) return;
+        void this.catalogue.refresh();
+        throw new UserError('No longer on sale', `${name} has been withdrawn from the shop.`);
     }
 
     private async pay(intent: Intent, earlier?: Intent): Promise<unknown> {
@@ -166,7 +180,7 @@ export class Purchases {
     private async redeem(intent: Intent, receipt: Receipt, prompted: Prompted) {
         const { device, reportFailure } = this.context;
         const refusal = await this.receipts.redeem(intent, receipt, prompted);
-        if (refusal && !isFinalRefusal(refusal)) {
+        if (refusal && !isFinalRefusal(refusal) && !this.running?.aborted) {
             this.cancelRetry?.();
             this.cancelRetry = device.clock.after(RETRY_MS, () => reportFailure(this.resume()));
         }

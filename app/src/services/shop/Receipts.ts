@@ -33,7 +33,7 @@ export class Receipts {
         if (prompted === 'asked') this.show(intent, { step: 'confirming' });
         let product;
         try {
-            if (isNew) await this.refuseIfAnothers(intent);
+            if (isNew && !open.awaiting_approval) await this.refuseIfAnothers(intent);
             await this.trySaving(intent);
             product = await withDeadline(
                 this.context.device.clock,
@@ -95,7 +95,6 @@ export class Receipts {
         const unnamed = (await this.intents.all()).find(
             (other) =>
                 other.product_id === product_id &&
-                other.receipt &&
                 !other.names_account &&
                 other.begun_at_ms > sinceMs,
         );

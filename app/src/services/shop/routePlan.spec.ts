@@ -14,13 +14,14 @@ const francs = (amount: number) => ({ amount, currency: 'CHF', text: `Fr. ${amou
 
 function plan(
     squares: string,
-    { sheets = fine, owned = [], prices = {}, refine = (parts) => parts } = {},
+    { sheets = fine, owned = [], openIds = [], prices = {}, refine = (parts) => parts } = {},
 ) {
     const parts = refine(
         sheetsAlong(uncovered(squares.split(' ').map(parseReference), []), sheets),
     );
     const market = {
         collections: [lakes],
+        openIds,
         owned: Object.fromEntries(owned.map((sheet) => [sheet.id, sheet])),
     };
     const result = planPurchases(parts, market, prices);
@@ -39,6 +40,10 @@ describe('the maps for a route', () => {
         const { products, owned, unsoldM } = plan('NY10 NY20 NY21 NY31', { owned: [ny20] });
         expect([products, owned[0].product]).toEqual([[ny10, ny21], ny20]);
         expect(unsoldM).toBeCloseTo(5000, -2.5);
+    });
+
+    test('come from a collection that is already paid for or awaiting approval', () => {
+        expect(plan('NY10 NY20', { openIds: [lakes.id] }).products).toEqual([lakes]);
     });
 
     test('may be at the coarser scale, unless detail is asked for', () => {

@@ -18,6 +18,8 @@ interface RoutePart {
 interface Market {
     collections: Collection[];
     owned: Record<string, unknown>;
+    /** Paid for or awaiting approval, so they cost nothing more. */
+    openIds: string[];
 }
 
 /** A product, and those of its sheets that the route needs. */
@@ -69,9 +71,10 @@ export function planPurchases(parts: RoutePart[], market: Market, local: LocalPr
     const prices = totalPriceOf(choices.flat(), local) ? local : {};
     // At the same price, a collection gives more than a sheet, and a fine sheet more than a coarse.
     const tieBreak = (product: Product) => (isCollection(product) ? 0 : product.scale / 1e10);
-    const bought = cheapestCover(
-        choices,
-        (product) => priceOf(product, prices).amount + tieBreak(product),
+    const bought = cheapestCover(choices, (product) =>
+        market.openIds.includes(product.id)
+            ? 0
+            : priceOf(product, prices).amount + tieBreak(product),
     );
     const productGiving = (sheet: MapProduct): Product | undefined =>
         sheet.id in market.owned || bought.includes(sheet)

@@ -1,0 +1,30 @@
+import type { Collection } from '@hachure/core';
+import { type Purchase, selectOpenPurchases } from '../../reducer/shop.reducer';
+import type { State } from '../../store/store';
+import { selectCollection } from './collections';
+
+/** Money that is or may be taken comes before any try that took none. */
+const PRESSING_STEPS: Purchase['step'][] = [
+    'paying',
+    'confirming',
+    'paid_unconfirmed',
+    'awaiting_approval',
+    'unanswered',
+];
+
+/** The collections with any of these sheets that are paid for or awaiting approval. */
+export function selectOpenCollections(state: State, sheetIds: string[]): Collection[] {
+    return selectOpenPurchases(state)
+        .flatMap(({ id }) => selectCollection(state, id) ?? [])
+        .filter(({ sheet_ids }) => sheetIds.some((id) => sheet_ids.includes(id)));
+}
+
+/** The one purchase to speak of, among those of these products and of collections that give them. */
+export function selectPurchaseOf(state: State, productIds: string[]): Purchase | undefined {
+    const ids = [...productIds, ...selectOpenCollections(state, productIds).map(({ id }) => id)];
+    const purchases = ids.flatMap((id) => state.shop.purchases[id] ?? []);
+    const [pressing] = PRESSING_STEPS.flatMap((step) =>
+        purchases.filter((each) => each.step === step),
+    );
+    return pressing ?? purchases[0];
+}
