@@ -24,7 +24,7 @@ const progress: ZodType<RouteProgress> = z.object({
     nearest: position.extend({ alongM: z.number() }),
     straying: z.object({
         offRoute: z.boolean(),
-        contrary: z.object({ fixes: z.int(), sinceMs: z.number() }).nullable(),
+        pendingChange: z.object({ fixes: z.int(), sinceMs: z.number() }).nullable(),
     }),
     arrived: z.boolean(),
     match: z

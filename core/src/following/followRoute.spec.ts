@@ -55,6 +55,11 @@ it.each([
     expect(left(follow(route).walk(way))).toBe(leftM);
 });
 
+it('walking back to the start from a car park along the route is not arriving', () => {
+    const results = follow(STRAIGHT).walk('0,200 0,0 0,300');
+    expect([changesOf(results, 'arrived'), left(results)]).toEqual([[false], 1700]);
+});
+
 it('the second of two laps is not taken for the first', () => {
     const laps = `${LOOP} 0,500 500,500 500,0 0,0`;
     const results = follow(laps).walk(laps);

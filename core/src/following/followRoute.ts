@@ -104,8 +104,7 @@ function advance(line: RouteLine, before: RouteProgress, fix: RouteFix, offRoute
         farthestM: Math.max(last.farthestM, distanceM(last.joinedAt, here)),
     };
     const { cost, ...place } = candidates[0]!;
-    const arrived =
-        remainingM(line.lengthM, place) <= ARRIVAL_M && hasSetOut(line, match, place.alongM);
+    const arrived = remainingM(line.lengthM, place) <= ARRIVAL_M && hasSetOut(line, match, place);
     return { place, nearest, straying, arrived, match };
 }
 
@@ -125,8 +124,10 @@ function search(line: RouteLine, match: RouteProgress['match'], fix: RouteFix, o
 }
 
 /** Being at the finish is not arriving, for someone who joined the route there. */
-function hasSetOut(line: RouteLine, match: NonNullable<RouteProgress['match']>, alongM: number) {
+function hasSetOut(line: RouteLine, match: NonNullable<RouteProgress['match']>, place: RoutePlace) {
     if (match.farthestM >= Math.min(SET_OUT_M.loop, line.reachM / 2)) return true;
     const isLoop = distanceM(line.positionAt(0), line.positionAt(line.lengthM)) <= LOOP_ENDS_M;
-    return !isLoop && distanceM(match.joinedAt, line.positionAt(alongM)) >= SET_OUT_M.linear;
+    // A short walk back to the start is how people reach it from where they parked.
+    if (isLoop || place.reversed) return false;
+    return distanceM(match.joinedAt, line.positionAt(place.alongM)) >= SET_OUT_M.linear;
 }

@@ -12,27 +12,30 @@ export const ON_ROUTE_SHARE = 0.6;
 export interface Straying {
     readonly offRoute: boolean;
     /** The run of fixes that say otherwise. */
-    readonly contrary: { readonly fixes: number; readonly sinceMs: number } | null;
+    readonly pendingChange: { readonly fixes: number; readonly sinceMs: number } | null;
 }
 
-export const ON_ROUTE: Straying = { offRoute: false, contrary: null };
+export const ON_ROUTE: Straying = { offRoute: false, pendingChange: null };
 
 export function nextStraying(
     before: Straying,
     fix: { t: number; acc_m: number; offsetM: number },
     thresholdM: number,
 ): Straying {
-    const { offRoute, contrary } = before;
+    const { offRoute, pendingChange } = before;
     const isBeyond = fix.offsetM > thresholdM * (offRoute ? ON_ROUTE_SHARE : 1);
-    if (isBeyond === offRoute) return { offRoute, contrary: null };
+    if (isBeyond === offRoute) return { offRoute, pendingChange: null };
 
     const doubtM = ERROR_MARGIN * Math.max(0, fix.acc_m - USUAL_ERROR_M);
     const isSure = offRoute ? isAccurateFix(fix) : fix.offsetM - doubtM > thresholdM;
     if (!isSure) return before;
 
-    const run = { fixes: (contrary?.fixes ?? 0) + 1, sinceMs: contrary?.sinceMs ?? fix.t };
+    const run = {
+        fixes: (pendingChange?.fixes ?? 0) + 1,
+        sinceMs: pendingChange?.sinceMs ?? fix.t,
+    };
     const needed = offRoute ? TO_RETURN : TO_LEAVE;
     return run.fixes >= needed.fixes && Math.abs(fix.t - run.sinceMs) >= needed.spanMs
-        ? { offRoute: !offRoute, contrary: null }
-        : { offRoute, contrary: run };
+        ? { offRoute: !offRoute, pendingChange: null }
+        : { offRoute, pendingChange: run };
 }

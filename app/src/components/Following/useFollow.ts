@@ -1,7 +1,8 @@
-import type { Route, Track } from '@hachure/core';
+import type { Position, Route, Track } from '@hachure/core';
 import { useGo } from '../../navigation/useGo';
 import { useServices } from '../../providers/services';
 import { centredOnUserChanged } from '../../reducer/map.reducer';
+import { gapWarning } from '../../services/following/alerts';
 import { usePrompts } from '../Prompts/usePrompts';
 import { useLocationAccess, useOfferAlways } from '../Walking/useLocationAccess';
 
@@ -9,7 +10,7 @@ import { useLocationAccess, useOfferAlways } from '../Walking/useLocationAccess'
 export function useFollow() {
     const go = useGo();
     const { device, follower, location, recorder, store } = useServices();
-    const { confirm } = usePrompts();
+    const { confirm, tell } = usePrompts();
     const withLocation = useLocationAccess();
     const offerAlways = useOfferAlways();
 
@@ -24,18 +25,29 @@ export function useFollow() {
         if (await confirm({ title, message, yes: 'Open Settings', no: 'Not now' }))
             await device.gps.openSettings();
     }
-    const start = (begin: () => Promise<void>) =>
+    /** `begin` gives the recorded segments, if it is those that are being followed. */
+    const start = (begin: () => Promise<Position[][]>) =>
         withLocation('follow a route', async () => {
             await device.notifications.ask();
-            await begin();
+            const warning = gapWarning(await begin());
             store.dispatch(centredOnUserChanged(true));
             go.tab('Map');
+            if (warning) await tell('Part of this track was not recorded', warning);
             await offerAlways();
             await checkAlerts();
         });
 
     return {
-        follow: (record: Route | Track) => start(() => follower.follow(record)),
-        retrace: () => start(async () => follower.retrace(await recorder.segments())),
+        follow: (record: Route | Track) =>
+            start(async () => {
+                await follower.follow(record);
+                return 'segments' in record ? record.segments : [];
+            }),
+        retrace: () =>
+            start(async () => {
+                const segments = await recorder.segments();
+                await follower.retrace(segments);
+                return segments;
+            }),
     };
 }

@@ -12,30 +12,23 @@ function selectHasGoodFix(state: State): boolean {
 
 /** Everything that is keeping a recording or a followed route from working. None hides another. */
 export function LocationWarnings() {
-    const { device, follower, reportFailure } = useServices();
+    const { device, reportFailure } = useServices();
     const isRecording = useAppSelector((state) => state.recording.current?.state === 'recording');
     const isGuiding = useAppSelector(selectIsGuiding);
     const isAllowed = useAppSelector((state) => state.position.access === 'granted');
     const hasGoodFix = useAppSelector(selectHasGoodFix);
     const screenOnOnly = useAppSelector((state) => state.position.screenOnOnly);
-    const silenced = useAppSelector((state) => state.following.guidance.silenced);
     if (!isRecording && !isGuiding) return null;
 
     const activity = isRecording ? 'recording' : 'following';
     const settings = { label: 'Settings', onPress: () => reportFailure(device.gps.openSettings()) };
-    const silence = { label: 'Silence', onPress: () => reportFailure(follower.silence()) };
     if (!isAllowed)
         return (
             <PanelWarning text={`Location is off, so ${activity} has stopped.`} action={settings} />
         );
     return (
         <>
-            {!hasGoodFix && (
-                <PanelWarning
-                    text="Waiting for a good GPS signal."
-                    action={isGuiding && !silenced && silence}
-                />
-            )}
+            {!hasGoodFix && <PanelWarning text="Waiting for a good GPS signal." />}
             {screenOnOnly && (
                 <PanelWarning
                     text={`Background location is refused, so ${activity} continues only while the screen is on.`}

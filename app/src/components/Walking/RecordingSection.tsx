@@ -7,6 +7,7 @@ import { selectFreshFix } from '../../reducer/position.reducer';
 import { formatClock, formatDuration } from '../../services/format/quantities';
 import { NO_VALUE } from '../../services/format/references';
 import { elapsedMs } from '../../services/walking/recordingSteps';
+import { WALKED_ON_M } from '../../services/walking/tracksOf';
 import type { Recording } from '../../storage/recording';
 import { Button, ButtonRow, IconButton } from '../Common/Button';
 import { Figure } from '../Common/Figures';
@@ -18,8 +19,6 @@ import { PanelFigures } from './PanelRow';
 import { useStyles } from './style';
 import { useRecordingControls } from './useRecordingControls';
 
-/** Less than this since an interruption is only moving about the house. */
-const WORTH_SAYING_M = 100;
 const CONTROL_PT = 40;
 
 function Elapsed({ recording }: { recording: Recording }) {
@@ -96,19 +95,26 @@ export function InterruptionQuestion({ recording }: { recording: Recording }) {
     const { carryOn, endThere } = useRecordingControls();
     const { at_ms, length_ms, tally } = recording.interruption!;
     const sinceM = recording.tally.distanceM - tally.distanceM;
+    const loss =
+        sinceM > WALKED_ON_M
+            ? `Ending there deletes the ${units.distance(sinceM)} recorded since.`
+            : null;
     return (
         <View role="alert" style={styles.block}>
             <View>
                 <Text type="row">Recording stopped at {format(at_ms, 'HH:mm')}</Text>
                 <Text type="detail" tone="muted">
                     There was no position for {formatDuration(length_ms / 1000)}.
-                    {sinceM > WORTH_SAYING_M &&
-                        ` Ending there leaves out the ${units.distance(sinceM)} recorded since.`}
+                    {loss && ` ${loss}`}
                 </Text>
             </View>
             <ButtonRow>
-                <Button look="quiet" label="Carry on" onPress={carryOn} />
-                <Button label="End there" onPress={endThere} />
+                <Button look={loss ? 'main' : 'quiet'} label="Carry on" onPress={carryOn} />
+                <Button
+                    look={loss ? 'quiet' : 'main'}
+                    label="End there"
+                    onPress={() => endThere(loss)}
+                />
             </ButtonRow>
         </View>
     );

@@ -33,11 +33,16 @@ export function useRecordingControls() {
             },
         });
     }
+    async function endThere(loss: string | null) {
+        const question = { title: 'End the track there?', yes: 'Delete', no: 'Keep', danger: true };
+        if (loss && !(await confirm({ ...question, message: loss }))) return;
+        await control(() => recorder.endAtInterruption().then(stop))();
+    }
     return {
         stop,
         pause: control(() => recorder.pause()),
         resume: control(() => recorder.resume()),
         carryOn: control(() => recorder.carryOn()),
-        endThere: control(() => recorder.endAtInterruption().then(stop)),
+        endThere,
     };
 }

@@ -4,6 +4,7 @@ import { offsetBy } from '../../../../test/support/gpsWalk';
 import { TestWalker } from '../../../../test/support/TestWalker';
 import { newRoute } from '../../../../test/support/walks';
 import { settingsChanged } from '../../reducer/settings.reducer';
+import { gapWarning } from './alerts';
 import { sunsetBeforeMs, timeLeftS } from './arrival';
 
 const OFF = 'You are off the route';
@@ -86,6 +87,36 @@ test('the alert repeats until it is silenced, and sounds again at the next stray
     await phone.restart();
     await walker.to([200, 300], [0, 300], [80, 300]);
     expect(titles()).toEqual([OFF, OFF, BACK, OFF]);
+});
+
+test('silencing does not switch off the alert for a lost GPS', async () => {
+    await follow(0, 600);
+    await walker.to([0, 50], [80, 50]);
+    await phone.app.follower.silence();
+    await walker.to([80, 100]);
+    walker.northUnseen(125);
+    expect(titles()).toEqual([OFF, LOST]);
+});
+
+test("the time left adjusts to a rider's pace, even on a line not planned for a bicycle", async () => {
+    await follow(0, 50_000);
+    walker.speedMPerS = 25 / 3.6;
+    for (let minute = 0; minute < 60; minute++) {
+        walker.northUnseen(59);
+        await walker.north(1);
+    }
+    const { route, guidance } = phone.state.following;
+    expect(timeLeftS(route, place(), guidance.pace, 5) / 60).toBeLessThan(75);
+});
+
+test("a track's gaps are warned of, but not a pause on one spot", () => {
+    const segments = [
+        [0, 100],
+        [110, 200],
+        [600, 700],
+    ].map((ends) => ends.map((north) => offsetBy(0, north)));
+    expect(gapWarning(segments.slice(0, 2))).toBeNull();
+    expect(gapWarning(segments)).toMatch(/^It has 1 gap,/);
 });
 
 test('a full disk does not stop the alert', async () => {

@@ -68,11 +68,11 @@ export class Follower {
         return this.mutex(() => this.replace(null));
     }
 
-    /** Stops the present alert's repeats, until the walker is making way along the route again. */
+    /** Stops the off-route alert's repeats, until the walker is back on the route. */
     silence(): Promise<void> {
         return this.mutex(async () => {
-            this.update({ silenced: true, lostAlertAtMs: 0 });
-            await this.cancelAlerts();
+            this.update({ silenced: true });
+            await this.context.device.notifications.cancel(ROUTE_ALERT_ID);
             await this.saveGuidance();
         });
     }
@@ -133,7 +133,7 @@ export class Follower {
         const nowMs = device.clock.nowMs();
         const pace = nextPace(route!, guidance.pace, progress, fix.t);
         const alert = routeAlert(state, progress, fix, nowMs);
-        const silenced = guidance.silenced && !alert && pace.levelM === guidance.pace.levelM;
+        const silenced = guidance.silenced && !alert;
         this.update({ progress, pace, silenced, ...(alert && { warnedAtMs: nowMs }) });
         if (alert) await device.notifications.show(alert);
     }
@@ -141,8 +141,8 @@ export class Follower {
     private async postponeLostAlert(): Promise<void> {
         const { clock, notifications } = this.context.device;
         const lostAlertAtMs = clock.nowMs() + GPS_LOST.delayS * 1000;
-        const { silenced, lostAlertAtMs: beforeMs } = this.guidance;
-        if (silenced || Math.abs(lostAlertAtMs - beforeMs) < POSTPONE_EVERY_MS) return;
+        const beforeMs = this.guidance.lostAlertAtMs;
+        if (Math.abs(lostAlertAtMs - beforeMs) < POSTPONE_EVERY_MS) return;
         if (beforeMs <= clock.nowMs()) await notifications.cancel(GPS_LOST.id);
         await notifications.show(GPS_LOST);
         this.update({ lostAlertAtMs });

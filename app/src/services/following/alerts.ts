@@ -1,7 +1,8 @@
-import type { RouteProgress } from '@hachure/core';
+import { distanceM, OFF_ROUTE_M, type Position, type RouteProgress } from '@hachure/core';
 import type { Notification } from '../../ports/Notifications';
 import type { Fix } from '../../ports/Sensors';
 import type { State } from '../../store/store';
+import { formatCount } from '../format/quantities';
 import { describeWay } from '../walking/bearings';
 
 export const ROUTE_ALERT_ID = 'route';
@@ -32,4 +33,15 @@ export function routeAlert(
     return !wasOff || isDue
         ? alert('You are off the route', `It is ${describeWay(state, fix, nearest)}`)
         : null;
+}
+
+/** What to say before following a track whose gaps are bridged by legs that nobody walked. */
+export function gapWarning(segments: Position[][]): string | null {
+    const lines = segments.filter((line) => line.length > 0);
+    const gaps = lines
+        .slice(1)
+        .filter(([start], index) => distanceM(lines[index]!.at(-1)!, start!) > OFF_ROUTE_M);
+    return gaps.length === 0
+        ? null
+        : `It has ${formatCount(gaps.length, 'gap')}, shown by a straight line over ground that may be unsafe. There, go by the map, and not by the line or its alerts.`;
 }

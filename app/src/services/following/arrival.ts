@@ -14,7 +14,7 @@ type Pace = Guidance['pace'];
 /** Pace is measured over stretches of this length. */
 const STRETCH_M = 100;
 /** A stretch outside these speeds held a rest or a short cut, and says nothing of the pace. */
-const TELLING_KMH = { least: 1, most: 20 };
+const PLAUSIBLE_KMH = { least: 1, most: 60 };
 /** The pace in Settings counts for as much as this long of today's walking. */
 const SET_PACE_WEIGHT_S = 15 * 60;
 
@@ -34,7 +34,7 @@ export function nextPace(
     const levelM = levelLeftM(pace.since) - levelLeftM(place);
     const takenS = (t - pace.since.t) / 1000;
     const kmh = (levelM / takenS) * 3.6;
-    return kmh >= TELLING_KMH.least && kmh <= TELLING_KMH.most
+    return kmh >= PLAUSIBLE_KMH.least && kmh <= PLAUSIBLE_KMH.most
         ? { ...restarted, levelM: pace.levelM + levelM, takenS: pace.takenS + takenS }
         : restarted;
 }

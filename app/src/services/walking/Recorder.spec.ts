@@ -143,6 +143,31 @@ describe.each([
     });
 });
 
+test('a night of poor fixes outweighs a lunch', async () => {
+    await walker.north(20);
+    walker.northUnseen(0.75 * HOUR_S);
+    await walker.north(20);
+    const stoppedAtMs = phone.clock.nowMs();
+    for (let check = 0; check < 10; check++) {
+        walker.northUnseen(0.6 * HOUR_S);
+        await walker.north(1, { acc_m: 200 });
+    }
+    await walker.north(1);
+    expect(current().interruption).toMatchObject({ at_ms: stoppedAtMs, segment: 2 });
+});
+
+test('what follows an unanswered interruption is saved as a track of its own', async () => {
+    await walker.north(51);
+    walker.northUnseen(HOUR_S);
+    walker.speedMPerS = 25;
+    await walker.north(11, { speed_ms: 25 });
+    await saved();
+    expect(await phone.app.library.newest('track')).toMatchObject([
+        { distance_m: expect.closeTo(250, 0), max_speed_ms: 25 },
+        { distance_m: expect.closeTo(50, 0), max_speed_ms: 1, name: 'Ridge' },
+    ]);
+});
+
 describe('at 24 hours', () => {
     beforeEach(async () => {
         await walker.north(10);

@@ -1,4 +1,4 @@
-import { type GpsPoint, tallyFigures } from '@hachure/core';
+import type { GpsPoint } from '@hachure/core';
 import type { Fix } from '../../ports/Sensors';
 import { NO_LINE, recordingChanged } from '../../reducer/recording.reducer';
 import type { Sql } from '../../storage/Database';
@@ -21,6 +21,7 @@ import type { LocationService } from './LocationService';
 import { RecordingBacklog } from './RecordingBacklog';
 import * as steps from './recordingSteps';
 import { suggestTrackName } from './trackName';
+import { tracksOf } from './tracksOf';
 
 /** Records a track. Fixes go straight to SQLite, and none of it needs a screen. */
 export class Recorder {
@@ -60,9 +61,7 @@ export class Recorder {
 
     /** Answers an interruption: the walk goes on. */
     carryOn(): Promise<void> {
-        return this.control(
-            (current) => current && { recording: { ...current, interruption: null }, rows: [] },
-        );
+        return this.control((current, nowMs) => current && steps.afterCarryOn(current, nowMs));
     }
 
     /** Answers an interruption: drops whatever was recorded after it, and pauses. */
@@ -207,14 +206,9 @@ export class Recorder {
         alongside?: (sql: Sql) => Promise<void>,
     ) {
         const last = steps.afterPause(current, this.context.device.clock.nowMs());
-        const segments = await this.keptSegments(last);
-        const iso = (timeMs = current.started_at_ms) => new Date(timeMs).toISOString();
-        const times = { started_at: iso(), ended_at: iso(segments.at(-1)?.at(-1)?.t) };
-        const record = { name, ...times, segments, ...tallyFigures(last.recording.tally) };
+        const tracks = tracksOf(last.recording, await this.keptSegments(last), name);
         const [id] = await this.context.reserve.use(() =>
-            this.library.add([{ kind: 'track', record }], (sql) =>
-                clearRecording(sql).then(() => alongside?.(sql)),
-            ),
+            this.library.add(tracks, (sql) => clearRecording(sql).then(() => alongside?.(sql))),
         );
         this.reset();
         return id;

@@ -51,8 +51,9 @@ export function afterFix(
         filterFix(before.filter, fix, intervalS * 1000),
     );
     if (recording.filter.latest !== fix) return { recording, rows };
-    const silenceMs = fix.t - (before.filter.latest ?? fix).t;
-    const interruption = interruptionOf({ ...recording, segment: before.segment }, silenceMs);
+    const { latest } = before.filter;
+    const silenceMs = latest ? fix.t - latest.t : nowMs - before.last_fix_at_ms;
+    const interruption = interruptionOf(before, silenceMs) ?? before.interruption;
     return { recording: { ...recording, interruption, last_fix_at_ms: nowMs }, rows };
 }
 
@@ -65,22 +66,26 @@ export function afterResume(before: Recording, nowMs: number): RecordingStep {
     return { recording: { ...before, ...restarted, state: 'recording' }, rows: [] };
 }
 
-/** Null unless the silence up to now is long enough to ask the user about. */
-export function afterSilence(before: Recording, nowMs: number): RecordingStep | null {
-    const silenceMs = nowMs - before.last_fix_at_ms;
-    if (before.state !== 'recording' || before.segment === 0 || silenceMs <= INTERRUPTION_MS)
-        return null;
-    const { recording, rows } = applyFilter(before, endSegment(before.filter, nowMs));
-    const interruption = interruptionOf(recording, silenceMs);
-    return { recording: { ...recording, interruption, last_fix_at_ms: nowMs }, rows };
+/** The silence so far has been answered, so the next is counted from now. */
+export function afterCarryOn(before: Recording, nowMs: number): RecordingStep {
+    return { recording: { ...before, interruption: null, last_fix_at_ms: nowMs }, rows: [] };
 }
 
-/** Of several silences, the longest is the likeliest end of the walk. */
-function interruptionOf(recording: Recording, length_ms: number): Recording['interruption'] {
-    const { interruption, last_fix_at_ms, segment, tally } = recording;
-    return length_ms > (interruption?.length_ms ?? INTERRUPTION_MS)
-        ? { at_ms: last_fix_at_ms, length_ms, segment, tally: tallyGap(tally) }
-        : interruption;
+/** Null unless the silence up to now is one to ask the user about, or has grown. */
+export function afterSilence(before: Recording, nowMs: number): RecordingStep | null {
+    const interruption = interruptionOf(before, nowMs - before.last_fix_at_ms);
+    if (before.state !== 'recording' || !interruption) return null;
+    const interrupted = { ...before, interruption };
+    return before.filter.latest
+        ? applyFilter(interrupted, endSegment(before.filter, nowMs))
+        : { recording: interrupted, rows: [] };
+}
+
+/** Null unless this silence is the longest yet, which makes it the likeliest end of the walk. */
+function interruptionOf(before: Recording, length_ms: number): Recording['interruption'] {
+    const { interruption, last_fix_at_ms: at_ms, segment } = before;
+    if (segment === 0 || length_ms <= (interruption?.length_ms ?? INTERRUPTION_MS)) return null;
+    return { at_ms, length_ms, segment, tally: afterPause(before, at_ms).recording.tally };
 }
 
 function applyFilter(before: Recording, { filter, points }: FilterStep): RecordingStep {
