@@ -5,7 +5,6 @@ import { Caller, SignedIn } from '../session/session.guard';
 import { AccountService } from './account.service';
 import { AccountParams, toUser, userSchema } from './interfaces/user.dto';
 import { UserEntity } from './interfaces/user.entity';
-import { refuseIfDeleted } from './refuseIfDeleted';
 
 @Controller('account')
 export class AccountController {
@@ -21,9 +20,9 @@ export class AccountController {
     /** For a device that holds an account's records but no longer has its token. */
     @Get(':id/status')
     @Answers('Whether an account is still open')
-    @Refuses('invalid', 'deletion_requested')
-    async status(@Param() { id }: AccountParams): Promise<void> {
-        refuseIfDeleted(await this.accounts.findById(id));
+    @Refuses('invalid', 'not_found', 'deletion_requested')
+    status(@Param() { id }: AccountParams): Promise<void> {
+        return this.accounts.requireOpen(id);
     }
 
     @Post('deletion')

@@ -5,6 +5,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { IsNull, LessThan, Repository } from 'typeorm';
 import { ApiException } from '../http/ApiException';
 import { UserEntity } from './interfaces/user.entity';
+import { accountClosed, refuseIfDeleted } from './refuseIfDeleted';
 
 /** Long enough for the account's other devices to hear of it, and safely inside the promised 30. */
 const PURGE_AFTER_DAYS = 28;
@@ -21,8 +22,16 @@ export class AccountService {
         throw new ApiException('email_taken', message, { email: message });
     }
 
-    findById(id: string): Promise<UserEntity | null> {
-        return this.users.findOneBy({ id });
+    async requireOpen(id: string): Promise<void> {
+        const user = await this.users.findOneBy({ id });
+        if (user) return refuseIfDeleted(user);
+        const purged: unknown[] = await this.users.query(
+            'SELECT FROM purged_accounts WHERE id_hash = sha256(uuid_send($1))',
+            [id],
+        );
+        throw purged.length > 0
+            ? accountClosed()
+            : new ApiException('not_found', 'There is no such account.');
     }
 
     findByEmail(email: string): Promise<UserEntity | null> {

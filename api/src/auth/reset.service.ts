@@ -57,7 +57,7 @@ export class ResetService implements BeforeApplicationShutdown {
             );
             if (deletedCount === 0) throw badCode();
             // Ending a closed account's sessions would keep the reason from its devices.
-            refuseIfDeleted(await manager.findOneBy(UserEntity, { id: user_id }));
+            refuseIfDeleted(await manager.findOneByOrFail(UserEntity, { id: user_id }));
             await manager.update(UserEntity, user_id, { password_hash });
             await manager.delete(SessionEntity, { user_id });
             return manager.findOneByOrFail(UserEntity, { id: user_id });

@@ -6,6 +6,7 @@ import { SessionExpiry1799400000000 } from './1799400000000-SessionExpiry';
 import { RouteStops1799400000100 } from './1799400000100-RouteStops';
 import { Quota1799400000200 } from './1799400000200-Quota';
 import { SyncHistory1799400000300 } from './1799400000300-SyncHistory';
+import { PurgedAccounts1799400000400 } from './1799400000400-PurgedAccounts';
 import { PlaceHeights1799400003000 } from './1799400003000-PlaceHeights';
 import { Collections1799400002000 } from './1799400002000-Collections';
 
@@ -18,6 +19,7 @@ export const migrations = [
     RouteStops1799400000100,
     Quota1799400000200,
     SyncHistory1799400000300,
+    PurgedAccounts1799400000400,
     PlaceHeights1799400003000,
     Collections1799400002000,
 ];

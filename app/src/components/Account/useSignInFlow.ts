@@ -7,7 +7,7 @@ import { useOfferAttach } from './useOfferAttach';
 /** Opens sign-in when the server calls for it, and afterwards offers the guest's data and syncs. */
 export function useSignInFlow(): void {
     const go = useGo();
-    const { routeSync, store, reportFailure } = useServices();
+    const { guestData, routeSync, store, reportFailure } = useServices();
     const offerAttach = useOfferAttach();
     const mustSignIn = useAppSelector((state) => state.account.signInWanted);
     const signedIn = useAppSelector(selectSignedIn);
@@ -21,6 +21,7 @@ export function useSignInFlow(): void {
 
     // At launch too, in case the app was killed before the question was answered.
     const afterSignIn = useEffectEvent(async (justNow: boolean) => {
+        if (justNow && (await guestData.hasInherited())) await offerAttach('local');
         await offerAttach('pending');
         if (justNow) await routeSync.run('unasked');
     });

@@ -5,6 +5,7 @@ import {
     type GuestState,
     keepGuestRecordsLocal,
 } from '../../storage/recordOwners';
+import { countUnsynced } from '../../storage/syncTables';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
 import type { Session } from './Session';
@@ -29,11 +30,17 @@ export class GuestData {
         return counts;
     }
 
+    /** Whether the signed-in account has records from an earlier one at its address. */
+    async hasInherited(): Promise<boolean> {
+        return (await countUnsynced(this.context.database, this.session.userId, 'local')) > 0;
+    }
+
     decide(state: GuestState, attach: boolean): Promise<void> {
         const { userId } = this.session;
         return this.library.change(async (sql) => {
             const attaching = attach && userId !== null;
-            await (attaching ? attachGuestRecords(sql, state, userId) : keepGuestRecordsLocal(sql));
+            if (attaching) await attachGuestRecords(sql, state, userId);
+            else if (state === 'pending') await keepGuestRecordsLocal(sql);
             const claimed = await guestRecordingDocument(sql).read();
             if (claimed?.sync_state === state)
                 await guestRecordingDocument(sql).write(

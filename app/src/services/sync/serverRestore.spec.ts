@@ -69,3 +69,19 @@ test('a pull that was cut off before a restore misses nothing after it', async (
     await sync(other);
     expect(await recordsOn(other)).toEqual(synced('AB'));
 });
+
+test('an account newer than the backup is not taken for deleted, and its records can be attached again', async () => {
+    const restoreBackup = await takeBackup();
+    const newcomer = { ...credentials, email: `new-${credentials.email}` };
+    const signUp = async () => phone.app.account.signIn(await phone.api.signUp(newcomer));
+    await signUp();
+    await addTracks('A').then(() => sync());
+
+    await restoreBackup();
+    await phone.app.account.refresh();
+    expect(phone.state.account).toMatchObject({ user: { email: newcomer.email }, expired: true });
+    await signUp();
+    expect(await phone.app.guestData.hasInherited()).toBe(true);
+    await phone.app.guestData.decide('local', true).then(() => sync());
+    expect(await recordsOn(await signInAndSync(await newPhone(), newcomer))).toEqual(synced('A'));
+});
