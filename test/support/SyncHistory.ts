@@ -95,7 +95,6 @@ export class SyncHistory {
 
     sync = sync;
     delete = (phone, pick) => this.edit(phone, pick, true);
-    loseReply = (phone) => (this.server.loseNextReply(phone), sync(phone));
     backUpServer = async () => (this.restore = await this.server.backUp(this.credentials.email));
     restoreServer = () => ((this.wasRestored = true), this.restore());
 
@@ -123,6 +122,11 @@ export class SyncHistory {
             await phone.app.routeSync.resolveConflict(mine.id, kept === mine ? 'mine' : 'theirs');
             this.seen.conflicts++;
         }
+    }
+
+    loseReply(phone) {
+        if (!phone.state.account.expired) this.server.loseNextReply(phone);
+        return sync(phone);
     }
 
     async kill(phone, pick) {

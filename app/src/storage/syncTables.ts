@@ -37,9 +37,14 @@ export function saveRefusal(sql: RecordTransaction, { key }: Keyed, refusal: str
     return updateRecords(sql, { refusal }, 'key = ?', key);
 }
 
+const REFUSED = `${UNSYNCED} AND refusal NOT NULL`;
+
+export async function countRefused(sql: Sql, userId: string): Promise<number> {
+    return (await sql.all(`SELECT 1 FROM records WHERE ${REFUSED}`, userId, 'pending')).length;
+}
+
 export function clearRefusals(sql: RecordTransaction, userId: string) {
-    const condition = `${UNSYNCED} AND refusal NOT NULL`;
-    return updateRecords(sql, { refusal: null }, condition, userId, 'pending');
+    return updateRecords(sql, { refusal: null }, REFUSED, userId, 'pending');
 }
 
 export function saveServerVersion(

@@ -123,6 +123,34 @@ test('a long track that cannot get through holds up neither the rest nor the pul
     ]);
 });
 
+test.each(['timeout', 'lost_reply'])(
+    'a track deleted after a %s is not uploaded again',
+    async (fault) => {
+        api.faultFor = (call) => (call === 'push' ? fault : 'timeout');
+        await sync();
+        api.faultFor = () => undefined;
+        await phone.app.library.remove((await phone.app.library.newest('track'))[0].id);
+        const push = jest.spyOn(api, 'push');
+        await sync();
+        expect(
+            push.mock.calls.flatMap(([, writes]) =>
+                writes.flatMap(({ record }) => record.segments ?? []),
+            ),
+        ).toEqual([]);
+        const left = ['Cairn synced', 'Corridor synced'];
+        expect([await visible(), await visible(await secondDevice())]).toEqual([left, left]);
+    },
+);
+
+test('a refused record is sent again only when the user asks', async () => {
+    await phone.app.library.add([newRoute('')]).then(() => sync());
+    const push = jest.spyOn(api, 'push');
+    await phone.app.routeSync.run('unasked');
+    expect([push.mock.calls, phone.state.sync.counts.refused]).toEqual([[], 1]);
+    await sync();
+    expect(push).toHaveBeenCalledTimes(1);
+});
+
 describe('the cursor', () => {
     const database = () => `${phone.folder}/hachure.db`;
 

@@ -22,7 +22,7 @@ export class SyncRun {
         readonly services: SyncServices,
         readonly userId: string,
         public cursor: SyncCursor,
-        private readonly prompted: Prompted,
+        readonly prompted: Prompted,
         private readonly signal: AbortSignal,
     ) {
         this.id = services.device.newId();

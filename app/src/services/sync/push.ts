@@ -1,10 +1,11 @@
 import { PUSH_MAX_WRITES, type WriteResult } from '@hachure/core';
 import { isApiError } from '../../ports/Api';
-import { readItem, type RecordTransaction } from '../../storage/records';
+import { itemOf, readItem, type RecordTransaction } from '../../storage/records';
 import type { Summary } from '../../storage/summaries';
 import {
     addToOutbox,
     clearRefusals,
+    countRefused,
     countUnsynced,
     findPushable,
     type OutboxEntry,
@@ -20,8 +21,13 @@ const BATCH_CHARS = 500_000;
 
 export async function pushPending(run: SyncRun): Promise<void> {
     const { database, library } = run.services;
-    await library.change((sql) => clearRefusals(sql, run.userId));
-    run.count('toSend', await countUnsynced(database, run.userId, 'pending'));
+    // A sync that runs by itself would otherwise send a refused record over and over.
+    if (run.prompted === 'asked') await library.change((sql) => clearRefusals(sql, run.userId));
+    else run.count('refused', await countRefused(database, run.userId));
+    run.count(
+        'toSend',
+        (await countUnsynced(database, run.userId, 'pending')) - run.counts.refused,
+    );
     for (;;) {
         const batch = await library.change((sql) => nextBatch(run, sql));
         if (batch === null) return;
@@ -35,14 +41,25 @@ async function nextBatch(run: SyncRun, sql: RecordTransaction): Promise<OutboxEn
     const batch: OutboxEntry[] = [];
     let sizeChars = 0;
     for (const summary of pushable) {
-        // A write that had no answer goes again, unchanged, before any later edit of its record.
-        const entry = (await readOutbox(sql, summary)) ?? (await enqueue(run, sql, summary));
+        const entry = (await unanswered(sql, summary)) ?? (await enqueue(run, sql, summary));
         if (!entry) continue;
         sizeChars += entry.sizeChars;
         if (batch.length > 0 && sizeChars > BATCH_CHARS) break;
         batch.push(entry);
     }
     return pushable.length > 0 ? batch : null;
+}
+
+/**
+ * A write that had no answer goes again, under the same id, before any later edit of its record.
+ * If the record has been deleted since, it goes as a tombstone, so that its points are not uploaded.
+ */
+async function unanswered(sql: RecordTransaction, summary: Summary) {
+    const entry = await readOutbox(sql, summary);
+    if (!entry || !summary.deleted || entry.write.record.deleted) return entry;
+    const { write_id, base_version } = entry.write;
+    const tombstone = { ...itemOf(summary, []), write_id, base_version };
+    return addToOutbox(sql, { ...summary, edits: entry.edits }, tombstone);
 }
 
 /** A damaged record is refused here, so that it never replaces the server's sound copy. */
