@@ -36,6 +36,9 @@ export class SilenceError extends ApiError {
     }
 }
 
+/** A status without our JSON: a proxy sent it, and the server may never have seen the request. */
+export class ProxyError extends ApiError {}
+
 export function isApiError(error: unknown, ...codes: ApiError['code'][]): error is ApiError {
     return error instanceof ApiError && codes.includes(error.code);
 }
@@ -59,7 +62,7 @@ export interface AccountApi {
     requestReset(email: string): Promise<void>;
     confirmReset(reset: PasswordReset): Promise<SessionGrant>;
     account(token: string): Promise<User>;
-    /** Refuses if the account is closed, or has gone. */
+    /** Refuses with `deletion_requested` if the account is closed or purged. */
     accountStatus(userId: string): Promise<void>;
     requestDeletion(token: string): Promise<User>;
 }

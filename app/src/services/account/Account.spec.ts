@@ -155,6 +155,15 @@ describe('after a deletion request', () => {
         expect(await recordsOn(phone)).toEqual(['Home local']);
     });
 
+    test('its route is no longer followed once another account signs in', async () => {
+        const [id] = await phone.app.library.add([newRoute('Plan')]);
+        await phone.app.account.requestDeletion();
+        await phone.app.follower.follow((await phone.app.library.open(id)).item.record);
+        expect(phone.state.following.route).toMatchObject({ id });
+        await signUp();
+        await phone.until(() => phone.state.following.route === null);
+    });
+
     test("the account's draft becomes a route, and the guest's is untouched", async () => {
         await draw(3);
         await phone.app.account.signOut();
@@ -189,6 +198,16 @@ describe('after a deletion request', () => {
         expect(await recordsOn(phone)).toEqual(['Home local']);
         await phone.app.guestData.decide('local', true).then(sync);
         expect(await recordsOn(await signInAndSync(tablet, credentials))).toEqual(['Home synced']);
+    });
+
+    test('that was refused, its choice to erase does not apply to a later one', async () => {
+        const { token } = await api.signIn(credentials);
+        api.faultFor = (call) => (call === 'requestDeletion' ? 401 : undefined);
+        await expect(phone.app.account.requestDeletion({ eraseHere: true })).rejects.toThrow();
+        api.faultFor = () => undefined;
+        await api.requestDeletion(token);
+        await phone.app.account.refresh();
+        expect(await recordsOn(phone)).toEqual(['Home local']);
     });
 
     test('a lost reply is checked, and counts as done', async () => {

@@ -22,7 +22,7 @@ import type { GuestData } from './GuestData';
 import type { Session } from './Session';
 
 const ignoreRefusal = (error: unknown) =>
-    error instanceof ApiError ? null : Promise.reject(error);
+    error instanceof ApiError ? false : Promise.reject(error);
 
 /** Signing in, signing out and deleting the account, and what each does to local records. */
 export class Account {
@@ -78,7 +78,10 @@ export class Account {
             await this.session.call('asked', device.api.requestDeletion);
         } catch (error) {
             if (isApiError(error, 'deletion_requested')) return;
-            if (!isApiError(error, 'unreachable', 'server_error')) throw error;
+            if (!isApiError(error, 'unreachable', 'server_error')) {
+                await eraseChoiceDocument(database, userId).write(false);
+                throw error;
+            }
             if (!(await this.isClosed(userId)))
                 throw new UserError(
                     'No answer came',
@@ -110,7 +113,7 @@ export class Account {
         if (user && wasChosen && !this.isRequestingDeletion) await eraseChoice.write(false);
     }
 
-    private isClosed(userId: string): Promise<boolean | null> {
+    private isClosed(userId: string): Promise<boolean> {
         return this.context.device.api.accountStatus(userId).then(
             () => false,
             (error) => isApiError(error, 'deletion_requested') || ignoreRefusal(error),

@@ -1,6 +1,6 @@
 import type { SessionGrant, User } from '@hachure/core';
 import { z } from 'zod';
-import { ApiError, isApiError } from '../../ports/Api';
+import { ApiError, isApiError, ProxyError } from '../../ports/Api';
 import { sessionChanged, signInWanted } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { Document } from '../../storage/Document';
@@ -89,22 +89,25 @@ export class Session {
         } catch (error) {
             // A late refusal of an old token says nothing about the session that followed it.
             if (isApiError(error, 'signed_out') && current === this.current)
-                await this.expire(prompted);
+                await this.expire(prompted, error);
             if (isApiError(error, 'deletion_requested')) await this.onClosed?.(current!.user.id);
             throw error;
         }
     }
 
-    private async expire(prompted: Prompted): Promise<void> {
+    private async expire(prompted: Prompted, refusal: ApiError): Promise<void> {
         const { store, device } = this.context;
         if (prompted === 'asked') store.dispatch(signInWanted(true));
         if (!this.current?.token) return;
-        this.setCurrent({ user: this.current.user, token: null });
+        const { user, token } = this.current;
+        this.setCurrent({ user, token: null });
         if (prompted === 'unasked')
             store.dispatch(
                 noticeShown('Please sign in again. Your maps and walks are still here.'),
             );
-        await device.secrets.removeItem(secretKey(this.current.user));
+        // The server itself still takes a token that only a proxy refused.
+        if (refusal instanceof ProxyError) await this.signOuts.add(token);
+        await device.secrets.removeItem(secretKey(user));
     }
 
     private setCurrent(current: Current): void {

@@ -1,4 +1,4 @@
-import { ApiError, isApiError } from '../../ports/Api';
+import { ApiError, isApiError, ProxyError } from '../../ports/Api';
 import type { Device } from '../../ports/Device';
 import { createMutex } from '../../storage/mutex';
 
@@ -27,6 +27,7 @@ export class SignOutQueue {
             return true;
         } catch (error) {
             if (!(error instanceof ApiError)) throw error;
+            if (error instanceof ProxyError) return false;
             return isApiError(error, 'signed_out', 'deletion_requested');
         }
     }

@@ -12,7 +12,7 @@ import { routeFromDraft } from '../routes/routeFromDraft';
 export const eraseChoiceDocument = (sql: Sql, userId: string) =>
     new Document(sql, `erase_when_closed/${userId}`, z.boolean());
 
-function itemOf(draft: Draft, { newId, clock }: Device): SyncItem {
+function savedRouteOf(draft: Draft, { newId, clock }: Device): SyncItem {
     const { kind, record } = routeFromDraft(draft, 'Unsaved route');
     const updated_at = new Date(clock.nowMs()).toISOString();
     return { kind, record: { ...record, id: newId(), updated_at, deleted: false } };
@@ -23,7 +23,7 @@ export async function closeAccount(sql: RecordTransaction, userId: string, devic
     // Saved as a route, since the guest may have a draft, and a guest's goes to whoever signs in.
     const draft = await draftOf(sql, userId).read();
     const metadata = { user_id: userId, sync_state: 'local', server_version: null } as const;
-    if (draft) await writeItem(sql, itemOf(draft, device), metadata);
+    if (draft) await writeItem(sql, savedRouteOf(draft, device), metadata);
     await draftOf(sql, userId).write(null);
 
     const erased = await eraseChoiceDocument(sql, userId).read();

@@ -5,7 +5,7 @@ import {
     type AxiosResponse,
     isAxiosError,
 } from 'axios';
-import { ApiError, SilenceError } from '../../ports/Api';
+import { ApiError, ProxyError, SilenceError } from '../../ports/Api';
 import type { Clock } from '../../ports/Clock';
 
 const SILENCE_MS = 30_000;
@@ -15,7 +15,6 @@ const SLOWEST_BYTES_PER_MS = 8;
 export const NOT_MODIFIED = 304;
 const NO_CONTENT = [202, 204, NOT_MODIFIED];
 
-/** A proxy in front of the server answers with a status, but without our JSON. */
 const PROXY_REFUSALS: Record<number, [ErrorCode, string]> = {
     401: ['signed_out', 'Sign in to continue.'],
     413: ['too_large', 'It is too large for the server.'],
@@ -37,7 +36,7 @@ function refusalOf({ status, data }: AxiosResponse): ApiError {
     // A campsite's Wi-Fi answers everything with its own log-in page.
     if (status < 400) return new ApiError('unreachable');
     const fault = `The server is not working just now (error ${status}). Try again later.`;
-    return new ApiError(...(PROXY_REFUSALS[status] ?? ['server_error', fault]));
+    return new ProxyError(...(PROXY_REFUSALS[status] ?? ['server_error', fault]));
 }
 
 /** Sends requests, gives up on those that fall silent, and turns refusals into `ApiError`s. */

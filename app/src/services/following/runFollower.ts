@@ -2,6 +2,7 @@ import { selectUserId } from '../../reducer/account.reducer';
 import { selectIsGuiding } from '../../reducer/following.reducer';
 import { watch } from '../../store/store';
 import type { Context } from '../Context';
+import type { Library } from '../library/Library';
 import type { LocationService } from '../walking/LocationService';
 import type { Follower } from './Follower';
 
@@ -10,10 +11,10 @@ const INTERVAL_S = 5;
 
 /** Feeds the follower with fixes, each as soon as it is made. */
 export async function runFollower(
-    services: Context & { location: LocationService; follower: Follower },
+    services: Context & { location: LocationService; follower: Follower; library: Library },
     signal: AbortSignal,
 ): Promise<void> {
-    const { store, reportFailure, location, follower } = services;
+    const { store, reportFailure, location, follower, library } = services;
     location.subscribe(
         {
             activity: 'Following a route',
@@ -23,8 +24,12 @@ export async function runFollower(
         },
         signal,
     );
-    // After a sign-out, the account's route must not stay on the map.
-    watch(store, selectUserId, (id) => id === null && reportFailure(follower.stop()), signal);
+    // One account's route must not stay on the map for the next user.
+    async function stopIfHidden(userId: string | null) {
+        const id = store.getState().following.route?.id;
+        if (userId === null || (id && !(await library.summary(id)))) await follower.stop();
+    }
+    watch(store, selectUserId, (userId) => reportFailure(stopIfHidden(userId)), signal);
     // The user may have been to the system's settings.
     const recheck = () => reportFailure(follower.checkNotifications());
     watch(store, (state) => state.device.inForeground, recheck, signal);

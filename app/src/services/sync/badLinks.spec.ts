@@ -2,7 +2,7 @@ import { recordsOn, signInAndSync } from '../../../../test/support/accounts';
 import { until } from '../../../../test/support/until';
 import { newTrack, newWaypoint } from '../../../../test/support/walks';
 import { realWorld } from '../../../../test/support/world';
-import { SilenceError } from '../../ports/Api';
+import { ProxyError, SilenceError } from '../../ports/Api';
 
 const world = realWorld();
 let phone, credentials;
@@ -83,4 +83,18 @@ test('conflicts too large for one reply all reach the user in one sync', async (
     await sync();
     expect(phone.state.sync).toMatchObject({ failure: null, counts: { refused: 0 } });
     expect(await phone.app.library.conflicts()).toHaveLength(3);
+});
+
+test('a token that only a proxy refused is signed out once the server can be reached', async () => {
+    const token = await phone.app.session.call('asked', async (token) => token);
+    const refusal = new ProxyError('signed_out');
+    const spies = ['push', 'signOut'].map((call) =>
+        jest.spyOn(phone.api, call).mockRejectedValue(refusal),
+    );
+    await sync();
+    await phone.app.account.refresh();
+    await until(() => spies[1].mock.lastCall);
+    for (const spy of spies) spy.mockRestore();
+    await phone.app.account.refresh();
+    await until(() => phone.api.account(token).then(() => false, Boolean));
 });
