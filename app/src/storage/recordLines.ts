@@ -21,13 +21,16 @@ export function linesOf(item: SyncItem): RoutePoint[][] {
 
 function* parseLines(json: string): Steps<RoutePoint[][]> {
     if (json === '[]') return [];
-    if (!json.startsWith('[[') || !json.endsWith(']]')) throw new Error('Not a list of lines');
+    if (!json.startsWith('[[') || !json.endsWith(']]'))
+        throw new SyntaxError('Not a list of lines');
     const lines: RoutePoint[][] = [];
     for (const text of json.slice(2, -2).split('],[')) {
         const line: RoutePoint[] = [];
         for (let start = 0; start < text.length;) {
             const end = text.indexOf('},', start + CHARS_PER_STEP) + 1 || text.length;
-            line.push(...lineSchema.parse(JSON.parse(`[${text.slice(start, end)}]`)));
+            const points = lineSchema.safeParse(JSON.parse(`[${text.slice(start, end)}]`)).data;
+            if (!points) throw new SyntaxError('Not a list of points');
+            line.push(...points);
             start = end + 1;
             if (json.length > CHARS_PER_STEP) yield;
         }
@@ -59,6 +62,7 @@ export async function readLines(sql: Sql, key: number): Promise<RoutePoint[][] |
     try {
         return await runStepsAsync(parseLines(row?.json ?? ''), yieldToUi);
     } catch (error) {
+        if (!(error instanceof SyntaxError)) throw error;
         sql.log.error('Reading stored points', error);
         return null;
     }

@@ -34,6 +34,10 @@ export type Summary<Kind extends RecordKind = RecordKind> = Extract<RecordFields
         damaged?: true;
     };
 
+export function isOnServer({ server_version, sync_state }: SyncMetadata): boolean {
+    return server_version !== null || sync_state === 'conflict';
+}
+
 type Row = Pick<Summary, 'key' | 'id' | 'kind' | 'edits' | 'refusal'> &
     SyncMetadata & { brief: string; deleted: number; dated_ms: number };
 

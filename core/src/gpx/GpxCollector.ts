@@ -21,7 +21,7 @@ const CHILDREN: Record<string, string[] | undefined> = {
     document: ['gpx'],
     gpx: ['wpt', 'rte', 'trk', 'metadata', 'name'],
     metadata: ['name'],
-    wpt: ['name', ...NOTES],
+    wpt: ['ele', 'name', ...NOTES],
     rte: ['rtept', 'name', ...NOTES],
     rtept: ['ele', 'name', ...NOTES],
     trk: ['trkseg', 'name', 'trkpt', ...NOTES],
@@ -66,15 +66,15 @@ export class GpxCollector {
 
         switch (this.element) {
             case 'trkpt':
+                this.point = this.countedPoint(attributes());
                 // Some loggers leave out <trkseg>.
-                if (this.openPoint(attributes()))
-                    (this.segment ?? this.startSegment()).push(this.point!);
+                if (this.point) (this.segment ?? this.startSegment()).push(this.point);
                 break;
             case 'other':
                 this.openExtension(tag, attributes);
                 break;
             case 'rtept':
-                this.openPoint(attributes());
+                this.point = this.countedPoint(attributes());
                 [this.stop, this.shapingPoints] = [null, []];
                 break;
             case 'trkseg':
@@ -87,7 +87,7 @@ export class GpxCollector {
                 this.startItem(this.contents.routes, { name: null, points: [] });
                 break;
             case 'wpt':
-                this.openPoint(attributes());
+                this.point = this.countedPoint(attributes());
                 [this.item, this.note] = [{ name: null }, null];
         }
     };
@@ -143,10 +143,10 @@ export class GpxCollector {
         if (creator === GPX_CREATOR) this.contents.isOwnExport = true;
     }
 
-    private openPoint(attributes: Attributes): boolean {
-        this.point = readPoint(attributes);
-        if (!this.point) this.contents.unreadablePoints = (this.contents.unreadablePoints ?? 0) + 1;
-        return this.point !== null;
+    private countedPoint(attributes: Attributes): TrackPoint | null {
+        const point = readPoint(attributes);
+        if (!point) this.contents.unreadablePoints = (this.contents.unreadablePoints ?? 0) + 1;
+        return point;
     }
 
     private openExtension(tag: string, attributes: () => Attributes): void {
@@ -159,7 +159,7 @@ export class GpxCollector {
             if (leg) this.stop = { ...this.stop, leg };
         } else if (tag.endsWith(':rpt') || tag === 'rpt') {
             // Garmin keeps the line between two stops inside the first of them.
-            this.shapingPoints.push(readPoint(attributes()));
+            this.shapingPoints.push(this.countedPoint(attributes()));
         }
     }
 
@@ -183,6 +183,7 @@ export class GpxCollector {
         const name = this.item.name ?? this.note;
         if (this.point)
             this.contents.waypoints.push({ name, lat: this.point.lat, lon: this.point.lon });
+        if (this.point?.ele) this.contents.hasWaypointHeights = true;
         if (this.note && this.note !== name) this.contents.hasNotes = true;
         this.item = this.contents;
     }

@@ -7,6 +7,8 @@ export type PlannedTrack = Unsaved<Track>;
 export interface PlannedRoute extends Unsaved<Route> {
     /** How many points the file gave it, where that was more than a route can hold. */
     simplifiedFrom: number | null;
+    /** How many pieces it was joined from, if several. */
+    pieceCount?: number;
     /** The longest straight leg that was added between two of its pieces. */
     widestJoinM?: number;
     /** What it would be as a track, where it has times that look made up. */

@@ -2,7 +2,7 @@
 import type { TrackPoint } from '../records';
 import { eachPoint, type Steps } from '../steps';
 import { countPoints } from '../tracks/editTrack';
-import { GAP_AFTER_MS, isGap, isLeap } from '../tracks/fixRules';
+import { GAP_AFTER_MS, isLeap } from '../tracks/fixRules';
 import { jumpTest } from './badValues';
 import type { LeftOut } from './ImportPlan';
 import { quantile, sampleLegs } from './legs';
@@ -18,15 +18,15 @@ const FIXES_PER_TIME = 20;
 const WRONG_DATE_MS = 30 * 86_400_000;
 
 /** The recorder's rule, except that a tracker which reports every 15 minutes has lost no signal. */
-function gapTest(segments: Segments): GapTest {
+export function silenceTest(segments: Segments): GapTest {
     const usualMs =
         1000 *
         quantile(
             sampleLegs(segments).map(({ timeS }) => timeS),
             0.5,
         );
-    return (from, to) =>
-        isGap(from, to) && (Math.abs(to.t! - from.t!) > 4 * usualMs || isLeap(from, to));
+    const silenceMs = Math.max(GAP_AFTER_MS, 4 * usualMs);
+    return (from, to) => Math.abs((to.t ?? NaN) - (from.t ?? NaN)) > silenceMs;
 }
 
 /** A run so small a part of the recording that it can be a fault. */
@@ -64,6 +64,9 @@ function findStranded(runs: Segments, pointCount: number): Set<TrackPoint> {
             [runs[index - 1]?.at(-1), run[0]],
             [run.at(-1), runs[index + 1]?.[0]],
         ].filter((join): join is [TrackPoint, TrackPoint] => join.every(Boolean));
+        // On a fast train every fix is a leap, and each would be a segment of its own.
+        if (run.length === 1 && joins.length === 2 && joins.every((join) => isLeap(...join)))
+            return true;
         return (
             isMinor(run, pointCount) &&
             joins.every((join) => isJump(...join)) &&
@@ -93,7 +96,8 @@ function* findBadTimes(segments: Segments): Steps<Set<TrackPoint>> {
 /** The segments without repeats, strays or wrong times, and cut at each gap. It counts in `leftOut`. */
 export function* cleanRecording(recorded: Segments, leftOut: LeftOut): Steps<Segments> {
     let segments = yield* withoutRepeats(recorded);
-    const isBreak = gapTest(segments);
+    const isSilence = silenceTest(segments);
+    const isBreak: GapTest = (from, to) => isSilence(from, to) || isLeap(from, to);
     const runs = yield* splitWhere(segments, isBreak);
     leftOut.repeatedPoints += countPoints(recorded) - countPoints(segments);
     if (runs.length === 1) return runs;

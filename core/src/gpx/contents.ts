@@ -37,6 +37,8 @@ export interface GpxContents extends GpxItems {
     hasNotes?: true;
     /** It has heart rate, cadence, power or temperature, which are not read. */
     hasSensorData?: true;
+    /** Its waypoints have heights, which are not kept. */
+    hasWaypointHeights?: true;
     isOwnExport?: true;
 }
 

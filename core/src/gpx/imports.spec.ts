@@ -74,6 +74,31 @@ describe('telling a plan from a recording', () => {
         expect(plan.tracks[0].segments.map(({ length }) => length)).toEqual([points.length]);
     });
 
+    it('a plan that is added as a track is cleaned too', () => {
+        const course = timedAt((leg) => 900 / leg, 1);
+        const spoiled = altered(altered(course, [50], { lat: 0, lon: 0 }), [70], { ele: 2900 });
+        const points = [...spoiled.slice(0, 200), ...moved(spoiled.slice(200), 0.125, 3_600_000)];
+        const { asTrack } = importOf(trk('Round', points)).routes[0];
+        expect(asTrack.segments.map(({ length }) => length)).toEqual([199, 40]);
+        expect(asTrack.ascent_m).toBeCloseTo(clean.ascent_m, -2);
+    });
+
+    it('a ride on a fast train is one gap in a walk', () => {
+        const ride = Array.from(
+            { length: 50 },
+            (_, second) => moved([walk[119]], (second + 1) / 1600, (second + 1) * 1000)[0],
+        );
+        const points = [
+            ...walk.slice(0, 120),
+            ...ride,
+            ...moved(walk.slice(120), 50 / 1600, 50_000),
+        ];
+        expect(importOf(trk('Round', points))).toMatchObject({
+            tracks: [{ segments: { length: 2 } }],
+            strayPoints: 49,
+        });
+    });
+
     it('our own exports come back as they were, whatever their times', () => {
         const figures = {
             started_at: '2027-05-01T08:59:30.000Z',
@@ -279,7 +304,12 @@ describe('a long trail in 29 pieces', () => {
     ])('%s is one route, the way that most of them go', (_, parts) => {
         const { routes } = importOf(...parts);
         expect(routes).toMatchObject([
-            { name: 'Dales Way', points: trail, widestJoinM: expect.closeTo(112, 0) },
+            {
+                name: 'Dales Way',
+                points: trail,
+                pieceCount: 29,
+                widestJoinM: expect.closeTo(112, 0),
+            },
         ]);
     });
 
@@ -291,6 +321,17 @@ describe('a long trail in 29 pieces', () => {
             lineDistanceM(trail),
             lineDistanceM(spur),
         ]);
+    });
+
+    it('leaves alternatives between the same two ends apart', () => {
+        const options = [1, 2, 3].map((option) =>
+            trk(`Option ${option}`, [
+                trail[0],
+                { ...trail[10], lon: -3 + option / 100 },
+                trail[20],
+            ]),
+        );
+        expect(importOf(...options).routes).toHaveLength(3);
     });
 
     it("leaves a tour's days apart", () => {

@@ -3,7 +3,7 @@ import type { TrackPoint } from '../records';
 import { runSteps, type Steps } from '../steps';
 import { type MeasuredTrack, measureTrack } from '../tracks/editTrack';
 import { findBadHeights, findSpikes, isNullIsland } from './badValues';
-import { cleanRecording, STRAY_FIX_M } from './cleanRecording';
+import { cleanRecording, silenceTest, STRAY_FIX_M } from './cleanRecording';
 import type { GpxContents, GpxTrack } from './contents';
 import { GpxError } from './GpxError';
 import { type ImportPlan, type LeftOut, NOTHING_LEFT_OUT } from './ImportPlan';
@@ -11,7 +11,7 @@ import { hasMadeUpTimes } from './madeUpTimes';
 import { shortName, withNames } from './names';
 import { cleanLine, joinTrails, type Line, linesFrom, planRoute } from './planRoutes';
 import { mergeCopies, withoutClicks } from './repeats';
-import { changePoints, pointsWhere } from './runs';
+import { changePoints, pointsWhere, splitWhere } from './runs';
 
 /** A file's lines, sorted into plans and recordings. */
 interface Sorted {
@@ -21,6 +21,7 @@ interface Sorted {
 }
 
 const NO_DATE = new Date(0).toISOString();
+const withoutHeight = (point: TrackPoint): TrackPoint => ({ ...point, ele: null });
 const isLine = (points: Position[]) => points.length > 1;
 
 /** Decides what a file adds. It throws a `GpxError` if that is nothing. */
@@ -116,13 +117,21 @@ function* asRecording(written: TrackPoint[][], leftOut: LeftOut): Steps<Measured
     const badHeights = yield* findBadHeights(segments);
     leftOut.strayPoints += spikes.size;
     leftOut.unreadableValues += badHeights.size;
-    const clean = yield* changePoints(segments, badHeights, (point) => ({ ...point, ele: null }));
+    const clean = yield* changePoints(segments, badHeights, withoutHeight);
     return yield* measureTrack(clean, NO_DATE);
 }
 
 /** A plan with made-up times, which the user may still choose to add as a track. */
 function* asTimedPlan(name: string | null, segments: TrackPoint[][]): Steps<Line> {
-    const asTrack = { ...(yield* measureTrack(segments, NO_DATE)), max_speed_ms: 0 };
+    const steady = yield* changePoints(
+        segments,
+        yield* findSpikes(segments, STRAY_FIX_M),
+        () => null,
+    );
+    const clean = yield* changePoints(steady, yield* findBadHeights(steady), withoutHeight);
+    // Made-up times are full of leaps, so only a silence is a gap.
+    const cut = yield* splitWhere(clean, silenceTest(clean));
+    const asTrack = { ...(yield* measureTrack(cut, NO_DATE)), max_speed_ms: 0 };
     return { name, points: yield* pointsWhere(segments, () => true), asTrack };
 }
 

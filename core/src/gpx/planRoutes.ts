@@ -10,7 +10,7 @@ import { groupBy, isSerialName, numbered, shortName } from './names';
 import { pointsWhere } from './runs';
 
 /** A route on its way from the file to the plan, with all of the file's points. */
-export type Line = GpxRoute & Pick<PlannedRoute, 'asTrack' | 'widestJoinM'>;
+export type Line = GpxRoute & Pick<PlannedRoute, 'asTrack' | 'pieceCount' | 'widestJoinM'>;
 
 /** A plan can have a long leg out to a summit and back, but not one as long as this. */
 const STRAY_ROUTE_POINT_M = 20_000;
@@ -26,12 +26,28 @@ export function* linesFrom(name: string | null, pieces: RoutePoint[][]): Steps<L
     const lines: Line[] = [];
     for (const { widestJoinM, ...chain } of yield* joinPieces(pieces)) {
         const points = yield* pointsWhere(chain.pieces, () => true);
-        lines.push({ name, points, ...(widestJoinM > 0 && { widestJoinM }) });
+        const pieceCount = chain.pieces.length;
+        lines.push({ name, points, ...(pieceCount > 1 && { pieceCount, widestJoinM }) });
     }
     const count = lines.filter(({ points }) => points.length > 1).length;
     return name && count > 1
         ? lines.map((line, index) => ({ ...line, name: numbered(name, index, count) }))
         : lines;
+}
+
+/** Leaves out each line that has the same two ends as an earlier one. */
+function* withoutAlternatives(lines: Line[]): Steps<Line[]> {
+    const kept: Line[] = [];
+    for (const line of lines) {
+        const sharesEnd = (other: Line, end: number) =>
+            [0, -1].some(
+                (otherEnd) =>
+                    distanceM(line.points.at(end)!, other.points.at(otherEnd)!) <= LOOP_M / 2,
+            );
+        if (!kept.some((other) => sharesEnd(other, 0) && sharesEnd(other, -1))) kept.push(line);
+        yield;
+    }
+    return kept;
 }
 
 /** Joins lines called "Dales Way 1", "Dales Way 2" and so on, where they really are one trail. */
@@ -40,7 +56,8 @@ export function* joinTrails(lines: Line[]): Steps<Line[]> {
         !stops && !asTrack && distanceM(points[0]!, points.at(-1)!) > LOOP_M;
     const trailName = ({ name }: Line) => shortName(name).replace(PIECE_NUMBER, '');
     const replacements = new Map<Line, Line[]>();
-    for (const [name, pieces] of groupBy(lines.filter(isPiece), trailName)) {
+    for (const [name, namesakes] of groupBy(lines.filter(isPiece), trailName)) {
+        const pieces = yield* withoutAlternatives(namesakes);
         if (pieces.length < TRAIL_MIN_PIECES || STAGE.test(name)) continue;
         const trails = yield* linesFrom(
             name || null,

@@ -1,5 +1,5 @@
 import { useServices } from '../../providers/services';
-import type { Summary } from '../../storage/summaries';
+import { isOnServer, type Summary } from '../../storage/summaries';
 import { Button } from '../Common/Button';
 import { EmptyState } from '../Common/EmptyState';
 import { useTask } from '../Prompts/usePrompts';
@@ -9,7 +9,7 @@ export function DamagedRecord({ summary }: { summary: Summary }) {
     const { routeSync } = useServices();
     const remove = useDeleteRecord(summary);
     const fetching = useTask('It could not be fetched', () => routeSync.fetchAgain(summary.id));
-    const isOnAccount = summary.server_version !== null || summary.sync_state === 'conflict';
+    const isOnAccount = isOnServer(summary);
     return (
         <EmptyState
             icon="file-alert-outline"
@@ -21,7 +21,11 @@ export function DamagedRecord({ summary }: { summary: Summary }) {
             }`}
         >
             {isOnAccount && <Button label="Fetch it from your account" {...fetching} />}
-            <Button look="warning" label="Delete" onPress={remove} />
+            <Button
+                look="warning"
+                label={isOnAccount ? 'Delete everywhere' : 'Delete'}
+                onPress={remove}
+            />
         </EmptyState>
     );
 }

@@ -28,14 +28,18 @@ interface ExportButtonProps {
 function ExportButton({ waypointCount, onProgress }: ExportButtonProps) {
     const services = useServices();
     const { menu, tell } = usePrompts();
-    const waypoints = useTask('They could not be exported', () => exportWaypoints(services));
-    const everything = useTask('It could not be exported', async () => {
-        const damagedCount = await exportEverything(services, onProgress).finally(() =>
-            onProgress(null),
-        );
-        if (damagedCount > 0)
-            void tell('Exported', `It leaves out ${formatCount(damagedCount, 'damaged record')}.`);
-    });
+    function tellOfDamaged(count: number) {
+        if (count > 0)
+            void tell('Exported', `It leaves out ${formatCount(count, 'damaged record')}.`);
+    }
+    const waypoints = useTask('They could not be exported', () =>
+        exportWaypoints(services).then(tellOfDamaged),
+    );
+    const everything = useTask('It could not be exported', () =>
+        exportEverything(services, onProgress)
+            .then(tellOfDamaged)
+            .finally(() => onProgress(null)),
+    );
     const items: MenuItem[] = [
         { label: 'Export everything', icon: 'folder-zip-outline', ...everything },
     ];

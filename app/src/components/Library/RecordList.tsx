@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { useListQuery, useWaypointsQuery } from '../../queries/library.queries';
 import { selectUnsavedDraft } from '../../reducer/draft.reducer';
 import { formatDay } from '../../services/format/dates';
@@ -40,6 +40,9 @@ const EMPTY = {
         message: 'Record a walk or a ride, and it is kept here. It needs no signal.',
     },
 } as const;
+
+const NO_TRACKS_ON_DESKTOP =
+    'Walks that you record on your phone come here when it syncs. You can also import a GPX file.';
 
 function dateOf(summary: Summary<LineKind>): string {
     return summary.kind === 'track' ? summary.started_at : summary.updated_at;
@@ -97,6 +100,7 @@ export function RecordList({ kind }: { kind: LineKind }) {
     const styles = useStyles();
     const openEditor = useOpenEditor();
     const startRecording = useStartRecording();
+    const isDesktop = useIsDesktop();
     const [count, setCount] = useState(LIST_PAGE);
     const [search, setSearch] = useState('');
     const [order, setOrder] = useState<ListOrder>('newest');
@@ -111,7 +115,12 @@ export function RecordList({ kind }: { kind: LineKind }) {
             <Button look="quiet" label={`Show all ${kind}s`} onPress={() => setSearch('')} />
         </EmptyState>
     ) : (
-        query.currentData && <EmptyState {...EMPTY[kind]} />
+        query.currentData && (
+            <EmptyState
+                {...EMPTY[kind]}
+                message={kind === 'track' && isDesktop ? NO_TRACKS_ON_DESKTOP : EMPTY[kind].message}
+            />
+        )
     );
     const header = (
         <>
@@ -122,7 +131,9 @@ export function RecordList({ kind }: { kind: LineKind }) {
                 {kind === 'route' ? (
                     <LinkButton icon="plus" label="New route" onPress={() => openEditor()} />
                 ) : (
-                    <LinkButton icon="record" label="Record" onPress={startRecording} />
+                    !isDesktop && (
+                        <LinkButton icon="record" label="Record" onPress={startRecording} />
+                    )
                 )}
                 <LinkButton icon="file-import-outline" label="Import GPX" {...importing} />
             </View>

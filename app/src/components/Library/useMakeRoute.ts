@@ -1,8 +1,8 @@
-import { lineToRoute, runStepsAsync, type Track } from '@hachure/core';
+import type { Track } from '@hachure/core';
 import { useGo } from '../../navigation/useGo';
 import { useServices } from '../../providers/services';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { yieldToUi } from '../../services/yieldToUi';
+import { routeAlong } from '../../services/library/routeAlong';
 import { usePrompts } from '../Prompts/usePrompts';
 
 /** Asks for a name, saves a route along a track, and opens it. */
@@ -13,10 +13,7 @@ export function useMakeRoute() {
     return (track: Track) => {
         const gaps = track.segments.length > 1 ? ' A straight leg will cross each gap.' : '';
         async function save(name: string) {
-            const route = await runStepsAsync(lineToRoute(track.segments), yieldToUi);
-            const [id] = await library.add([
-                { kind: 'route', record: { ...route, name, origin: 'phone' } },
-            ]);
+            const [id] = await library.add([await routeAlong(track, name)]);
             store.dispatch(noticeShown(`${name} is saved in Routes.`));
             go.page('Detail', { id: id! });
         }

@@ -8,6 +8,7 @@ import {
 } from '@hachure/core';
 import type { Sql } from '../../storage/Database';
 import { readLines } from '../../storage/recordLines';
+import type { Summary } from '../../storage/summaries';
 import { findNewest, findRoutesOfLength, findTracksStarted } from '../../storage/visibleRecords';
 
 type Span = Pick<PlannedTrack, 'started_at' | 'ended_at' | 'distance_m'>;
@@ -26,9 +27,22 @@ function isSameWalk(a: Span, b: Span): boolean {
     );
 }
 
+/** Whether a saved track begins at one of this track's own fixes, as a trimmed copy of it does. */
+function isTrimmedFrom(
+    { started_at, sketch }: Summary<'track'>,
+    segments: PlannedTrack['segments'],
+): boolean {
+    const [lon = NaN, lat = NaN] = sketch?.lines[0]?.[0] ?? [];
+    const startMs = Date.parse(started_at);
+    return segments.some((fixes) =>
+        fixes.some((fix) => fix.t === startMs && isSamePlace(fix, { lat, lon })),
+    );
+}
+
 /** Finds what an import holds that the user already has, or that it has already offered. */
 export class Duplicates {
     private readonly offered = new Set<string>();
+    private readonly offeredTracks: (Span & { name: string; startMs: number })[] = [];
     private knowsWaypoints = false;
 
     constructor(
@@ -38,17 +52,23 @@ export class Duplicates {
 
     /** The name of the same track, or null. */
     async ofTrack(track: Omit<PlannedTrack, 'name'>, name: string): Promise<string | null> {
-        const startMs = Date.parse(track.started_at);
+        const { started_at, ended_at, distance_m, segments } = track;
+        const startMs = Date.parse(started_at);
+        const untilMs = Date.parse(ended_at ?? started_at) + FIRST_FIX_MS;
         const near = await findTracksStarted(
             this.sql,
             this.userId,
             startMs - FIRST_FIX_MS,
-            startMs + FIRST_FIX_MS,
+            untilMs,
         );
-        return (
-            near.find((saved) => isSameWalk(saved, track))?.name ??
-            this.offer(name, track.started_at, track.distance_m)
-        );
+        const same =
+            near.find((saved) => isSameWalk(saved, track) || isTrimmedFrom(saved, segments)) ??
+            this.offeredTracks.find(
+                (other) =>
+                    Math.abs(other.startMs - startMs) <= FIRST_FIX_MS && isSameWalk(other, track),
+            );
+        this.offeredTracks.push({ name, startMs, started_at, ended_at, distance_m });
+        return same?.name ?? null;
     }
 
     /** The name of a route with the same line, or null. */

@@ -107,7 +107,18 @@ export class GpxImporter {
         const duplicates = new Duplicates(database, this.session.userId);
         const report = new ImportReport();
         const rows: ImportRow[] = [];
-        const sources = (await Promise.all(this.files.map(gpxSourcesIn))).flat();
+        const sources: GpxSource[] = [];
+        const noteRefusal = (name: string, error: unknown) => {
+            const isAlone = this.files.length === 1 && sources.length <= 1;
+            if (!(error instanceof GpxError) || isAlone) throw error;
+            report.addRefusal(name, error.message);
+        };
+        for (const file of this.files) {
+            await gpxSourcesIn(file).then(
+                (found) => sources.push(...found),
+                (error) => noteRefusal(file.name, error),
+            );
+        }
         let readBytes = 0;
         for (const [index, source] of sources.entries()) {
             try {
@@ -131,8 +142,7 @@ export class GpxImporter {
                     });
                 report.addFile(contents, plan);
             } catch (error) {
-                if (!(error instanceof GpxError) || sources.length === 1) throw error;
-                report.addRefusal(source.name, error.message);
+                noteRefusal(source.name, error);
             }
         }
         return { rows, report: report.sentences() };

@@ -22,7 +22,7 @@ import {
     type RecordTransaction,
     writeItem,
 } from '../../storage/records';
-import type { Summary, SyncMetadata } from '../../storage/summaries';
+import { isOnServer, type Summary, type SyncMetadata } from '../../storage/summaries';
 import {
     findUnsynced,
     isInOutbox,
@@ -37,7 +37,7 @@ import { UserError } from '../errors';
 import { yieldToUi } from '../yieldToUi';
 import { statisticsOf } from './statistics';
 
-type GeneratedField = 'id' | 'updated_at' | 'deleted';
+type GeneratedField = 'id' | 'updated_at' | 'deleted' | 'origin';
 type Unsaved<Item> = Item extends SyncItem
     ? { kind: Item['kind']; record: Omit<Item['record'], GeneratedField> }
     : never;
@@ -152,10 +152,7 @@ export class Library {
         const remove = async (sql: RecordTransaction) => {
             const summary = await this.summary(id, sql);
             if (!summary) return;
-            const serverMayHaveIt =
-                summary.server_version !== null ||
-                summary.sync_state === 'conflict' ||
-                (await isInOutbox(sql, summary));
+            const serverMayHaveIt = isOnServer(summary) || (await isInOutbox(sql, summary));
             if (serverMayHaveIt) await this.write(sql, id, itemOf(summary, []), true);
             else await eraseRecord(sql, summary);
         };
@@ -192,9 +189,19 @@ export class Library {
     }
 
     private async write(sql: RecordTransaction, id: string, item: NewItem, deleted = false) {
-        const updated_at = new Date(this.context.device.clock.nowMs()).toISOString();
-        const record = { ...item.record, id, updated_at, deleted };
-        const metadata = (await this.summary(id, sql)) ?? (await this.newMetadata(sql, item));
+        const { clock, desktop } = this.context.device;
+        const updated_at = new Date(clock.nowMs()).toISOString();
+        const saved = await this.summary(id, sql);
+        const ownOrigin = desktop ? 'desktop' : 'phone';
+        const origin = saved?.kind === 'route' ? saved.origin : ownOrigin;
+        const record = {
+            ...item.record,
+            id,
+            updated_at,
+            deleted,
+            ...(item.kind === 'route' && { origin }),
+        };
+        const metadata = saved ?? (await this.newMetadata(sql, item));
         const sync_state = metadata.sync_state === 'synced' ? 'pending' : metadata.sync_state;
         await writeItem(sql, { kind: item.kind, record } as SyncItem, { ...metadata, sync_state });
     }

@@ -28,9 +28,11 @@ export function exportGpx({ device }: Pick<Services, 'device'>, item: NewItem): 
     );
 }
 
-export async function exportWaypoints({ device, recordLists }: Needs): Promise<void> {
-    const waypoints = (await recordLists.waypoints()).sound;
+/** Gives the count of damaged ones left out. */
+export async function exportWaypoints({ device, recordLists }: Needs): Promise<number> {
+    const { sound: waypoints, damaged } = await recordLists.waypoints();
     await device.shareFile('Waypoints.gpx', (write) => writeInSlices({ waypoints }, write));
+    return damaged.length;
 }
 
 /** Shares a zip with a GPX file for each route and track. Gives the count of damaged ones left out. */

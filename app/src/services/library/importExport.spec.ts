@@ -81,6 +81,7 @@ test('the report says whatever is left out', async () => {
         'The second copy of 1 route.',
         '1 line with fewer than two points.',
         'Descriptions and comments.',
+        'Waypoints’ heights.',
         'Heart rate and other sensors’ readings.',
     ]);
 });
@@ -115,6 +116,30 @@ test("the same path on another day, or a companion's recording, is no duplicate"
     const nextWeek = walk.map((fix) => ({ ...fix, t: fix.t + 7 * 86_400_000 }));
     const { rows } = await open(gpxText(trk('Gable', nextWeek), trk('Gable', walk.slice(20))));
     expect(rows.map(({ choice }) => choice)).toEqual(['track', 'track']);
+});
+
+test('a walk is known under another name in the same import, and after it has been trimmed', async () => {
+    const gpx = gpxText(trk('walk', walk), trk('walk (1)', walk));
+    await open(gpx).then(() => add());
+    await phone.app.library.trim((await phone.app.library.newest('track'))[0], 100, 200);
+    await open(gpx).then(() => add());
+    expect(saved()).toEqual(['track walk']);
+});
+
+test('one refused file among several stops no other', async () => {
+    const files = [];
+    for (const [name, bytes] of [
+        ['a.kmz', zipSync({ 'doc.kml': Buffer.from('-') })],
+        ['b.gpx', gpxText(rte('B', line))],
+    ]) {
+        writeFileSync((phone.picked = `${scratch()}/${name}`), bytes);
+        files.push(await phone.app.device.pickFile());
+    }
+    await phone.app.gpxImporter.open(files);
+    expect(phone.state.import).toMatchObject({
+        rows: [{ name: 'B' }],
+        report: [expect.stringMatching(/^a.kmz. This is a KMZ/)],
+    });
 });
 
 test('an exported track is known again, whatever is in its name', async () => {

@@ -32,10 +32,12 @@ export class ImportReport {
     private readonly remarks = new Set<string>();
     private readonly refusedByReason = new Map<string, string[]>();
 
-    addFile({ hasNotes, hasSensorData }: GpxContents, plan: ImportPlan): void {
+    addFile({ hasNotes, hasSensorData, hasWaypointHeights }: GpxContents, plan: ImportPlan): void {
         for (const key of Object.keys(this.counts) as (keyof LeftOut)[])
             this.counts[key] += plan[key];
         if (hasNotes) this.remarks.add('Descriptions and comments.');
+        if (hasWaypointHeights && plan.waypoints.length > 0)
+            this.remarks.add('Waypoints’ heights.');
         if (hasSensorData) this.remarks.add('Heart rate and other sensors’ readings.');
     }
 
@@ -61,13 +63,13 @@ export class ImportReport {
 
 /** How a route differs from what its file says. */
 export function routeNotes(
-    { asTrack, points, simplifiedFrom, widestJoinM = 0 }: PlannedRoute,
+    { asTrack, points, simplifiedFrom, pieceCount, widestJoinM = 0 }: PlannedRoute,
     distance: (metres: number) => string,
 ): string[] {
     return [
         asTrack && 'Its times look made up, so it is taken as a plan.',
-        widestJoinM > NOTED_JOIN_M &&
-            `Its pieces were joined, with straight legs over gaps of up to ${distance(widestJoinM)}.`,
+        pieceCount && `It was joined from ${formatCount(pieceCount, 'piece')}.`,
+        widestJoinM > NOTED_JOIN_M && `Straight legs cross gaps of up to ${distance(widestJoinM)}.`,
         simplifiedFrom &&
             `It was simplified from ${formatWhole(simplifiedFrom)} points to ${formatWhole(points.length)}.`,
     ].filter((note) => typeof note === 'string');

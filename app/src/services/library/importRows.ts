@@ -1,5 +1,5 @@
 // Between a file's plan and the screen: a row for each thing in it, and the records that a choice adds.
-import { type ImportPlan, lineToRoute, runStepsAsync } from '@hachure/core';
+import { type ImportPlan, runStepsAsync } from '@hachure/core';
 import type { ImportRow } from '../../reducer/import.reducer';
 import { sketchSteps } from '../../storage/sketch';
 import { formatCount } from '../format/quantities';
@@ -8,6 +8,7 @@ import { yieldToUi } from '../yieldToUi';
 import type { Duplicates } from './Duplicates';
 import { routeNotes } from './importReport';
 import type { NewItem } from './Library';
+import { routeAlong } from './routeAlong';
 
 type Row = Omit<ImportRow, 'id' | 'choice'>;
 
@@ -77,18 +78,16 @@ export async function chosenItems(
 ): Promise<NewItem[]> {
     const items: NewItem[] = [];
     let row = 0;
-    for (const { simplifiedFrom, widestJoinM, asTrack, ...route } of plan.routes) {
+    for (const { simplifiedFrom, pieceCount, widestJoinM, asTrack, ...route } of plan.routes) {
         const choice = choices[row++];
-        if (choice === 'route') items.push({ kind: choice, record: { ...route, origin: 'phone' } });
+        if (choice === 'route') items.push({ kind: choice, record: route });
         if (choice === 'track')
             items.push({ kind: choice, record: { ...asTrack!, name: route.name } });
     }
     for (const track of plan.tracks) {
         const choice = choices[row++];
         if (choice === 'track') items.push({ kind: choice, record: track });
-        if (choice !== 'route') continue;
-        const route = await runStepsAsync(lineToRoute(track.segments), yieldToUi);
-        items.push({ kind: choice, record: { ...route, name: track.name, origin: 'phone' } });
+        if (choice === 'route') items.push(await routeAlong(track, track.name));
     }
     if (choices[row]) for (const record of plan.waypoints) items.push({ kind: 'waypoint', record });
     return items;

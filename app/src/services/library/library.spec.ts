@@ -1,6 +1,6 @@
 import { statisticsPeriod } from '@hachure/core';
 import { fakePhones } from '../../../../test/support/fakePhones';
-import { newTrack } from '../../../../test/support/walks';
+import { newRoute, newTrack } from '../../../../test/support/walks';
 
 const { newPhone } = fakePhones();
 let phone;
@@ -40,6 +40,30 @@ test("trimming changes a track's points, figures and date, and leaves it to be s
         },
         item: { record: { segments: [track.record.segments[0].slice(60, 361)] } },
     });
+});
+
+test("a new route's origin is the device's, and an edit elsewhere keeps it", async () => {
+    const { library, device } = phone.app;
+    const [fromPhone] = await library.add([newRoute('Corridor')]);
+    device.desktop = {};
+    const [fromDesktop] = await library.add([newRoute('Sty Head')]);
+    await library.rename(fromPhone, 'Corridor Route');
+    expect([await library.summary(fromPhone), await library.summary(fromDesktop)]).toMatchObject([
+        { origin: 'phone' },
+        { origin: 'desktop' },
+    ]);
+});
+
+test('running out of memory while reading points is not called damage', async () => {
+    const [id] = await phone.app.library.add([newTrack('Gable', 5)]);
+    const { parse } = JSON;
+    const spy = jest.spyOn(JSON, 'parse').mockImplementation((text) => {
+        if (text.startsWith('[{"t"')) throw new RangeError('Out of memory');
+        return parse(text);
+    });
+    await expect(phone.app.library.open(id).finally(() => spy.mockRestore())).rejects.toThrow(
+        'Out of memory',
+    );
 });
 
 test.each([
