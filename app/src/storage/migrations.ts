@@ -1,4 +1,7 @@
-/** Run in order, once each. A released script is never edited: add another. */
+/**
+ * Run in order. A released script is never edited: add another. One that changes no table must be
+ * safe to repeat on the same rows, since `salvage` knows a database's version only by its tables.
+ */
 export const MIGRATIONS = [
     `CREATE TABLE installed_maps (
         product_id TEXT PRIMARY KEY,

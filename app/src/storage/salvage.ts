@@ -85,6 +85,7 @@ async function copyTables(sqlite: Sqlite): Promise<boolean> {
     );
     for (const { table, rowid } of orphans)
         await sqlite.run(`DELETE FROM main.${table} WHERE rowid = ?`, rowid);
+    await migrate(sqlite);
     // Sync's cursors count only for the database with this id. Without it, all is pulled again.
     if (damaged.length > 0)
         await sqlite.run(`REPLACE INTO main.documents VALUES ('database_id', 'null')`);
