@@ -26,6 +26,8 @@ export interface SheetRecipe extends Partial<Omit<SheetManifest, 'parts'>> {
     leftOut?: (name: string) => boolean;
     moreFiles?: string[];
     placeNames?: SheetName[];
+    /** Files to hold in place of noise. */
+    contents?: Map<string, Uint8Array>;
 }
 
 /** Writes a real package whose tiles are noise, for checks that never draw it. */
@@ -35,6 +37,7 @@ export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
         revised,
         leftOut,
         placeNames,
+        contents,
         moreFiles = placeNames ? [NAMES_FILE] : [],
         ...described
     } = recipe;
@@ -76,7 +79,8 @@ export async function writeNoiseSheet(path: string, recipe: SheetRecipe = {}) {
         bytes:
             name === NAMES_FILE
                 ? writeNames(placeNames ?? [])
-                : noise(`${sheet.id} ${name} ${revised?.(name) ? sheet.version : ''}`, tileBytes),
+                : (contents?.get(name) ??
+                  noise(`${sheet.id} ${name} ${revised?.(name) ? sheet.version : ''}`, tileBytes)),
     });
     function* parts() {
         for (const part of intoParts(names, (name) => name)) yield part.map(file);
