@@ -43,6 +43,7 @@ export const installedMapSchema = z.object({
         .enum([
             'connection',
             'server',
+            'unavailable',
             'corrupt',
             'no_space',
             'mobile_data_spent',

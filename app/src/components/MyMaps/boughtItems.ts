@@ -1,17 +1,16 @@
 import { type Collection, searchKey, type Sheet } from '@hachure/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { holds } from '../../services/shop/collections';
 
 export type BoughtItem = { id: string } & (
     { collection: Collection } | { sheet: Sheet; nested?: boolean }
 );
 
 const keyOf = weakMapMemoize(({ name, code }: Sheet) => searchKey(`${name} ${code}`));
-const membersOf = weakMapMemoize(({ sheet_ids }: Collection) => new Set(sheet_ids));
 const itemOf = (sheet: Sheet): BoughtItem => ({ id: sheet.id, sheet });
 
 export function outsideCollections(sheets: Sheet[], collections: Collection[]): Sheet[] {
-    const members = collections.map((collection) => membersOf(collection));
-    return sheets.filter(({ id }) => !members.some((ids) => ids.has(id)));
+    return sheets.filter((sheet) => !collections.some((collection) => holds(collection, sheet)));
 }
 
 /** Each collection, with its sheets if it is the expanded one, and then the sheets that are in none. */
@@ -21,9 +20,8 @@ export function groupedItems(
     expandedId: string | null,
 ): BoughtItem[] {
     function withSheets(collection: Collection): BoughtItem[] {
-        const members = membersOf(collection);
         const listed =
-            collection.id === expandedId ? sheets.filter(({ id }) => members.has(id)) : [];
+            collection.id === expandedId ? sheets.filter((sheet) => holds(collection, sheet)) : [];
         return [
             { id: collection.id, collection },
             ...listed.map((sheet) => ({ id: sheet.id, sheet, nested: true })),

@@ -41,6 +41,7 @@ const DAMAGED: StatusProps = {
 const PROBLEMS: Record<MapProblem, string> = {
     connection: 'The connection kept failing. What arrived is kept.',
     server: 'Our server had a problem. What arrived is kept.',
+    unavailable: 'Our server cannot supply this sheet just now. Try again later.',
     corrupt: 'Part of it kept arriving damaged. Try again on another network.',
     mobile_data_spent: 'A poor signal used up the mobile data that you agreed to.',
     unknown: UNKNOWN_ERROR,

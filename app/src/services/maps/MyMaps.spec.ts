@@ -155,6 +155,31 @@ describe('downloading', () => {
         expect(phone.state.notice.text).toMatch(/^3.maps are ready/);
     });
 
+    test.each([
+        ['server', () => allowParts(0, 500)],
+        ['no_space', () => setFreeBytes(0)],
+        ['not_owned', () => phone.signUp()],
+    ])('a queue-wide problem, %s, fails every sheet at the first', async (problem, cause) => {
+        const second = await world.give(phone);
+        phone.connect('offline');
+        await phone.app.myMaps.download([sheet.product, second.product]);
+        await cause();
+        phone.connect('wifi');
+        await reaches(phone, id, 'failed');
+        expect(phone.state.installs.maps[second.id].problem).toBe(problem);
+        expect(phone.state.notice.text).toMatch(/^2.maps did not finish/);
+    });
+
+    test('after a long outage the queue tries again by itself', async () => {
+        allowParts(3, 'drop');
+        await download();
+        await reaches(phone, id, 'failed');
+        allowParts(Infinity);
+        phone.clock.advance(60_000);
+        await reaches(phone, id, 'installed');
+        expect(filesOn(phone)).toEqual(filesOf(sheet));
+    });
+
     test('an install ends the choice of the basic map alone', async () => {
         phone.app.store.dispatch(layerChosen(BASIC_MAP));
         await install();

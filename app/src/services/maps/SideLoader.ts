@@ -112,7 +112,7 @@ export class SideLoader {
         // With no signal, importing the same file again is the only way to repair a map.
         await this.checks.inspect(manifest.id, 'full');
         const needed = await this.installer.partsNeeded(manifest);
-        // A file that has nothing to add must still not pass for a sound one.
+        // If no part is needed, verify them all, or a corrupt file would be reported as imported.
         for (const part of needed.length > 0 ? needed : manifest.parts) {
             if (signal.aborted) throw new Stopped();
             const contents = await readPart(part);
@@ -121,7 +121,7 @@ export class SideLoader {
         }
     }
 
-    /** Takes back the request, and keeps what the import has learnt of the files or done to them. */
+    /** After a failed import, resets the record's state but keeps its `damaged` and `bytes_done`. */
     private restore(before: InstalledMap, wroteNothing: boolean): Promise<void> {
         const { source, paused, mobile_data_agreed, problem, wanted_version, size_bytes } = before;
         return this.installedMaps.changeAll([before.product_id], (now) => {

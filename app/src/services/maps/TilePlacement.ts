@@ -38,8 +38,8 @@ export class TilePlacement {
     }
 
     async shareIfCrowded(id: string): Promise<void> {
-        const map = this.installedMaps.get(id)!;
-        if (map.shared_folder || map.state !== 'installed') return;
+        const map = this.installedMaps.get(id);
+        if (map?.state !== 'installed' || map.shared_folder) return;
         const all = this.installedMaps.all();
         if (all.filter((each) => each.version > 0 && !each.shared_folder).length <= OWN_FOLDERS_MAX)
             return;

@@ -95,7 +95,7 @@ describe('on a phone', () => {
         expect(filesOn(phone)).toEqual(filesOf(neighbour));
     });
 
-    test('of ten sheets in folders of their own, two move in, however often the app is killed', async () => {
+    test('of ten sheets in folders of their own, the farthest two move in, however often the app is killed', async () => {
         const sheets = [];
         for (let east = 0; east < 10; east++) sheets.push(await install(inTile(east)));
         for (const { id } of sheets) {
@@ -115,7 +115,7 @@ describe('on a phone', () => {
             await phone.until(() => started || phone.life.signal.aborted);
         }
         expect(kills).toBeGreaterThan(2);
-        expect(sheets.filter(folderOf)).toHaveLength(2);
+        expect(sheets.filter(folderOf)).toEqual(sheets.slice(-2));
         expect(filesOn(phone)).toEqual(filesOfAll(...sheets));
         expect(phone.app.installedMaps.all().filter((map) => map.damaged)).toEqual([]);
     });

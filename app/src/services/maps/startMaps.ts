@@ -1,4 +1,3 @@
-import { type Cancel, onAbort } from '../../ports/Clock';
 import { FLUSHED_AFTER_MS } from '../../storage/PartRecords';
 import { watch } from '../../store/store';
 import type { Context } from '../Context';
@@ -29,15 +28,9 @@ export async function loadMaps(services: Services): Promise<void> {
 
 /** Spares the next launch from reading back parts that have had time to reach the disk. */
 function markFlushedParts({ device, log, partRecords }: Services, signal: AbortSignal): void {
-    let cancel: Cancel;
-    function schedule() {
-        cancel = device.clock.after(FLUSHED_AFTER_MS / 4, () => {
-            partRecords.markFlushed().catch((error) => log.error('Marking parts flushed', error));
-            schedule();
-        });
-    }
-    schedule();
-    onAbort(signal, () => cancel());
+    const mark = () =>
+        partRecords.markFlushed().catch((error) => log.error('Marking parts flushed', error));
+    repeat(device.clock, FLUSHED_AFTER_MS / 4, mark, signal);
 }
 
 /** The maps' start-up services. None waits on another. */

@@ -31,7 +31,6 @@ export async function checkSheets(services: Context & MapServices, signal: Abort
         await myMaps.repairIfDamaged(id, isNear ? 'lengths' : 'sample');
         if (!(await hasRecordCopy(services, id)))
             await writeRecordCopy(services, installedMaps.get(id)!);
-        await tilePlacement.shareIfCrowded(id);
     }
 
     const { centre } = store.getState().map.saved.restingCamera;
@@ -40,11 +39,14 @@ export async function checkSheets(services: Context & MapServices, signal: Abort
         .filter((map) => hasFiles(map) || map.state === 'deleting')
         .map((map) => ({ id: map.product_id, awayM: gapM(map.sheet.bbox, centre) }))
         .sort((a, b) => a.awayM - b.awayM);
-    for (const [index, { id }] of nearestFirst.entries()) {
+    async function withLock(id: string, work: () => Promise<void>): Promise<void> {
         // A download inspects its own sheet, and could hold the lock for an hour.
-        if (signal.aborted || installedMaps.get(id)?.state === 'downloading') continue;
-        await mapLocks
-            .whenFree(id, () => check(id, index < NEAREST_SHEETS))
-            .catch((error) => log.error('Checking a sheet', error));
+        if (signal.aborted || installedMaps.get(id)?.state === 'downloading') return;
+        await mapLocks.whenFree(id, work).catch((error) => log.error('Checking a sheet', error));
     }
+    for (const [index, { id }] of nearestFirst.entries())
+        await withLock(id, () => check(id, index < NEAREST_SHEETS));
+    // A sheet has holes while it is moved, so those in view are the ones to stay.
+    for (const { id } of nearestFirst.reverse())
+        await withLock(id, () => tilePlacement.shareIfCrowded(id));
 }

@@ -1,7 +1,7 @@
 import {
     type Bbox,
     bboxOf,
-    type Outline,
+    outlineOfBbox,
     type Sheet,
     type Tile,
     tileBbox,
@@ -22,15 +22,6 @@ function tilesAmong(names: string[]): Tile[] {
         .map((name) => name.split('/').map(Number))
         .map(([, z = 0, x = 0, y = 0]) => ({ z, x, y }))
         .sort((a, b) => a.z - b.z);
-}
-
-function cornersOfBbox([west, south, east, north]: Bbox): Outline {
-    return [
-        [west, south],
-        [east, south],
-        [east, north],
-        [west, north],
-    ];
 }
 
 /** The first release downloaded coarse zooms first, so a tile with none beneath it means a gap. */
@@ -55,7 +46,7 @@ export async function inferRecord(files: Files, id: string): Promise<InstalledMa
     const max_zoom = tiles.at(-1)!.z;
     const isComplete = looksComplete(tiles, max_zoom);
     const outermost = tiles.filter(({ z }) => z === (isComplete ? max_zoom : coarsest.z));
-    const bbox = bboxOf(outermost.flatMap((tile) => cornersOfBbox(tileBbox(tile))));
+    const bbox = bboxOf(outermost.flatMap((tile) => outlineOfBbox(tileBbox(tile))));
     // The outline cuts the coarsest tiles, which makes them PNGs.
     const png = await files.read(pathOf(tileFile(coarsest)));
     // By convention an id is its country, scale and code, as in gb.25k.ny20.
@@ -69,7 +60,7 @@ export async function inferRecord(files: Files, id: string): Promise<InstalledMa
         scale: words.includes('50k') ? 50000 : 25000,
         version: 1,
         bbox,
-        outline: cornersOfBbox(bbox),
+        outline: outlineOfBbox(bbox),
         min_zoom: coarsest.z,
         max_zoom,
         tile_size_px: png?.[PNG_WIDTH_BYTE] === 1 ? 256 : 512,

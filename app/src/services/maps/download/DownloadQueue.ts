@@ -8,7 +8,10 @@ import { formatCount } from '../../format/quantities';
 import type { InstalledMaps } from '../InstalledMaps';
 import type { MapLocks } from '../MapLocks';
 import { selectConditions, selectUnderWay, stoppedState, waitReasonOf } from '../mapStatus';
+import { repeat } from '../repeat';
 import { isTransient, type Outcome, type SheetDownloader } from './SheetDownloader';
+
+const REQUEUE_EVERY_MS = 60_000;
 
 const selectRunnable = createSelector([selectUnderWay, selectConditions], (maps, conditions) =>
     maps
@@ -29,6 +32,8 @@ export class DownloadQueue {
     private running: { id: string; stop: AbortController } | null = null;
     /** Finished, but not yet announced: a collection gets one notice. */
     private readonly finished: InstalledMap[] = [];
+    /** The user has been told of a failure, and the queue is trying again by itself. */
+    private isFailing = false;
 
     constructor(
         private readonly context: Context,
@@ -38,7 +43,7 @@ export class DownloadQueue {
     ) {}
 
     start(signal: AbortSignal): void {
-        const { store, reportFailure } = this.context;
+        const { device, store, reportFailure } = this.context;
         const retry = () => reportFailure(this.requeueFailed());
         watch(store, selectConditions, retry, signal);
         watch(store, (state) => state.shop.owned, retry, signal);
@@ -50,6 +55,7 @@ export class DownloadQueue {
         );
         watch(store, selectRunnable, () => this.advance(signal), signal);
         onAbort(signal, () => this.running?.stop.abort());
+        repeat(device.clock, REQUEUE_EVERY_MS, retry, signal);
         retry();
         this.advance(signal);
     }
@@ -93,6 +99,7 @@ export class DownloadQueue {
     private async conclude(before: InstalledMap, outcome: Outcome): Promise<void> {
         const id = before.product_id;
         if (outcome === 'done') this.finished.push(before);
+        this.isFailing &&= isTransient(outcome);
         if (outcome === 'done' || this.installedMaps.get(id)!.state !== 'downloading') return;
         if (outcome === 'stopped') return this.installedMaps.change(id, { state: 'queued' });
 
@@ -107,16 +114,24 @@ export class DownloadQueue {
                 problem: outcome,
             });
         }
-        // The rest of the queue would only fail in the same way, one after another.
-        const failed = outcome === 'connection' ? this.runnable() : [id];
+        const failed = this.runnable().filter(
+            (other) => other === id || this.wouldFailToo(other, outcome),
+        );
         const what = failed.length > 1 ? formatCount(failed.length, 'map') : before.sheet.name;
         // A later notice that others are ready would hide this one.
         this.finished.length = 0;
-        dispatch(noticeShown(`${what} did not finish downloading.`));
-        await this.installedMaps.changeAll(failed, (map) => ({
+        if (!this.isFailing) dispatch(noticeShown(`${what} did not finish downloading.`));
+        this.isFailing = isTransient(outcome);
+        await this.installedMaps.changeAll([...new Set([id, ...failed])], (map) => ({
             state: stoppedState(map),
             problem: outcome,
         }));
+    }
+
+    /** Spares a long queue from failing in the same way, sheet after sheet. */
+    private wouldFailToo(id: string, problem: Outcome): boolean {
+        if (problem === 'not_owned') return !(id in this.context.store.getState().shop.owned);
+        return problem === 'connection' || problem === 'server' || problem === 'no_space';
     }
 
     private announceFinished(): void {

@@ -10,7 +10,7 @@ import type { SheetInstaller } from '../SheetInstaller';
 import { hasSpaceFor } from '../space';
 import { CloudSource } from './CloudSource';
 import { KeptRanges } from './KeptRanges';
-import { MobileDataSpent } from './mobileData';
+import { chargeRetry, MobileDataSpent } from './mobileData';
 import { RequestPacer } from './RequestPacer';
 import { waitToRetry } from './waitToRetry';
 
@@ -29,6 +29,7 @@ export function isTransient(outcome: Outcome | null): boolean {
 function problemOf(error: unknown): MapProblem {
     if (error instanceof MobileDataSpent) return 'mobile_data_spent';
     if (isApiError(error, 'not_owned', 'not_found')) return 'not_owned';
+    if (isApiError(error, 'map_unavailable')) return 'unavailable';
     if (error instanceof ApiError) return error.code === 'unreachable' ? 'connection' : 'server';
     if (error instanceof PackageError)
         return error.fault === 'newer_format' ? error.fault : 'corrupt';
@@ -65,6 +66,7 @@ export class SheetDownloader {
             const delayMs = RETRY_DELAYS_MS[triesWithoutProgress];
             if (delayMs === undefined) return outcome;
             pacer.failed();
+            await chargeRetry(this.context, this.installedMaps.get(id)!);
             await waitToRetry(this.context, delayMs, signal);
         }
         return 'stopped';

@@ -130,3 +130,23 @@ test('hidden, with every timer stopped as on Android, it finishes even through a
     phone.setForeground(true);
     expect(filesOn(phone)).toEqual(filesOf(sheet));
 });
+
+test('hidden, it outlasts a long outage as it does in view', async () => {
+    await begin();
+    phone.app.device.network.current = async () => ((phone.clock.offsetMs += 100), 'wifi');
+    phone.setForeground(false);
+    phone.proxy.faultFor = () => (phone.clock.offsetMs < 8000 ? 'drop' : undefined);
+    await download();
+    await phone.until(() => held().version || held().problem);
+    expect(held().state).toBe('installed');
+    phone.setForeground(true);
+});
+
+test('retries that bring nothing are charged as mobile data too', async () => {
+    await begin({ tileBytes: 100 });
+    phone.proxy.faultFor = ({ headers }) => (headers.range ? 500 : undefined);
+    phone.connect('mobile');
+    await download({ mobileDataAgreed: true });
+    await phone.until(() => held().problem);
+    expect(held().problem).toBe('mobile_data_spent');
+});

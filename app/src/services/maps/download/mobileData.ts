@@ -5,10 +5,13 @@ import type { Context } from '../../Context';
 import { remainingBytes } from '../space';
 
 /**
- * A download may cost 15% more than was agreed. This much of that is for ranges that are cut off,
+ * A download may cost 15% more than was agreed. This much of that is for retries,
  * and the rest for what the app cannot count: headers, and bytes that it is never told of.
  */
 const RETRY_SHARE = 0.11;
+const RETRY_BYTES = 5000;
+/** A manifest's size against its package's, at most. */
+const MANIFEST_SHARE = 0.0001;
 
 export class MobileDataSpent extends Error {}
 
@@ -36,4 +39,14 @@ export async function chargeMobileData({ database }: Context, id: string, expect
         if (usedBytes !== expectedBytes)
             await adjustAllowance(database, id, expectedBytes - usedBytes);
     };
+}
+
+/** Another try costs the headers of the requests that failed, and the manifest again. */
+export async function chargeRetry(context: Context, { product_id, size_bytes }: InstalledMap) {
+    if (context.store.getState().device.connection !== 'mobile') return;
+    await chargeMobileData(
+        context,
+        product_id,
+        Math.round(RETRY_BYTES + size_bytes * MANIFEST_SHARE),
+    );
 }

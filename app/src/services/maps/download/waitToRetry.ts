@@ -2,9 +2,6 @@ import { onAbort } from '../../../ports/Clock';
 import { watch } from '../../../store/store';
 import type { Context } from '../../Context';
 
-/** Waiting without a timer keeps the processor busy, so it is cut to this. */
-const HIDDEN_WAIT_MAX_MS = 500;
-
 /** Ends early if `signal` aborts. */
 export async function waitToRetry(
     { device, store }: Context,
@@ -15,8 +12,9 @@ export async function waitToRetry(
     if (signal.aborted) return;
     if (!store.getState().device.inForeground) {
         // Android runs no timers for a hidden app, but native calls still return.
-        const untilMs = clock.nowMs() + Math.min(delayMs, HIDDEN_WAIT_MAX_MS);
-        while (clock.nowMs() < untilMs && !signal.aborted) await network.current();
+        const untilMs = clock.nowMs() + delayMs;
+        const isHidden = () => !store.getState().device.inForeground;
+        while (clock.nowMs() < untilMs && isHidden() && !signal.aborted) await network.current();
         return;
     }
     const waiting = new AbortController();
