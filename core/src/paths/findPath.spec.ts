@@ -3,6 +3,7 @@ import {
     ACCESS,
     CELL_UNITS,
     findPath,
+    hazardsAlong,
     lineDistanceM,
     metresPerPathUnit,
     PathNetwork,
@@ -75,6 +76,16 @@ test('a scramble is avoided unless it is tapped, or is the only way', async () =
     expect(await lengthM(sheets, atA, at(1400, 500))).toBe(900);
     expect(await lengthM(sheets, atA, { ...at(1460, 500), snapM: 240 })).toBe(2000);
     expect(await lengthM([sheetOf([scramble])], atA, atB)).toBe(1000);
+});
+
+test('a narrow crag is marked on a line that cuts across its path, but not on the path', async () => {
+    const ground = {
+        paths: new PathNetwork([sheetOf([way([A, B])])]),
+        heights: { slopeDeg: async () => 50 },
+    };
+    const stretchesOf = async (...points) => (await hazardsAlong(ground, points)).stretches;
+    expect(await stretchesOf(at(900, 490), at(900, 510))).toMatchObject([{ kind: 'steep' }]);
+    expect(await stretchesOf(at(600, 510), at(900, 510))).toEqual([]);
 });
 
 test('a rider goes round a footpath', async () => {

@@ -1,5 +1,5 @@
 import { distanceM } from '../geo/position';
-import type { RoutePoint } from '../records';
+import type { Route, RoutePoint } from '../records';
 import { ascentM } from '../tracks/ascent';
 
 /** A shorter stretch without heights can hide no climb worth mentioning. */
@@ -36,4 +36,13 @@ export function routeFigures(line: RoutePoint[]): RouteFigures {
         descent_m: isKnown ? ascentM(heightsM.map((heightM) => -heightM)) : null,
         ascent_partial: isKnown && hasGap,
     };
+}
+
+/** The saved figures, unless this device's maps know more of the ascent than was known then. */
+export function bestFigures(route: Route, measured: RouteFigures | undefined): RouteFigures {
+    const { distance_m, ascent_m, ascent_partial = false } = route;
+    const isWhole = ascent_m !== null && !ascent_partial;
+    if (measured && !isWhole && (measured.ascent_m ?? -1) >= (ascent_m ?? 0)) return measured;
+    const descent_m = measured && !measured.ascent_partial ? measured.descent_m : null;
+    return { distance_m, ascent_m, ascent_partial, descent_m };
 }

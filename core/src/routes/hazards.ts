@@ -1,6 +1,12 @@
-import { distanceM, type Position, positionBetween } from '../geo/position';
+import {
+    bearingDeg,
+    distanceM,
+    type Position,
+    positionBetween,
+    RADIANS_PER_DEG,
+} from '../geo/position';
 import type { Pause } from '../mapPackage/SheetFiles';
-import { nearestPoints } from '../paths/nearestPoints';
+import { type EdgePoint, nearestPoints } from '../paths/nearestPoints';
 import { EDGE_HAZARDS, hazardNameOf, isOnIce, toPathUnits } from '../paths/PathCell';
 import type { PathNetwork } from '../paths/PathNetwork';
 import { lineDistanceM, pointsAlong } from '../tracks/lines';
@@ -11,8 +17,10 @@ const SAMPLES_MAX = 20_000;
 /** A line that was recorded or drawn by hand is on a path if it is this near. */
 const ON_PATH_M = 25;
 const STEEP_GROUND_DEG = 35;
-/** Less than this is a line brushing past the foot of a hazard. */
-const HAZARD_MIN_M = 30;
+/** Less than this is a line brushing past the foot of a scramble, or a wobble of the GPS. */
+const LEAST_LENGTHS_M = { scramble: 30, glacier: 10, steep: 10 };
+/** A line within 45° of a path runs along it. */
+const ALONG_COSINE = Math.SQRT1_2;
 /** Stretches of one hazard with less than this between them count as one. */
 const JOINED_GAP_M = 50;
 
@@ -64,14 +72,24 @@ async function openGroundHazard({ paths, heights }: Ground, at: Position): Promi
     return ((await heights.slopeDeg(at)) ?? 0) >= STEEP_GROUND_DEG ? { kind: 'steep' } : null;
 }
 
-async function hazardAt(ground: Ground, at: Position): Promise<Hazard | null> {
+/** False for a step that only cuts across the path. */
+function runsAlong({ cell, afterPoint }: EdgePoint, from: Position, to: Position): boolean {
+    const [x0, y0, x1, y1] = cell.points.subarray(2 * afterPoint);
+    const turnDeg =
+        bearingDeg(cell.toPosition(x0!, y0!), cell.toPosition(x1!, y1!)) - bearingDeg(from, to);
+    return Math.abs(Math.cos(turnDeg * RADIANS_PER_DEG)) >= ALONG_COSINE;
+}
+
+async function hazardOfStep(ground: Ground, from: Position, to: Position): Promise<Hazard | null> {
+    const at = positionBetween(from, to, 0.5);
     const [risky] = await nearestPoints(ground.paths, at, ON_PATH_M, 'hazard');
-    const ifOffPath = risky ? null : await openGroundHazard(ground, at);
+    const ifOffPath = await openGroundHazard(ground, at);
     if (!risky && !ifOffPath) return null;
-    const [nearest] = await nearestPoints(ground.paths, at, ON_PATH_M, 'any');
-    if (!nearest) return ifOffPath;
+    const near = await nearestPoints(ground.paths, at, ON_PATH_M, 'any');
     // A rough line between a crest and the easy path below it may mean either, so it gets the warning.
-    if (!risky || risky.offM > 2 * nearest.offM) return null;
+    if (!risky || risky.offM > 2 * near[0]!.offM) {
+        return near.some((point) => runsAlong(point, from, to)) ? null : ifOffPath;
+    }
     const { cell, edge } = risky;
     return { kind: EDGE_HAZARDS[cell.hazards[edge]!]!, name: hazardNameOf(cell, edge) };
 }
@@ -91,7 +109,7 @@ export async function hazardsAlong(
         const middle = positionBetween(line[last - 1]!, line[last]!, 0.5);
         if (!ground.paths.covers(middle)) unchecked_m += endM - startM;
         if (last % 10 === 0) await pause?.();
-        const hazard = await hazardAt(ground, middle);
+        const hazard = await hazardOfStep(ground, line[last - 1]!, line[last]!);
         if (!hazard) continue;
         const before = found.at(-1);
         const carriesOn =
@@ -107,5 +125,8 @@ export async function hazardsAlong(
         length_m: endM - startM,
         points: line.slice(first, last + 1),
     }));
-    return { stretches: stretches.filter(({ length_m }) => length_m >= HAZARD_MIN_M), unchecked_m };
+    return {
+        stretches: stretches.filter(({ kind, length_m }) => length_m >= LEAST_LENGTHS_M[kind]),
+        unchecked_m,
+    };
 }

@@ -39,13 +39,13 @@ function wholeLineOf(plan: PlanStop[]): RouteLine {
 }
 
 /**
- * A plan's line. Where paths make it too long, the points that shape it least are left out. Null
- * if the stops alone are too many.
+ * A plan's line. Where it is too long, the points that shape it least are left out. Null
+ * if its stops would leave too few points for its shape.
  */
 export function lineOf(plan: PlanStop[]): RouteLine | null {
     const line = wholeLineOf(plan);
     if (line.points.length <= ROUTE_MAX_POINTS) return line;
-    if (plan.length > ROUTE_MAX_POINTS) return null;
+    if (line.stops.length > ROUTE_MAX_POINTS / 2) return null;
     const thinned = runSteps(lineToRoute([line.points], line.stops));
     return { points: thinned.points, stops: stopsOf(thinned) };
 }

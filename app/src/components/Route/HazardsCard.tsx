@@ -1,5 +1,6 @@
 import { hazardTotals, type RoutePoint } from '@hachure/core';
 import { View } from 'react-native';
+import { HAZARD_CAUTION } from '../../services/routes/routeCardText';
 import { Card } from '../Common/Card';
 import { Icon } from '../Common/Icon';
 import { QueryState } from '../Common/QueryState';
@@ -7,9 +8,6 @@ import { Text } from '../Common/Text';
 import { useUnits } from '../Common/useUnits';
 import { useStyles } from './style';
 import { useHazards } from './useTerrain';
-
-const CAUTION =
-    'Map data misses many crags, scrambles and river crossings. Unmarked ground can be dangerous too.';
 
 export function HazardsCard({ points }: { points: RoutePoint[] }) {
     const styles = useStyles();
@@ -38,7 +36,7 @@ export function HazardsCard({ points }: { points: RoutePoint[] }) {
                 </Text>
             )}
             <Text type="detail" tone="muted">
-                {CAUTION}
+                {HAZARD_CAUTION}
             </Text>
         </Card>
     );

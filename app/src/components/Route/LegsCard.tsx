@@ -1,4 +1,4 @@
-import { type CardStop, hazardTotals, type Route, travelOf } from '@hachure/core';
+import { bestFigures, type CardStop, type Route, travelOf } from '@hachure/core';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../providers/services';
@@ -34,10 +34,10 @@ function StopLine({ stop, number }: { stop: CardStop; number: number }) {
 }
 
 /** The route card: each stop, and the leg that leads from it to the next. */
-export function LegsCard({ route }: { route: Route }) {
+export function LegsCard({ route, onPaper }: { route: Route; onPaper?: boolean }) {
     const styles = useStyles();
     const settings = useAppSelector((state) => state.settings);
-    const [shownLegs, setShownLegs] = useState(LEGS_AT_FIRST);
+    const [shownLegs, setShownLegs] = useState(onPaper ? Infinity : LEGS_AT_FIRST);
     const [sharing, setSharing] = useState(false);
     const heights = useHeights(route.points).currentData;
     const hazards = useHazards(route.points);
@@ -50,8 +50,8 @@ export function LegsCard({ route }: { route: Route }) {
         name: route.name,
         travel: travelOf(route),
         legs,
-        ascent_partial: heights.figures.ascent_partial,
-        hazards: hazardTotals(hazards.data?.stretches ?? []).map(({ title }) => title),
+        figures: bestFigures(route, heights.figures),
+        hazards: hazards.currentData ?? { stretches: [], unchecked_m: route.distance_m },
     };
     return (
         <Card title="Route card">
@@ -78,12 +78,14 @@ export function LegsCard({ route }: { route: Route }) {
             <Text type="detail" tone="muted">
                 {CARD_NOTE}
             </Text>
-            <Button
-                look="quiet"
-                label="Share route card"
-                busy={hazards.isFetching}
-                onPress={() => setSharing(true)}
-            />
+            {!onPaper && (
+                <Button
+                    look="quiet"
+                    label="Share route card"
+                    busy={hazards.isFetching}
+                    onPress={() => setSharing(true)}
+                />
+            )}
             {sharing && <ShareCardPanel card={card} onClose={() => setSharing(false)} />}
         </Card>
     );

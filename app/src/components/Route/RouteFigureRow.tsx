@@ -2,6 +2,7 @@ import { estimateTimeS, type RouteFigures, type Travel } from '@hachure/core';
 import { useAppSelector } from '../../providers/services';
 import { formatDuration } from '../../services/format/quantities';
 import { NO_VALUE } from '../../services/format/references';
+import { lacksAscent } from '../../services/routes/routeCardText';
 import { Figure, Figures } from '../Common/Figures';
 import { useUnits } from '../Common/useUnits';
 
@@ -20,7 +21,7 @@ export function RouteFigureRow({ figures, travel }: { figures: RouteFigures; tra
             <Figure compact label="Descent" value={height(figures.descent_m)} />
             <Figure
                 compact
-                label="Time"
+                label={figures.distance_m > 0 && lacksAscent(figures) ? 'Time, at least' : 'Time'}
                 value={formatDuration(estimateTimeS(figures, paceKmh, travel))}
             />
         </Figures>

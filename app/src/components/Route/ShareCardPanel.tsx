@@ -5,6 +5,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
 import {
+    lacksAscent,
     nextQuarterHourMs,
     QUARTER_HOUR_MS,
     type RouteCard,
@@ -12,6 +13,7 @@ import {
     timeAllowedMs,
 } from '../../services/routes/routeCardText';
 import { Button } from '../Common/Button';
+import { Status } from '../Common/Status';
 import { Stepper } from '../Common/Stepper';
 import { Text } from '../Common/Text';
 import { BottomPanel } from '../Prompts/Overlays';
@@ -81,6 +83,13 @@ export function ShareCardPanel({ card, onClose }: { card: RouteCard; onClose(): 
                     onPress: () => setAllowedMs(allowedMs + QUARTER_HOUR_MS),
                 }}
             />
+            {lacksAscent(card.figures) && (
+                <Status
+                    icon="alert"
+                    tone="danger"
+                    text="Not all of the climb is known. Add an hour for every 600 m that is missing."
+                />
+            )}
             <Button label="Share" icon="share-variant" {...sharing} />
         </BottomPanel>
     );

@@ -1,6 +1,6 @@
 import { legPoints, lineDistanceM, type PlanStop } from '@hachure/core';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectPlan, stopSelected } from '../../reducer/draft.reducer';
@@ -15,7 +15,6 @@ import { useStyles } from './style';
 import { useStopMenu } from './useStopMenu';
 
 const STOP_ZOOM = 13;
-const DOUBLE_TAP_MS = 500;
 
 interface StopRowProps {
     stop: PlanStop;
@@ -81,13 +80,7 @@ export function StopList() {
     const { planner } = useServices();
     const plan = useAppSelector(selectPlan);
     const rows = useMemo(() => measured(plan), [plan]);
-    const removedAtMs = useRef(-Infinity);
-    // The next row moves up under the finger, where the second half of a double tap would land.
-    function remove(order: number) {
-        if (performance.now() - removedAtMs.current < DOUBLE_TAP_MS) return;
-        removedAtMs.current = performance.now();
-        planner.remove(order);
-    }
+    const remove = (order: number) => planner.remove(order);
     return (
         <FlashList data={rows} renderItem={({ item }) => <StopRow {...item} onRemove={remove} />} />
     );

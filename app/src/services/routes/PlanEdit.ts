@@ -58,10 +58,17 @@ export class PlanEdit {
         if (lineDistanceM(points) > longM) this.note = { stop: order, reason: 'detour' };
     }
 
+    /** Snaps a route's only stop, which has no leg to do that. */
+    async snapOnlyStop(): Promise<void> {
+        const stop = this.stops[0]!;
+        if (stop.leg === 'straight') return;
+        const end = this.endAt(0);
+        const points = await pathLeg(this.ground, { from: end, to: end, travel: stop.leg });
+        if (typeof points !== 'string') this.stops[0] = { ...stop, point: points[0]! };
+    }
+
     private endAt(order: number) {
         const { stop, snapM } = this.placed;
-        // A route's first stop has had no leg to snap it until the second is placed.
-        const maySnap = order === stop || (stop === 1 && this.stops.length === 2);
-        return { ...this.stops[order]!.point, ...(maySnap && { snapM }) };
+        return { ...this.stops[order]!.point, ...(order === stop && { snapM }) };
     }
 }

@@ -20,6 +20,7 @@ import type { Terrain } from './Terrain';
 
 /** A stop this near a named place is named after it. */
 const NAMING_M = 150;
+const DOUBLE_TAP_MS = 500;
 
 /**
  * All that an editor can do to the draft, whatever its layout. Edits wait their turn, since finding
@@ -28,6 +29,7 @@ const NAMING_M = 150;
  */
 export class RoutePlanner {
     private readonly mutex = createMutex();
+    private removedAtMs = -Infinity;
 
     constructor(
         private readonly context: Context,
@@ -49,22 +51,21 @@ export class RoutePlanner {
     }
 
     insertBefore(order: number, at: Position, snapM = 0): void {
-        this.editStop(order, (edit, { leg }) => {
-            edit.selected = order;
-            return this.place(edit, order, { leg }, at, snapM);
-        });
+        this.editStop(order, (edit, { leg }) => this.place(edit, order, { leg }, at, snapM));
     }
 
     move(order: number, at: Position, snapM = 0): void {
         this.editStop(order, async (edit, { leg, name, point }) => {
             const isOwnName = name !== (await this.nameNear(point));
             edit.stops.splice(order, 1);
-            edit.selected = order;
             await this.place(edit, order, { leg, ...(isOwnName && { name }) }, at, snapM);
         });
     }
 
     remove(order: number): void {
+        // The next stop moves up into this place, where the second half of a double tap would land.
+        if (performance.now() - this.removedAtMs < DOUBLE_TAP_MS) return;
+        this.removedAtMs = performance.now();
         this.editStop(order, (edit, { leg }) => {
             const next = edit.stops[order + 1];
             const joined = next?.leg === 'straight' ? { ...next, leg } : next;
@@ -124,6 +125,7 @@ export class RoutePlanner {
         const point = { ...roundedPosition(aimedAt?.kind === 'summit' ? aimedAt : at), ele: null };
         edit.stops.splice(order, 0, { ...stop, point, via: [] });
         edit.placed = { stop: order, snapM };
+        if (edit.stops.length === 1) await edit.snapOnlyStop();
         await edit.routeLegTo(order);
         await edit.routeLegTo(order + 1);
         const placed = edit.stops[order]!;

@@ -1,4 +1,12 @@
-import { type CardLeg, type CardStop, estimateTimeS, type Travel } from '@hachure/core';
+import {
+    type CardLeg,
+    type CardStop,
+    estimateTimeS,
+    type HazardReport,
+    hazardTotals,
+    type RouteFigures,
+    type Travel,
+} from '@hachure/core';
 import { format } from 'date-fns/format';
 import type { Settings } from '../../reducer/settings.reducer';
 import { formatDuration } from '../format/quantities';
@@ -15,27 +23,28 @@ export interface RouteCard {
     name: string;
     travel: Travel;
     legs: CardLeg[];
-    ascent_partial: boolean;
-    /** Their titles. */
-    hazards: string[];
+    figures: RouteFigures;
+    hazards: HazardReport;
 }
 
 export function nextQuarterHourMs(timeMs: number): number {
     return Math.ceil(timeMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
 }
 
-function totalsOf({ legs, travel }: RouteCard, { pace_kmh }: Settings) {
-    const sum = (key: 'distance_m' | 'ascent_m') =>
-        legs.reduce((total, leg) => total + (leg[key] ?? 0), 0);
-    const effort = { distance_m: sum('distance_m'), ascent_m: sum('ascent_m') };
-    return { ...effort, time_s: estimateTimeS(effort, pace_kmh, travel) };
+export const HAZARD_CAUTION =
+    'Map data misses many crags, scrambles and river crossings. Unmarked ground can be dangerous too.';
+
+export function lacksAscent({ ascent_m, ascent_partial }: RouteFigures): boolean {
+    return ascent_m === null || ascent_partial;
+}
+
+function movingTimeS({ figures, travel }: RouteCard, { pace_kmh }: Settings): number {
+    return estimateTimeS(figures, pace_kmh, travel);
 }
 
 /** How long after starting to say that one will be back. */
 export function timeAllowedMs(card: RouteCard, settings: Settings): number {
-    return nextQuarterHourMs(
-        (totalsOf(card, settings).time_s * (1 + RESTS_SHARE) + IN_HAND_S) * 1000,
-    );
+    return nextQuarterHourMs((movingTimeS(card, settings) * (1 + RESTS_SHARE) + IN_HAND_S) * 1000);
 }
 
 export function describeLeg(leg: CardLeg, travel: Travel, settings: Settings): string {
@@ -59,8 +68,8 @@ export function routeCardText(
     settings: Settings,
 ): string {
     const { distance, height } = UNITS[settings.units];
-    const { distance_m, ascent_m, time_s } = totalsOf(card, settings);
-    const hasHeights = card.legs.some((leg) => leg.ascent_m !== null);
+    const { distance_m, ascent_m, ascent_partial } = card.figures;
+    const { stretches, unchecked_m } = card.hazards;
     const moment = (timeMs: number) => format(timeMs, "HH:mm 'on' EEEE d MMMM");
     const stopLine = (stop: CardStop, number: number) =>
         `${number}. ${[stop.name, bestReference(settings, stop).text].filter(Boolean).join(', ')}`;
@@ -70,10 +79,14 @@ export function routeCardText(
         `Due back: ${moment(times.backMs)}`,
         dotted(
             distance(distance_m),
-            hasHeights && `${card.ascent_partial ? 'at least ' : ''}${height(ascent_m)} up`,
-            `${formatDuration(time_s)} ${card.travel === 'cycle' ? 'cycling' : 'walking'}`,
+            ascent_m !== null && `${ascent_partial ? 'at least ' : ''}${height(ascent_m)} up`,
+            `${formatDuration(movingTimeS(card, settings))} ${card.travel === 'cycle' ? 'cycling' : 'walking'}`,
         ),
-        ...card.hazards.map((title) => `Hazard. ${title}`),
+        ...(lacksAscent(card.figures)
+            ? ['Not all of the climb is known, so it may take much longer.']
+            : []),
+        ...hazardTotals(stretches).map(({ title }) => `Hazard. ${title}`),
+        ...(unchecked_m > 0 ? [`${distance(unchecked_m)} was not checked for hazards.`] : []),
         '',
         stopLine(card.legs[0]!.from, 1),
         ...card.legs.flatMap((leg, index) => [
@@ -82,6 +95,7 @@ export function routeCardText(
         ]),
         '',
         CARD_NOTE,
+        HAZARD_CAUTION,
         'If I am overdue and you cannot reach me, call 112. In Britain, ask for the police and then mountain rescue.',
     ].join('\n');
 }
