@@ -5,6 +5,7 @@ import { checkSheets } from './checks/checkSheets';
 import { confirmInferred, recoverMaps } from './checks/recoverMaps';
 import type { MapServices } from './createMapServices';
 import { STAGING_FOLDER } from './folders';
+import { repeat } from './repeat';
 
 type Services = Context & MapServices;
 
