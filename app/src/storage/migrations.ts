@@ -73,7 +73,10 @@ export const MIGRATIONS = [
         speed_ms REAL
     );
     CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
-    'CREATE TABLE mobile_allowances (product_id TEXT PRIMARY KEY, left_bytes INTEGER NOT NULL)',
+    `CREATE TABLE mobile_allowances (product_id TEXT PRIMARY KEY, left_bytes INTEGER NOT NULL);
+    INSERT INTO mobile_allowances
+        SELECT product_id, round(1.11 * ((details ->> 'size_bytes') - iif(version, 0, bytes_done)))
+        FROM installed_maps WHERE iif(json_valid(details), details ->> 'mobile_data_agreed', 0)`,
     `CREATE INDEX records_by_version ON records (user_id, sync_state, server_version);
     INSERT OR IGNORE INTO documents
         SELECT 'database_id', '{"id": "first", "saves": 0}' FROM records LIMIT 1`,
