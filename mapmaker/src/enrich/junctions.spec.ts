@@ -1,3 +1,4 @@
+import { wayProperties } from '../sources/wayProperties';
 import { accessOf } from './access';
 import { splitAtJunctions } from './junctions';
 
@@ -101,6 +102,7 @@ test.each([
     [{ kind: 'track', rightOfWay: 'footpath' }, 1],
     [{ kind: 'path', rightOfWay: 'bridleway' }, 3],
     [{ kind: 'lane', bicycle: false }, 1],
+    [wayProperties('track', { access: 'private', foot: 'yes' }), 1],
     [{ kind: 'track', access: 'private' }, 0],
 ])('%j is open to walkers (1) and riders (2): %i', (way, access) => {
     expect(accessOf(way, false)).toBe(access);

@@ -40,9 +40,11 @@ function accessOf({ foot, access, designation }: Tags): Way['access'] {
 }
 
 export function wayProperties(kind: WayKind, tags: Tags): Omit<Way, 'line'> {
-    const { brunnel, designation, bicycle } = tags;
+    const { brunnel, designation } = tags;
     const names = namesOf(tags);
     const rightOfWay = DESIGNATIONS.find(([name]) => String(designation).includes(name))?.[1];
+    // A private way that is opened to walkers stays closed to riders.
+    const bicycle = tags.bicycle ?? (!rightOfWay && isBarred(tags.access) ? 'no' : undefined);
     const sacScale = SAC_SCALE.indexOf(String(tags.sac_scale)) + 1;
     const isScramble =
         sacScale >= SCRAMBLE_SAC_SCALE ||
