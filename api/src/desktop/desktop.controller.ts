@@ -33,7 +33,7 @@ const policy = contentSecurityPolicy({
 
 /** Every page of the app has an address of its own, and they are all one file. */
 const toIndexPage: RequestHandler = (request, _response, next) => {
-    if (request.headers.accept?.includes('text/html')) request.url = '/';
+    if (request.headers.accept?.includes('text/html')) request.url = '/index.html';
     next();
 };
 
