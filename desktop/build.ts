@@ -1,7 +1,7 @@
 // Runs after Expo's export, and adds what makes it install from a browser and work offline.
 import { buildSync } from 'esbuild';
 import { hash } from 'node:crypto';
-import { copyFileSync, readdirSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
 const DIST = join(__dirname, 'dist');
@@ -12,10 +12,11 @@ copyFileSync(join(__dirname, '../app/assets/images/icon.png'), join(DIST, 'icon.
 const files = readdirSync(DIST, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile() && !/\.(zip|map)$/.test(entry.name))
     .map((entry) => `/${relative(DIST, join(entry.parentPath, entry.name))}`);
+const version = hash('sha1', Buffer.concat(files.map((path) => readFileSync(DIST + path))));
 
 buildSync({
     entryPoints: [join(__dirname, 'serviceWorker/index.ts')],
     outfile: join(DIST, 'service-worker.js'),
     bundle: true,
-    define: { FILES: JSON.stringify(files), VERSION: JSON.stringify(hash('sha1', files.join())) },
+    define: { FILES: JSON.stringify(files), VERSION: JSON.stringify(version) },
 });

@@ -4,6 +4,7 @@ import { AppProviders } from '../app/src/AppProviders';
 import { noticeShown } from '../app/src/reducer/notice.reducer';
 import { httpApi } from '../app/src/services/api/httpApi';
 import { createServices } from '../app/src/services/createServices';
+import { PopupMenu } from './src/components/Layout/PopupMenu';
 import { BuyOnPhone } from './src/components/Shop/BuyOnPhone';
 import { showTabMessage } from './src/components/Tabs/showTabMessage';
 import { browserDevice } from './src/device/browserDevice';
@@ -27,7 +28,13 @@ async function main() {
 
     const services = createServices({
         ...browserDevice(httpApi(axios.create({ baseURL: location.origin })), await browserFiles()),
-        desktop: { BuyOnPhone, clearComputer: requestClear, saveDownload, trapFocus },
+        desktop: {
+            BuyOnPhone,
+            Menu: PopupMenu,
+            clearComputer: requestClear,
+            saveDownload,
+            trapFocus,
+        },
     });
     const stopSyncing = new AbortController();
     window.addEventListener('focus', syncAutomatically(services, stopSyncing.signal));

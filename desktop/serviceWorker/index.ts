@@ -1,11 +1,12 @@
-import { SAVE_PATH, saveDownload } from './saveDownload';
+import { saveDownload } from './saveDownload';
+import { SAVE_PATH } from './savePath';
 
 declare const self: ServiceWorkerGlobalScope;
 /** The build fills these in. */
 declare const FILES: string[], VERSION: string;
 
-/** On a connection that answers nothing, the app opens from the cache after this long. */
-const PATIENCE_MS = 3000;
+/** The server's own pages, for which the app is no substitute. */
+const SERVER_PAGES = /^\/(privacy|delete-account|openapi|health)/;
 
 /** The one before this stays, since a page that is open may still be running it. */
 async function dropOldVersions(): Promise<void> {
@@ -13,16 +14,9 @@ async function dropOldVersions(): Promise<void> {
     for (const name of older.slice(0, -1)) await caches.delete(name);
 }
 
-/** The network comes first, so that a reload brings a new version and the server's own pages work. */
+/** Never waits on the network, which may answer nothing. A new version comes with a new worker. */
 async function openPage(request: Request): Promise<Response> {
-    const cached = await caches.match('/index.html', { cacheName: VERSION });
-    if (!cached) return fetch(request);
-    const fresh = fetch(request).then(
-        (response) => (response.status < 500 ? response : cached),
-        () => cached,
-    );
-    const late = new Promise<Response>((resolve) => setTimeout(resolve, PATIENCE_MS, cached));
-    return Promise.race([fresh, late]);
+    return (await caches.match('/index.html', { cacheName: VERSION })) ?? fetch(request);
 }
 
 self.addEventListener('install', (event) => {
@@ -38,7 +32,8 @@ self.addEventListener('fetch', (event) => {
     const { request } = event;
     const { pathname } = new URL(request.url);
     if (pathname === SAVE_PATH) event.respondWith(saveDownload(request));
-    else if (request.mode === 'navigate') event.respondWith(openPage(request));
+    else if (request.mode === 'navigate' && !SERVER_PAGES.test(pathname))
+        event.respondWith(openPage(request));
     else if (/^\/(_expo|assets)\//.test(pathname))
         event.respondWith(caches.match(pathname).then((cached) => cached ?? fetch(request)));
 });

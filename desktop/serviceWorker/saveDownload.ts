@@ -1,5 +1,3 @@
-export const SAVE_PATH = '/save';
-
 /**
  * Answers a form with a file from the API, which the browser then streams to disk. A plain link
  * could not carry the session's token.

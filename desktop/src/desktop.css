@@ -17,6 +17,11 @@ body {
     }
 }
 
+/* A tab that is out of sight must be out of the Tab key's reach too. */
+main [aria-hidden='true']:has(button, input, [tabindex]) {
+    visibility: hidden;
+}
+
 /* Two rings, so that one shows on slate and the other on paper. */
 :focus-visible:not(input) {
     outline: 2px solid black;
@@ -33,6 +38,21 @@ body {
     border-radius: 50%;
     outline: 2px solid white;
     pointer-events: none;
+}
+
+.popup-menu {
+    overflow: visible;
+    margin: 0;
+    padding: 0;
+    border: 0;
+    background: none;
+}
+
+.popup-menu button:is(:hover, :focus-visible) {
+    margin-inline: -10px;
+    padding-inline: 10px;
+    border-radius: 6px;
+    background: rgb(128 128 128 / 15%);
 }
 
 /* Shown before the app and its theme have loaded, in the colours of its splash screen. */

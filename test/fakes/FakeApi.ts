@@ -53,6 +53,7 @@ export class FakeApi extends FakeAccounts implements Api {
             owned.has(id) ? this.manifests.get(id)! : refuse('not_owned'),
         );
 
+    pageUrl = (page: string) => `memory:/${page}`;
     urlOf = ({ id }: Edition, resource: string) => `memory:/maps/${id}/${resource}`;
     shopTilesUrl = (scale: number) => `memory:/maps/tiles/${scale}/{z}/{x}/{y}`;
 

@@ -4,6 +4,8 @@ export type MyMapsTabs = { Bought: undefined; Shop: undefined };
 
 export type LibraryTabs = { Routes: undefined; Tracks: undefined };
 
+export type StatisticsTabs = { Week: undefined; Month: undefined; Year: undefined };
+
 export type Tabs = {
     Map: undefined;
     Find: undefined;
@@ -24,7 +26,7 @@ export type Pages = {
     Trim: { id: string };
     RouteEditor: undefined;
     EditorFind: undefined;
-    Statistics: undefined;
+    Statistics: NavigatorScreenParams<StatisticsTabs> | undefined;
     Settings: undefined;
     About: undefined;
     Compass: undefined;

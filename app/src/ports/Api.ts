@@ -93,4 +93,10 @@ export interface SyncApi {
 }
 
 /** Hachure's server. Every call that fails throws an `ApiError`. */
-export type Api = AccountApi & MapsApi & PlacesApi & SyncApi;
+export type Api = AccountApi & MapsApi & PagesApi & PlacesApi & SyncApi;
+
+export type ServerPage = 'privacy' | 'delete-account';
+
+export interface PagesApi {
+    pageUrl(page: ServerPage): string;
+}

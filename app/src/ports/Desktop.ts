@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { Cancel } from './Clock';
 
 export interface BuyOnPhoneProps {
@@ -7,10 +7,14 @@ export interface BuyOnPhoneProps {
     products: { id: string; name: string }[];
 }
 
+export type MenuProps = PropsWithChildren<{ title: string; onClose(): void }>;
+
 /** What a desktop can do and a phone cannot. */
 export interface Desktop {
     /** Takes the place of the Buy button. */
     BuyOnPhone: ComponentType<BuyOnPhoneProps>;
+    /** Opens at the pointer, in place of a panel at the foot of the screen. */
+    Menu: ComponentType<MenuProps>;
     /** Has the browser stream a file from the API to the disk. */
     saveDownload(download: { url: string; token: string; fileName: string }): Promise<void>;
     /** Deletes all that the app keeps on this computer, and starts it again. */

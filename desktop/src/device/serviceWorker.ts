@@ -1,16 +1,17 @@
 import type { Desktop } from '../../../app/src/ports/Desktop';
-import { SAVE_PATH } from '../../serviceWorker/saveDownload';
+import { SAVE_PATH } from '../../serviceWorker/savePath';
 
 /** Has the app cached for use offline, and looks for a new version each time it gains focus. */
 export async function registerServiceWorker(onNewVersion: () => void): Promise<void> {
-    const registration = await navigator.serviceWorker.register('/service-worker.js');
-    window.addEventListener('focus', () =>
-        registration.update().then(
-            () => registration.active && registration.installing && onNewVersion(),
-            // There is no network, so it looks again next time.
-            () => undefined,
-        ),
-    );
+    const { serviceWorker } = navigator;
+    let hasVersion = serviceWorker.controller !== null;
+    serviceWorker.addEventListener('controllerchange', () => {
+        if (hasVersion) onNewVersion();
+        hasVersion = true;
+    });
+    const registration = await serviceWorker.register('/service-worker.js');
+    // With no network it fails, and looks again next time.
+    window.addEventListener('focus', () => registration.update().catch(() => undefined));
 }
 
 export const saveDownload: Desktop['saveDownload'] = async (fields) => {

@@ -26,7 +26,10 @@ export const linking: LinkingOptions<{ Pages: NavigatorScreenParams<Pages> }> = 
                     Preview: 'shop/:id/preview',
                     ChooseSheets: 'my-maps/:id',
                     Print: 'print',
-                    Statistics: 'statistics',
+                    Statistics: {
+                        path: 'statistics',
+                        screens: { Week: '', Month: 'month', Year: 'year' },
+                    },
                     Legend: 'legend',
                     Settings: 'settings',
                     About: 'about',

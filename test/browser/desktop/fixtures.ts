@@ -16,6 +16,13 @@ export class Desktop extends Phone {
         return this;
     }
 
+    async signOut(computer: 'Keep' | 'Clear') {
+        await this.visit('Account');
+        await this.tap('Sign out');
+        await this.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+        await this.tap(computer);
+    }
+
     /** Saves a picture at each size, and runs axe. */
     async capture(name: string) {
         const { page } = this;

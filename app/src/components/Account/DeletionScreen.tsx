@@ -7,6 +7,7 @@ import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
 import { Status } from '../Common/Status';
 import { Toggle } from '../Common/Toggle';
+import { useServerPage } from '../Common/useServerPage';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 
 const FINAL = 'This cannot be undone. You will be signed out on every device.';
@@ -52,6 +53,7 @@ export function DeletionScreen() {
                     />
                 </Card>
                 <Button look="danger" label="Request data deletion" {...request} />
+                <Button look="plain" {...useServerPage('privacy')} />
             </Column>
         </Page>
     );

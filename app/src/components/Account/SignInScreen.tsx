@@ -9,6 +9,7 @@ import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
 import { Text } from '../Common/Text';
+import { useServerPage } from '../Common/useServerPage';
 import { ResetPassword } from './ResetPassword';
 import { useStyles } from './style';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT, useAccountForm } from './useAccountForm';
@@ -40,6 +41,7 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
     const styles = useStyles();
     const { api } = useServices().device;
     const signIn = useSignIn();
+    const privacy = useServerPage('privacy');
     const { user, expired } = useAppSelector((state) => state.account);
     const signedIn = useAppSelector(selectSignedIn);
     const [mode, setMode] = useState<keyof typeof MODES>('signIn');
@@ -94,6 +96,7 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
                     )}
                 </Card>
                 <Button look="plain" label={other} onPress={switchMode} />
+                {mode === 'signUp' && <Button look="plain" {...privacy} />}
             </Column>
         </Page>
     );

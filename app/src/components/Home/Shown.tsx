@@ -32,7 +32,7 @@ function RetryPill({ query, what }: { query: Query; what: string }) {
             icon="alert-circle"
             tone="danger"
             title={`Could not open ${what}`}
-            detail="Tap to try again"
+            detail={useIsDesktop() ? 'Click to try again' : 'Tap to try again'}
             onPress={query.refetch}
         />
     );

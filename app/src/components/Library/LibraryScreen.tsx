@@ -5,6 +5,7 @@ import { selectUserId } from '../../reducer/account.reducer';
 import { SquareButton } from '../Common/Button';
 import { Page } from '../Common/Page';
 import { TabStrip } from '../Common/TabStrip';
+import { useTabsKeyboardMode } from '../Common/useTabsKeyboardMode';
 import { useSync } from '../Sync/useSync';
 import { RecordList } from './RecordList';
 
@@ -16,6 +17,7 @@ export function LibraryScreen() {
     return (
         <Page isTab title="Routes & Tracks" action={<SquareButton {...useSync()} />}>
             <Tab.Navigator
+                keyboardDismissMode={useTabsKeyboardMode()}
                 tabBar={(props) => <TabStrip {...props} />}
                 screenOptions={{ lazy: true }}
             >

@@ -4,7 +4,7 @@ import type { Summary, SyncState } from '../../storage/summaries';
 import { Status, type StatusProps } from '../Common/Status';
 
 const BADGES: Record<SyncState, StatusProps> = {
-    local: { icon: 'cellphone', text: 'On this device only' },
+    local: { icon: 'cloud-off-outline', text: 'On this device only' },
     pending: { icon: 'cloud-upload-outline', text: 'Pending' },
     synced: { icon: 'cloud-check', text: 'Synced', tone: 'good' },
     conflict: { icon: 'alert-circle', text: 'Conflict · choose a version', tone: 'danger' },

@@ -3,7 +3,7 @@ import type { Sheet } from '@hachure/core';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector, useIsDesktop, useServices } from '../../providers/services';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
 import { selectOpenPurchases } from '../../reducer/shop.reducer';
@@ -83,7 +83,9 @@ function ImportAndRestore() {
     return (
         <View style={useStyles().links}>
             <LinkButton icon="plus" label="Import from file" {...importFile} />
-            <LinkButton icon="refresh" label="Restore purchases" {...restore} />
+            {!useIsDesktop() && (
+                <LinkButton icon="refresh" label="Restore purchases" {...restore} />
+            )}
         </View>
     );
 }

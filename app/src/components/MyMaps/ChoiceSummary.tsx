@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector, useIsDesktop, useServices } from '../../providers/services';
 import { formatBytes, formatCount } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { totalSizeBytes } from '../../services/maps/collectionStatus';
@@ -17,11 +17,14 @@ export function ChoiceSummary({ chosen, route, isTappable }: Choice & { isTappab
     const services = useServices();
     useEffect(() => services.reportFailure(measureFreeBytes(services)), [services]);
     const freeBytes = useAppSelector((state) => state.device.space?.freeBytes);
+    const press = useIsDesktop() ? 'Click' : 'Tap';
     function headline() {
         if (chosen.length > 0)
             return dotted(formatCount(chosen.length, 'sheet'), formatBytes(totalSizeBytes(chosen)));
         if (route) return 'Nothing more to download';
-        return isTappable ? 'Tap the sheets that you want' : 'Tap an area to see its sheets';
+        return isTappable
+            ? `${press} the sheets that you want`
+            : `${press} an area to see its sheets`;
     }
     const outside =
         route && route.outsideM > 0 && `${units.distance(route.outsideM)} lies off these sheets`;

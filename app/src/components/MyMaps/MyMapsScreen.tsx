@@ -2,6 +2,7 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import type { MyMapsTabs } from '../../navigation/routes';
 import { Page } from '../Common/Page';
 import { TabStrip } from '../Common/TabStrip';
+import { useTabsKeyboardMode } from '../Common/useTabsKeyboardMode';
 import { BehindTabBar } from '../Map/MapFrame';
 import { ShopTab } from '../Shop/ShopTab';
 import { BoughtTab } from './BoughtTab';
@@ -14,6 +15,7 @@ export function MyMapsScreen() {
             <BehindTabBar>
                 {/* A swipe in the shop is a pan of its map. */}
                 <Tab.Navigator
+                    keyboardDismissMode={useTabsKeyboardMode()}
                     tabBar={(props) => <TabStrip {...props} />}
                     screenOptions={{ lazy: true, swipeEnabled: false }}
                 >

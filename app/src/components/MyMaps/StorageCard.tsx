@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { settingsChanged } from '../../reducer/settings.reducer';
 import { formatBytes } from '../../services/format/quantities';
 import { Card } from '../Common/Card';
@@ -23,11 +23,12 @@ export function WifiOnlyToggle() {
 
 export function StorageCard() {
     const styles = useStyles();
+    const isPhone = !useIsDesktop();
     const space = useAppSelector((state) => state.device.space);
     const maps = useAppSelector((state) => state.installs.maps);
     const usedBytes = Object.values(maps).reduce((sum, map) => sum + map.bytes_done, 0);
     return (
-        <Card style={styles.storage}>
+        <Card style={isPhone && styles.storage}>
             <View style={styles.totals}>
                 <Text type="strong">{formatBytes(usedBytes)} of maps</Text>
                 {space && (
@@ -43,7 +44,7 @@ export function StorageCard() {
                     otherShare={Math.max(0, 1 - (usedBytes + space.freeBytes) / space.totalBytes)}
                 />
             )}
-            <WifiOnlyToggle />
+            {isPhone && <WifiOnlyToggle />}
         </Card>
     );
 }

@@ -6,6 +6,7 @@ import { isUnderWay, selectMapStatus } from '../../services/maps/mapStatus';
 import { type MenuItem, usePrompts } from '../Prompts/usePrompts';
 import { useDownload, useNextStep } from './useDownload';
 import { useRemoval } from './useRemoval';
+import { useSaveForPhone } from './useSaveForPhone';
 
 /** Shows the ground in `bbox` with this sheet's scale on top. */
 export function useShowOnMap(sheet: Sheet | undefined, bbox = sheet?.bbox): MenuItem | undefined {
@@ -32,6 +33,7 @@ export function useMapActions(sheet: Sheet) {
     const map = useAppSelector((state) => state.installs.maps[id]);
     const drawable = useAppSelector((state) => id in state.installs.tileSources);
     const removal = useRemoval(sheet.name, map ? [map] : []);
+    const saveForPhone = useSaveForPhone(sheet);
 
     const others: MenuItem[] = [];
     if (status === 'queued')
@@ -46,6 +48,7 @@ export function useMapActions(sheet: Sheet) {
             icon: 'wrench-outline',
             onPress: () => attempt('It could not be checked', () => myMaps.repair(id)),
         });
+    if (saveForPhone) others.push(saveForPhone);
     if (removal) others.push(removal);
     return {
         next: useNextStep(status, [sheet]),

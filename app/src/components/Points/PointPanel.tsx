@@ -87,7 +87,7 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
                 ) : (
                     <Button look="quiet" label="Add waypoint" onPress={add} />
                 )}
-                <Button look="quiet" label="Go to" onPress={goTo} />
+                {!device.desktop && <Button look="quiet" label="Go to" onPress={goTo} />}
             </ButtonRow>
             {waypointId && (
                 <ButtonRow>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFrame } from '../../providers/FrameProvider';
+import { useIsDesktop } from '../../providers/services';
 import { GUTTER } from '../../theme/theme';
 import { IconButton } from '../Common/Button';
 import { Text } from '../Common/Text';
@@ -43,9 +44,10 @@ export function BottomPanel({
     const styles = useStyles();
     const { top, right, bottom } = useSafeAreaInsets();
     const { width, height, isShort } = useFrame();
+    const isAside = useIsDesktop() || isShort;
     // In points, since on iOS Paper shares a style out between two views and percentages go astray.
     const frame = {
-        width: Math.min(width, isShort ? ASIDE_WIDTH : PANEL_WIDTH),
+        width: Math.min(width, isAside ? ASIDE_WIDTH : PANEL_WIDTH),
         maxHeight: height - top - GUTTER,
         marginRight: right,
         paddingBottom: bottom,
@@ -58,7 +60,7 @@ export function BottomPanel({
                 overlayAccessibilityLabel="Dismiss"
                 theme={undimmed ? UNDIMMED : undefined}
                 style={styles.atFoot}
-                contentContainerStyle={[styles.sheet, isShort && styles.aside, frame]}
+                contentContainerStyle={[styles.sheet, isAside && styles.aside, frame]}
             >
                 <ScrollView
                     ref={useFocusTrap(onClose)}

@@ -25,7 +25,8 @@ export type MenuItem = Action & { icon: IconName; danger?: boolean };
 export function usePrompts() {
     const show = use(PromptContext)!;
     const styles = useStyles();
-    const { errorMessage } = useServices();
+    const { device, errorMessage } = useServices();
+    const Menu = device.desktop?.Menu ?? BottomPanel;
 
     const tell = (title: string, message: string) =>
         show<void>((close) => (
@@ -61,7 +62,7 @@ export function usePrompts() {
 
     async function menu(title: string, items: MenuItem[]): Promise<void> {
         const chosen = await show<MenuItem | null>((answer) => (
-            <BottomPanel title={title} onClose={() => answer(null)}>
+            <Menu title={title} onClose={() => answer(null)}>
                 <View>
                     {items.map((item) => (
                         <Touchable
@@ -76,7 +77,7 @@ export function usePrompts() {
                         </Touchable>
                     ))}
                 </View>
-            </BottomPanel>
+            </Menu>
         ));
         chosen?.onPress();
     }

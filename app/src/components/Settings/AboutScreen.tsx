@@ -1,16 +1,24 @@
 import { Image, View } from 'react-native';
 import mark from '../../../assets/images/mark.png';
 import { version } from '../../../package.json';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
+import { LinkButton } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
 import { Text } from '../Common/Text';
+import { useServerPage } from '../Common/useServerPage';
 import { ShareDiagnostics } from './ShareDiagnostics';
 import { useStyles } from './style';
 
-const LOCATION_DATA = [
+const ON_A_PHONE = [
     'Your position is used on this device, to show where you are, follow routes and record tracks. It is read only while Hachure is open, following or recording.',
     'Routes, tracks and waypoints leave it only when you sync or export them. They travel encrypted, and no other account can see them.',
+];
+const ON_A_DESKTOP = [
+    'Hachure never asks where this computer is.',
+    'While you are signed in, your routes, tracks and waypoints sync by themselves. They travel encrypted, and no other account can see them.',
+];
+const LOCATION_DATA = [
     'Searching for a place sends what you typed to our server. Grid references are worked out here.',
     'To have your data removed from our server, choose Request data deletion in Account.',
 ];
@@ -26,6 +34,7 @@ const SEARCH_CREDITS = [
 
 export function AboutScreen() {
     const styles = useStyles();
+    const onThisDevice = useIsDesktop() ? ON_A_DESKTOP : ON_A_PHONE;
     const tileSources = useAppSelector((state) => state.installs.tileSources);
     const mapCredits = new Set(
         Object.values(tileSources).map(
@@ -48,7 +57,13 @@ export function AboutScreen() {
                         <Text tone="muted">Version {version}</Text>
                     </View>
                 </Card>
-                <Card title="Your location data">{paragraphs(LOCATION_DATA)}</Card>
+                <Card title="Your location data">
+                    {paragraphs([...onThisDevice, ...LOCATION_DATA])}
+                    <View>
+                        <LinkButton {...useServerPage('privacy')} />
+                        <LinkButton {...useServerPage('delete-account')} />
+                    </View>
+                </Card>
                 <Card title="If something goes wrong">
                     {paragraphs(DIAGNOSTICS)}
                     <ShareDiagnostics look="quiet" />

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import {
     GPS_INTERVAL_MAX_S,
     GPS_INTERVAL_MIN_S,
@@ -52,6 +52,7 @@ export function SettingsScreen() {
     const go = useGo();
     const dispatch = useDispatch();
     const settings = useAppSelector((state) => state.settings);
+    const isDesktop = useIsDesktop();
     const intervalS = settings.gps_interval_s;
     const { distance } = useUnits();
     const offRouteChoices = OFF_ROUTE_CHOICES_M.map(
@@ -86,42 +87,54 @@ export function SettingsScreen() {
                 </Card>
                 <Card title="Screen">
                     {choice('Theme', 'theme', THEMES)}
-                    {choice('Controls', 'hand', HANDS)}
-                    <Toggle
-                        label="Keep screen on"
-                        hint="Uses much more battery"
-                        value={settings.keep_awake}
-                        onChange={setter('keep_awake')}
-                    />
+                    {!isDesktop && (
+                        <>
+                            {choice('Controls', 'hand', HANDS)}
+                            <Toggle
+                                label="Keep screen on"
+                                hint="Uses much more battery"
+                                value={settings.keep_awake}
+                                onChange={setter('keep_awake')}
+                            />
+                        </>
+                    )}
                 </Card>
                 <PaceCard />
-                <Card title="GPS and compass">
-                    <Stepper
-                        label="GPS interval"
-                        hint="Between track points"
-                        value={`${intervalS} s`}
-                        less={{
-                            label: 'Shorter interval',
-                            disabled: intervalS <= GPS_INTERVAL_MIN_S,
-                            onPress: () => setIntervalS(intervalS - 1),
-                        }}
-                        more={{
-                            label: 'Longer interval',
-                            disabled: intervalS >= GPS_INTERVAL_MAX_S,
-                            onPress: () => setIntervalS(intervalS + 1),
-                        }}
-                    />
-                    {choice('Warn when this far off a route', 'off_route_m', offRouteChoices)}
-                    <Toggle
-                        label="True north"
-                        hint="Otherwise bearings are magnetic"
-                        value={settings.true_north}
-                        onChange={setter('true_north')}
-                    />
-                </Card>
-                <Card title="Downloads">
-                    <WifiOnlyToggle />
-                </Card>
+                {!isDesktop && (
+                    <>
+                        <Card title="GPS and compass">
+                            <Stepper
+                                label="GPS interval"
+                                hint="Between track points"
+                                value={`${intervalS} s`}
+                                less={{
+                                    label: 'Shorter interval',
+                                    disabled: intervalS <= GPS_INTERVAL_MIN_S,
+                                    onPress: () => setIntervalS(intervalS - 1),
+                                }}
+                                more={{
+                                    label: 'Longer interval',
+                                    disabled: intervalS >= GPS_INTERVAL_MAX_S,
+                                    onPress: () => setIntervalS(intervalS + 1),
+                                }}
+                            />
+                            {choice(
+                                'Warn when this far off a route',
+                                'off_route_m',
+                                offRouteChoices,
+                            )}
+                            <Toggle
+                                label="True north"
+                                hint="Otherwise bearings are magnetic"
+                                value={settings.true_north}
+                                onChange={setter('true_north')}
+                            />
+                        </Card>
+                        <Card title="Downloads">
+                            <WifiOnlyToggle />
+                        </Card>
+                    </>
+                )}
                 <RowCard
                     picture={<IconDisc name="information-outline" />}
                     title="About"

@@ -2,7 +2,7 @@ import { previewTileOf, type Sheet } from '@hachure/core';
 import { useMemo } from 'react';
 import { Image, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { formatBytes } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import type { State } from '../../store/store';
@@ -62,8 +62,9 @@ function selectDownloadForecast({ device: { connection, space }, settings }: Sta
 
 export function SheetPage({ sheet }: { sheet: Sheet }) {
     const canBuy = useCanBuy();
+    const isDesktop = useIsDesktop();
     const forecast = useAppSelector((state) =>
-        sheet.id in state.installs.maps || !(canBuy || sheet.id in state.shop.owned)
+        isDesktop || sheet.id in state.installs.maps || !(canBuy || sheet.id in state.shop.owned)
             ? null
             : selectDownloadForecast(state),
     );

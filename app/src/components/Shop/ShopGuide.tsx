@@ -2,7 +2,7 @@ import { gapM, type MapProduct, overviewZoomOf } from '@hachure/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useFrame } from '../../providers/FrameProvider';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { bboxAround, nearestFirst } from '../../services/shop/browse';
 import { selectCollectionsOf } from '../../services/shop/collections';
 import { useTheme } from '../../theme/theme';
@@ -85,17 +85,18 @@ export function ShopGuide(props: ShopGuideProps) {
     const inView = useProductsInView(props.products);
     const central = useMemo(() => nearestFirst(inView, view.centre)[0], [inView, view]);
     const collection = useAppSelector((state) => central && selectCollectionsOf(state, central)[0]);
+    const press = useIsDesktop() ? 'Click' : 'Tap';
     if (!central) return <NothingHere {...props} />;
 
-    const tap =
+    const hint =
         view.zoom > overviewZoomOf(central) + 1.5
-            ? 'Tap a sheet for a sharp preview'
-            : 'Tap a sheet to choose it';
+            ? `${press} a sheet for a sharp preview`
+            : `${press} a sheet to choose it`;
     return (
         <>
             <View style={styles.stack}>
                 <Text type="strong">
-                    {inView.length > OUTLINES_MAX ? 'Zoom in to see every sheet' : tap}
+                    {inView.length > OUTLINES_MAX ? 'Zoom in to see every sheet' : hint}
                 </Text>
                 <OutlineKey />
             </View>

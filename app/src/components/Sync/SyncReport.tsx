@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector, useServices } from '../../providers/services';
+import { useAppSelector, useIsDesktop, useServices } from '../../providers/services';
 import { formatCount } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { Button } from '../Common/Button';
@@ -10,8 +10,11 @@ import { useStyles } from './style';
 import { describeCounts, describeFailure, describeLastRun, describeProgress } from './syncMessages';
 import { useConflicts } from './useSync';
 
+/** None on a desktop, where each automatic sync would move the page under the pointer. */
 function useCancel() {
     const { routeSync } = useServices();
+    const isRunning = useAppSelector((state) => state.sync.phase !== 'idle');
+    if (useIsDesktop() || !isRunning) return null;
     return { label: 'Cancel sync', onPress: () => routeSync.cancel() };
 }
 
@@ -36,7 +39,7 @@ export function SyncReport() {
                         : describeProgress(sync)
                 }
             />
-            {sync.phase !== 'idle' && <Button look="quiet" {...cancel} />}
+            {cancel && <Button look="quiet" {...cancel} />}
             {first && (
                 <Button
                     icon="call-split"
@@ -54,7 +57,7 @@ export function SyncPill() {
     const sync = useAppSelector((state) => state.sync);
     const [first] = useConflicts();
     const cancel = useCancel();
-    if (sync.phase !== 'idle')
+    if (cancel)
         return (
             <Pill
                 icon="sync"

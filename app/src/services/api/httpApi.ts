@@ -19,6 +19,7 @@ export function httpApi(http: AxiosInstance, clock = systemClock): Api {
         account: (token) => server.get('/account', { token }),
         accountStatus: (userId) => server.get(`/account/${userId}/status`),
         requestDeletion: (token) => server.post('/account/deletion', {}, { token }),
+        pageUrl: (page) => http.getUri({ url: `/${page}` }),
 
         places: (q, signal) => server.get('/places', { params: { q, kinds: 'all' }, signal }),
 

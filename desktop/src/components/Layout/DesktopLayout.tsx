@@ -8,6 +8,7 @@ import { MapPane } from './MapPane';
 import { NavigationRail } from './NavigationRail';
 import { useStyles } from './style';
 import { useShortcuts } from './useShortcuts';
+import { WindowTitle } from './WindowTitle';
 
 /** Screens with a map of their own, which take the place of the main one. */
 const WIDE_SCREENS = [
@@ -32,9 +33,11 @@ export function DesktopLayout({ state, children }: PropsWithChildren<{ state: Na
     );
     const screen = names[state.index]!;
     const isWide = WIDE_SCREENS.includes(screen);
+    const openId = screen === 'Detail' ? (page.params as Pages['Detail']).id : null;
     useShortcuts(screen);
     return (
         <View style={styles.window}>
+            <WindowTitle screen={screen} openId={openId} />
             <NavigationRail openScreens={names} />
             <View role="main" style={isWide ? styles.fill : styles.sidePanel}>
                 <FrameProvider>{children}</FrameProvider>
@@ -42,11 +45,7 @@ export function DesktopLayout({ state, children }: PropsWithChildren<{ state: Na
             {!isWide && (
                 <View role="region" aria-label="Map" style={styles.fill}>
                     <ScreenBoundary isTab>
-                        <MapPane
-                            openId={
-                                screen === 'Detail' ? (page.params as Pages['Detail']).id : null
-                            }
-                        />
+                        <MapPane openId={openId} />
                     </ScreenBoundary>
                 </View>
             )}

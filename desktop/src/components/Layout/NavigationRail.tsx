@@ -16,13 +16,14 @@ const PAGES: typeof PAGE_DESTINATIONS = [
     { name: 'Print', label: 'Print', icon: 'printer' },
     ...PAGE_DESTINATIONS.filter(({ name }) => name !== 'Compass'),
 ];
+export const RAIL_DESTINATIONS = [...TABS, ...PAGES];
 
 /** `openScreens` runs from the tab at the bottom of the stack to the page on top. */
 export function NavigationRail({ openScreens }: { openScreens: string[] }) {
     const styles = useStyles();
     const go = useGo();
     const current = openScreens.findLast((open) =>
-        [...TABS, ...PAGES].some(({ name }) => name === open),
+        RAIL_DESTINATIONS.some(({ name }) => name === open),
     );
     const item = ({ name, label, shortLabel = label, icon }: Destination, open: () => void) => (
         <Touchable

@@ -2,7 +2,7 @@ import { GAP, GUTTER, themedStyles } from '../../../../app/src/theme/theme';
 
 export const SIDE_PANEL_PT = 400;
 
-export const useStyles = themedStyles(({ colors, edge }) => ({
+export const useStyles = themedStyles(({ colors, edge, card, lifted }) => ({
     window: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
     fill: { flex: 1 },
     wholeHeight: { height: '100%' },
@@ -16,6 +16,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         borderRightWidth: Math.max(1, edge.borderWidth),
         borderColor: colors.rule,
     },
+    menu: { ...card, ...lifted, width: 300, padding: GUTTER, paddingBottom: 4, gap: 4 },
     profile: {
         height: 200,
         padding: GUTTER,

@@ -12,9 +12,24 @@ function nameOf({ ctrlKey, metaKey, shiftKey, key }: KeyboardEvent): string {
 const searchBox = () =>
     document.querySelector<HTMLElement>('[enterkeyhint=search]:not([aria-hidden=true] *)');
 
+const FIND_SCREENS = ['Find', 'EditorFind'];
+
+/** Opening Find puts the cursor in its box, which is drawn a few frames later. */
+function useFocusOnFind(screen: string): void {
+    useEffect(() => {
+        if (!FIND_SCREENS.includes(screen)) return;
+        let frame = requestAnimationFrame(function focus() {
+            searchBox()?.focus();
+            if (document.activeElement !== searchBox()) frame = requestAnimationFrame(focus);
+        });
+        return () => cancelAnimationFrame(frame);
+    }, [screen]);
+}
+
 export function useShortcuts(screen: string): void {
     const go = useGo();
     const { planner, store } = useServices();
+    useFocusOnFind(screen);
 
     function deleteStop() {
         const state = store.getState();
@@ -23,9 +38,9 @@ export function useShortcuts(screen: string): void {
     }
     const isEditing = screen === 'RouteEditor';
     function search() {
-        if (isEditing) go.page('EditorFind');
-        else if (screen !== 'EditorFind') go.tab('Find');
-        requestAnimationFrame(() => searchBox()?.focus());
+        if (FIND_SCREENS.includes(screen)) searchBox()?.focus();
+        else if (isEditing) go.page('EditorFind');
+        else go.tab('Find');
     }
     const actions: Record<string, () => void> = {
         '/': search,
@@ -43,7 +58,8 @@ export function useShortcuts(screen: string): void {
     const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
         const action = actions[nameOf(event)];
         const isBusy =
-            event.target instanceof HTMLInputElement || document.querySelector('[role$=dialog]');
+            event.target instanceof HTMLInputElement ||
+            document.querySelector('dialog, [role$=dialog]');
         if (!action || isBusy) return;
         event.preventDefault();
         action();

@@ -91,11 +91,16 @@
 }
 
 @media screen {
-    /* Beside the rail and the side panel. */
+    /* Beside the rail and the side panel, and small enough to show a whole page. */
     .pages {
+        --fit: 0.6;
         position: fixed;
-        inset: 0 0 0 488px;
+        inset: 0 auto auto 488px;
+        width: calc((100vw - 488px) / var(--fit));
+        height: calc(100vh / var(--fit));
         overflow: auto;
+        scale: var(--fit);
+        transform-origin: 0 0;
     }
 
     .paper {
@@ -103,6 +108,12 @@
         box-shadow:
             0 0 0 8mm white,
             0 1mm 3mm 8mm gray;
+    }
+}
+
+@media screen and (min-width: 1560px) and (min-height: 940px) {
+    .pages {
+        --fit: 0.8;
     }
 }
 
