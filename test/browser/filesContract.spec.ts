@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { buildSync } from 'esbuild';
 import type { Files } from '../../app/src/ports/Files';
 import { nodeFiles } from '../support/nodeFiles';
 import { test } from './support/fixtures';
@@ -64,6 +65,22 @@ test("the browser's files keep the same promises as a real disk", async ({ phone
     expect(
         await phone.page.evaluate(
             `(${exercise})(hachure.services.device.files, '${backend.apiUrl}')`,
+        ),
+    ).toEqual(PROMISED);
+});
+
+test("so do the desktop's, with no simulator around them", async ({ page, backend }) => {
+    const [script] = buildSync({
+        entryPoints: [require.resolve('../../desktop/src/device/browserFiles')],
+        conditions: ['@hachure/source'],
+        bundle: true,
+        globalName: 'adapter',
+        write: false,
+    }).outputFiles;
+    await page.goto(`${backend.apiUrl}/privacy`);
+    expect(
+        await page.evaluate(
+            `${script.text}; adapter.browserFiles().then((files) => (${exercise})(files, ''))`,
         ),
     ).toEqual(PROMISED);
 });
