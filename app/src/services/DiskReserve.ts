@@ -1,7 +1,7 @@
 import type { Device } from '../ports/Device';
 import { isDiskFull } from '../storage/diskErrors';
-import { createMutex } from '../storage/mutex';
-import { yieldToUi } from './yieldToUi';
+import { createMutex } from '../concurrency/mutex';
+import { yieldToUi } from '../concurrency/yieldToUi';
 
 const FOLDER = 'reserve';
 /** It is given up a file at a time, since another app may take whatever is freed. */

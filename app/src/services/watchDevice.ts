@@ -3,7 +3,7 @@ import { onAbort } from '../ports/Clock';
 import { deviceChanged } from '../reducer/device.reducer';
 import { type State, watch } from '../store/store';
 import type { Context } from './Context';
-import { setUiVisible } from './yieldToUi';
+import { setUiVisible } from '../concurrency/yieldToUi';
 
 /** iOS soon suspends an app whose screen is off, and its downloads with it. */
 const selectStayAwake = createSelector(

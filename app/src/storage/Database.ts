@@ -3,7 +3,7 @@ import type { Log } from '../ports/Log';
 import type { Sqlite, SqlValue } from '../ports/Sqlite';
 import { isDatabaseDamaged } from './diskErrors';
 import { migrate } from './migrate';
-import { createMutex } from './mutex';
+import { createMutex } from '../concurrency/mutex';
 import { salvage, soundHeader } from './salvage';
 import { inTransaction } from './transaction';
 

@@ -1,7 +1,7 @@
 import type { Clock } from '../ports/Clock';
 import type { KeyValues } from '../ports/Device';
 import type { Log } from '../ports/Log';
-import { createMutex } from './mutex';
+import { createMutex } from '../concurrency/mutex';
 
 const KEY = 'log';
 export const LOG_MAX_CHARS = 40_000;

@@ -7,7 +7,7 @@ import {
     type Steps,
     type SyncItem,
 } from '@hachure/core';
-import { yieldToUi } from '../services/yieldToUi';
+import { yieldToUi } from '../concurrency/yieldToUi';
 import type { Sql } from './Database';
 import { lineSchema } from './recordSchemas';
 

@@ -1,6 +1,6 @@
 import { type Route, runStepsAsync, type SyncItem, type Track } from '@hachure/core';
 import type { SqlValue } from '../ports/Sqlite';
-import { yieldToUi } from '../services/yieldToUi';
+import { yieldToUi } from '../concurrency/yieldToUi';
 import type { Sql } from './Database';
 import { linesOf, readLines, writeLines } from './recordLines';
 import { sketchSteps } from './sketch';

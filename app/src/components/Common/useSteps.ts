@@ -1,7 +1,7 @@
 import { runStepsAsync, type Steps } from '@hachure/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../providers/services';
-import { yieldToUi } from '../../services/yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 
 /**
  * A computed value that may take too long for one frame. Work of one step is ready at once. Longer

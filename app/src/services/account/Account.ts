@@ -3,7 +3,7 @@ import { ApiError, isApiError } from '../../ports/Api';
 import { selectSignedIn } from '../../reducer/account.reducer';
 import { pinChanged, targetChosen } from '../../reducer/map.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import {
     findOpenAccounts,
     holdsClosedRecords,

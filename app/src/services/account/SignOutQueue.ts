@@ -1,6 +1,6 @@
 import { ApiError, isApiError, ProxyError } from '../../ports/Api';
 import type { Device } from '../../ports/Device';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 
 const SECRET_KEY = 'signed_out_tokens';
 

@@ -1,5 +1,5 @@
 import { Gzip, strToU8 } from 'fflate';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 
 /** About a frame's work with no JIT. */
 const SLICE_BYTES = 32_768;

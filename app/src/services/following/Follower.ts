@@ -21,11 +21,11 @@ import {
     guidanceDocument,
     writeFollowedRoute,
 } from '../../storage/following';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { Terrain } from '../routes/Terrain';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { GPS_LOST, ROUTE_ALERT_ID, routeAlert } from './alerts';
 import { nextPace } from './arrival';
 

@@ -11,11 +11,11 @@ import {
 import type { OpenFile } from '../../ports/Files';
 import { importChanged, type ImportRow, NO_IMPORT } from '../../reducer/import.reducer';
 import { noticeShown } from '../../reducer/notice.reducer';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import type { Session } from '../account/Session';
 import type { Context } from '../Context';
 import { UNITS } from '../format/units';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { Duplicates } from './Duplicates';
 import { describeAdded, ImportReport } from './importReport';
 import { chosenItems, rowsOf } from './importRows';

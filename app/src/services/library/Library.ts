@@ -34,7 +34,7 @@ import { recordsChanged } from '../../store/queries';
 import type { Session } from '../account/Session';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { statisticsOf } from './statistics';
 
 type GeneratedField = 'id' | 'updated_at' | 'deleted' | 'origin';

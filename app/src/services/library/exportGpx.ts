@@ -1,7 +1,7 @@
 import { gpxFileName, type GpxItems, gpxPieces, GpxZipWriter } from '@hachure/core';
 import { format } from 'date-fns/format';
 import type { Services } from '../createServices';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import type { NewItem } from './Library';
 
 type Needs = Pick<Services, 'device' | 'library' | 'recordLists'>;

@@ -4,7 +4,7 @@ import type { ImportRow } from '../../reducer/import.reducer';
 import { sketchSteps } from '../../storage/sketch';
 import { formatCount } from '../format/quantities';
 import type { Units } from '../format/units';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import type { Duplicates } from './Duplicates';
 import { routeNotes } from './importReport';
 import type { NewItem } from './Library';

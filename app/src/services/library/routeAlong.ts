@@ -1,5 +1,5 @@
 import { lineToRoute, runStepsAsync, type Track } from '@hachure/core';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import type { NewItem } from './Library';
 
 /** A new route along a track, with a straight leg across each gap. */

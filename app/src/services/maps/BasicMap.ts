@@ -8,7 +8,7 @@ import {
 import type { BundledFile } from '../../ports/Device';
 import { tileSourcesChanged } from '../../reducer/installs.reducer';
 import { Document } from '../../storage/Document';
-import { withYields } from '../yieldToUi';
+import { withYields } from '../../concurrency/yieldToUi';
 import type { Context } from '../Context';
 import { BASIC_EDITION, BASIC_IDS } from './basicLayers';
 import type { UnflushedParts } from './checks/UnflushedParts';

@@ -2,7 +2,7 @@ import { hashPart, type PackageFile, partOf } from '@hachure/core';
 import type { PartRecord, PartRecords } from '../../storage/PartRecords';
 import { isDiskFull } from '../../storage/diskErrors';
 import type { Context } from '../Context';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { isTruncatedTile } from './checks/isTruncatedTile';
 import { packedBytes } from './packageFiles';
 import { filePaths } from './sharedFolders';

@@ -7,8 +7,8 @@ import {
     verifyPart,
 } from '@hachure/core';
 import type { PartRecord, PartRecords } from '../../storage/PartRecords';
-import { createMutex } from '../../storage/mutex';
-import { yieldToUi } from '../yieldToUi';
+import { createMutex } from '../../concurrency/mutex';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import type { Context } from '../Context';
 import { STAGING_FOLDER } from './folders';
 import { makeParentFolders } from './packageFiles';

@@ -13,7 +13,7 @@ import type { InstalledMap } from '../../storage/installedMaps';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { Entitlements } from '../shop/Entitlements';
-import { withYields, yieldToUi } from '../yieldToUi';
+import { withYields, yieldToUi } from '../../concurrency/yieldToUi';
 import type { SheetChecks } from './checks/SheetChecks';
 import type { InstalledMaps } from './InstalledMaps';
 import { type Installer, Stopped } from './Installer';

@@ -1,6 +1,6 @@
 import type { Sheet } from '@hachure/core';
 import type { Files } from '../../ports/Files';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import { mapFolder, tileFolder } from './folders';
 import type { InstalledMaps } from './InstalledMaps';
 import { listPackageFiles, listSharedTiles, makeParentFolders } from './packageFiles';

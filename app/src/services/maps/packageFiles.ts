@@ -1,7 +1,7 @@
 import { partOf, ZIP_HEADER_BYTES } from '@hachure/core';
 import type { Files } from '../../ports/Files';
 import type { InstalledMap } from '../../storage/installedMaps';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { tileFolder } from './folders';
 import { claimedBy } from './sharedFolders';
 

@@ -14,7 +14,7 @@ import {
 } from '@hachure/core';
 import type { Context } from '../Context';
 import { BASIC_IDS } from '../maps/basicLayers';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { catalogueLists, type NameList, type Names, sheetList, townLists } from './nameLists';
 
 export const RESULTS_MAX = 20;

@@ -8,7 +8,7 @@ import {
     type RoutePoint,
 } from '@hachure/core';
 import type { LegNote } from '../../reducer/draft.reducer';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 
 /** A way round that is this much longer than the straight line may be down to a gap in the data. */
 const DETOUR = { times: 3, leastExtraM: 500 };

@@ -10,7 +10,7 @@ import {
     ROUTE_MAX_POINTS,
 } from '@hachure/core';
 import { editRedone, editUndone, lineEdited, selectPlan } from '../../reducer/draft.reducer';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
 import { formatWhole } from '../format/quantities';

@@ -11,7 +11,7 @@ import {
 } from '@hachure/core';
 import type { Context } from '../Context';
 import { mapFolder } from '../maps/folders';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { selectCompleteSheets } from './coverage';
 
 /** The heights and paths that the installed sheets carry. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ProductList } from '../../ports/Api';
 import { Document } from '../../storage/Document';
 import type { Context } from '../Context';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 
 const SHEETS_A_SLICE = 50;
 

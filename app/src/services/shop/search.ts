@@ -17,7 +17,7 @@ import {
     type Sheet,
 } from '@hachure/core';
 import { covers } from '../maps/covers';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { collectionsWith, holds } from './collections';
 
 const SHEETS_AN_INDEX = 100;

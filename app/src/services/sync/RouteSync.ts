@@ -2,7 +2,7 @@ import { isApiError, SilenceError } from '../../ports/Api';
 import { onAbort } from '../../ports/Clock';
 import { selectUserId, signInWanted } from '../../reducer/account.reducer';
 import { NO_COUNTS, syncChanged } from '../../reducer/sync.reducer';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import { markNewerAsPending } from '../../storage/serverVersions';
 import { SyncCursors } from '../../storage/SyncCursors';
 import { watch } from '../../store/store';

@@ -1,5 +1,5 @@
 import type { ServerCopy } from '@hachure/core';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 import { applyServerCopy } from './merge';
 import type { SyncRun } from './SyncRun';
 

@@ -1,7 +1,7 @@
 import { type Cancel, onAbort } from '../../ports/Clock';
 import type { Heading } from '../../ports/Sensors';
 import { positionChanged } from '../../reducer/position.reducer';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import { watch } from '../../store/store';
 import type { Context } from '../Context';
 import { selectCanSense } from './LocationService';

@@ -2,7 +2,7 @@ import type { GpsPoint } from '@hachure/core';
 import type { Fix } from '../../ports/Sensors';
 import { NO_LINE, recordingChanged } from '../../reducer/recording.reducer';
 import type { Sql } from '../../storage/Database';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../concurrency/mutex';
 import {
     cappedTrackDocument,
     clearRecording,

@@ -1,7 +1,7 @@
 import { countPoints, type Position, runSteps, runStepsAsync, simplifyTo } from '@hachure/core';
 import { type LiveLine, NO_LINE } from '../../reducer/recording.reducer';
 import { simplifiedLines } from '../../storage/sketch';
-import { yieldToUi } from '../yieldToUi';
+import { yieldToUi } from '../../concurrency/yieldToUi';
 
 // iOS rebuilds a whole line on any change, so only a short tail changes with each fix.
 const TAIL_POINTS = 60;

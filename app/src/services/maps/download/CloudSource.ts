@@ -5,7 +5,7 @@ import {
     splitPart,
     totalBytes,
 } from '@hachure/core';
-import { createMutex } from '../../../storage/mutex';
+import { createMutex } from '../../../concurrency/mutex';
 import type { Session } from '../../account/Session';
 import { bearer } from '../../api/httpApi';
 import type { Context } from '../../Context';
