@@ -11,7 +11,7 @@ const BATCH_ROWS = 5000;
 type Entries = AsyncIterable<Entry> | Iterable<Entry>;
 
 function insert(manager: EntityManager, entries: Entry[]): Promise<void> {
-    const columns = 'source, key, name, kind, county, lat, lon, weight';
+    const columns = 'source, key, name, kind, county, lat, lon, height_m, weight';
     return manager.query(
         `INSERT INTO places (${columns})
          SELECT ${columns} FROM json_populate_recordset(NULL::places, $1)`,
