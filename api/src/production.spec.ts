@@ -67,7 +67,7 @@ beforeAll(async () => {
     const clock = join(__dirname, '../../test/support/skipHourOnSignal.js');
     server = await startProductionServer(settings, ['--require', clock]);
     calls = supertest.agent(server.url).ca(tls.cert);
-}, 180_000);
+});
 
 afterAll(async () => {
     await server.stop();

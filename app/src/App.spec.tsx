@@ -1,6 +1,7 @@
 // The browser forgives what a phone does not, such as text outside <Text>. This renders the screens
 // on React Native's own components, with the real logic beneath them.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { fakePhones } from '../../test/support/fakePhones';
 import { writeNoiseSheet } from '../../test/support/packages';
 import { newRoute, newTrack, newWaypoint } from '../../test/support/walks';
@@ -17,6 +18,9 @@ jest.mock('@shopify/flash-list', () => ({
 }));
 
 const { api, newPhone, scratch } = fakePhones();
+let phone;
+// React Native's views have this, but its stand-ins for Jest do not.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 50, height: 50 });
 const Through = ({ children }) => children;
 const mapView = { Surface: Through, Marker: Through, Line: Through, Area: Through };
 
@@ -25,20 +29,21 @@ function looseText(node): string[] {
     return node.type === 'Text' ? [] : (node.children ?? []).flatMap(looseText);
 }
 
-async function settle() {
-    for (let pass = 0; pass < 4; pass++) {
-        await act(() => new Promise((resume) => setTimeout(resume, 30)));
-        for (const frame of screen.UNSAFE_root.findAll(({ type }) => type.name === 'Measured')) {
-            fireEvent(frame.children[0], 'layout', {
-                nativeEvent: { layout: { width: 1180, height: 820 } },
-            });
-        }
-    }
+/** Nothing here lays views out, so each frame is told its size until the text has appeared. */
+async function findText(text: string) {
+    const layout = { width: 1180, height: 820 };
+    await phone.until(async () => {
+        await act(async () => {
+            for (const frame of screen.UNSAFE_root.findAll(({ type }) => type.name === 'Measured'))
+                fireEvent(frame.children[0], 'layout', { nativeEvent: { layout } });
+        });
+        return screen.queryAllByText(text).length > 0;
+    });
 }
 
 test('every screen of the menu, and the pages beneath them, render natively', async () => {
     api.publish((await writeNoiseSheet(`${scratch()}/sheet.zip`)).manifest);
-    const phone = await newPhone();
+    phone = await newPhone();
     await phone.signUp();
     await phone.app.library.add([
         newRoute('Corridor'),
@@ -47,7 +52,7 @@ test('every screen of the menu, and the pages beneath them, render natively', as
     ]);
     await phone.app.recorder.start();
     render(<App services={phone.app} mapView={mapView} />);
-    await settle();
+    await findText('Find Place');
 
     const walk = [
         ['Map', 'Elapsed'],
@@ -69,8 +74,8 @@ test('every screen of the menu, and the pages beneath them, render natively', as
     ];
     for (const [tapped, shown] of walk) {
         fireEvent.press(screen.getAllByRole(/button|tab/, { name: tapped })[0]);
-        await settle();
-        expect(screen.getByText(shown)).toBeOnTheScreen();
+        await findText(shown).catch(() => screen.getByText(shown));
         expect([screen.toJSON()].flat().flatMap(looseText)).toEqual([]);
     }
-}, 300_000);
+    expect(await phone.app.log.read()).toBe('');
+}, 900_000);

@@ -146,5 +146,5 @@ describe("today's server, on the released server's data and settings", () => {
             'Name,County,Metres,Latitude,Longitude\nTest Crag,Cumbria,600,54.5,-3',
         );
         expect(await operator('import-places', 'hills', hills)).toContain('Imported 1 ');
-    }, 180_000);
+    });
 });

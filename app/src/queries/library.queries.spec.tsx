@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { Provider } from 'react-redux';
 import { fakePhones } from '../../../test/support/fakePhones';
@@ -12,6 +12,8 @@ jest.mock(
     'react-native-safe-area-context',
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const { newPhone } = fakePhones();
 let phone, trackId, itemsDrawn;
@@ -62,7 +64,9 @@ test("an account's records leave the screen with it", async () => {
 });
 
 test('a failed read says so, and can be tried again', async () => {
-    jest.spyOn(phone.app.library, 'newest').mockRejectedValueOnce(new TypeError('No reason'));
+    jest.spyOn(phone.app.recordLists, 'waypoints').mockRejectedValueOnce(
+        new TypeError('No reason'),
+    );
     show();
     await screen.findByText('Could not open your waypoints');
     expect(screen.getByText(/unknown reason/)).toBeOnTheScreen();

@@ -34,7 +34,7 @@ beforeAll(async () => {
     east = unpack(join(apart, 'gb.25k.ny20.zip'));
     both = unpack(join(out, 'both.zip'));
     alone = unpack(join(out, 'gb.25k.ny20.zip'));
-}, 180_000);
+});
 
 it('draws each sheet of a region that the data covers, and says which it skipped', () => {
     expect(region.failed).toBe(false);

@@ -17,7 +17,7 @@ describeWithData('drawing Chamonix from open data', () => {
         const out = scratch();
         await mapmaker(['draw'], { vectors, terrain, sheet: '32TLR38', out, 'max-zoom': 10 });
         sheet = unpack(join(out, 'fr.25k.32tlr38.zip'));
-    }, 120_000);
+    });
 
     it('names the sheet after the town', () => {
         expect(sheet.manifest).toMatchObject({

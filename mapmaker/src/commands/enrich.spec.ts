@@ -48,7 +48,7 @@ beforeAll(async () => {
         enriched,
     );
     await mapmaker(['enrich', enriched], { ...sources, edition: 2 });
-}, 300_000);
+});
 
 describe('enrich', () => {
     it('gives a licensed format 1 sheet what draw would have, and credits the data', async () => {

@@ -129,7 +129,7 @@ describeWithProgram('tilemaker', 'the tilemaker profile', () => {
         const extract = join(scratch(), 'made-up.osm.pbf');
         writeOsmExtract(extract, objects);
         tiles = await makeTiles(extract);
-    }, 120_000);
+    });
 
     it.each(objects)('reads $tags as $expected', ({ points, expected }) => {
         const [, y] = toWorld(points[0]);
@@ -157,7 +157,7 @@ describeWithProgram('tilemaker', 'the tilemaker profile', () => {
                 { name: 'Sty Head', kind: 'pass' },
             ],
         });
-    }, 120_000);
+    });
 
     describeWithData('on whole extracts', () => {
         it.each([

@@ -91,7 +91,8 @@ export function Ends({ start, finish }: { start: Position; finish: Position }) {
 }
 
 export function useDrawnLines(item: SyncItem): Position[][] {
-    return useSteps(useCallback(() => simplifiedLines(linesOf(item), DRAWN_POINTS), [item])) ?? [];
+    const simplify = useCallback(() => simplifiedLines(linesOf(item), DRAWN_POINTS), [item]);
+    return useSteps(simplify) ?? [];
 }
 
 /** A route or a track, with its start and finish, and a route's direction and hazards. */

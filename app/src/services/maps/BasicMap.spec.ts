@@ -44,7 +44,7 @@ beforeAll(async () => {
     );
     await phone.app.startup.start();
     await phone.app.startup.settled();
-}, 300_000);
+});
 afterAll(() => phone.kill());
 
 it('shows the area in view before the rest is unpacked, and follows the user', () => {
@@ -81,4 +81,4 @@ it('opens the bundle again only to mend a loss', async () => {
     await phone.restart();
     expect(await phone.app.placeNames.nearest(PENZANCE, 1000)).toMatchObject({ name: 'Penzance' });
     expect(openBundled.mock.calls).toEqual([['atlasGround']]);
-}, 300_000);
+});

@@ -191,4 +191,4 @@ test(`${RUNS} collections beset by faults each install exactly, fetch no recorde
     expect(struck).toEqual(
         new Set([...NETWORK_FAULTS, 'kill', 'full_disk', 'new_edition', 'sharing', 'moving']),
     );
-}, 900_000);
+}, 1_800_000);

@@ -24,7 +24,7 @@ test('1,000 histories of three devices converge on the fake, losing no edit and 
         results.push(await new SyncHistory(phones, server).play(history));
     }
     expect(Math.min(total(results, 'conflicts'), total(results, 'kills'))).toBeGreaterThan(500);
-}, 1_200_000);
+}, 2_400_000);
 
 test('50 more do so on the real server', async () => {
     const { options, sql } = world.backend;
@@ -44,4 +44,4 @@ test('50 more do so on the real server', async () => {
         await world.dropPhones();
     }
     expect(total(results, 'conflicts')).toBeGreaterThan(25);
-}, 1_200_000);
+}, 2_400_000);

@@ -1,12 +1,4 @@
-import {
-    type Bbox,
-    bboxOf,
-    outlineOfBbox,
-    type Sheet,
-    type Tile,
-    tileBbox,
-    tileFile,
-} from '@hachure/core';
+import { bboxOf, outlineOfBbox, type Sheet, type Tile, tileBbox, tileFile } from '@hachure/core';
 import type { Files } from '../../../ports/Files';
 import type { InstalledMap } from '../../../storage/installedMaps';
 import { mapFolder } from '../folders';

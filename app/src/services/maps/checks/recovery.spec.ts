@@ -83,6 +83,7 @@ describe('a folder as the first release left it, with no record anywhere', () =>
         phone.connect('wifi');
         await phone.app.session.begin(await phone.api.signIn(credentials));
         await phone.until(() => !phone.state.installs.maps[near.id].inferred);
+        await phone.app.mapLocks.whenFree(near.id, async () => undefined);
         expect(phone.state.installs.maps[near.id]).toMatchObject({
             state: 'installed',
             version: 3,
