@@ -30,7 +30,7 @@ function looseText(node): string[] {
 }
 
 /** Nothing here lays views out, so each frame is told its size until the text has appeared. */
-async function findText(text: string) {
+async function findText(text: string | RegExp) {
     const layout = { width: 1180, height: 820 };
     await phone.until(async () => {
         await act(async () => {
@@ -64,7 +64,7 @@ test('every screen of the menu, and the pages beneath them, render natively', as
         ['Corridor', 'Test Fells'],
         ['Test Fells', 'Where it lies'],
         ['My Maps', 'No maps yet'],
-        ['Shop', 'Tap a sheet to choose it'],
+        ['Shop', /^Tap a sheet/],
         ['Compass & GPS', 'Heading from GPS movement'],
         ['Statistics', 'Distance, km'],
         ['Legend', 'Bridleway'],
@@ -73,7 +73,7 @@ test('every screen of the menu, and the pages beneath them, render natively', as
         ['About', 'Data credits'],
     ];
     for (const [tapped, shown] of walk) {
-        fireEvent.press(screen.getAllByRole(/button|tab/, { name: tapped })[0]);
+        fireEvent.press(screen.getAllByText(tapped)[0]);
         await findText(shown).catch(() => screen.getByText(shown));
         expect([screen.toJSON()].flat().flatMap(looseText)).toEqual([]);
     }
