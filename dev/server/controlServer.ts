@@ -12,7 +12,7 @@ import { publishAtSamplePrice, type Sample } from './samples';
 import { LOGINS } from './seed/logins';
 import { vendorRoutes } from './vendorRoutes';
 
-interface DeskOptions {
+interface ControlServerOptions {
     host: string;
     port: number;
     apiUrl: string;
@@ -22,7 +22,7 @@ interface DeskOptions {
     samples: Sample[];
 }
 
-const explain: ErrorRequestHandler = ({ message }: Error, _request, response, _next) => {
+const sendError: ErrorRequestHandler = ({ message }: Error, _request, response, _next) => {
     response.status(400).json({ message });
 };
 
@@ -38,7 +38,7 @@ export async function startControlServer({
     appStore,
     mailbox,
     samples,
-}: DeskOptions) {
+}: ControlServerOptions) {
     const control = express().use(allowLocalOrigins(host), express.json());
 
     control.get('/setup', (_request, response) => {
@@ -72,7 +72,7 @@ export async function startControlServer({
         response.json({ name: await act(operator, await operator.userIdOf(String(body.email))) });
     });
 
-    const server = control.use(explain).listen(port, host);
+    const server = control.use(sendError).listen(port, host);
     await once(server, 'listening');
     return {
         url: `http://${host}:${(server.address() as AddressInfo).port}`,

@@ -42,7 +42,7 @@ function buildDesktop() {
     });
 }
 
-function directions({ apiUrl, controlUrl }: Backend): string {
+function startupMessage({ apiUrl, controlUrl }: Backend): string {
     const logins = LOGINS.map(
         ({ email, password, note }) => `  ${email.padEnd(20)} ${password}  ${note}`,
     );
@@ -68,10 +68,10 @@ async function main(): Promise<void> {
         withPlaces: true,
         host: LAN_HOST,
         apiPort: Number(process.env.DEV_API_PORT || 3100),
-        deskPort: Number(process.env.DEV_DESK_PORT || 3101),
+        controlPort: Number(process.env.DEV_DESK_PORT || 3101),
     });
     if (OPEN_DATA_DIR) await importFoundPlaces(backend.operator, OPEN_DATA_DIR);
-    console.log(directions(backend));
+    console.log(startupMessage(backend));
 
     const app = startApp(backend.controlUrl);
     const desktopBuild = buildDesktop();

@@ -24,7 +24,7 @@ export interface BackendOptions {
     host?: string;
     /** A free port is picked for 0, which is the default. */
     apiPort?: number;
-    deskPort?: number;
+    controlPort?: number;
     settings?: Partial<Settings>;
 }
 
@@ -39,7 +39,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
         samplesDir,
         host = LOOPBACK,
         apiPort = 0,
-        deskPort = 0,
+        controlPort = 0,
     } = options;
     await mkdir(dataDir, { recursive: true });
     const appStore = await openLocalAppStore(dataDir);
@@ -81,7 +81,7 @@ async function assemble(options: BackendOptions, onClose: OnClose) {
     await seed(operator, apiUrl, samples);
     const control = await startControlServer({
         host,
-        port: deskPort,
+        port: controlPort,
         apiUrl,
         operator,
         appStore,

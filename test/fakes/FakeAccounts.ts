@@ -125,7 +125,7 @@ export class FakeAccounts implements AccountApi, SyncApi {
             const cloud = unlessRestored(account, params);
             return writes.length > PUSH_MAX_WRITES
                 ? refuse('too_large')
-                : overWire(writes).map((write) => cloud.store(write, params.run_id));
+                : overWire(writes).map((write) => cloud.applyWrite(write, params.run_id));
         });
 
     pull = (token: string, since: string | null, params: SyncParams = {}) =>

@@ -18,7 +18,7 @@ export class FakeCloud {
     private issuedVersions = [new Date(0).toISOString()];
     private clockMs = 0;
 
-    store({ write_id, base_version, ...item }: Write, run_id?: string): WriteResult {
+    applyWrite({ write_id, base_version, ...item }: Write, run_id?: string): WriteResult {
         const nameChars = [...item.record.name].length;
         if (
             nameChars < 1 ||

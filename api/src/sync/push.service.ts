@@ -49,18 +49,18 @@ export class PushService {
     constructor(private readonly records: RecordRepository) {}
 
     async push(userId: string, body: unknown, runId?: string): Promise<PlannedReply<PushResults>> {
-        return this.planReply(userId, await this.storeAll(userId, writesIn(body), runId ?? null));
+        return this.planReply(userId, await this.applyAll(userId, writesIn(body), runId ?? null));
     }
 
     /** Each write is checked and stored by itself, so that a bad one holds up no other. */
-    private async storeAll(userId: string, writes: { write_id: string }[], runId: string | null) {
+    private async applyAll(userId: string, writes: { write_id: string }[], runId: string | null) {
         const outcomes: Outcome[] = [];
         for (const sent of writes) {
             const { data: write, error } = writeSchema.safeParse(sent);
             try {
                 outcomes.push(
                     write
-                        ? await this.store(userId, write, runId)
+                        ? await this.applyWrite(userId, write, runId)
                         : {
                               write_id: sent.write_id,
                               status: 'refused',
@@ -79,7 +79,7 @@ export class PushService {
         );
     }
 
-    private async store(userId: string, write: Write, runId: string | null): Promise<Outcome> {
+    private async applyWrite(userId: string, write: Write, runId: string | null): Promise<Outcome> {
         const { write_id } = write;
         const version =
             (await this.records.replace(userId, write, runId)) ??

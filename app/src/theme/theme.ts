@@ -38,13 +38,13 @@ export function useTheme(): Theme {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     describe: (theme: Theme) => Styles,
 ) {
-    const sheets = new Map<Theme, Styles>();
-    function sheetFor(theme: Theme): Styles {
-        if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
-        return sheets.get(theme)!;
+    const stylesByTheme = new Map<Theme, Styles>();
+    function stylesFor(theme: Theme): Styles {
+        if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, StyleSheet.create(describe(theme)));
+        return stylesByTheme.get(theme)!;
     }
     return function useStyles(): Styles {
-        return sheetFor(useTheme());
+        return stylesFor(useTheme());
     };
 }
 

@@ -8,7 +8,7 @@ const CYCLING_SPEEDUP = 3;
 
 /** A track outside these paces was a ride, a run or mostly standing about. */
 export const WALKING_PACE_KMH = { least: 2, most: 8 };
-const TELLING_WALK_M = 2000;
+const PACE_MIN_DISTANCE_M = 2000;
 
 interface Effort {
     distance_m: number;
@@ -32,7 +32,7 @@ export function estimateTimeS(effort: Effort, paceKmh: number, travel: Travel = 
 /** The median pace at which the rule gives these walks' moving times. Null if none is a walk. */
 export function ownPaceKmh(tracks: Omit<TrackFigures, 'max_speed_ms'>[]): number | null {
     const paces = tracks
-        .filter(({ distance_m }) => distance_m >= TELLING_WALK_M)
+        .filter(({ distance_m }) => distance_m >= PACE_MIN_DISTANCE_M)
         .map((track) => (levelEquivalentM(track) / track.moving_s) * 3.6)
         .filter((pace) => pace >= WALKING_PACE_KMH.least && pace <= WALKING_PACE_KMH.most)
         .sort((a, b) => a - b);

@@ -7,7 +7,7 @@ const EARLY_MS = 500;
 /** A fix that is less out of date than this is a repeat. Beyond it, a clock may have changed. */
 const REPEAT_WITHIN_MS = 120_000;
 /** Suspects are believed once this many, over this long, agree with each other. */
-const CONVINCING = { fixes: 3, spanMs: 20_000 };
+const SUSPECTS_TO_ACCEPT = { fixes: 3, spanMs: 20_000 };
 
 /** What decides which of a stream of fixes are kept. It is plain data, to be stored as JSON. */
 export interface FixFilter {
@@ -47,7 +47,8 @@ export function filterFix(filter: FixFilter, fix: GpsPoint, intervalMs: number):
     const previous = filter.suspects.at(-1);
     const agrees = previous && fix.t > previous.t && !isGap(previous, fix);
     const suspects = agrees ? [...filter.suspects, fix] : [fix];
-    return suspects.length >= CONVINCING.fixes && fix.t - suspects[0]!.t >= CONVINCING.spanMs
+    return suspects.length >= SUSPECTS_TO_ACCEPT.fixes &&
+        fix.t - suspects[0]!.t >= SUSPECTS_TO_ACCEPT.spanMs
         ? startSegment(filter, suspects, intervalMs)
         : { filter: { ...filter, suspects }, points: [] };
 }

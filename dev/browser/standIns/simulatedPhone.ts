@@ -12,7 +12,7 @@ import { notifications } from './notifications';
 import { compass, gps, watchSettingsVisits } from './sensors';
 import { simulatedFiles } from './simulatedFiles';
 
-const PAYMENT_SHEET_MS = 700;
+const PAYMENT_DELAY_MS = 700;
 const isOnline = () => simulation.get().connection !== 'offline';
 
 export const billing = new FakeBilling({
@@ -23,7 +23,7 @@ export const billing = new FakeBilling({
         (await controlServer.post('/store/prices', { product_ids })).data,
     decide: () =>
         new Promise((resolve) =>
-            setTimeout(() => resolve(simulation.get().storeAnswer), PAYMENT_SHEET_MS),
+            setTimeout(() => resolve(simulation.get().storeAnswer), PAYMENT_DELAY_MS),
         ),
     isReachable: isOnline,
 });

@@ -18,7 +18,7 @@ const COLUMN = {
     height: 16,
 };
 const UNKNOWN_HEIGHT = '-9999';
-const OURS = /\t(GB|FR)\t/;
+const GB_OR_FR = /\t(GB|FR)\t/;
 const CIVIC_TITLES =
     /^.*(City|Borough|County|District) of |^(Sir|The) | (county borough|council)$/gi;
 
@@ -44,7 +44,7 @@ export async function* bundledPlaces(): AsyncGenerator<Entry> {
 
     for (const line of (await readFile(path, 'utf8'))
         .split('\n')
-        .filter((line) => OURS.test(line))) {
+        .filter((line) => GB_OR_FR.test(line))) {
         const fields = line.split('\t');
         const field = (column: keyof typeof COLUMN) => fields[COLUMN[column]]!;
         const country = field('country');

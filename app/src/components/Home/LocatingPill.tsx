@@ -6,14 +6,14 @@ import { selectFreshFix } from '../../reducer/position.reducer';
 import type { State } from '../../store/store';
 import { Pill } from './Pills';
 
-const PATIENCE_MS = 20_000;
+const NO_SIGNAL_AFTER_MS = 20_000;
 
 function Waiting() {
     const go = useGo();
     const { clock } = useServices().device;
     const hadFix = useAppSelector((state) => state.position.fix !== null);
     const [isSlow, setIsSlow] = useState(false);
-    useEffect(() => clock.after(PATIENCE_MS, () => setIsSlow(true)), [clock]);
+    useEffect(() => clock.after(NO_SIGNAL_AFTER_MS, () => setIsSlow(true)), [clock]);
     return (
         <Pill
             icon="crosshairs-question"

@@ -64,7 +64,7 @@ export function WalkPanel({ expanded, onToggle }: { expanded: boolean; onToggle(
                         <ShownRow kind="track" />
                     </>
                 )}
-                {target && <TargetRow target={target} brief={isCrowded} />}
+                {target && <TargetRow target={target} compact={isCrowded} />}
                 <LocationWarnings />
                 {writeFailure && (
                     <PanelWarning

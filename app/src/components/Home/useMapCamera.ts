@@ -40,7 +40,7 @@ export function useMapCamera(map: LayeredMapHandle | null): void {
     useEffect(() => {
         if (!map || !following || !focused) return;
         let arrived = false;
-        function keepUp() {
+        function centreOnWalker() {
             const {
                 position,
                 map: { camera, saved },
@@ -51,7 +51,7 @@ export function useMapCamera(map: LayeredMapHandle | null): void {
             arrived = true;
             map?.show({ centre: position.fix, zoom }, zoom === camera.zoom ? GLIDE_MS : 0);
         }
-        keepUp();
-        return watch(store, (state) => state.position.fix, keepUp);
+        centreOnWalker();
+        return watch(store, (state) => state.position.fix, centreOnWalker);
     }, [map, following, focused, store]);
 }

@@ -17,11 +17,11 @@ export function Surroundings({ at, name }: { at: Position; name: string }) {
     const here = nearest && nearest.distanceM < SAME_POINT_M ? nearest : null;
     // Terrain rounds a summit off, so its surveyed height is the truer.
     const heightM = here?.height_m ?? groundM;
-    const whereabouts = here
+    const placeText = here
         ? here.name !== name && here.name
         : nearest &&
           `${units.distance(nearest.distanceM)} ${compassPoint(bearingDeg(nearest, at))} of ${nearest.name}`;
-    const text = dotted(heightM !== null && `Height ${units.height(heightM)}`, whereabouts);
+    const text = dotted(heightM !== null && `Height ${units.height(heightM)}`, placeText);
     return (
         text !== '' && (
             <Text type="detail" tone="muted" style={styles.way}>

@@ -25,7 +25,7 @@ interface HeightProfileProps extends ProfileMark {
     heightPt?: number;
 }
 
-const Hills = memo(function Hills({
+const ProfileShape = memo(function ProfileShape({
     profile,
     floorM,
     ceilingM,
@@ -117,7 +117,7 @@ export function HeightProfile({
                 onPointerMove={hover}
             >
                 <View style={[styles.chart, { height: heightPt }]}>
-                    <Hills profile={profile} floorM={floorM} ceilingM={ceilingM} />
+                    <ProfileShape profile={profile} floorM={floorM} ceilingM={ceilingM} />
                     {marked && (
                         <View style={[styles.cursor, { left: `${100 * share}%` }]}>
                             <View

@@ -92,7 +92,7 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
         if (toAskAbout.length > 0) await download(toAskAbout);
     });
 
-    const carryOn = useEffectEvent(() => {
+    const resumeAfterSignIn = useEffectEvent(() => {
         const state = store.getState();
         const wasAskedFor = productIds.every((id) => state.shop.idsAwaitingSignIn.includes(id));
         store.dispatch(signInAwaited([]));
@@ -102,7 +102,7 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
         if (!isFocused || store.getState().shop.idsAwaitingSignIn.length === 0) return;
         // What the account already owns can change the orders, or take this button away.
         let isShown = true;
-        reportFailure(entitlements.refresh('unasked').then(() => isShown && carryOn()));
+        reportFailure(entitlements.refresh('unasked').then(() => isShown && resumeAfterSignIn()));
         return () => {
             isShown = false;
         };

@@ -9,13 +9,19 @@ import { useStyles } from './style';
 import { useDistanceAndBearing } from './useDistanceAndBearing';
 import { WayArrow } from './WayArrow';
 
-/** Where "Go to" is leading. `brief` makes it one line, with no controls. */
-export function TargetRow({ target: { name, at }, brief }: { target: Target; brief?: boolean }) {
+/** Where "Go to" is leading. `compact` makes it one line, with no controls. */
+export function TargetRow({
+    target: { name, at },
+    compact,
+}: {
+    target: Target;
+    compact?: boolean;
+}) {
     const styles = useStyles();
     const go = useGo();
     const dispatch = useDispatch();
     const way = useDistanceAndBearing(at) ?? 'Waiting for your position';
-    if (brief) {
+    if (compact) {
         return (
             <View style={styles.line}>
                 <WayArrow to={at} size={16} />

@@ -87,9 +87,9 @@ export function PlatformMap({
         else map.current?.animateCamera(toGoogleCamera(next), { duration: durationMs });
     }
     useImperativeHandle(ref, () => ({ moveTo }));
-    const catchUp = useEffectEvent(() => moveTo(camera));
+    const applyCamera = useEffectEvent(() => moveTo(camera));
     useEffect(() => {
-        if (ready) catchUp();
+        if (ready) applyCamera();
     }, [ready]);
 
     function expectEcho() {

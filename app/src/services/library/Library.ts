@@ -44,7 +44,7 @@ type Unsaved<Item> = Item extends SyncItem
 export type NewItem = Unsaved<SyncItem>;
 
 /** More work for the same transaction. */
-type Alongside = (sql: Sql) => Promise<void>;
+type TransactionWork = (sql: Sql) => Promise<void>;
 
 export const LIST_PAGE = 30;
 export const DAMAGED = 'Damaged on this device';
@@ -95,20 +95,20 @@ export class Library {
     }
 
     /** Adds them all or none, and gives their ids. */
-    add(items: NewItem[], alongside?: Alongside): Promise<string[]> {
+    add(items: NewItem[], moreWork?: TransactionWork): Promise<string[]> {
         return this.change(async (sql) => {
             const ids = items.map(() => this.context.device.newId());
             for (const [index, item] of items.entries()) {
                 if (index > 0) await yieldToUi();
                 await this.write(sql, ids[index]!, item);
             }
-            await alongside?.(sql);
+            await moreWork?.(sql);
             return ids;
         });
     }
 
     /** Saves an edit that began from `basedOn`, never over one that a sync has brought since. */
-    replace(basedOn: Route, item: NewItem, alongside?: Alongside): Promise<string> {
+    replace(basedOn: Route, item: NewItem, moreWork?: TransactionWork): Promise<string> {
         return this.change(async (sql) => {
             let { id } = basedOn;
             const current = await this.summary(id, sql);
@@ -126,7 +126,7 @@ export class Library {
                 id = this.context.device.newId();
             }
             await this.write(sql, id, item);
-            await alongside?.(sql);
+            await moreWork?.(sql);
             return id;
         });
     }

@@ -4,7 +4,7 @@ import type { Services } from '../createServices';
 import { yieldToUi } from '../../concurrency/yieldToUi';
 import type { NewItem } from './Library';
 
-type Needs = Pick<Services, 'device' | 'library' | 'recordLists'>;
+type ExportServices = Pick<Services, 'device' | 'library' | 'recordLists'>;
 
 /** Compressing this much takes about a frame with no JIT. */
 const WRITE_BYTES = 32_000;
@@ -29,7 +29,7 @@ export function exportGpx({ device }: Pick<Services, 'device'>, item: NewItem): 
 }
 
 /** Gives the count of damaged ones left out. */
-export async function exportWaypoints({ device, recordLists }: Needs): Promise<number> {
+export async function exportWaypoints({ device, recordLists }: ExportServices): Promise<number> {
     const { sound: waypoints, damaged } = await recordLists.waypoints();
     await device.shareFile('Waypoints.gpx', (write) => writeInSlices({ waypoints }, write));
     return damaged.length;
@@ -37,7 +37,7 @@ export async function exportWaypoints({ device, recordLists }: Needs): Promise<n
 
 /** Shares a zip with a GPX file for each route and track. Gives the count of damaged ones left out. */
 export async function exportEverything(
-    { device, library, recordLists }: Needs,
+    { device, library, recordLists }: ExportServices,
     onProgress?: (shareDone: number) => void,
 ): Promise<number> {
     const day = (time: number | string) => format(time, 'yyyy-MM-dd');

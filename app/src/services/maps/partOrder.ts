@@ -6,7 +6,7 @@ export const DETAIL_ZOOMS = 2;
 /** In points. A larger screen has this much of its middle first. */
 const PHONE_SCREEN = { width: 400, height: 850 };
 /** Added to a distance, this ranks a part behind all those without it. */
-export const LATER_M = 1e8;
+export const RANK_PENALTY_M = 1e8;
 
 /** Hands out the lowest rank first, and ranks what is left again whenever the camera has moved. */
 export function* byRank<Item>(
@@ -43,7 +43,7 @@ export function inUsefulOrder(parts: Part[], maxZoom: number, currentCamera: () 
     function rank(part: Part, camera: Camera): number {
         const extent = partExtent(part);
         if (!extent) return Number.MAX_VALUE;
-        if (isOnScreen(extent, maxZoom, camera)) return extent.zoom - LATER_M;
+        if (isOnScreen(extent, maxZoom, camera)) return extent.zoom - RANK_PENALTY_M;
         if (extent.zoom <= maxZoom - DETAIL_ZOOMS) return extent.zoom - maxZoom;
         return gapM(extent.bbox, camera.centre) + extent.zoom;
     }

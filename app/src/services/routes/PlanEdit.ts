@@ -14,7 +14,7 @@ import { yieldToUi } from '../../concurrency/yieldToUi';
 const DETOUR = { times: 3, leastExtraM: 500 };
 
 /** A point that did not move keeps its own height. */
-const settled = (was: RoutePoint, now: RoutePoint) =>
+const keepIfUnmoved = (was: RoutePoint, now: RoutePoint) =>
     was.ele !== null && isSamePlace(was, now) ? was : now;
 
 /** One edit under way: a copy of the stops to change, and what to show when it is done. */
@@ -44,10 +44,10 @@ export class PlanEdit {
             this.note = { stop: order, reason: points };
             return;
         }
-        this.stops[order - 1] = { ...from, point: settled(from.point, points[0]!) };
+        this.stops[order - 1] = { ...from, point: keepIfUnmoved(from.point, points[0]!) };
         this.stops[order] = {
             ...to,
-            point: settled(to.point, points.at(-1)!),
+            point: keepIfUnmoved(to.point, points.at(-1)!),
             via: points.slice(1, -1),
         };
         // It is on this leg's path now, and the next leg must not move it to another.

@@ -4,7 +4,7 @@ import type { State } from '../../store/store';
 import { selectCollection } from './collections';
 
 /** Money that is or may be taken comes before any try that took none. */
-const PRESSING_STEPS: Purchase['step'][] = [
+const PRIORITY_STEPS: Purchase['step'][] = [
     'paying',
     'confirming',
     'paid_unconfirmed',
@@ -23,8 +23,8 @@ export function selectOpenCollections(state: State, sheetIds: string[]): Collect
 export function selectPurchaseOf(state: State, productIds: string[]): Purchase | undefined {
     const ids = [...productIds, ...selectOpenCollections(state, productIds).map(({ id }) => id)];
     const purchases = ids.flatMap((id) => state.shop.purchases[id] ?? []);
-    const [pressing] = PRESSING_STEPS.flatMap((step) =>
+    const [priority] = PRIORITY_STEPS.flatMap((step) =>
         purchases.filter((each) => each.step === step),
     );
-    return pressing ?? purchases[0];
+    return priority ?? purchases[0];
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../Context';
 import { isBasicId } from '../folders';
 import type { Inspector } from '../Inspector';
 import type { InstalledMaps } from '../InstalledMaps';
-import { byRank, LATER_M } from '../partOrder';
+import { byRank, RANK_PENALTY_M } from '../partOrder';
 import { mayRequest } from '../tileSourceOf';
 
 interface Unchecked {
@@ -17,7 +17,10 @@ interface Unchecked {
 
 function rank({ extent }: Unchecked, camera: Camera): number {
     if (!extent) return Number.MAX_VALUE;
-    return gapM(extent.bbox, camera.centre) + (mayRequest(extent.zoom, camera.zoom) ? 0 : LATER_M);
+    return (
+        gapM(extent.bbox, camera.centre) +
+        (mayRequest(extent.zoom, camera.zoom) ? 0 : RANK_PENALTY_M)
+    );
 }
 
 /**
