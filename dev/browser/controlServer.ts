@@ -6,7 +6,7 @@ export interface Setup {
     samples: { id: string; name: string }[];
 }
 
-/** The dev server's side door. Browser tests each have their own, and name it in the address. */
+/** A client of the control server. Each browser test has its own, named by `?control=`. */
 export const controlServer = axios.create({
     baseURL:
         new URLSearchParams(location.search).get('control') ?? process.env.EXPO_PUBLIC_DESK_URL,

@@ -31,7 +31,7 @@ export type Simulation = typeof DEFAULTS;
 let current: Simulation = { ...DEFAULTS, ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') };
 const listeners = new Set<() => void>();
 
-/** The state of the pretend phone: the panel turns these, and the stand-ins obey. */
+/** The simulated phone's state. The panel sets it, and the stand-ins read it. */
 export const simulation = {
     get: () => current,
     set(changes: Partial<Simulation>): void {

@@ -1,4 +1,4 @@
-// A phone's development build: the real adapters, with the fake store in place of none.
+// A phone's development build: the real adapters, with fake billing in place of `noBilling`.
 import type { Receipt } from '@hachure/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';

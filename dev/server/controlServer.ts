@@ -27,7 +27,7 @@ const sendError: ErrorRequestHandler = ({ message }: Error, _request, response, 
 };
 
 /**
- * Plays everybody but the API for the device panel: the app store, the mailbox, the operator and
+ * Lets the device panel act as everything round the API: the vendor, the mailbox, the operator and
  * the desktop. It is a server of its own so that the API needs no route that production lacks.
  */
 export async function startControlServer({

@@ -56,7 +56,7 @@ async function editRoute({ database }: OperatorContext, userId: string): Promise
     return route.name;
 }
 
-/** What the desktop companion might do behind the API's back. Each gives the route's name. */
+/** Edits by plain SQL, which bypass the API as another client might. Each gives the route's name. */
 export const DESKTOP_ACTIONS = new Map([
     ['add', addRoute],
     ['edit', editRoute],

@@ -30,7 +30,7 @@ function startApp(controlUrl: string) {
     });
 }
 
-/** The API serves the real build. It goes on behind the phone app, which is wanted sooner. */
+/** Builds the desktop app for the API to serve, at low priority so the phone app starts first. */
 function buildDesktop() {
     const build = spawn('npm', ['run', 'build', '-w', 'desktop'], {
         stdio: ['ignore', 'ignore', 'inherit'],

@@ -13,7 +13,7 @@ import { LOCAL_SETTINGS, LOOPBACK } from './settings';
 export interface BackendOptions {
     /** Of a database that exists. It is migrated here. */
     databaseUrl: string;
-    /** Where published maps and the fake store's chain are kept. */
+    /** Where published maps and the fake vendor's certificate chain are kept. */
     dataDir: string;
     /** A folder of packages to put on sale. None are unless it is given. */
     samplesDir?: string;

@@ -77,7 +77,7 @@ export class FakeBilling implements Billing {
         return receipt;
     }
 
-    /** As if another person had signed in to the store. */
+    /** As if another person had signed in to the vendor. */
     forgetAll(): Promise<void> {
         return this.vendor.ledger.removeItem(LEDGER_KEY);
     }

@@ -94,7 +94,7 @@ export async function createRoot(): Promise<(recipe?: ChainRecipe) => Promise<Ch
 export class LocalAppStore {
     constructor(private readonly chain: Chain) {}
 
-    /** What a server must be told, to trust this store. */
+    /** What a server must be told, to trust this vendor. */
     get settings() {
         const root = new X509Certificate(Buffer.from(this.chain.x5c.at(-1)!, 'base64'));
         return { bundleId: BUNDLE_ID, rootFingerprint: root.fingerprint256 };

@@ -56,7 +56,7 @@ export class ResetService implements BeforeApplicationShutdown {
                 [user_id, code_hash],
             );
             if (deletedCount === 0) throw badCode();
-            // Ending a closed account's sessions would keep the reason from its devices.
+            // A closed account keeps its sessions, so that its devices get 410 and not 401.
             refuseIfDeleted(await manager.findOneByOrFail(UserEntity, { id: user_id }));
             await manager.update(UserEntity, user_id, { password_hash });
             await manager.delete(SessionEntity, { user_id });

@@ -8,7 +8,7 @@ import { CatalogueService } from '../map/catalogue.service';
 import { toEntitlement } from './interfaces/entitlement.dto';
 import { EntitlementEntity } from './interfaces/entitlement.entity';
 
-/** Of several grounds for owning a sheet, the one that is reported comes first. */
+/** Where several entitlements give the same sheet, the first in this order is reported. */
 const REAL_THEN_OLDEST = { test: 'ASC', granted_at: 'ASC', product_id: 'ASC' } as const;
 
 /**

@@ -35,7 +35,7 @@ export class CatalogueService {
         return revision;
     }
 
-    /** A sheet. */
+    /** The sheet with this id. Throws `not_found` if there is none. */
     async find(id: string): Promise<MapProduct> {
         const [sheet] = await this.list([id]);
         if (!sheet) throw notFound(id);

@@ -122,7 +122,7 @@ export class PackageStorage implements OnModuleInit {
 
     private async moveIntoPlace(incoming: string, edition: Edition): Promise<void> {
         const folder = this.folderOf(edition);
-        // It may hold a damaged copy, or that of an attempt killed before the database heard of it.
+        // The folder may hold a damaged copy, or one left by a publish killed before it committed.
         await remove(folder);
         await mkdir(dirname(folder), { recursive: true });
         await rename(incoming, folder);

@@ -6,7 +6,7 @@ import { gzip } from 'node:zlib';
 import { CatalogueService } from './catalogue.service';
 
 interface OnSale {
-    /** By themselves or in collections. */
+    /** The sheets on sale, by themselves or in collections. */
     sheets: MapProduct[];
     /** The catalogue, ready to send. */
     etag: string;

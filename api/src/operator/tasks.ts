@@ -6,7 +6,7 @@ import type { OperatorContext } from './context';
 import { collectionsSelling, describeProducts } from './describe';
 import { productsCsv } from './productsCsv';
 
-// Each task yields the lines that it has to say, as it goes.
+// Each task yields its lines of output as it goes.
 
 export async function* publish(
     operator: OperatorContext,

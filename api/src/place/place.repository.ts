@@ -40,7 +40,7 @@ export class PlaceRepository {
     /** Names that begin within a few edits of the key. Trigrams find them; edits rank them. */
     namesResembling(key: string): Promise<Candidate[]> {
         const maxEdits = key.length < 10 ? 2 : 3;
-        // The shorter the key, the more of its trigrams a slip spoils.
+        // The shorter the key, the larger the share of its trigrams that one typo changes.
         const sharedTrigrams = Math.min(0.6, 0.15 + key.length / 50);
         return this.database.transaction(async (manager) => {
             await manager.query(`SET LOCAL pg_trgm.word_similarity_threshold = ${sharedTrigrams}`);

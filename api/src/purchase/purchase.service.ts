@@ -10,7 +10,7 @@ import { GooglePlayService } from './vendors/googlePlay.service';
 import type { PlayNotification } from './vendors/playNotifications.service';
 import { refuseReceipt } from './vendors/refusals';
 
-/** Carries what the App Store and Google Play say into the ledger. */
+/** Records the App Store's and Google Play's purchases and refunds in the ledger. */
 @Injectable()
 export class PurchaseService {
     constructor(

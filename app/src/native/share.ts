@@ -6,7 +6,7 @@ const GPX = { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' };
 const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
 
 export const shareFile: Device['shareFile'] = async (fileName, fill) => {
-    // Another app may read the file long after the sheet closes, so it goes only at the next export.
+    // Another app may read the file long after sharing ends, so only the next export deletes it.
     const folder = new Directory(Paths.cache, 'export');
     if (folder.exists) folder.delete();
     folder.create();
@@ -17,7 +17,7 @@ export const shareFile: Device['shareFile'] = async (fileName, fill) => {
     try {
         await fill((bytes) => handle.writeBytes(bytes));
     } catch (error) {
-        // It may be what filled the disk.
+        // The half-written file may be what filled the disk.
         file.delete();
         throw error;
     } finally {

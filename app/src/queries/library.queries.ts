@@ -6,7 +6,7 @@ import { fromServices, listTag, queries, recordTag } from '../store/queries';
 
 const KINDS: RecordKind[] = ['route', 'track', 'waypoint'];
 
-/** Under every kind, since a record that has not arrived yet has none. */
+/** Tags the id under every kind, since the kind of a record that has yet to arrive is unknown. */
 const tagsOfId = (_data: unknown, _error: unknown, id: string) =>
     KINDS.map((kind) => recordTag({ kind, id }));
 

@@ -96,7 +96,7 @@ export const mapSlice = createSlice({
         },
         basicLimitSeen(state) {
             state.saved.hasSeenBasicLimit = true;
-            // The welcome would only say the same again.
+            // Skip the welcome card, which also says what the basic map lacks.
             state.saved.welcomed = true;
         },
         welcomeDismissed(state) {

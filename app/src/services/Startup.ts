@@ -11,7 +11,7 @@ export type StartService = (signal: AbortSignal) => unknown;
 export class Startup<Name extends string> {
     private loading?: Promise<unknown>;
     private readonly running = new Map<Name, { stop: AbortController; begun: Promise<unknown> }>();
-    /** What they had begun keeps running until the next `start`, which begins them afresh. */
+    /** Services that threw. Their listeners stay until the next `start` restarts them. */
     private readonly failed = new Set<Name>();
 
     constructor(

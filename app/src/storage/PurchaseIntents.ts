@@ -23,7 +23,7 @@ export type Intent = z.infer<typeof intentSchema>;
 export class PurchaseIntents {
     constructor(private readonly sql: Sql) {}
 
-    /** Those of every account that has used this device. */
+    /** The open intents of every account that has used this device. */
     async all(): Promise<Intent[]> {
         const rows = await this.sql.all<{ json: string }>('SELECT json FROM purchase_intents');
         return rows.flatMap(({ json }) => parseStored(this.sql.log, intentSchema, json) ?? []);

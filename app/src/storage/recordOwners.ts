@@ -66,7 +66,7 @@ export function moveRecords(sql: RecordTransaction, fromId: string, user_id: str
     return updateRecords(sql, { user_id }, `user_id = ? AND ${notHeld}`, fromId, user_id);
 }
 
-/** Its records, and the note of its address. */
+/** Deletes an account's records, and the document that maps its e-mail address to its id. */
 export async function eraseAccount(sql: RecordTransaction, userId: string): Promise<void> {
     const erase = 'DELETE FROM records WHERE user_id = ? RETURNING id, kind';
     sql.changed.push(...(await sql.all<RecordRef>(erase, userId)));

@@ -6,7 +6,7 @@ export const GUTTER = 16;
 export const GAP = 12;
 export const CARD_RADIUS = 12;
 export const CONTROL_RADIUS = 6;
-/** The least that anything tappable measures, for cold hands. */
+/** The minimum size of anything tappable, large enough for cold hands. */
 export const TARGET = 48;
 export const SQUARE = 50;
 const READABLE_WIDTH = 680;
@@ -34,7 +34,7 @@ export function useTheme(): Theme {
     return use(ThemeContext);
 }
 
-/** Makes a feature's `useStyles` hook. Its sheet is built once for each theme. */
+/** Makes a feature's `useStyles` hook. Its styles are built once for each theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     describe: (theme: Theme) => Styles,
 ) {

@@ -2,7 +2,7 @@ import { distanceM } from '../geo/position';
 import { remainingM, type RoutePlace } from './routeAhead';
 import type { Pass, RouteLine } from './RouteLine';
 
-/** One account of where along the route the walker is. A lower cost makes it likelier. */
+/** One estimate of where along the route the walker is. A lower cost makes it likelier. */
 export interface Candidate extends RoutePlace {
     readonly cost: number;
 }

@@ -6,7 +6,7 @@ import { isAccurateFix, isGap, isLeap } from './fixRules';
 const EARLY_MS = 500;
 /** A fix that is less out of date than this is a repeat. Beyond it, a clock may have changed. */
 const REPEAT_WITHIN_MS = 120_000;
-/** Suspects are believed once this many, over this long, agree with each other. */
+/** Fixes that leap from the track are accepted once this many, over this long, agree. */
 const SUSPECTS_TO_ACCEPT = { fixes: 3, spanMs: 20_000 };
 
 /** What decides which of a stream of fixes are kept. It is plain data, to be stored as JSON. */

@@ -7,7 +7,7 @@ export type ErrorCode =
     | 'not_found' // 404
     | 'email_taken' // 409
     | 'stale_edition' // 409
-    | 'purchase_pending' // 409: the store has not taken the money yet
+    | 'purchase_pending' // 409: the vendor has not taken the money yet
     | 'receipt_held' // 409: by another account
     | 'server_restored' // 409, with `fields.restored_to`
     | 'deletion_requested' // 410

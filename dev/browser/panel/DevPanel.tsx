@@ -55,7 +55,7 @@ function PhoneControls() {
     );
 }
 
-/** The app, with the panel that plays its phone beside it. `?panel=off` leaves the panel out. */
+/** The app, beside the panel that controls its simulated phone. `?panel=off` leaves the panel out. */
 export function DevPanel({
     setup,
     services,

@@ -56,7 +56,7 @@ function fixesAlong({ points }: Walk, startMs: number): TrackPoint[] {
         for (let step = 0; step < steps; step++) {
             const { lat, lon } = positionBetween(from, to, step / steps);
             fixes.push({
-                // Nobody walks in a straight line.
+                // A few metres of wobble, so that it looks like a recorded track.
                 lat: lat + Math.sin(fixes.length * 0.9) / 20_000,
                 lon: lon + Math.sin(fixes.length * 0.5) / 10_000,
                 ele: Math.round(from.ele! + (riseM * step) / steps),

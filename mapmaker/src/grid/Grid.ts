@@ -18,7 +18,7 @@ export interface Grid {
     squareCode(point: GridPoint): string;
 }
 
-/** The National Grid, or a UTM zone. Unlike a grid, it can be sent to a worker thread. */
+/** The National Grid, or a UTM zone. Unlike a `Grid`, it can be sent to a worker thread. */
 export type GridName = 'national' | number;
 
 const FRENCH_SQUARE = /^3[0-2][TU][A-Z]{2}\d\d$/;

@@ -36,7 +36,7 @@ export async function capture(phone: Phone, name: string): Promise<void> {
                 }),
         );
     await phone.basicMapUnpacked();
-    // For sheets and the drawer to finish sliding.
+    // For panels and the drawer to finish sliding.
     await page.waitForTimeout(400);
     for (const size in SIZES) {
         for (const theme of THEMES.filter((each) => WANTED.test(`${size}-${each}`))) {

@@ -16,7 +16,7 @@ const developerNotification = z.object({
     voidedPurchaseNotification: z.object({ purchaseToken: z.string() }).optional(),
 });
 
-/** Neither, for a notification that is of no concern here. */
+/** Both fields are absent for a notification that the server ignores. */
 export interface PlayNotification {
     /** A purchase whose state has changed. Play must be asked what it now is. */
     receipt?: Receipt;

@@ -4,7 +4,7 @@ import { useServices } from '../../providers/services';
 
 const LABELS = { privacy: 'Privacy policy', 'delete-account': 'Request deletion on the web' };
 
-/** An action, for a button to spread, that opens one of the server's pages in the browser. */
+/** Props for a button that opens one of the server's pages in the browser. */
 export function useServerPage(page: ServerPage) {
     const { device, reportFailure } = useServices();
     const onPress = () => reportFailure(Linking.openURL(device.api.pageUrl(page)));

@@ -40,7 +40,7 @@ export function fromReference({ at, text, grid }: Reference, settings: Settings)
     };
 }
 
-/** With no text, all of them. */
+/** The waypoints that match the text, or all of them if it is empty. */
 export function fromWaypoints(
     waypoints: Waypoint[],
     text: string,

@@ -38,7 +38,7 @@ export function FollowDetails({ route }: { route: FollowedRoute }) {
     const { follower, reportFailure } = useServices();
     const { guidance, canNotify } = useAppSelector((state) => state.following);
     const { place, straying } = guidance.progress ?? {};
-    // A recording's own figures give the height.
+    // No height while recording, since the recording's figures already show it.
     const heightM = useAppSelector((state) => {
         const fix = selectFreshFix(state);
         return fix && !state.recording.current ? trustedHeightM(fix) : null;

@@ -25,7 +25,7 @@ function Waiting() {
     );
 }
 
-/** While recording or following, the panel says it instead. */
+/** False while recording or following, when the walk's panel reports the missing fix instead. */
 const selectIsLocating = (state: State) =>
     state.map.centredOnUser &&
     !selectFreshFix(state) &&

@@ -26,7 +26,7 @@ const CROSS_PATH = 'M15 2v9M15 19v9M2 15h9M19 15h9';
 function Crosshair() {
     const styles = useStyles();
     const { colors } = useTheme();
-    // The walker's own dot marks the centre then.
+    // No crosshair while the map follows the walker, whose dot marks the centre.
     if (useAppSelector(({ map, position }) => map.centredOnUser && position.fix !== null))
         return null;
     return (

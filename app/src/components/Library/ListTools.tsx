@@ -21,7 +21,7 @@ const ORDER_LABELS: Record<ListOrder, string> = {
 
 interface ExportButtonProps {
     waypointCount: number;
-    /** Null when it is over. */
+    /** Called with null when the export ends. */
     onProgress(shareDone: number | null): void;
 }
 

@@ -66,7 +66,7 @@ export interface StatusText {
 const formatShare = ({ doneBytes, totalBytes }: { doneBytes: number; totalBytes: number }) =>
     `${formatBytes(doneBytes)} of ${formatBytes(totalBytes)}`;
 
-/** How a sheet stands, in words. */
+/** A sheet's download status, in words. */
 export function useMapStatusText(id: string): StatusText {
     const status = useAppSelector((state) => selectMapStatus(state, id));
     const map = useAppSelector((state) => state.installs.maps[id]);
@@ -94,7 +94,7 @@ export function useMapStatusText(id: string): StatusText {
     };
 }
 
-/** A collection stands as its first unfinished sheet does, with one bar for them all. */
+/** A collection shows its first unfinished sheet's status, and one bar for all its downloads. */
 export function useCollectionStatusText(collection: Collection): StatusText {
     const { onDevice, usable, absent, unfinished, outdated } = useAppSelector((state) =>
         selectCollectionSheets(state, collection),

@@ -10,7 +10,7 @@ export function useRemoval(name: string, maps: InstalledMap[]): MenuItem | undef
     const { attempt, confirm } = usePrompts();
     const ids = () => maps.map((map) => map.product_id);
 
-    /** As it is now: a download goes on while its menu is open. */
+    /** Reads redux when called, since a download goes on while its menu is open. */
     function heldBytes(counts: (map: InstalledMap) => boolean): number {
         const { maps: now } = store.getState().installs;
         return ids().reduce(

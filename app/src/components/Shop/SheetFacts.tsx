@@ -27,7 +27,7 @@ function surroundings([west, south, east, north]: Bbox): Bbox {
 export function SheetFacts({ sheet }: { sheet: Sheet }) {
     const units = useUnits();
     const neighbours = describeNeighbours(sheet, useAppSelector(selectMySheets));
-    // Until then, what its data lacks is said beside the price.
+    // Until it is bought, what its data lacks is shown beside the price instead.
     const isBought = useOwnership(sheet.id) !== 'forSale';
     const extras = [
         sheet.has_paths && 'paths for routes to follow',

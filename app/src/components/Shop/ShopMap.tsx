@@ -85,7 +85,7 @@ export function ShopMap({ products, origin, notice, onSwitchView }: ShopViewProp
     const [selectedId, select] = useState<string>();
     const selected = atScale.find(({ id }) => id === selectedId);
 
-    // Not each time that the card changes, or choosing a sheet would move it from under the finger.
+    // Fit only once. Refitting as the card changes would move a tapped sheet from under the finger.
     const isFitted = useRef(false);
     function fitOnce() {
         if (!isFitted.current) map.current?.show(opening.view);

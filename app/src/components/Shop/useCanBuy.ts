@@ -1,6 +1,6 @@
 import { useServices } from '../../providers/services';
 
-/** Here, or from a desktop by way of the user's phone. */
+/** True if billing is connected, or on a desktop, which sends the buyer to their phone. */
 export function useCanBuy(): boolean {
     const { billing, desktop } = useServices().device;
     return billing.connected || !!desktop;

@@ -15,7 +15,7 @@ import { usePrompts, useTask } from '../Prompts/usePrompts';
 
 export interface Order {
     product: Product;
-    /** Those to download once it is bought. Left out, a sheet downloads and a collection waits. */
+    /** What to download once it is bought. By default a sheet itself, and none of a collection. */
     sheets?: Sheet[];
 }
 

@@ -151,7 +151,7 @@ export class Account {
         return `The recording was stopped${name ? `, and saved as “${name}”` : ''}.`;
     }
 
-    /** Either may name one of the last account's waypoints. */
+    /** Clears the pin and the target, which may name the last account's waypoints. */
     private clearMarkers(): void {
         this.context.store.dispatch(pinChanged(null));
         this.context.store.dispatch(targetChosen(null));

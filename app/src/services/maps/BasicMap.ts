@@ -98,7 +98,7 @@ export class BasicMap {
         }
     }
 
-    /** Of the edition that was last unpacked in full. */
+    /** The manifest of the edition that was last unpacked in full. */
     private savedManifest(id: string) {
         return new Document<Manifest>(this.context.database, `${id} manifest`, basicManifestSchema);
     }

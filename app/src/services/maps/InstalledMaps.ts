@@ -35,7 +35,7 @@ export function newRecord(sheet: Sheet): InstalledMap {
     };
 }
 
-/** Where a map stands after the app was killed while working on it. */
+/** A map's state after the app was killed while working on it. */
 function afterRestart(map: InstalledMap): InstalledMap {
     if (map.state !== 'downloading') return map;
     if (map.source === 'cloud') return { ...map, state: 'queued' };

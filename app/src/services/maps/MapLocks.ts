@@ -17,7 +17,7 @@ export class MapLocks {
         return result;
     }
 
-    /** For the app's own work, which gives way to the user's. */
+    /** Waits for the lock instead of aborting its holder. For work the user did not ask for. */
     async whenFree<Result>(id: string, work: Work<Result>): Promise<Result> {
         while (this.holders.has(id)) await this.holders.get(id)!.done;
         return this.preempt(id, work);

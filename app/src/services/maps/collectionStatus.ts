@@ -8,7 +8,7 @@ import { isUnderWay, selectUnfinished } from './mapStatus';
 export const totalSizeBytes = (sheets: { size_bytes: number }[]) =>
     sheets.reduce((sum, { size_bytes }) => sum + size_bytes, 0);
 
-/** A collection's sheets, sorted by where each stands on this device. */
+/** A collection's sheets, grouped by their state on this device. */
 export const selectCollectionSheets = createSelector(
     [
         selectSheetsOf,

@@ -1,4 +1,4 @@
-// Each sheet's folder holds a copy of its record, from which a lost database is made good.
+// Each sheet's folder holds a copy of its record, from which a lost database row is rebuilt.
 import { type InstalledMap, installedMapSchema } from '../../storage/installedMaps';
 import { parseStored } from '../../storage/parseStored';
 import type { Context } from '../Context';

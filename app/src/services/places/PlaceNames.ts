@@ -20,7 +20,7 @@ import { catalogueLists, type NameList, type Names, sheetList, townLists } from 
 export const RESULTS_MAX = 20;
 /** Enough to fill the results when a place is on two sheets and in the catalogue too. */
 const CANDIDATES_MAX = 3 * RESULTS_MAX;
-/** Their positions are only some point along them. */
+/** These are lines, so their listed position is only some point along them. */
 const LINEAR_KINDS: Place['kind'][] = ['river', 'path', 'road'];
 
 export type NearbyPlace = Place & { distanceM: number };
@@ -114,7 +114,7 @@ export class PlaceNames {
         const { installs } = this.context.store.getState();
         const installed = Object.values(installs.maps).filter(({ version }) => version > 0);
         return [
-            // By the record and not its sheet, since a repair changes only the record.
+            // Cached by the record and not its sheet, since a repair changes only the record.
             ...installed.flatMap((map) =>
                 this.cached(map, () => [sheetList(this.context, map.sheet)]),
             ),

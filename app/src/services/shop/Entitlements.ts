@@ -27,7 +27,7 @@ export class Entitlements {
         if (saved) this.show(saved, serial);
     }
 
-    /** Unasked, it keeps the list that it has if the server gives none. */
+    /** If the server gives no list, this throws when `asked`, and otherwise keeps the saved one. */
     async refresh(prompted: Prompted): Promise<void> {
         if (prompted === 'asked') await this.fetch(prompted);
         else await this.tryFetching();

@@ -17,7 +17,7 @@ import { INTENT_LIFE_MS, isFinalRefusal, Receipts } from './Receipts';
 const RETRY_MS = 15_000;
 
 export interface Restored {
-    /** Of sheets. */
+    /** How many sheets the account gained. */
     addedCount: number;
     /** Why some of the vendor's receipts brought no map. */
     problems: string[];
@@ -88,7 +88,7 @@ export class Purchases {
         }
         const open = await this.intents.of(this.session.userId);
         const problems = new Set<string>();
-        // Even those of maps that are owned, since a collection that gives one could be refunded.
+        // Send owned maps' receipts too, since a collection that gives one could be refunded.
         for (const receipt of receipts) {
             const { product_id } = receipt;
             const intent = open.find((other) => other.product_id === product_id && !other.granted);

@@ -3,7 +3,7 @@ import { type Purchase, selectOpenPurchases } from '../../reducer/shop.reducer';
 import type { State } from '../../store/store';
 import { selectCollection } from './collections';
 
-/** Money that is or may be taken comes before any try that took none. */
+/** Steps at which money is or may be taken. They are shown in preference to any other. */
 const PRIORITY_STEPS: Purchase['step'][] = [
     'paying',
     'confirming',
@@ -19,7 +19,7 @@ export function selectOpenCollections(state: State, sheetIds: string[]): Collect
         .filter(({ sheet_ids }) => sheetIds.some((id) => sheet_ids.includes(id)));
 }
 
-/** The one purchase to speak of, among those of these products and of collections that give them. */
+/** The one purchase to show, among those of these products and of collections that give them. */
 export function selectPurchaseOf(state: State, productIds: string[]): Purchase | undefined {
     const ids = [...productIds, ...selectOpenCollections(state, productIds).map(({ id }) => id)];
     const purchases = ids.flatMap((id) => state.shop.purchases[id] ?? []);

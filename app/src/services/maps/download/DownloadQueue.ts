@@ -60,7 +60,7 @@ export class DownloadQueue {
         this.advance(signal);
     }
 
-    /** Gives another go to downloads whose obstacle may have gone. */
+    /** Queues failed downloads again where the cause may have cleared. */
     private requeueFailed(): Promise<void> {
         const { owned } = this.context.store.getState().shop;
         const ids = this.installedMaps
