@@ -6,7 +6,7 @@ const TABLET_MIN_SIDE = 600;
 const NARROW_WIDTH = 360;
 const SHORT_HEIGHT = 480;
 
-const FrameContext = createContext<Size>({ width: 0, height: 0 });
+export const FrameContext = createContext<Size>({ width: 0, height: 0 });
 
 /** Measures the app's own frame, which in split view is not the screen. */
 export function FrameProvider({ children }: PropsWithChildren) {

@@ -5,6 +5,15 @@ import { test } from './fixtures';
 
 const mm = (points) => (points * 25.4) / 72;
 const spacingMm = (places) => (Math.max(...places) - Math.min(...places)) / (places.length - 1);
+const sizeMm = async (pdf) => (await pdf.getPage(1)).view.slice(2).map(mm).map(Math.round);
+
+/** Presses Print, and gives what the browser's dialog would. */
+async function print({ page, tap }) {
+    await page.evaluate('window.asked = false; void (window.print = () => (window.asked = true))');
+    await tap(/^Print \d+ map/);
+    await expect.poll(() => page.evaluate('window.asked')).toBe(true);
+    return getDocumentProxy(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
+}
 
 test('a kilometre prints 40 mm long at 1:25,000', async ({ desktop, backend }) => {
     const { page } = desktop;
@@ -16,12 +25,9 @@ test('a kilometre prints 40 mm long at 1:25,000', async ({ desktop, backend }) =
     await desktop.visit('Routes');
     await desktop.group(route.record.name).click();
     await page.getByRole('main').getByRole('button', { name: 'Print' }).click();
-    await page.evaluate(() => void (window.print = () => (window.isPrinting = true)));
-    await desktop.tap('Print 2 maps');
-    await expect.poll(() => page.evaluate(() => window.isPrinting)).toBe(true);
 
-    const pdf = await getDocumentProxy(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
-    expect((await pdf.getPage(1)).view.map(mm).map(Math.round)).toEqual([0, 0, 210, 297]);
+    const pdf = await print(desktop);
+    expect(await sizeMm(pdf)).toEqual([210, 297]);
     const { items: pages } = await extractTextItems(pdf);
     const numbers = pages[0]
         .filter(({ str }) => /^\d\d$/.test(str))
@@ -33,4 +39,7 @@ test('a kilometre prints 40 mm long at 1:25,000', async ({ desktop, backend }) =
         expect.stringContaining('Map 2 of 2'),
         expect.stringContaining('Route card'),
     ]);
+
+    for (const choice of ['The view', '1:50,000', 'Landscape']) await desktop.choose(choice);
+    expect(await sizeMm(await print(desktop))).toEqual([297, 210]);
 });

@@ -98,22 +98,28 @@ function SizedMap({
     const [camera, setCamera] = useState(() => cameraFor(opensOn, size));
     const coverings = useRef<Coverings>(null);
     const fitted = useRef<{ request: MapRequest; camera: Camera }>(null);
+    // A control's layout can be reported to a handler from before the map was resized.
+    const latestSize = useRef(size);
 
-    const show = useCallback(
-        (request: MapRequest, durationMs?: number) => {
-            const isFit = 'bbox' in request;
-            const next = cameraFor(request, size, isFit ? coverings.current?.measure() : []);
-            fitted.current = isFit ? { request, camera: next } : null;
-            map.current?.moveTo(next, durationMs);
-        },
-        [size],
-    );
+    const show = useCallback((request: MapRequest, durationMs?: number) => {
+        const isFit = 'bbox' in request;
+        const next = cameraFor(
+            request,
+            latestSize.current,
+            isFit ? coverings.current?.measure() : [],
+        );
+        fitted.current = isFit ? { request, camera: next } : null;
+        map.current?.moveTo(next, durationMs);
+    }, []);
     useImperativeHandle(ref, () => ({ show }), [show]);
     // A control can appear just after a fit, as a shown route's label does, or the map be resized.
     const refit = useCallback(() => {
         if (fitted.current) show(fitted.current.request);
     }, [show]);
-    useEffect(refit, [refit]);
+    useEffect(() => {
+        latestSize.current = size;
+        refit();
+    }, [size, refit]);
 
     const scene = useMemo(() => {
         const view = {

@@ -55,7 +55,7 @@ export function LegsCard({ route, onPaper }: { route: Route; onPaper?: boolean }
     };
     return (
         <Card title="Route card">
-            <View>
+            <View role="group" aria-label="Legs">
                 <StopLine stop={legs[0]!.from} number={1} />
                 {legs.slice(0, shownLegs).map((leg, index) => (
                     <Fragment key={index}>

@@ -41,6 +41,7 @@ export function useStopMenu() {
         return menu(name ?? `Stop ${order + 1}`, [
             { label: name ? 'Rename' : 'Name', icon: 'form-textbox', onPress: rename },
             ...(order > 0 ? legItems : []),
+            { label: 'Remove', icon: 'close', danger: true, onPress: () => planner.remove(order) },
         ]);
     };
 }

@@ -52,6 +52,7 @@ export function ProductPage({
             {isLandscape && <View style={styles.fill}>{picture}</View>}
             <View style={[styles.fill, isLandscape && { paddingTop: top, paddingRight: right }]}>
                 <FlashList
+                    tabIndex={0}
                     data={rows}
                     keyExtractor={({ id }) => id}
                     ListHeaderComponent={header}

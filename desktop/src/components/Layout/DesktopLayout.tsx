@@ -1,12 +1,12 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useMemo } from 'react';
 import { View } from 'react-native';
 import { ScreenBoundary } from '../../../../app/src/components/Common/ScreenBoundary';
 import type { Pages } from '../../../../app/src/navigation/routes';
-import { FrameProvider } from '../../../../app/src/providers/FrameProvider';
+import { FrameContext, useFrame } from '../../../../app/src/providers/FrameProvider';
 import { MapPane } from './MapPane';
 import { NavigationRail } from './NavigationRail';
-import { useStyles } from './style';
+import { RAIL_PT, SIDE_PANEL_PT, useStyles } from './style';
 import { useShortcuts } from './useShortcuts';
 import { WindowTitle } from './WindowTitle';
 
@@ -34,13 +34,19 @@ export function DesktopLayout({ state, children }: PropsWithChildren<{ state: Na
     const screen = names[state.index]!;
     const isWide = WIDE_SCREENS.includes(screen);
     const openId = screen === 'Detail' ? (page.params as Pages['Detail']).id : null;
+    const { width, height } = useFrame();
+    // Worked out, since a measurement would come after a wide page had been laid out narrow.
+    const pageSize = useMemo(
+        () => ({ width: isWide ? width - RAIL_PT : SIDE_PANEL_PT, height }),
+        [isWide, width, height],
+    );
     useShortcuts(screen);
     return (
         <View style={styles.window}>
             <WindowTitle screen={screen} openId={openId} />
             <NavigationRail openScreens={names} />
             <View role="main" style={isWide ? styles.fill : styles.sidePanel}>
-                <FrameProvider>{children}</FrameProvider>
+                <FrameContext value={pageSize}>{children}</FrameContext>
             </View>
             {!isWide && (
                 <View role="region" aria-label="Map" style={styles.fill}>

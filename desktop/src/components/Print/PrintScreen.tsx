@@ -8,12 +8,11 @@ import { Card } from '../../../../app/src/components/Common/Card';
 import { Chips } from '../../../../app/src/components/Common/Chips';
 import { Column, Page } from '../../../../app/src/components/Common/Page';
 import { Status } from '../../../../app/src/components/Common/Status';
-import { useFrame } from '../../../../app/src/providers/FrameProvider';
 import { useAppSelector, useServices } from '../../../../app/src/providers/services';
 import { useRecordQuery } from '../../../../app/src/queries/library.queries';
 import { formatCount, formatScale } from '../../../../app/src/services/format/quantities';
 import { linesOf } from '../../../../app/src/storage/recordLines';
-import { SIDE_PANEL_PT, useStyles } from '../Layout/style';
+import { RAIL_PT, SIDE_PANEL_PT, useStyles } from '../Layout/style';
 import { MAX_PAGES, pagesAlong, pagesOver, type Paper } from './pageLayout';
 import { pagesDrawn } from './pagesDrawn';
 import { PrintedPages } from './PrintedPages';
@@ -28,14 +27,16 @@ const ORIENTATIONS = [
 export function PrintScreen() {
     const styles = useStyles();
     const { store } = useServices();
-    const { width, height } = useFrame();
     const { shown, restingCamera } = useAppSelector((state) => state.map.saved);
     const item = useRecordQuery(shown.route ?? shown.track ?? skipToken).currentData?.item;
     const [paper, setPaper] = useState<Paper>({ scale: 25000, orientation: 'portrait' });
     const [subject, setSubject] = useState<'line' | 'view'>('line');
     // As it was when this opened, since printing resizes the window.
     const [view] = useState(() =>
-        viewBbox(restingCamera, { width: width - SIDE_PANEL_PT, height }),
+        viewBbox(restingCamera, {
+            width: innerWidth - RAIL_PT - SIDE_PANEL_PT,
+            height: innerHeight,
+        }),
     );
     const line = subject === 'line' ? item : null;
     const cameras = useMemo(

@@ -44,6 +44,15 @@
     gap: 4mm;
 }
 
+.route-card [aria-label='Legs'] {
+    display: block;
+    column-width: 80mm;
+}
+
+.route-card [aria-label='Legs'] > * {
+    break-inside: avoid;
+}
+
 .map-frame {
     position: relative;
     display: flex;
