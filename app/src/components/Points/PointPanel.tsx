@@ -16,7 +16,7 @@ import { Surroundings } from './Surroundings';
 export const DROPPED_PIN = 'Dropped pin';
 const GRIDS = ['osgb', 'latlon', 'utm'] as const;
 
-function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
+function OpenPointPanel({ pin: { name, at, waypointId } }: { pin: Pin }) {
     const styles = useStyles();
     const { device, library, store } = useServices();
     const { askName, attempt, confirm } = usePrompts();
@@ -105,5 +105,5 @@ function OpenPointSheet({ pin: { name, at, waypointId } }: { pin: Pin }) {
 
 export function PointPanel() {
     const pin = useAppSelector((state) => state.map.pin);
-    return pin?.panelOpen && <OpenPointSheet pin={pin} />;
+    return pin?.panelOpen && <OpenPointPanel pin={pin} />;
 }
