@@ -12,12 +12,9 @@ import * as walker from './walker';
 
 async function main() {
     const setup = (await controlServer.get<Setup>('/setup')).data;
-    const device = await simulatedPhone(setup.api_url);
-    // A browser can reopen a write-ahead log only in this mode, and the next pragma reads the file.
-    await device.sqlite.exec('PRAGMA locking_mode = EXCLUSIVE');
+    const services = createServices(await simulatedPhone(setup.api_url));
     // A browser's flush to disk is slow, and a tab has no battery to go flat.
-    await device.sqlite.exec('PRAGMA synchronous = OFF');
-    const services = createServices(device);
+    await services.database.run('PRAGMA synchronous = OFF');
     backgroundFixes.watch((fixes) => void services.onBackgroundFixes(fixes));
     // For the console, and for browser tests to change the panel's simulation.
     Object.assign(window, { hachure: { services, simulation, ...walker } });

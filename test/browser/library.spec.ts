@@ -71,7 +71,8 @@ test('a route is drawn, edited, kept through a kill, saved, covered, exported an
     await expect(phone.page.getByTestId('direction').first()).toBeAttached();
     await phone.tap(/^Up & over/);
     await expect(phone.group('Wasdale')).toContainText('Covers');
-    await expect(phone.button('Download')).toBeVisible();
+    await expect(phone.group('Scafell and Langdale')).toContainText('Yours');
+    await expect(phone.button('Buy for £1.99')).toBeVisible();
     await phone.group('Wasdale').click();
     await expect(phone.text(/of the missing .* of Up & over$/)).toBeVisible();
     await phone.tap('Back');

@@ -1,5 +1,5 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
-import type { Sqlite } from '../ports/Sqlite';
+import type { SQLiteDatabase, SQLiteExecuteAsyncResult } from 'expo-sqlite';
+import type { Sqlite, SqlValue } from '../ports/Sqlite';
 
 type Connection = Pick<Sqlite, 'exec' | 'run' | 'all'> & { close(): Promise<void> };
 
@@ -7,10 +7,25 @@ type Connection = Pick<Sqlite, 'exec' | 'run' | 'all'> & { close(): Promise<void
 export function sqliteConnection(open: () => Promise<SQLiteDatabase>): Connection {
     let opened: SQLiteDatabase | undefined;
     const database = async () => (opened ??= await open());
+
+    /** Unlike `runAsync`, this keeps a statement's own error, which in a browser finalising hides. */
+    async function execute<Row, Result>(
+        sql: string,
+        values: SqlValue[],
+        read: (result: SQLiteExecuteAsyncResult<Row>) => Promise<Result>,
+    ): Promise<Result> {
+        const statement = await (await database()).prepareAsync(sql);
+        try {
+            return await read(await statement.executeAsync<Row>(values));
+        } finally {
+            await statement.finalizeAsync().catch(() => undefined);
+        }
+    }
     return {
         exec: async (script) => (await database()).execAsync(script),
-        run: async (sql, ...values) => (await database()).runAsync(sql, values),
-        all: async (sql, ...values) => (await database()).getAllAsync(sql, values),
+        run: (sql, ...values) => execute(sql, values, async ({ changes }) => ({ changes })),
+        all: <Row>(sql: string, ...values: SqlValue[]) =>
+            execute<Row, Row[]>(sql, values, (result) => result.getAllAsync()),
         async close() {
             await opened?.closeAsync();
             opened = undefined;
