@@ -1,7 +1,6 @@
 import { MAX_ZOOM, type Position } from '@hachure/core';
 import type { Coordinate } from 'ol/coordinate';
 import { defaults as defaultInteractions } from 'ol/interaction/defaults';
-import type Layer from 'ol/layer/Layer';
 import VectorLayer from 'ol/layer/Vector';
 import OlMap from 'ol/Map';
 import { unByKey } from 'ol/Observable';
@@ -19,7 +18,10 @@ import {
 } from 'react';
 import type { SurfaceProps } from '../../../app/src/ports/MapView';
 import { useServices } from '../../../app/src/providers/services';
-import { tileLayer } from './tileLayer';
+import { type DrawnLayer, hideCovered, tileLayer } from './tileLayer';
+
+/** The readout cannot be read any faster, and redrawing it is much of a drag's cost. */
+const DRAG_REPORT_MS = 120;
 
 const KEYBOARD_TARGET = {
     tabIndex: 0,
@@ -58,7 +60,7 @@ function createCanvas({ initialCamera, still }: SurfaceProps, pixelRatio?: numbe
             smoothResolutionConstraint: false,
         }),
     });
-    return { map, shapes, tiles: new Map<string, Layer>() };
+    return { map, shapes, tiles: new Map<string, DrawnLayer>() };
 }
 
 /** For maps that are drawn finer than the screen, to be printed. */
@@ -74,7 +76,7 @@ export function Surface(props: SurfaceProps) {
     const latest = useEffectEvent(() => props);
 
     useEffect(() => {
-        const { map } = canvas;
+        const { map, tiles } = canvas;
         const view = map.getView();
         const target = element.current!;
         const report = (atRest: boolean) =>
@@ -82,9 +84,18 @@ export function Surface(props: SurfaceProps) {
                 { centre: toPosition(view.getCenter()!), zoom: view.getZoom()! },
                 atRest,
             );
+        const restack = () => hideCovered([...tiles.values()], view);
+        let reportedAtMs = 0;
+        function onViewChanged() {
+            restack();
+            if (view.getInteracting() && performance.now() - reportedAtMs < DRAG_REPORT_MS) return;
+            reportedAtMs = performance.now();
+            report(false);
+        }
         const keys = [
-            view.on('change:center', () => report(false)),
-            view.on('change:resolution', () => report(false)),
+            view.on('change:center', onViewChanged),
+            view.on('change:resolution', onViewChanged),
+            map.on('postrender', restack),
             map.on('moveend', () => report(true)),
             map.on('pointerdrag', () => latest().onPan?.()),
             map.on('click', ({ coordinate }) => latest().onPress?.(toPosition(coordinate))),
@@ -109,7 +120,7 @@ export function Surface(props: SurfaceProps) {
 
     useEffect(() => {
         const { map, tiles } = canvas;
-        for (const [key, drawn] of tiles) {
+        for (const [key, { layer: drawn }] of tiles) {
             if (layers.some((layer) => layer.key === key)) continue;
             map.removeLayer(drawn);
             drawn.dispose();
@@ -117,9 +128,10 @@ export function Surface(props: SurfaceProps) {
         }
         layers.forEach((layer, index) => {
             if (!tiles.has(layer.key))
-                map.addLayer(tiles.set(layer.key, tileLayer(layer, files)).get(layer.key)!);
-            tiles.get(layer.key)!.setZIndex(index);
+                map.addLayer(tiles.set(layer.key, tileLayer(layer, files)).get(layer.key)!.layer);
+            tiles.get(layer.key)!.layer.setZIndex(index);
         });
+        hideCovered([...tiles.values()], map.getView());
     }, [canvas, layers, files]);
 
     useImperativeHandle(ref, () => ({
