@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 import { useStyles } from './style';
 
 interface ListProps<Item> {
@@ -32,7 +32,20 @@ function useRemountAfterHidden(length: number) {
     return { key, onLayout };
 }
 
-/** Cards that stay smooth by the thousand. */
+/** A browser reports a row's layout late, and FlashList throws if that row has gone or moved since. */
+function Row({ onLayout, ...props }: ViewProps) {
+    const latest = useRef(onLayout);
+    useLayoutEffect(() => {
+        latest.current = onLayout;
+        return () => void (latest.current = undefined);
+    }, [onLayout]);
+    return <View {...props} onLayout={(event) => latest.current?.(event)} />;
+}
+
+/**
+ * Cards that stay smooth by the thousand. Never give it deferred items: FlashList changes its own
+ * state while rendering, and crashes after a render that React has abandoned.
+ */
 export function List<Item extends { id: string }>({
     items,
     renderRow,
@@ -50,6 +63,7 @@ export function List<Item extends { id: string }>({
                 data={items}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => <View style={styles.listItem}>{renderRow(item)}</View>}
+                CellRendererComponent={Row}
                 ListHeaderComponent={header ? <View style={styles.listItem}>{header}</View> : null}
                 ListEmptyComponent={<View style={styles.listItem}>{empty}</View>}
                 ListFooterComponent={<View style={styles.listEnd}>{footer}</View>}

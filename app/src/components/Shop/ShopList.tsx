@@ -1,5 +1,5 @@
 import { gapM, type MapProduct } from '@hachure/core';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { isNear, type ShopOrigin } from '../../services/shop/browse';
 import { Button, SquareButton } from '../Common/Button';
@@ -38,11 +38,7 @@ export function ShopList({ products, origin, notice, onSwitchView }: ShopViewPro
     const styles = useStyles();
     const [query, setQuery] = useState(EVERYTHING);
     const units = useUnits();
-    const { results, nearest, placeName, status } = useShopSearch(
-        useDeferredValue(query),
-        products,
-        origin,
-    );
+    const { results, nearest, placeName, status } = useShopSearch(query, products, origin);
     // Choosing a filter a second time lifts it.
     const toggle =
         <Key extends 'scale' | 'country'>(key: Key) =>
