@@ -105,6 +105,7 @@ const config: ExpoConfig = {
         ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
         // iOS 27 stops an app at launch if it has no scene manifest.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+        './plugins/withBackgroundLaunch.js',
         './plugins/withoutBackup.js',
         './plugins/withAndroidBackup.js',
     ],

@@ -80,6 +80,7 @@ export class TestPhone {
                 await fill((bytes) => pieces.push(bytes.slice()));
                 this.shared = { fileName, bytes: Buffer.concat(pieces) };
             },
+            watchLinks: () => () => undefined,
             watchOpenedFiles: this.openedFiles.watch,
             files: life.guard(Object.assign(Object.create(this.files) as Files, { download })),
             network: { current: async () => this.connection, watch: this.connections.watch },

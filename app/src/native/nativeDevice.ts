@@ -16,6 +16,7 @@ import { nativeSqlite } from './databaseFile';
 import { nativeFiles, openForReading } from './files';
 import { watchForeground } from './foreground';
 import { gps } from './gps';
+import { watchLinks } from './links';
 import { network } from './network';
 import { notifications } from './notifications';
 import { watchOpenedFiles } from './openedFiles';
@@ -53,6 +54,7 @@ export function nativeDevice(outside: Pick<Device, 'api' | 'billing'>): Device {
             return openForReading(new File(localUri!), name);
         },
         pickFile,
+        watchLinks,
         watchOpenedFiles,
         copyText: setStringAsync,
         async composeSms(text) {

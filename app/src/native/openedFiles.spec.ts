@@ -5,17 +5,18 @@ import { watchOpenedFiles } from './openedFiles';
 jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn(), clearSharedPayloads: jest.fn() }));
 jest.mock('./picker', () => ({ openCopy: async (uri, name) => ({ uri, name }) }));
 
+const [, send] = Linking.addEventListener.mock.lastCall;
 const INBOX = 'file:///private/var/mobile/Containers/Data/Application/1/Documents/Inbox';
 
 /** The files handed over for a link at launch, and then for the same link while running. */
 async function openedBy(os, url) {
     jest.replaceProperty(Platform, 'OS', os);
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
-    const listen = jest.spyOn(Linking, 'addEventListener');
     const opened = [];
-    watchOpenedFiles((files) => opened.push(files));
+    const cancel = watchOpenedFiles((files) => opened.push(files));
     await Linking.getInitialURL();
-    listen.mock.lastCall[1]({ url });
+    send({ url });
+    cancel();
     return Promise.all(opened);
 }
 

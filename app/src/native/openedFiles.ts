@@ -1,6 +1,7 @@
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { Device } from '../ports/Device';
+import { watchLinks } from './links';
 import { openCopy } from './picker';
 
 /** expo-sharing turns Android's share intent into this link, and holds the files' addresses. */
@@ -24,13 +25,9 @@ function nameOf(uri: string): string {
     return /[^/:]+\.(gpx|gz|zip|kmz)$/i.exec(decodeURIComponent(uri))?.[0] ?? '';
 }
 
-export const watchOpenedFiles: Device['watchOpenedFiles'] = (listener) => {
-    function onLink(link: string | null) {
-        const uris = link ? urisFor(link).filter(isHandedOver) : [];
+export const watchOpenedFiles: Device['watchOpenedFiles'] = (listener) =>
+    watchLinks((link) => {
+        const uris = urisFor(link).filter(isHandedOver);
         if (uris.length > 0)
             listener(Promise.all(uris.map(async (uri) => openCopy(uri, nameOf(uri)))));
-    }
-    void Linking.getInitialURL().then(onLink);
-    const subscription = Linking.addEventListener('url', ({ url }) => onLink(url));
-    return () => subscription.remove();
-};
+    });

@@ -46,6 +46,8 @@ export interface Device {
     openBundled(name: BundledFile): Promise<OpenFile>;
     /** Null if the user chooses nothing. */
     pickFile(): Promise<OpenFile | null>;
+    /** Links that open the app, the one that launched it included. */
+    watchLinks(listener: (link: string) => void): Cancel;
     /** Files that other apps hand over, the one that launched the app included. */
     watchOpenedFiles(listener: (files: Promise<OpenFile[]>) => void): Cancel;
     copyText(text: string): Promise<unknown>;

@@ -40,6 +40,7 @@ export function browserDevice(api: Api, files: Files): Device {
         newId: () => crypto.randomUUID(),
         openBundled,
         pickFile,
+        watchLinks: () => () => undefined,
         watchOpenedFiles,
         copyText: (text) => navigator.clipboard.writeText(text),
         composeSms: async () => false,
