@@ -189,6 +189,15 @@ describe('at 24 hours', () => {
         expect((await saved()).name).toBe('Ridge');
         expect(phone.state.recording.cappedTrack).toBeNull();
     });
+
+    it("a later walk's name is never given to it", async () => {
+        const { recorder, library } = phone.app;
+        await walker.north(1);
+        const [{ name }] = await library.newest('track');
+        await recorder.start().then(() => recorder.discard());
+        expect(await recorder.save('Later')).toBeUndefined();
+        expect(await library.newest('track')).toMatchObject([{ name }]);
+    });
 });
 
 describe('while points cannot be written', () => {

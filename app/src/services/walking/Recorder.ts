@@ -1,32 +1,29 @@
 import type { GpsPoint } from '@hachure/core';
 import type { Fix } from '../../ports/Sensors';
-import { NO_LINE, recordingChanged } from '../../reducer/recording.reducer';
+import { recordingChanged } from '../../reducer/recording.reducer';
 import type { Sql } from '../../storage/Database';
 import { createMutex } from '../../concurrency/mutex';
 import {
     cappedTrackDocument,
     clearRecording,
-    readPoints,
     readRecording,
     type Recording,
     type RecordingStep,
-    rewindRecording,
-    segmentsOf,
 } from '../../storage/recording';
 import type { Context } from '../Context';
 import type { Library } from '../library/Library';
 import { toTrackPoint } from './fixes';
-import { drawLine, extendLine } from './liveLine';
+import { drawLine } from './liveLine';
 import type { LocationService } from './LocationService';
-import { RecordingBacklog } from './RecordingBacklog';
 import * as steps from './recordingSteps';
+import { RecordingWriter } from './RecordingWriter';
 import { suggestTrackName } from './trackName';
 import { tracksOf } from './tracksOf';
 
 /** Records a track. Fixes go straight to SQLite, and none of it needs a screen. */
 export class Recorder {
     private readonly mutex = createMutex();
-    private readonly backlog: RecordingBacklog;
+    private readonly writer: RecordingWriter;
     private loaded = false;
     private cappedId?: string;
 
@@ -35,7 +32,7 @@ export class Recorder {
         private readonly library: Library,
         private readonly location: LocationService,
     ) {
-        this.backlog = new RecordingBacklog(context.database);
+        this.writer = new RecordingWriter(context);
     }
 
     load(): Promise<void> {
@@ -43,6 +40,7 @@ export class Recorder {
     }
 
     start(): Promise<void> {
+        this.cappedId = undefined;
         return this.control((current, nowMs) =>
             current ? null : { recording: steps.newRecording(nowMs), rows: [] },
         );
@@ -70,12 +68,7 @@ export class Recorder {
             if (!current?.interruption) return;
             const { segment, tally } = current.interruption;
             const paused = steps.afterPause(current, nowMs).recording;
-            const recording = { ...paused, segment, tally, interruption: null };
-            await this.context.reserve.use(async () => {
-                await this.backlog.write();
-                await this.context.database.transaction((sql) => rewindRecording(sql, recording));
-            });
-            this.show({ current: recording, line: await drawLine(await this.keptSegments()) });
+            await this.writer.rewindTo({ ...paused, segment, tally, interruption: null });
         });
     }
 
@@ -91,10 +84,9 @@ export class Recorder {
     }
 
     discard(): Promise<void> {
-        return this.exclusively(() => this.erase());
+        return this.exclusively(() => this.writer.erase());
     }
 
-    /** A failed write does not reject: the fixes wait in memory, and are tried with the next. */
     addFixes(fixes: Fix[]): Promise<void> {
         return this.exclusively(async (current, nowMs) => {
             if (!current) return;
@@ -109,7 +101,7 @@ export class Recorder {
                 batch.rows.push(...step.rows);
             }
             if (batch.rows.length > 0 || batch.recording.filter.held !== current.filter.held)
-                await this.commit(batch);
+                await this.writer.commit(batch);
             else this.show({ current: batch.recording });
         });
     }
@@ -120,21 +112,21 @@ export class Recorder {
             if (!current) return;
             if (nowMs >= steps.endsAtMs(current)) return this.cap(current);
             const step = steps.afterSilence(current, nowMs);
-            if (step) await this.commit(step);
+            if (step) await this.writer.commit(step);
         });
     }
 
     /** The whole walk, up to the newest fix. */
     segments(): Promise<GpsPoint[][]> {
         return this.exclusively(async (current, nowMs) =>
-            current ? this.keptSegments(steps.afterPause(current, nowMs)) : [],
+            current ? this.writer.segments(steps.afterPause(current, nowMs)) : [],
         );
     }
 
     /** Draws the walk that an earlier run of the app recorded. */
     redraw(): Promise<void> {
         return this.exclusively(async (current) => {
-            if (current) this.show({ line: await drawLine(await this.keptSegments()) });
+            if (current) this.show({ line: await drawLine(await this.writer.segments()) });
         });
     }
 
@@ -146,7 +138,7 @@ export class Recorder {
     private exclusively<Result>(
         work: (current: Recording | null, nowMs: number) => Promise<Result>,
     ): Promise<Result> {
-        const { database, device } = this.context;
+        const { database, device, store } = this.context;
         return this.mutex(async () => {
             if (!this.loaded)
                 this.show({
@@ -154,14 +146,14 @@ export class Recorder {
                     cappedTrack: await cappedTrackDocument(database).read(),
                 });
             this.loaded = true;
-            return work(this.state.current, device.clock.nowMs());
+            return work(store.getState().recording.current, device.clock.nowMs());
         });
     }
 
     private control(change: (current: Recording | null, nowMs: number) => RecordingStep | null) {
         return this.exclusively(async (current, nowMs) => {
             const step = change(current, nowMs);
-            if (step) await this.commit(step);
+            if (step) await this.writer.commit(step);
         });
     }
 
@@ -170,30 +162,8 @@ export class Recorder {
         return this.addFixes(this.location.latestFix ? [this.location.latestFix] : []);
     }
 
-    private async commit(step: RecordingStep): Promise<void> {
-        this.backlog.add(step);
-        const writeFailure = await this.context.reserve
-            .use(() => this.backlog.write())
-            .then(
-                () => null,
-                (error) => this.state.writeFailure ?? this.context.errorMessage(error),
-            );
-        let { line } = this.state;
-        let segment = this.state.current?.segment;
-        for (const row of step.rows) {
-            line = extendLine(line, row, row.segment !== segment);
-            segment = row.segment;
-        }
-        this.show({ current: step.recording, line, writeFailure });
-    }
-
-    private async keptSegments(last?: RecordingStep): Promise<GpsPoint[][]> {
-        const written = await readPoints(this.context.database);
-        return segmentsOf(written.concat(this.backlog.rows, last?.rows ?? []));
-    }
-
     private async cap(current: Recording): Promise<void> {
-        if (current.segment === 0) return this.erase();
+        if (current.segment === 0) return this.writer.erase();
         const name = suggestTrackName(current.started_at_ms);
         const notify = (sql: Sql) => cappedTrackDocument(sql).write(name);
         this.cappedId = await this.finish(current, name, notify);
@@ -206,27 +176,12 @@ export class Recorder {
         alongside?: (sql: Sql) => Promise<void>,
     ) {
         const last = steps.afterPause(current, this.context.device.clock.nowMs());
-        const tracks = tracksOf(last.recording, await this.keptSegments(last), name);
+        const tracks = tracksOf(last.recording, await this.writer.segments(last), name);
         const [id] = await this.context.reserve.use(() =>
             this.library.add(tracks, (sql) => clearRecording(sql).then(() => alongside?.(sql))),
         );
-        this.reset();
+        this.writer.reset();
         return id;
-    }
-
-    private async erase(): Promise<void> {
-        await this.context.reserve.use(() => this.context.database.transaction(clearRecording));
-        this.reset();
-    }
-
-    private reset(): void {
-        this.backlog.clear();
-        this.cappedId = undefined;
-        this.show({ current: null, line: NO_LINE, writeFailure: null });
-    }
-
-    private get state() {
-        return this.context.store.getState().recording;
     }
 
     private show(changes: Parameters<typeof recordingChanged>[0]): void {
