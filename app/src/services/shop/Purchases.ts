@@ -1,4 +1,4 @@
-import type { Offer, Product, Receipt } from '@hachure/core';
+import type { Product, Receipt } from '@hachure/core';
 import type { PurchaseResult } from '../../ports/Billing';
 import { type Cancel, onAbort } from '../../ports/Clock';
 import { selectSignedIn, signInWanted } from '../../reducer/account.reducer';
@@ -9,9 +9,9 @@ import type { Context } from '../Context';
 import { UserError } from '../errors';
 import type { MyMaps } from '../maps/MyMaps';
 import type { Catalogue } from './Catalogue';
-import { selectOpenCollections } from './checkoutState';
 import { withDeadline } from './deadline';
 import type { Entitlements } from './Entitlements';
+import { Offers } from './Offers';
 import { INTENT_LIFE_MS, isFinalRefusal, Receipts } from './Receipts';
 
 const RETRY_MS = 15_000;
@@ -26,6 +26,7 @@ export interface Restored {
 /** Buying. Each step is saved before it is taken, so that a kill or a lost signal loses no payment. */
 export class Purchases {
     private readonly intents: PurchaseIntents;
+    private readonly offers: Offers;
     private readonly receipts: Receipts;
     private readonly busy = new Set<string>();
     private running?: AbortSignal;
@@ -34,11 +35,12 @@ export class Purchases {
     constructor(
         private readonly context: Context,
         private readonly session: Session,
-        private readonly catalogue: Catalogue,
+        catalogue: Catalogue,
         private readonly entitlements: Entitlements,
         myMaps: MyMaps,
     ) {
         this.intents = new PurchaseIntents(context.database);
+        this.offers = new Offers(context, session, catalogue, entitlements);
         this.receipts = new Receipts(context, session, this.intents, entitlements, myMaps);
     }
 
@@ -59,9 +61,8 @@ export class Purchases {
                 ({ product_id, granted }) => product_id === product.id && !granted,
             );
             if (earlier?.receipt) return this.redeem(earlier, earlier.receipt, 'asked');
-            const { owned, for_sale } = await this.fetchOffer(product.id);
-            if (owned) return this.receipts.download(intent, product);
-            this.requireBuyable(product, for_sale);
+            if ((await this.offers.check(product)) === 'owned')
+                return this.receipts.download(intent, product);
             return this.pay({ ...intent, names_account: earlier?.names_account ?? true }, earlier);
         });
     }
@@ -79,7 +80,7 @@ export class Purchases {
         const { store, device } = this.context;
         const before = store.getState().shop.owned;
         await withDeadline(device.clock, this.entitlements.refresh('asked'));
-        const receipts = await this.vendorReceipts();
+        const receipts = await this.receipts.fromVendor();
         if (!receipts) {
             throw new UserError(
                 'The store is not answering',
@@ -104,28 +105,6 @@ export class Purchases {
         return { addedCount: added.length, problems: [...problems] };
     }
 
-    /** Asks the server, since the product may have been bought or withdrawn while its page was open. */
-    private fetchOffer(id: string): Promise<Offer> {
-        const { api, clock } = this.context.device;
-        const ask = async () => {
-            const offer = await this.session.call('asked', (token) => api.offer(token, id));
-            if (offer.owned) await this.entitlements.refresh('asked');
-            return offer;
-        };
-        return withDeadline(clock, ask());
-    }
-
-    private requireBuyable({ id, name }: Pick<Product, 'id' | 'name'>, forSale: boolean): void {
-        const state = this.context.store.getState();
-        const paid = selectOpenCollections(state, [id]).find(
-            (collection) => state.shop.purchases[collection.id]?.step !== 'awaiting_approval',
-        );
-        if (paid) throw new UserError('Already paid for', `${name} comes with ${paid.name}.`);
-        if (forSale) return;
-        void this.catalogue.refresh();
-        throw new UserError('No longer on sale', `${name} has been withdrawn from the shop.`);
-    }
-
     private async pay(intent: Intent, earlier?: Intent): Promise<unknown> {
         const { store, device, log } = this.context;
         await this.intents.save({ ...intent, awaiting_approval: !!earlier?.awaiting_approval });
@@ -148,7 +127,7 @@ export class Purchases {
             return this.receipts.show(intent, { step: status });
         }
         // This try or an earlier one may have charged, or may yet, so the intent stays open.
-        const receipt = await this.findReceipt(intent);
+        const receipt = await this.receipts.find(intent);
         if (!receipt) {
             const step = earlier?.awaiting_approval ? 'awaiting_approval' : 'unanswered';
             return this.receipts.show(intent, { step });
@@ -166,7 +145,7 @@ export class Purchases {
         if (intent.awaiting_approval) receipts.show(intent, { step: 'awaiting_approval' });
         else if (intent.receipt) receipts.show(intent, { step: 'paid_unconfirmed' });
 
-        const receipt = intent.receipt ?? (await this.findReceipt(intent));
+        const receipt = intent.receipt ?? (await this.receipts.find(intent));
         if (receipt) return this.redeem(intent, receipt, 'unasked');
         if (
             receipt === null &&
@@ -185,16 +164,6 @@ export class Purchases {
             this.cancelRetry = device.clock.after(RETRY_MS, () => reportFailure(this.resume()));
         }
         return refusal;
-    }
-
-    /** Null if the vendor has no such receipt; undefined if it could not say. */
-    private async findReceipt({ product_id }: Intent): Promise<Receipt | null | undefined> {
-        const receipts = await this.vendorReceipts();
-        return receipts && (receipts.find((receipt) => receipt.product_id === product_id) ?? null);
-    }
-
-    private vendorReceipts(): Promise<Receipt[] | undefined> {
-        return this.context.device.billing.restore().catch(() => undefined);
     }
 
     private newIntent(product_id: string, download_ids?: string[]): Intent {

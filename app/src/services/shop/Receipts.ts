@@ -26,6 +26,17 @@ export class Receipts {
         private readonly myMaps: MyMaps,
     ) {}
 
+    /** Undefined if the vendor does not answer. */
+    fromVendor(): Promise<Receipt[] | undefined> {
+        return this.context.device.billing.restore().catch(() => undefined);
+    }
+
+    /** Null if the vendor has no such receipt; undefined if it could not say. */
+    async find({ product_id }: Intent): Promise<Receipt | null | undefined> {
+        const receipts = await this.fromVendor();
+        return receipts && (receipts.find((receipt) => receipt.product_id === product_id) ?? null);
+    }
+
     /** Gives the reason if it was not granted. The receipt is then kept, unless that is final. */
     async redeem(open: Intent, receipt: Receipt, prompted: Prompted): Promise<ApiError | null> {
         const isNew = !open.receipt;
