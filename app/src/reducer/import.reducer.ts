@@ -11,6 +11,7 @@ export interface ImportRow {
     /** Null to leave it out. */
     choice: RecordKind | null;
     figures?: { distance_m: number; ascent_m: number | null; started_at?: string };
+    waypointCount?: number;
     sketch: Sketch | null;
     notes: string[];
     /** Says so, if the user already has it. */

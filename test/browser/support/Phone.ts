@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { NewItem } from '../../../app/src/services/library/Library';
+import type { NewItem } from '../../../app/src/services/library/writeEdit';
 import type { Simulation } from '../../../dev/browser/simulation';
 
 /** The app in a browser, driven as its user would drive it, and the panel's simulation beside it. */

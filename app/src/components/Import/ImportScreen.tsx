@@ -20,9 +20,11 @@ import { useStyles } from './style';
 import { usePickGpx } from './useImportFlow';
 
 function addLabel(rows: ImportRow[]): string {
-    const count = (kind: string) => rows.filter(({ choice }) => choice === kind).length;
-    const parts = ['route', 'track'].filter(count).map((kind) => formatCount(count(kind), kind));
-    if (count('waypoint')) parts.push('waypoints');
+    const count = (kind: string) =>
+        rows.reduce((sum, row) => sum + (row.choice === kind ? (row.waypointCount ?? 1) : 0), 0);
+    const parts = ['route', 'track', 'waypoint']
+        .filter(count)
+        .map((kind) => formatCount(count(kind), kind));
     return parts.length > 0 ? `Add ${formatList(parts)}` : 'Done';
 }
 

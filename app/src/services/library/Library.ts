@@ -13,16 +13,14 @@ import {
 } from '@hachure/core';
 import { routeRenamed } from '../../reducer/draft.reducer';
 import type { Sql } from '../../storage/Database';
-import { guestRecordingDocument } from '../../storage/recordOwners';
 import {
     eraseRecord,
     itemOf,
     readItem,
     type RecordRef,
     type RecordTransaction,
-    writeItem,
 } from '../../storage/records';
-import { isOnServer, type Summary, type SyncMetadata } from '../../storage/summaries';
+import { isOnServer, type Summary } from '../../storage/summaries';
 import {
     findUnsynced,
     isInOutbox,
@@ -36,12 +34,7 @@ import type { Context } from '../Context';
 import { UserError } from '../errors';
 import { yieldToUi } from '../../concurrency/yieldToUi';
 import { statisticsOf } from './statistics';
-
-type GeneratedField = 'id' | 'updated_at' | 'deleted' | 'origin';
-type Unsaved<Item> = Item extends SyncItem
-    ? { kind: Item['kind']; record: Omit<Item['record'], GeneratedField> }
-    : never;
-export type NewItem = Unsaved<SyncItem>;
+import { type NewItem, writeEdit } from './writeEdit';
 
 /** More work for the same transaction. */
 type TransactionWork = (sql: Sql) => Promise<void>;
@@ -180,29 +173,8 @@ export class Library {
         });
     }
 
-    /** A new record is the signed-in account's, unless it is a recording that the guest began. */
-    private async newMetadata(sql: Sql, item: NewItem): Promise<SyncMetadata> {
-        const guests = item.kind === 'track' && (await guestRecordingDocument(sql).read());
-        return guests && guests.started_at === item.record.started_at
-            ? { user_id: null, sync_state: guests.sync_state, server_version: null }
-            : { user_id: this.session.userId, sync_state: 'pending', server_version: null };
-    }
-
-    private async write(sql: RecordTransaction, id: string, item: NewItem, deleted = false) {
-        const { clock, desktop } = this.context.device;
-        const updated_at = new Date(clock.nowMs()).toISOString();
-        const saved = await this.summary(id, sql);
-        const ownOrigin = desktop ? 'desktop' : 'phone';
-        const origin = saved?.kind === 'route' ? saved.origin : ownOrigin;
-        const record = {
-            ...item.record,
-            id,
-            updated_at,
-            deleted,
-            ...(item.kind === 'route' && { origin }),
-        };
-        const metadata = saved ?? (await this.newMetadata(sql, item));
-        const sync_state = metadata.sync_state === 'synced' ? 'pending' : metadata.sync_state;
-        await writeItem(sql, { kind: item.kind, record } as SyncItem, { ...metadata, sync_state });
+    private write(sql: RecordTransaction, id: string, item: NewItem, deleted = false) {
+        const { userId } = this.session;
+        return writeEdit(sql, this.context.device, { id, item, deleted, userId });
     }
 }

@@ -2,7 +2,7 @@ import { gpxFileName, type GpxItems, gpxPieces, GpxZipWriter } from '@hachure/co
 import { format } from 'date-fns/format';
 import type { Services } from '../createServices';
 import { yieldToUi } from '../../concurrency/yieldToUi';
-import type { NewItem } from './Library';
+import type { NewItem } from './writeEdit';
 
 type ExportServices = Pick<Services, 'device' | 'library' | 'recordLists'>;
 

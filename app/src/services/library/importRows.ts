@@ -7,7 +7,7 @@ import type { Units } from '../format/units';
 import { yieldToUi } from '../../concurrency/yieldToUi';
 import type { Duplicates } from './Duplicates';
 import { routeNotes } from './importReport';
-import type { NewItem } from './Library';
+import type { NewItem } from './writeEdit';
 import { routeAlong } from './routeAlong';
 
 type Row = Omit<ImportRow, 'id' | 'choice'>;
@@ -27,6 +27,7 @@ function waypointsRow(waypoints: ImportPlan['waypoints'], areNew: boolean): Row 
     return {
         name: formatCount(waypoints.length, 'waypoint'),
         kinds: ['waypoint'],
+        waypointCount: waypoints.length,
         sketch: null,
         notes: [waypoints.length > WAYPOINTS_NAMED ? `${names}…` : names],
         duplicate: areNew

@@ -1,6 +1,6 @@
 import { lineToRoute, runStepsAsync, type Track } from '@hachure/core';
 import { yieldToUi } from '../../concurrency/yieldToUi';
-import type { NewItem } from './Library';
+import type { NewItem } from './writeEdit';
 
 /** A new route along a track, with a straight leg across each gap. */
 export async function routeAlong(
