@@ -1,11 +1,4 @@
-import {
-    cardLegs,
-    type CardStop,
-    namesIn,
-    type Route,
-    routeFigures,
-    type RoutePoint,
-} from '@hachure/core';
+import { cardLegs, type CardStop, type Route, routeFigures, type RoutePoint } from '@hachure/core';
 import { fromServices, queries } from '../store/queries';
 
 /** A turn on a route card is called after a place that is this near. */
@@ -39,18 +32,24 @@ export const { useHeightsQuery, useHazardsQuery, useCardLegsQuery } = queries.in
         cardLegs: build.query({
             ...keyed,
             queryFn: fromServices(
-                ({ placeNames }, { route, line }: Keyed<{ route: Route; line: RoutePoint[] }>) => {
+                async (
+                    { placeNames },
+                    { route, line }: Keyed<{ route: Route; line: RoutePoint[] }>,
+                ) => {
                     async function named(stop: CardStop): Promise<CardStop> {
-                        const place = !stop.name && (await placeNames.nearest(stop, NAMING_M));
-                        return place ? { ...stop, name: `Near ${namesIn(place.name)[0]}` } : stop;
+                        const name = !stop.name && (await placeNames.nameNear(stop, NAMING_M));
+                        return name ? { ...stop, name: `Near ${name}` } : stop;
                     }
-                    return Promise.all(
-                        cardLegs(route, line).map(async (leg) => ({
-                            ...leg,
-                            from: await named(leg.from),
-                            to: await named(leg.to),
-                        })),
+                    const legs = cardLegs(route, line);
+                    const ends = legs.flatMap(({ from, to }, order) =>
+                        order === 0 ? [from, to] : [to],
                     );
+                    const stops = await Promise.all(ends.map(named));
+                    return legs.map((leg, order) => ({
+                        ...leg,
+                        from: stops[order]!,
+                        to: stops[order + 1]!,
+                    }));
                 },
             ),
         }),

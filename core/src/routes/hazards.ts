@@ -1,15 +1,9 @@
-import {
-    bearingDeg,
-    distanceM,
-    type Position,
-    positionBetween,
-    RADIANS_PER_DEG,
-} from '../geo/position';
+import { bearingDeg, type Position, RADIANS_PER_DEG } from '../geo/position';
 import type { Pause } from '../mapPackage/SheetFiles';
 import { type EdgePoint, nearestPoints } from '../paths/nearestPoints';
 import { EDGE_HAZARDS, hazardNameOf, isOnIce, toPathUnits } from '../paths/PathCell';
 import type { PathNetwork } from '../paths/PathNetwork';
-import { lineDistanceM, pointsAlong } from '../tracks/lines';
+import { type Stretch, stretchesOf } from '../tracks/lines';
 import type { GroundHeights } from './GroundHeights';
 
 const STEP_M = 25;
@@ -73,22 +67,21 @@ async function openGroundHazard({ paths, heights }: Ground, at: Position): Promi
 }
 
 /** False for a step that only cuts across the path. */
-function runsAlong({ cell, afterPoint }: EdgePoint, from: Position, to: Position): boolean {
+function runsAlong({ cell, afterPoint }: EdgePoint, { from, to }: Stretch): boolean {
     const [x0, y0, x1, y1] = cell.points.subarray(2 * afterPoint);
     const turnDeg =
         bearingDeg(cell.toPosition(x0!, y0!), cell.toPosition(x1!, y1!)) - bearingDeg(from, to);
     return Math.abs(Math.cos(turnDeg * RADIANS_PER_DEG)) >= ALONG_COSINE;
 }
 
-async function hazardOfStep(ground: Ground, from: Position, to: Position): Promise<Hazard | null> {
-    const at = positionBetween(from, to, 0.5);
+async function hazardOf(ground: Ground, at: Stretch): Promise<Hazard | null> {
     const [risky] = await nearestPoints(ground.paths, at, ON_PATH_M, 'hazard');
     const ifOffPath = await openGroundHazard(ground, at);
     if (!risky && !ifOffPath) return null;
     const near = await nearestPoints(ground.paths, at, ON_PATH_M, 'any');
     // A rough line between a crest and the easy path below it may mean either, so it gets the warning.
     if (!risky || risky.offM > 2 * near[0]!.offM) {
-        return near.some((point) => runsAlong(point, from, to)) ? null : ifOffPath;
+        return near.some((point) => runsAlong(point, at)) ? null : ifOffPath;
     }
     const { cell, edge } = risky;
     return { kind: EDGE_HAZARDS[cell.hazards[edge]!]!, name: hazardNameOf(cell, edge) };
@@ -100,33 +93,31 @@ export async function hazardsAlong(
     points: Position[],
     pause?: Pause,
 ): Promise<HazardReport> {
-    const line = pointsAlong(points, Math.max(STEP_M, lineDistanceM(points) / SAMPLES_MAX));
-    const found: (Hazard & { first: number; last: number; startM: number; endM: number })[] = [];
-    let unchecked_m = 0;
-    for (let last = 1, endM = 0; last < line.length; last++) {
-        const startM = endM;
-        endM += distanceM(line[last - 1]!, line[last]!);
-        const middle = positionBetween(line[last - 1]!, line[last]!, 0.5);
-        if (!ground.paths.covers(middle)) unchecked_m += endM - startM;
-        if (last % 10 === 0) await pause?.();
-        const hazard = await hazardOfStep(ground, line[last - 1]!, line[last]!);
+    const found: HazardStretch[] = [];
+    const sinceLastHazard: Position[] = [];
+    let [count, endM, unchecked_m] = [0, 0, 0];
+    for (const stretch of stretchesOf(points, STEP_M, SAMPLES_MAX)) {
+        const { from, to, lengthM } = stretch;
+        const start_m = endM;
+        endM += lengthM;
+        if (!ground.paths.covers(stretch)) unchecked_m += lengthM;
+        if (++count % 10 === 0) await pause?.();
+        const hazard = await hazardOf(ground, stretch);
+        sinceLastHazard.push(to);
         if (!hazard) continue;
+        const onward = sinceLastHazard.splice(0);
         const before = found.at(-1);
         const carriesOn =
             before &&
             hazardTitle(before) === hazardTitle(hazard) &&
-            startM - before.endM < JOINED_GAP_M;
-        if (carriesOn) Object.assign(before, { last, endM });
-        else found.push({ ...hazard, first: last - 1, last, startM, endM });
+            start_m - (before.start_m + before.length_m) < JOINED_GAP_M;
+        if (carriesOn) {
+            before.length_m = endM - before.start_m;
+            before.points.push(...onward);
+        } else found.push({ ...hazard, start_m, length_m: lengthM, points: [from, to] });
     }
-    const stretches = found.map(({ first, last, startM, endM, ...hazard }) => ({
-        ...hazard,
-        start_m: startM,
-        length_m: endM - startM,
-        points: line.slice(first, last + 1),
-    }));
     return {
-        stretches: stretches.filter(({ kind, length_m }) => length_m >= LEAST_LENGTHS_M[kind]),
+        stretches: found.filter(({ kind, length_m }) => length_m >= LEAST_LENGTHS_M[kind]),
         unchecked_m,
     };
 }

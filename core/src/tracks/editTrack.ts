@@ -1,17 +1,9 @@
 import type { Track, TrackFigures, TrackPoint } from '../records';
 import { eachPoint, type Steps } from '../steps';
-import { EMPTY_TALLY, type Tally, tallyFigures, tallyFix, tallyGap } from './tally';
+import { tallyFigures, tallySteps } from './tally';
 
 /** All of a track that follows from its points. */
 export type MeasuredTrack = TrackFigures & Pick<Track, 'segments' | 'started_at' | 'ended_at'>;
-
-export function* tallySteps(segments: TrackPoint[][]): Steps<Tally> {
-    let tally = EMPTY_TALLY;
-    yield* eachPoint(segments, (fix, previous) => {
-        tally = tallyFix(previous ? tally : tallyGap(tally), fix);
-    });
-    return tally;
-}
 
 /** It starts at `untimedStart` if no point has a time. */
 export function* measureTrack(

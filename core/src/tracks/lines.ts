@@ -22,3 +22,21 @@ export function pointsAlong(points: readonly Position[], stepM: number): Positio
     }
     return along;
 }
+
+/** A short length of a line. Its own position is its middle. */
+export interface Stretch extends Position {
+    from: Position;
+    to: Position;
+    lengthM: number;
+}
+
+/** Cuts a line into stretches of up to `stepM`, or longer ones if it would take over `countMax`. */
+export function* stretchesOf(points: readonly Position[], stepM: number, countMax: number) {
+    const along = pointsAlong(points, Math.max(stepM, lineDistanceM(points) / countMax));
+    for (let index = 1; index < along.length; index++) {
+        const from = along[index - 1]!;
+        const to = along[index]!;
+        const { lat, lon } = positionBetween(from, to, 0.5);
+        yield { lat, lon, from, to, lengthM: distanceM(from, to) } satisfies Stretch;
+    }
+}

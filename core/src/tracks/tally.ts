@@ -1,5 +1,6 @@
 import { distanceM } from '../geo/position';
 import type { TrackFigures, TrackPoint } from '../records';
+import { eachPoint, runSteps, type Steps } from '../steps';
 import { type Climb, climbTo, NO_CLIMB } from './ascent';
 import { isAccurateFix } from './fixRules';
 
@@ -68,11 +69,16 @@ export function averageSpeedMPerS({ distanceM, timeMs }: Tally): number | null {
     return timeMs > 0 ? (distanceM * 1000) / timeMs : null;
 }
 
-export function tallySegments(segments: Segments): Tally {
+/** It ends in a gap, so a further fix would start a segment. */
+export function* tallySteps(segments: Segments): Steps<Tally> {
     let tally = EMPTY_TALLY;
-    for (const segment of segments) tally = tallyGap(segment.reduce(tallyFix, tally));
-    return tally;
+    yield* eachPoint(segments, (fix, previous) => {
+        tally = tallyFix(previous ? tally : tallyGap(tally), fix);
+    });
+    return tallyGap(tally);
 }
+
+export const tallySegments = (segments: Segments): Tally => runSteps(tallySteps(segments));
 
 export function trackFigures(segments: Segments): TrackFigures {
     return tallyFigures(tallySegments(segments));

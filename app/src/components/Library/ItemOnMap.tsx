@@ -3,11 +3,9 @@ import {
     bearingDeg,
     distanceM,
     distancesAlong,
-    lineDistanceM,
     metresPerPoint,
-    pointsAlong,
     type Position,
-    positionBetween,
+    stretchesOf,
     type SyncItem,
 } from '@hachure/core';
 import { memo, useCallback, useMemo } from 'react';
@@ -53,16 +51,14 @@ export function Direction({ points, fromM = 0 }: { points: Position[]; fromM?: n
     const { view } = useScene();
     const arrows = useMemo(() => {
         // Long legs are divided, so that one is in view however closely the map is zoomed.
-        const along = pointsAlong(
-            points,
-            Math.max(ARROW_STEP_M, lineDistanceM(points) / DRAWN_POINTS),
-        );
-        const alongM = distancesAlong(along);
-        return along.slice(1).map((to, index) => ({
-            ...positionBetween(along[index]!, to, 0.5),
+        const stretches = [...stretchesOf(points, ARROW_STEP_M, DRAWN_POINTS)];
+        const alongM = distancesAlong(stretches.map(({ from }) => from));
+        return stretches.map(({ lat, lon, from, to }, index) => ({
+            lat,
+            lon,
             index,
             alongM: alongM[index]!,
-            turnDeg: bearingDeg(along[index]!, to),
+            turnDeg: bearingDeg(from, to),
         }));
     }, [points]);
     const inView = arrows.filter(

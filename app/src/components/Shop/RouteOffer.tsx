@@ -1,4 +1,4 @@
-import { isCollection, type Sheet } from '@hachure/core';
+import { isCollection, type Sheet, type Stretch } from '@hachure/core';
 import { useMemo, useState } from 'react';
 import { shallowEqual, useDispatch } from 'react-redux';
 import { useAppSelector } from '../../providers/services';
@@ -7,7 +7,6 @@ import { formatBytes, formatCount } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { totalSizeBytes } from '../../services/maps/collectionStatus';
 import { type MapStatus, selectMapStatus } from '../../services/maps/mapStatus';
-import type { Stretch } from '../../services/routes/coverage';
 import { selectObtainable } from '../../services/shop/browse';
 import {
     choicesFor,
@@ -71,7 +70,7 @@ function OfferRow({ product, sheets, lengthM }: PlanRow) {
             </Text>
             {isCollection(product) && sheets.length < product.sheet_ids.length && (
                 <Text type="detail" tone="muted">
-                    Downloads {formatCount(sheets.length, 'sheet')},{' '}
+                    This route needs {formatCount(sheets.length, 'sheet')},{' '}
                     {formatBytes(totalSizeBytes(sheets))}
                 </Text>
             )}

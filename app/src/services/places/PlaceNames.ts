@@ -7,7 +7,9 @@ import {
     type FoundPlace,
     gapM,
     NAME_MATCHES,
+    NAME_MAX_CHARS,
     type NameMatch,
+    namesIn,
     type Place,
     type Position,
     queryKeys,
@@ -88,6 +90,12 @@ export class PlaceNames {
             }
         }
         return nearest;
+    }
+
+    /** One name for the nearest place, short enough for a stop. */
+    async nameNear(at: Position, withinM: number): Promise<string | undefined> {
+        const name = (await this.nearest(at, withinM))?.name;
+        return name && [...namesIn(name)[0]!].slice(0, NAME_MAX_CHARS).join('');
     }
 
     /** The basic map's towns, and then the catalogue's landmarks. */

@@ -1,8 +1,6 @@
 import {
     type LegMode,
     lineOf,
-    NAME_MAX_CHARS,
-    namesIn,
     type PlanStop,
     type Position,
     reversedPlan,
@@ -56,7 +54,7 @@ export class RoutePlanner {
 
     move(order: number, at: Position, snapM = 0): void {
         this.editStop(order, async (edit, { leg, name, point }) => {
-            const isOwnName = name !== (await this.nameNear(point));
+            const isOwnName = name !== (await this.placeNames.nameNear(point, NAMING_M));
             edit.stops.splice(order, 1);
             await this.place(edit, order, { leg, ...(isOwnName && { name }) }, at, snapM);
         });
@@ -129,15 +127,10 @@ export class RoutePlanner {
         await edit.routeLegTo(order);
         await edit.routeLegTo(order + 1);
         const placed = edit.stops[order]!;
-        const nearby = await this.nameNear(placed.point);
+        const nearby = await this.placeNames.nameNear(placed.point, NAMING_M);
         // Tracing a line past a place would otherwise name every tap after it.
         const isTaken = edit.stops.slice(0, order).findLast(({ name }) => name)?.name === nearby;
         edit.stops[order] = { ...placed, name: placed.name ?? (isTaken ? undefined : nearby) };
-    }
-
-    private async nameNear(at: Position): Promise<string | undefined> {
-        const name = (await this.placeNames.nearest(at, NAMING_M))?.name;
-        return name && [...namesIn(name)[0]!].slice(0, NAME_MAX_CHARS).join('');
     }
 
     private editStop(order: number, change: (edit: PlanEdit, stop: PlanStop) => unknown): void {

@@ -2,12 +2,10 @@ import {
     bboxesMeet,
     bboxOf,
     outlineOf,
-    distanceM,
-    lineDistanceM,
-    pointsAlong,
     type Position,
-    positionBetween,
     type Sheet,
+    type Stretch,
+    stretchesOf,
 } from '@hachure/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
@@ -17,11 +15,6 @@ import { covers, type Footprint } from '../maps/covers';
 const STEP_M = 50;
 const SAMPLES_MAX = 2000;
 const ROUTES_NAMED = 5;
-
-/** A short length of a line, by its middle. */
-export interface Stretch extends Position {
-    lengthM: number;
-}
 
 export const totalM = (stretches: Stretch[]) =>
     stretches.reduce((sum, { lengthM }) => sum + lengthM, 0);
@@ -48,14 +41,9 @@ export function sheetsNear<Item extends Footprint>(points: Position[], sheets: I
 
 export function uncovered(points: Position[], sheets: Footprint[]): Stretch[] {
     const near = sheetsNear(points, sheets);
-    const along = pointsAlong(points, Math.max(STEP_M, lineDistanceM(points) / SAMPLES_MAX));
-    return along
-        .slice(1)
-        .map((to, index) => ({
-            ...positionBetween(along[index]!, to, 0.5),
-            lengthM: distanceM(along[index]!, to),
-        }))
-        .filter((stretch) => !near.some((sheet) => covers(sheet, stretch)));
+    return [...stretchesOf(points, STEP_M, SAMPLES_MAX)].filter(
+        (stretch) => !near.some((sheet) => covers(sheet, stretch)),
+    );
 }
 
 /** The few routes that a sheet would do most for, those that it would complete first. */

@@ -1,6 +1,12 @@
-import { type Collection, isCollection, type MapProduct, type Product } from '@hachure/core';
+import {
+    type Collection,
+    isCollection,
+    type MapProduct,
+    type Product,
+    type Stretch,
+} from '@hachure/core';
 import { covers } from '../maps/covers';
-import { sheetsNear, type Stretch } from '../routes/coverage';
+import { sheetsNear } from '../routes/coverage';
 import { ownedThenFinest } from './browse';
 import { cheapestCover } from './cheapestCover';
 import { collectionsWith } from './collections';
