@@ -5,7 +5,6 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { LaunchGate } from './components/Launch/LaunchGate';
@@ -31,23 +30,21 @@ export interface AppProps {
 export function AppProviders({ services, mapView, children }: PropsWithChildren<AppProps>) {
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     return (
-        <GestureHandlerRootView>
+        <SafeAreaProvider>
             <StatusBar style="dark" />
-            <SafeAreaProvider>
-                <Provider store={services.store}>
-                    <ServicesContext value={services}>
-                        <MapViewContext value={mapView}>
-                            <FrameProvider>
-                                <ThemeProvider>
-                                    <LaunchGate waiting={!fontsLoaded && !fontError}>
-                                        {children}
-                                    </LaunchGate>
-                                </ThemeProvider>
-                            </FrameProvider>
-                        </MapViewContext>
-                    </ServicesContext>
-                </Provider>
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+            <Provider store={services.store}>
+                <ServicesContext value={services}>
+                    <MapViewContext value={mapView}>
+                        <FrameProvider>
+                            <ThemeProvider>
+                                <LaunchGate waiting={!fontsLoaded && !fontError}>
+                                    {children}
+                                </LaunchGate>
+                            </ThemeProvider>
+                        </FrameProvider>
+                    </MapViewContext>
+                </ServicesContext>
+            </Provider>
+        </SafeAreaProvider>
     );
 }

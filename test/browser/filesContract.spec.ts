@@ -69,7 +69,8 @@ test("the browser's files keep the same promises as a real disk", async ({ phone
     ).toEqual(PROMISED);
 });
 
-test("so do the desktop's, with no simulator around them", async ({ page, backend }) => {
+/** Runs a function, as text, on the desktop's files. */
+function withDesktopFiles(page, work: string) {
     const [script] = buildSync({
         entryPoints: [require.resolve('../../desktop/src/device/browserFiles')],
         conditions: ['@hachure/source'],
@@ -77,10 +78,36 @@ test("so do the desktop's, with no simulator around them", async ({ page, backen
         globalName: 'adapter',
         write: false,
     }).outputFiles;
+    return page.evaluate(`${script.text}; adapter.browserFiles().then(${work})`);
+}
+
+test("so do the desktop's, with no simulator around them", async ({ page, backend }) => {
     await page.goto(`${backend.apiUrl}/privacy`);
-    expect(
-        await page.evaluate(
-            `${script.text}; adapter.browserFiles().then((files) => (${exercise})(files, ''))`,
-        ),
-    ).toEqual(PROMISED);
+    expect(await withDesktopFiles(page, `(files) => (${exercise})(files, '')`)).toEqual(PROMISED);
+});
+
+test("the desktop's files of version 1 open whole, and a tree that was never listed can be removed", async ({
+    page,
+    backend,
+}) => {
+    await page.goto(`${backend.apiUrl}/privacy`);
+    await page.evaluate(async () => {
+        const request = indexedDB.open('files', 1);
+        request.onupgradeneeded = () => {
+            const sizes = request.result.createObjectStore('sizes');
+            for (const entry of Object.entries({ a: -1, 'a/b': -1, 'a/b/c': 2 }))
+                sizes.put(entry, entry[0]);
+            request.result.createObjectStore('contents').put(new Uint8Array([7, 8]), 'a/b/c');
+        };
+        await new Promise((opened) => (request.onsuccess = opened));
+    });
+    const look = async (files: Files) => [
+        await files.list('a'),
+        await files.sizeBytes('a/b/c'),
+        [...((await files.read('a/b/c')) ?? [])],
+    ];
+    const afterReload = (work) => page.reload().then(() => withDesktopFiles(page, String(work)));
+    expect(await afterReload(look)).toEqual([['b'], 2, [7, 8]]);
+    await afterReload((files) => files.remove('a'));
+    expect(await afterReload(look)).toEqual([[], null, []]);
 });

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { ScreenBoundary } from '../components/Common/ScreenBoundary';
+import { CompassScreen } from '../components/Compass/CompassScreen';
 import { FindScreen } from '../components/Find/FindScreen';
 import { MapScreen } from '../components/Home/MapScreen';
 import { LibraryScreen } from '../components/Library/LibraryScreen';
@@ -11,7 +12,7 @@ import { selectUserId } from '../reducer/account.reducer';
 import { useTheme } from '../theme/theme';
 import { DrawerMenu } from './DrawerMenu';
 import { NavigationRoot } from './NavigationRoot';
-import { PageStack } from './PageStack';
+import { PageStack, Stack } from './PageStack';
 import type { Tabs } from './routes';
 import { useStyles } from './style';
 import { TabBar } from './TabBar';
@@ -39,7 +40,11 @@ function TabScreens() {
 }
 
 function PageScreens() {
-    return <PageStack tabs={TabScreens} />;
+    return (
+        <PageStack tabs={TabScreens}>
+            <Stack.Screen name="Compass" component={CompassScreen} />
+        </PageStack>
+    );
 }
 
 export function Navigator() {

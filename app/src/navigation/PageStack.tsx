@@ -5,7 +5,6 @@ import { DeletionScreen } from '../components/Account/DeletionScreen';
 import { SignInScreen } from '../components/Account/SignInScreen';
 import { useSignInFlow } from '../components/Account/useSignInFlow';
 import { ScreenBoundary } from '../components/Common/ScreenBoundary';
-import { CompassScreen } from '../components/Compass/CompassScreen';
 import { ImportScreen } from '../components/Import/ImportScreen';
 import { useOpenedFiles } from '../components/Import/useImportFlow';
 import { LegendScreen } from '../components/Legend/LegendScreen';
@@ -60,7 +59,6 @@ export function PageStack({ tabs, layout, children }: PageStackProps) {
             <Stack.Screen name="Statistics" component={StatisticsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Compass" component={CompassScreen} />
             <Stack.Screen name="Account" component={AccountScreen} />
             <Stack.Screen name="Conflict" component={ConflictScreen} />
             <Stack.Screen name="Deletion" component={DeletionScreen} />

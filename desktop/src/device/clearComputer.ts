@@ -1,5 +1,5 @@
 import { deleteDB } from 'idb';
-import { FILES_DATABASE } from './browserFiles';
+import { FILES_DATABASE } from './filesDatabase';
 
 const REQUEST_KEY = 'clear-computer';
 
