@@ -17,6 +17,7 @@ import { DesktopNavigator } from './src/navigation/DesktopNavigator';
 import { syncAutomatically } from './src/services/syncAutomatically';
 import { becomeWorkingTab, onHandOver } from './src/services/workingTab';
 import './src/desktop.css';
+import './src/navigation/coveredScreens.css';
 
 const NEW_VERSION = 'A new version of Hachure is ready. Reload when you like: your work is kept.';
 

@@ -9,6 +9,7 @@ import { DevPanel } from './panel/DevPanel';
 import { backgroundFixes } from './standIns/sensors';
 import { simulatedPhone } from './standIns/simulatedPhone';
 import * as walker from './walker';
+import '../../desktop/src/navigation/coveredScreens.css';
 
 async function main() {
     const setup = (await controlServer.get<Setup>('/setup')).data;
