@@ -12,7 +12,7 @@ const DEFAULTS = {
     linkBytesPerS: 3_000_000,
     /** Before whatever the app has stored. */
     freeBytes: 38_200_000_000,
-    storeAnswer: 'paid' as PurchaseResult['status'],
+    vendorAnswer: 'paid' as PurchaseResult['status'],
     position: WASDALE_HEAD,
     heightM: 78,
     accuracyM: 6,
@@ -22,7 +22,7 @@ const DEFAULTS = {
     hasSignal: true,
     headingDeg: 140,
     compass: 'good' as 'good' | 'poor' | 'absent',
-    location: 'granted' as 'granted' | 'foreground_only' | 'refused',
+    location: 'granted' as 'granted' | 'while_in_use' | 'foreground_only' | 'refused',
     mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN || null,
 };
 

@@ -24,10 +24,10 @@ if (!apiUrl || !controlUrl) {
 const billing = new FakeBilling({
     ledger: AsyncStorage,
     sign: async (product_id, account_id) =>
-        (await axios.post<Receipt>(`${controlUrl}/store/receipts`, { product_id, account_id }))
+        (await axios.post<Receipt>(`${controlUrl}/vendor/receipts`, { product_id, account_id }))
             .data,
     prices: async (product_ids) =>
-        (await axios.post(`${controlUrl}/store/prices`, { product_ids })).data,
+        (await axios.post(`${controlUrl}/vendor/prices`, { product_ids })).data,
     decide: (productId) =>
         new Promise((resolve) =>
             Alert.alert('Fake store', `Buy ${productId}?`, [

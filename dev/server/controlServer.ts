@@ -44,7 +44,7 @@ export async function startControlServer({
     control.get('/setup', (_request, response) => {
         response.json({ api_url: apiUrl, logins: LOGINS, samples });
     });
-    control.use('/store', vendorRoutes(operator, appStore));
+    control.use('/vendor', vendorRoutes(operator, appStore));
     control.get('/mail', (_request, response) => {
         response.json(mailbox.newestFirst);
     });

@@ -89,7 +89,7 @@ describe('the dev backend', () => {
     });
 
     it('starts again with nothing doubled, and old receipts still good', async () => {
-        const receipt = (await backend.control.post('/store/receipts').send({ product_id: SHEET }))
+        const receipt = (await backend.control.post('/vendor/receipts').send({ product_id: SHEET }))
             .body;
         const state = async () => [
             await manifest(),

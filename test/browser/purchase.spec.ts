@@ -82,9 +82,9 @@ test('the store’s own price is shown, and a forged receipt grants nothing', as
     const [header, , signature] = (await backend.appStore.sell(SCAFELL)).proof.split('.');
     const claims = (await backend.appStore.sell(WASDALE)).proof.split('.')[1];
     const json = { store: 'apple', product_id: WASDALE, proof: `${header}.${claims}.${signature}` };
-    await phone.page.route('**/store/receipts', (route) => route.fulfill({ json }));
+    await phone.page.route('**/vendor/receipts', (route) => route.fulfill({ json }));
     const prices = { [WASDALE]: { amount: 400, currency: 'JPY', text: '¥400' } };
-    await phone.page.route('**/store/prices', (route) => route.fulfill({ json: prices }));
+    await phone.page.route('**/vendor/prices', (route) => route.fulfill({ json: prices }));
 
     await openProduct(phone, 'Wasdale');
     await phone.tap('Buy for ¥400');
@@ -105,12 +105,12 @@ test('every answer from the store has its own state, and approval brings the map
         unavailable: /^The store is unavailable/,
         awaiting_approval: /^Awaiting approval/,
     };
-    for (const [storeAnswer, said] of Object.entries(answers)) {
-        await phone.set({ storeAnswer });
+    for (const [vendorAnswer, said] of Object.entries(answers)) {
+        await phone.set({ vendorAnswer });
         await phone.tap('Buy for £1.99');
         await expect(phone.text(said)).toBeVisible();
     }
-    await phone.set({ storeAnswer: 'cancelled' });
+    await phone.set({ vendorAnswer: 'cancelled' });
     await phone.tap('Buy for £1.99');
     await expect(phone.button('Waiting for the store')).toBeVisible();
     await expect(phone.text(answers.awaiting_approval)).toBeVisible();
@@ -132,6 +132,8 @@ test('the map offers the sheet for a place that only the basic map covers', asyn
 }) => {
     await signedIn(SCAFELL);
     await phone.centreOn(54.44, -3.3, 13);
+    await expect(phone.button(/Wasdale/)).toHaveText(['See Wasdale']);
+    await phone.tap('Not now');
     await expect(phone.button(/^Buy Wasdale/)).toBeVisible();
     await phone.centreOn(54.45, -3.21, 13);
     await phone.tap(/^Download Scafell and Langdale/);
@@ -139,7 +141,7 @@ test('the map offers the sheet for a place that only the basic map covers', asyn
     await expect(phone.button(/^(Buy|Download) /)).toBeHidden();
 });
 
-test('a shop of 8,000 sheets opens offline, nearest first, and is searched and filtered', async ({
+test('a shop of 8,000 sheets opens offline, nearest first, keeps its place, and is searched', async ({
     phone,
     backend,
 }) => {
@@ -168,7 +170,23 @@ test('a shop of 8,000 sheets opens offline, nearest first, and is searched and f
     await expect(phone.button('Buy for £1.99')).toBeVisible();
     await phone.tap('Show as a list');
     await expect(phone.group('Wasdale')).toBeInViewport();
-    expect(await phone.group(/^Forêt/).count()).toBeLessThan(30);
+    await phone.group('Wasdale').hover();
+    await phone.page.mouse.wheel(0, 5000);
+    await expect(phone.group('Wasdale')).toBeHidden();
+    await phone.mapDrawn();
+    const name = await phone
+        .group(/^Forêt/)
+        .evaluateAll(
+            (rows) =>
+                rows.find((row) => Math.abs(row.getBoundingClientRect().y - 500) < 100).ariaLabel,
+        );
+    const before = await phone.group(name).boundingBox();
+    await phone.group(name).click();
+    await expect(phone.text('Where it lies')).toBeVisible();
+    expect(await phone.page.locator('[aria-label^=Forêt]').count()).toBeLessThan(30);
+    await phone.tap('Back');
+    await expect.poll(() => phone.group(name).boundingBox()).toEqual(before);
+
     await phone.field('Search maps').fill('foret 7777');
     await expect(phone.group(/^Forêt/)).toHaveText([/Forêt 7777/]);
     await phone.choose('Britain');

@@ -33,7 +33,7 @@ function PhoneControls() {
             <h2>App store</h2>
             <Choice
                 label="Next answer"
-                setting="storeAnswer"
+                setting="vendorAnswer"
                 options={{
                     Paid: 'paid',
                     Cancelled: 'cancelled',

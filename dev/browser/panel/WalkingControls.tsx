@@ -39,6 +39,7 @@ export function WalkingControls({ services }: { services: Services }) {
                 setting="location"
                 options={{
                     Allowed: 'granted',
+                    'While in use': 'while_in_use',
                     'No background': 'foreground_only',
                     Refused: 'refused',
                 }}

@@ -43,12 +43,12 @@ export const gps: Gps = {
         return simulation.get().location === 'refused' ? 'refused' : 'granted';
     },
     ask: async () => localStorage.setItem(ASKED_KEY, 'yes'),
-    lacksAlways: async () => false,
-    askAlways: async () => undefined,
+    lacksAlways: async () => simulation.get().location === 'while_in_use',
+    askAlways: async () => simulation.set({ location: 'granted' }),
     openSettings: async () => alert('A phone would open its settings. Use the device panel.'),
     watch: async (listener) => fixes.watch(listener),
     async startBackground() {
-        inBackground = simulation.get().location === 'granted';
+        inBackground = ['granted', 'while_in_use'].includes(simulation.get().location);
         if (!inBackground) throw new Error('Not authorized to use background location services');
     },
     stopBackground: async () => void (inBackground = false),

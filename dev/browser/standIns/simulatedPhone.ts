@@ -18,12 +18,12 @@ const isOnline = () => simulation.get().connection !== 'offline';
 export const billing = new FakeBilling({
     ledger: AsyncStorage,
     sign: async (product_id, account_id) =>
-        (await controlServer.post<Receipt>('/store/receipts', { product_id, account_id })).data,
+        (await controlServer.post<Receipt>('/vendor/receipts', { product_id, account_id })).data,
     prices: async (product_ids) =>
-        (await controlServer.post('/store/prices', { product_ids })).data,
+        (await controlServer.post('/vendor/prices', { product_ids })).data,
     decide: () =>
         new Promise((resolve) =>
-            setTimeout(() => resolve(simulation.get().storeAnswer), PAYMENT_DELAY_MS),
+            setTimeout(() => resolve(simulation.get().vendorAnswer), PAYMENT_DELAY_MS),
         ),
     isReachable: isOnline,
 });

@@ -45,12 +45,12 @@ test('screens: owning maps', async ({ phone, signedIn }) => {
     await phone.visit('My Maps', 'Shop');
     await phone.map.getByText('Wasdale', { exact: true }).click();
     await capture(phone, 'shop-selection');
-    await phone.set({ storeAnswer: 'declined', linkBytesPerS: 100_000 });
+    await phone.set({ vendorAnswer: 'declined', linkBytesPerS: 100_000 });
     await phone.tap('Buy for £1.99');
     await expect(phone.text(/^Payment declined/)).toBeVisible();
     await capture(phone, 'shop-declined');
     await phone.group('Wasdale').click();
-    await phone.set({ storeAnswer: 'paid' });
+    await phone.set({ vendorAnswer: 'paid' });
     await phone.tap('Buy for £1.99');
     await expect(phone.text(/left$/)).toBeVisible();
     await capture(phone, 'product-downloading');
