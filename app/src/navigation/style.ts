@@ -1,4 +1,4 @@
-import { CARD_RADIUS, GAP, GUTTER, row, TARGET, themedStyles } from '../theme/theme';
+import { CARD_RADIUS, DRAWER_WIDTH, GAP, GUTTER, row, TARGET, themedStyles } from '../theme/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
     tabBar: {
@@ -12,7 +12,12 @@ export const useStyles = themedStyles(({ colors }) => ({
     underTabBar: { paddingBottom: CARD_RADIUS },
     tab: { flex: 1, minHeight: 62, alignItems: 'center', justifyContent: 'center', gap: 2 },
     flatTab: { ...row(8), minHeight: TARGET },
-    drawer: { width: 272, backgroundColor: colors.slate, borderLeftWidth: 0, borderRightWidth: 0 },
+    drawer: {
+        width: DRAWER_WIDTH,
+        backgroundColor: colors.slate,
+        borderLeftWidth: 0,
+        borderRightWidth: 0,
+    },
     menu: { flexGrow: 1, padding: GAP, gap: 2 },
     brand: { ...row(GAP), padding: 8, paddingTop: GUTTER, paddingBottom: 20 },
     mark: { width: 44, height: 44 },

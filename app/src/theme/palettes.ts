@@ -35,7 +35,7 @@ const light = {
     grid: '#3D8FC480',
     route: '#00B0FF',
     routeCasing: '#1C68D1',
-    routeBand: '#0084FF5C',
+    routeBand: '#0070FF66',
     walkedBand: '#55666B33',
     track: '#8420E0',
     /** Laid over the whole map. */
@@ -69,6 +69,8 @@ const dark: Palette = {
     onButton: SLATE,
     good: MINT,
     danger: '#F0789B',
+    // Stronger, because the map's dimming lies over it.
+    routeBand: '#005CFF94',
     mapDim: '#0D0E0E4D',
 };
 
@@ -94,7 +96,7 @@ const contrast: Palette = {
     mapInk: BLACK,
     grid: '#14598CCC',
     routeCasing: BLACK,
-    routeBand: '#0066FF70',
+    routeBand: '#0050FF8A',
     track: '#6A00C8',
     installed: '#00594A',
 };

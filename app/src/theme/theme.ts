@@ -9,6 +9,7 @@ export const CONTROL_RADIUS = 6;
 /** The minimum size of anything tappable, large enough for cold hands. */
 export const TARGET = 48;
 export const SQUARE = 50;
+export const DRAWER_WIDTH = 272;
 const READABLE_WIDTH = 680;
 
 function buildTheme(name: keyof typeof PALETTES) {

@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren, useRef } from 'react';
+import { Children, createContext, type PropsWithChildren, use, useRef } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -19,12 +19,15 @@ type IconAction = Action & { icon: IconName; tone?: Tone };
 const TONES = {
     main: 'onButton',
     quiet: 'link',
+    onPage: 'link',
     danger: 'onSlate',
     plain: 'link',
     warning: 'danger',
 } as const;
 
 const DOUBLE_TAP_MS = 400;
+
+const InRowContext = createContext(false);
 
 /** Keeps the second half of a double tap on Resume from landing on the Pause that replaced it. */
 function usePress(label: string, onPress: () => unknown) {
@@ -53,7 +56,7 @@ export function Button({
             aria-busy={busy}
             disabled={disabled}
             onPress={usePress(label, () => busy || onPress())}
-            style={[styles.button, styles[look]]}
+            style={[styles.button, styles[look], use(InRowContext) && styles.stretched]}
         >
             {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={20} />}
             <Text type="strong" tone={tone} style={[styles.shrink, styles.centredText]}>
@@ -68,7 +71,12 @@ export function ButtonRow({ children }: PropsWithChildren) {
     const styles = useStyles();
     return (
         <View style={styles.buttons}>
-            {Children.map(children, (child) => child && <View style={styles.shared}>{child}</View>)}
+            <InRowContext value>
+                {Children.map(
+                    children,
+                    (child) => child && <View style={styles.shared}>{child}</View>,
+                )}
+            </InRowContext>
         </View>
     );
 }

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useFrame } from '../../providers/FrameProvider';
 import { Icon } from './Icon';
 import { useStyles } from './style';
 import { Text } from './Text';
@@ -39,6 +40,7 @@ interface RowProps extends PropsWithChildren {
 /** A list's card: a picture, a title, a line of detail and then its children. */
 export function RowCard({ picture, title, detail, onPress, trailing, inset, children }: RowProps) {
     const styles = useStyles();
+    const { isNarrow } = useFrame();
     return (
         <View role="group" aria-label={title} style={inset ? styles.across : styles.rowCard}>
             <Touchable
@@ -59,7 +61,7 @@ export function RowCard({ picture, title, detail, onPress, trailing, inset, chil
                     </Text>
                     {children}
                 </View>
-                {!trailing && <Icon name="chevron-right" />}
+                {!trailing && !isNarrow && <Icon name="chevron-right" />}
             </Touchable>
             {trailing}
         </View>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useFrame } from '../../providers/FrameProvider';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { useStyles } from './style';
@@ -14,11 +15,14 @@ interface EmptyStateProps extends PropsWithChildren {
 /** Says why there is nothing to show. Its children are the next step. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
     const styles = useStyles();
+    const { isShort } = useFrame();
     return (
-        <View style={styles.empty}>
-            <View style={styles.emptyDisc}>
-                {icon === 'busy' ? <Spinner /> : <Icon name={icon} tone="good" size={34} />}
-            </View>
+        <View style={[styles.empty, isShort && styles.shortEmpty]}>
+            {(icon === 'busy' || !isShort) && (
+                <View style={styles.emptyDisc}>
+                    {icon === 'busy' ? <Spinner /> : <Icon name={icon} tone="good" size={34} />}
+                </View>
+            )}
             <Text type="subheading" style={styles.centredText}>
                 {title}
             </Text>

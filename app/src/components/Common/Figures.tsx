@@ -49,18 +49,20 @@ export function Figure({
     label,
     ticking,
     compact,
+    isWarning,
 }: {
     value: string;
     label: string;
     ticking?: boolean;
     /** Small enough for four in a row. */
     compact?: boolean;
+    isWarning?: boolean;
 }) {
     const type = FIGURE_TYPES[Number(useFrame().isNarrow) + Number(!!compact)];
     return (
         <View accessible role="group" aria-label={`${label}: ${value}`}>
             {ticking ? <SteadyText type={type} text={value} /> : <Text type={type}>{value}</Text>}
-            <Text type="label" tone="muted">
+            <Text type={isWarning ? 'currentLabel' : 'label'} tone={isWarning ? 'danger' : 'muted'}>
                 {label}
             </Text>
         </View>

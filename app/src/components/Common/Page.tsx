@@ -14,6 +14,8 @@ interface PageProps extends PropsWithChildren {
     title: string;
     /** One of the tab bar's pages, which has no Back. */
     isTab?: boolean;
+    /** Its content fills the window, and is no column of a readable width. */
+    isWide?: boolean;
     action?: ReactNode;
 }
 
@@ -27,7 +29,7 @@ export function BackButton() {
     return <SquareButton label="Back" icon="chevron-left" onPress={useGo().back} />;
 }
 
-export function Page({ title, isTab, action, children }: PageProps) {
+export function Page({ title, isTab, isWide, action, children }: PageProps) {
     const styles = useStyles();
     const { isNarrow, isShort, isTablet } = useFrame();
     const { top, left, right, bottom } = useSafeAreaInsets();
@@ -42,7 +44,13 @@ export function Page({ title, isTab, action, children }: PageProps) {
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
             {useIsFocused() && <StatusBar style={isDark ? 'light' : 'dark'} />}
             <View style={[styles.fill, clear]}>
-                <View style={[styles.header, (isShort || isNarrow) && styles.shortHeader]}>
+                <View
+                    style={[
+                        styles.header,
+                        isWide && styles.wideHeader,
+                        (isShort || isNarrow) && styles.shortHeader,
+                    ]}
+                >
                     {!isTab && <BackButton />}
                     <View style={styles.titleBox}>
                         <Text

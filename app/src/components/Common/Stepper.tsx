@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface StepperProps {
     label: string;
-    hint: string;
+    hint?: string;
     value: string;
     less: Action;
     more: Action;
@@ -18,9 +18,11 @@ export function Stepper({ label, hint, value, less, more }: StepperProps) {
         <View style={styles.stepper}>
             <View style={styles.fill}>
                 <Text>{label}</Text>
-                <Text type="detail" tone="muted">
-                    {hint}
-                </Text>
+                {hint && (
+                    <Text type="detail" tone="muted">
+                        {hint}
+                    </Text>
+                )}
             </View>
             <IconButton {...less} icon="minus-circle-outline" />
             <Text type="strong" aria-live="polite" style={styles.stepperValue}>

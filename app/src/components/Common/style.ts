@@ -30,6 +30,7 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
         paddingTop: 24,
         paddingBottom: GAP,
     },
+    wideHeader: { maxWidth: '100%' },
     shortHeader: { paddingTop: 10, paddingBottom: 6 },
     titleBox: { flex: 1, minHeight: SQUARE, justifyContent: 'center' },
     column: { ...READABLE, padding: GUTTER, paddingTop: 4, gap: GAP, flexGrow: 1 },
@@ -60,6 +61,8 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
     warning: {},
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     shared: { flexGrow: 1, flexBasis: 110 },
+    // Its row gives it its width, so padding would only make the label wrap sooner.
+    stretched: { flexGrow: 1, paddingHorizontal: 4 },
     square: { ...centredBox(SQUARE, CARD_RADIUS), backgroundColor: colors.slate },
     hot: { backgroundColor: colors.raspberry },
     iconButton: centredBox(TARGET),
@@ -67,7 +70,7 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
     linkDisc: { ...centredBox(30), backgroundColor: colors.button },
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, pointerEvents: 'box-none' },
     chip: { minWidth: TARGET },
-    grow: { flexGrow: 1 },
+    oneLine: { flexWrap: 'nowrap' },
     onPage: { backgroundColor: colors.card, ...edge },
 
     field: { gap: 6 },
@@ -96,7 +99,7 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
     stepper: { ...row(0), marginRight: -GAP },
     stepperValue: { minWidth: 56, textAlign: 'center' },
     toggle: { ...row(GAP), minHeight: TARGET },
-    track: { width: 50, height: 30, borderRadius: 15, padding: 3, backgroundColor: colors.outline },
+    track: { width: 50, height: 30, borderRadius: 15, padding: 3, backgroundColor: colors.stale },
     trackOn: { backgroundColor: colors.teal, alignItems: 'flex-end' },
     thumb: { ...centredBox(24), backgroundColor: colors.onSlate },
 
@@ -142,6 +145,7 @@ export const useStyles = themedStyles(({ colors, card, edge, lifted }) => ({
         paddingVertical: 28,
         paddingHorizontal: GUTTER,
     },
+    shortEmpty: { maxWidth: 560, gap: 4, paddingVertical: 4 },
     emptyDisc: { ...card, ...centredBox(72), marginBottom: 6 },
     emptyActions: { minWidth: 220, gap: 4, marginTop: 10 },
 }));

@@ -8,6 +8,7 @@ import { GUTTER } from '../../theme/theme';
 import { IconButton } from '../Common/Button';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
+import { useDrawerClearance } from './useDrawerClearance';
 import { useFocusTrap } from './useFocusTrap';
 
 interface OverlayProps extends PropsWithChildren {
@@ -45,9 +46,10 @@ export function BottomPanel({
     const { top, right, bottom } = useSafeAreaInsets();
     const { width, height, isShort } = useFrame();
     const isAside = useIsDesktop() || isShort;
+    const sides = useDrawerClearance();
     // In points, since on iOS Paper shares a style out between two views and percentages go astray.
     const frame = {
-        width: Math.min(width, isAside ? ASIDE_WIDTH : PANEL_WIDTH),
+        width: Math.min(width - sides.left - sides.right, isAside ? ASIDE_WIDTH : PANEL_WIDTH),
         maxHeight: height - top - GUTTER,
         marginRight: right,
         paddingBottom: bottom,
@@ -59,14 +61,14 @@ export function BottomPanel({
                 onDismiss={onClose}
                 overlayAccessibilityLabel="Dismiss"
                 theme={undimmed ? UNDIMMED : undefined}
-                style={styles.atFoot}
+                style={[styles.atFoot, sides]}
                 contentContainerStyle={[styles.sheet, isAside && styles.aside, frame]}
             >
                 <ScrollView
                     ref={useFocusTrap(onClose)}
                     role="dialog"
                     aria-label={title}
-                    contentContainerStyle={styles.body}
+                    contentContainerStyle={[styles.body, isShort && styles.shortBody]}
                 >
                     <PanelHeading title={title} onClose={onClose} />
                     {children}

@@ -7,7 +7,6 @@ export const useStyles = themedStyles(({ card, lifted }) => ({
     sheet: {
         ...card,
         ...lifted,
-
         alignSelf: 'center',
         borderBottomLeftRadius: 0,
         borderBottomRightRadius: 0,
@@ -24,10 +23,12 @@ export const useStyles = themedStyles(({ card, lifted }) => ({
         alignSelf: 'center',
     },
     body: { padding: 20, gap: GAP },
+    shortBody: { paddingVertical: 10, gap: 6 },
     heading: { ...row(8), marginRight: -GAP, marginVertical: -4 },
     title: { flex: 1 },
     buttons: { marginTop: 6 },
     option: { ...row(GUTTER), minHeight: TARGET + 4 },
-    noticeBand: { bottom: 'auto', maxWidth: 480, alignSelf: 'center' },
+    noticeBand: { bottom: 'auto', width: 'auto', alignItems: 'center' },
+    inCorner: { top: 62, alignItems: 'flex-end' },
     notice: { margin: GUTTER, minHeight: 64, alignItems: 'center', borderRadius: CARD_RADIUS },
 }));

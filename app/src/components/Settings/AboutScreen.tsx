@@ -11,8 +11,8 @@ import { ShareDiagnostics } from './ShareDiagnostics';
 import { useStyles } from './style';
 
 const ON_A_PHONE = [
-    'Your position is used on this device, to show where you are, follow routes and record tracks. It is read only while Hachure is open, following or recording.',
-    'Routes, tracks and waypoints leave it only when you sync or export them. They travel encrypted, and no other account can see them.',
+    'Your position is used on this device, to show where you are, follow routes and record tracks. Hachure takes it only while open, following or recording.',
+    'Routes, tracks and waypoints leave this device only when you sync or export them. They travel encrypted, and no other account can see them.',
 ];
 const ON_A_DESKTOP = [
     'Hachure never asks where this computer is.',

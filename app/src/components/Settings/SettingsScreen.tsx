@@ -39,7 +39,7 @@ const UNITS = [
 const THEMES = [
     ['light', 'Light'],
     ['dark', 'Dark'],
-    ['system', 'Follow system'],
+    ['system', 'System'],
     ['contrast', 'High contrast'],
 ] as const;
 const HANDS = [

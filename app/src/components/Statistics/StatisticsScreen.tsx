@@ -77,7 +77,7 @@ function PeriodTab({ kind }: { kind: PeriodKind }) {
                 <EmptyState
                     icon="chart-bar"
                     title={`No tracks ${periodsBack === 0 ? 'this' : 'that'} ${kind}`}
-                    message="Press the record button on the map when you next set off."
+                    message="Record a walk when you next set off, or import one, and it is counted here."
                 />
             )}
         </Column>

@@ -15,7 +15,7 @@ export const useStyles = themedStyles(({ colors, card, edge }) => ({
         borderWidth: 2,
         borderColor: edge.borderWidth ? edge.borderColor : colors.card,
     },
-    charted: { borderColor: colors.teal },
+    charted: { borderColor: colors.teal, boxShadow: `0 0 0 ${edge.borderWidth}px ${colors.teal}` },
     icons: { flexDirection: 'row', justifyContent: 'space-between' },
     withoutAxis: { marginLeft: -24 },
     chart: { height: CHART_HEIGHT, marginHorizontal: -8 },

@@ -57,8 +57,8 @@ export function EndSlider({
                     lowerLimit={lowest}
                     upperLimit={highest}
                     onValueChange={moveTo}
-                    minimumTrackTintColor={isStart ? colors.outline : colors.track}
-                    maximumTrackTintColor={isStart ? colors.track : colors.outline}
+                    minimumTrackTintColor={isStart ? colors.stale : colors.track}
+                    maximumTrackTintColor={isStart ? colors.track : colors.stale}
                     thumbTintColor={colors.button}
                     style={styles.slider}
                 />

@@ -27,7 +27,7 @@ function Untrimmed({ item }: { item: TrackItem }) {
     const { Line } = useMapView();
     const { colors } = useTheme();
     return useDrawnLines(item).map((points, index) => (
-        <Line key={index} points={points} color={colors.outline} widthPt={3} level={1} />
+        <Line key={index} points={points} color={colors.stale} widthPt={3} level={1} />
     ));
 }
 
@@ -60,7 +60,7 @@ function Trim({ item, bbox }: { item: TrackItem; bbox: Bbox }) {
     });
 
     return (
-        <Page title="Trim track">
+        <Page isWide title="Trim track">
             <View style={[styles.body, isLandscape && styles.sideBySide]}>
                 <View style={styles.map}>
                     <LayeredMap opensOn={{ bbox }} overlay={<CornerCredit />}>

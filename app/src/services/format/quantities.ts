@@ -42,11 +42,11 @@ export function formatClock(seconds: number): string {
     return `${Math.floor(seconds / 3600)}:${twoDigits((seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
 }
 
-/** A length of time to read at a glance: 40 s, 12 min, 9 h 12. */
+/** A length of time to read at a glance: 40 s, 12 min, 2 h, 9 h 12. */
 export function formatDuration(seconds: number): string {
     const minutes = Math.round(seconds / 60);
     if (seconds > 0 && seconds < 59) return `${Math.ceil(seconds)}${GLUE}s`;
-    return minutes < 60
-        ? `${minutes}${GLUE}min`
-        : `${formatWhole(Math.floor(minutes / 60))}${GLUE}h${GLUE}${twoDigits(minutes % 60)}`;
+    if (minutes < 60) return `${minutes}${GLUE}min`;
+    const hours = `${formatWhole(Math.floor(minutes / 60))}${GLUE}h`;
+    return minutes % 60 === 0 ? hours : hours + GLUE + twoDigits(minutes % 60);
 }
