@@ -45,7 +45,7 @@ test('offline, Find stops at a zoom that suits the map, and the basic map says i
     await capture(phone, 'find-offline-names');
     await phone.group('Scafell Pike').click();
     await expectCamera(phone, 54.45, 10.7);
-    const limit = phone.text('No more detail here');
+    const limit = phone.text('Too coarse to walk by');
     await phone.centreOn(54.454, -3.211, 12.5);
     await expect(limit).toBeVisible();
     await expect(phone.button(/^See /)).toBeVisible();

@@ -47,7 +47,7 @@ test('a route is drawn, edited, kept through a kill, saved, covered, exported an
         { x: 300, y: 500 },
     ])
         await phone.map.click({ position });
-    await expect(phone.text('Straight, as none of your maps carries paths here.')).toBeVisible();
+    await expect(phone.text('Straight, as your maps have no routing data here.')).toBeVisible();
     await expect(phone.text('Your maps have no heights here')).toBeVisible();
     await expect(phone.group(/^Distance: [3-9]\.\d/)).toBeVisible();
     const distance = await phone.group(/^Distance/).textContent();
@@ -125,7 +125,7 @@ test('statistics sum the tracks, go back in time, and follow the units', async (
     await phone.choose('Miles and feet');
     await phone.visit('Statistics');
     await expect(phone.page.getByRole('radio', { name: /^2\.9.mi\s*Distance/ })).toBeVisible();
-    await phone.choose(/^1.h.00\s*Moving time/);
+    await phone.choose(/^1.h\s*Moving time/);
     await expect(phone.text('Moving time, hours')).toBeVisible();
     await phone.page.getByRole('tab', { name: 'Year' }).click();
     await phone.tap('Earlier year');

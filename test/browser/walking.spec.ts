@@ -86,7 +86,7 @@ test('a long press gives three grids, a waypoint and a way to go', async ({ phon
     await expect(phone.page.getByTestId('way-arrow')).toHaveAttribute('style', /rotate\(-25deg\)/);
     await phone.tap(/^Café stop\s*3\.2.km away · 113° magnetic/);
     await phone.choose('True north');
-    await expect(phone.text(/^3\.2.km away · 115° true/).last()).toBeVisible();
+    await expect(phone.text(/^3\.2.km away · 115°.true/).last()).toBeVisible();
 
     await phone.tap('Back');
     await phone.picture('Waypoint Café stop').click();
@@ -173,7 +173,7 @@ test('a double tap on Record only records, and a flat battery ends the walk wher
         await page.clock.fastForward('15:00:00');
         await phone.relaunch();
         await phone.set({ hasSignal: true });
-        await expect(phone.text(/^Recording stopped at \d\d:\d\d$/)).toBeVisible();
+        await expect(phone.text(/^Recording broke off at \d\d:\d\d$/)).toBeVisible();
         await capture(phone, 'recording-interrupted');
         await phone.tap('End there');
         await phone.tap('Save');

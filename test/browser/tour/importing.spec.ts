@@ -43,12 +43,13 @@ test('screens: a file is opened and added, its track trimmed, and everything mov
     await drop(phone, 'weekend.gpx', FILE);
     await expect(phone.text('1 point with a position that cannot be right.')).toBeVisible();
     await capture(phone, 'import');
-    await phone.tap('Add 1 route, 1 track and waypoints');
+    await phone.tap('Add 1 route, 1 track and 2 waypoints');
     await expect(phone.group('Corridor Route')).toContainText('Pending');
 
     await phone.visit('Routes & Tracks', 'Tracks');
     await phone.group('Lingmell in the rain').click();
-    await expect(phone.text(/^1.h.00 · 4\.6.km\/h on average/)).toBeVisible();
+    await expect(phone.text(/· 1.h with rests$/)).toBeVisible();
+    await expect(phone.text(/^4\.6.km\/h on average/)).toBeVisible();
     await expect(phone.text(/^1 gap/)).toBeVisible();
     await capture(phone, 'track-gap');
     await phone.tap('Trim');
@@ -62,7 +63,8 @@ test('screens: a file is opened and added, its track trimmed, and everything mov
     await capture(phone, 'trim');
     await phone.tap('Keep this part');
     await confirm(phone, 'Trim');
-    await expect(phone.text(/^2\d.min · 4\.\d.km\/h on average/)).toBeVisible();
+    await expect(phone.text(/· 2\d.min with rests$/)).toBeVisible();
+    await expect(phone.text(/^4\.\d.km\/h on average/)).toBeVisible();
     await expect(phone.text(/^1 gap/)).toBeHidden();
 
     await phone.tap('More');
@@ -82,7 +84,7 @@ test('screens: a file is opened and added, its track trimmed, and everything mov
     const zip = { name: download.suggestedFilename(), buffer: readFileSync(await download.path()) };
     await (await secondPhone.open()).tap('Routes');
     await secondPhone.pickFile('Import GPX', zip);
-    await secondPhone.tap('Add 2 routes, 1 track and waypoints');
+    await secondPhone.tap('Add 2 routes, 1 track and 2 waypoints');
     await secondPhone.pickFile('Import GPX', zip);
     await expect(secondPhone.text('You already have these waypoints')).toBeVisible();
     await capture(secondPhone, 'import-again');

@@ -64,7 +64,9 @@ function HeadingCard() {
     if (!hasCompass) {
         return (
             <Card style={styles.noRose}>
-                <Text type="row">Heading from GPS movement</Text>
+                <Text type="row" style={styles.centred}>
+                    Heading from GPS movement
+                </Text>
                 {reading}
                 <Text type="detail" tone="muted" style={styles.centred}>
                     This device has no compass. Walk a few paces to see which way you are going.
@@ -174,7 +176,7 @@ export function CompassScreen() {
                     <EmptyState
                         icon="crosshairs-off"
                         title="Location is off"
-                        message="The compass and the GPS both need Hachure to be allowed your precise location."
+                        message="The compass and the GPS both need your precise location."
                     >
                         <Button
                             label="Turn on location"

@@ -61,7 +61,10 @@ export function fromWaypoints(
             id,
             name,
             at: { lat, lon },
-            detail: dotted('Waypoint', bestReference(settings, { lat, lon }).text),
+            // Worked out only for the rows that are drawn, as there may be thousands.
+            get detail() {
+                return dotted('Waypoint', bestReference(settings, { lat, lon }).text);
+            },
             icon: 'flag-variant',
             zoom: CLOSE_ZOOM,
             match: wholeRows.includes(row) ? 'whole' : 'words',
@@ -81,7 +84,7 @@ export function fromPlace(
         detail: dotted(
             match === 'guess' && 'A guess',
             label,
-            height_m !== null && units.height(height_m),
+            height_m !== null && `${units.height(height_m)} high`,
             county,
         ),
         icon: match === 'guess' ? 'help' : icon,

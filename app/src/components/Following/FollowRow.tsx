@@ -48,34 +48,28 @@ export function RouteLeft({ route, place, children }: RouteLeftProps) {
                 <PanelFigures>
                     <Figure compact ticking label="To go" value={units.distance(distance_m)} />
                     <Figure compact ticking label="To climb" value={ascent} />
-                    <Figure compact ticking {...arrival} />
+                    <Figure compact ticking isWarning={!!sunset} {...arrival} />
                 </PanelFigures>
                 {children}
             </View>
-            {(nextStop || sunset) && (
+            {nextStop ? (
                 <View style={styles.line}>
-                    {nextStop && (
-                        <>
-                            <Icon name="flag-variant" tone="good" size={16} />
-                            <Text type="tag" numberOfLines={1} style={styles.shrink}>
-                                {nextStop.name}
-                            </Text>
-                            <Text
-                                type="label"
-                                tone="muted"
-                                maxFontSizeMultiplier={1.3}
-                                style={styles.grow}
-                            >
-                                in {units.distance(nextStop.distanceM)}
-                            </Text>
-                        </>
-                    )}
-                    {sunset && (
-                        <Text type="currentLabel" tone="danger" maxFontSizeMultiplier={1.3}>
-                            {nextStop ? 'After sunset' : `That is after sunset, at ${sunset}`}
-                        </Text>
-                    )}
+                    <Icon name="flag-variant" tone="good" size={16} />
+                    <Text type="tag" numberOfLines={1} style={styles.shrink}>
+                        {nextStop.name}
+                    </Text>
+                    <Text type="label" tone="muted" maxFontSizeMultiplier={1.3}>
+                        in {units.distance(nextStop.distanceM)}
+                    </Text>
                 </View>
+            ) : (
+                sunset && (
+                    <View style={styles.line}>
+                        <Text type="label" tone="muted" maxFontSizeMultiplier={1.3}>
+                            The sun sets at {sunset}
+                        </Text>
+                    </View>
+                )
             )}
         </>
     );

@@ -21,5 +21,5 @@ export function useArrival(route: FollowedRoute, place: RoutePlace) {
     const arrivalMs = nowMs + leftS * 1000;
     const sunsetMs = sunsetBeforeMs(arrivalMs, nowMs, route.points.at(place.reversed ? 0 : -1)!);
     const sunset = sunsetMs === null ? null : format(sunsetMs, 'HH:mm');
-    return { label: 'Arrive', value: format(arrivalMs, 'HH:mm'), sunset };
+    return { label: sunset ? 'After sunset' : 'Arrive', value: format(arrivalMs, 'HH:mm'), sunset };
 }

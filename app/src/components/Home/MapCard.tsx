@@ -3,6 +3,7 @@ import { useFrame } from '../../providers/FrameProvider';
 import { type Action, Button, IconButton } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Text } from '../Common/Text';
+import { Pill } from './Pills';
 import { useStyles } from './style';
 
 interface MapCardProps {
@@ -21,6 +22,19 @@ export function MapCard({ title, message, action, onDismiss }: MapCardProps) {
         onDismiss();
         action.onPress();
     }
+    // A card would leave no room for the pills that report downloads and sync.
+    if (isNarrow || isShort)
+        return (
+            <View style={styles.smallWelcome}>
+                <Pill
+                    icon="map-plus"
+                    title={title}
+                    detail={action.label}
+                    onPress={accept}
+                    close={{ label: 'Not now', onPress: onDismiss }}
+                />
+            </View>
+        );
     return (
         <Card overMap style={styles.welcome}>
             <View style={styles.titled}>
@@ -29,11 +43,9 @@ export function MapCard({ title, message, action, onDismiss }: MapCardProps) {
                 </Text>
                 <IconButton label="Not now" icon="close" tone="text" onPress={onDismiss} />
             </View>
-            {!isNarrow && !isShort && (
-                <Text type="detail" tone="muted">
-                    {message}
-                </Text>
-            )}
+            <Text type="detail" tone="muted">
+                {message}
+            </Text>
             <Button label={action.label} onPress={accept} />
         </Card>
     );

@@ -19,7 +19,7 @@ import { ScaleBar } from './ScaleBar';
 import { ErrorPills } from './Shown';
 import { useStyles } from './style';
 import { WalkPanel } from './WalkPanel';
-import { WelcomeCard } from './WelcomeCard';
+import { useFirstPastLimit, WelcomeCard } from './WelcomeCard';
 
 const CROSS_PATH = 'M15 2v9M15 19v9M2 15h9M19 15h9';
 
@@ -44,18 +44,21 @@ function Crosshair() {
     );
 }
 
-export function MapControls() {
+export function MapControls({ hidesWalkPanel }: { hidesWalkPanel?: boolean }) {
     const styles = useStyles();
     const { isTablet, isShort, isLandscape } = useFrame();
     const leftHanded = useAppSelector((state) => state.settings.hand === 'left');
     const isOnWalk = useAppSelector(selectIsOnWalk);
     const isRecording = useAppSelector((state) => state.recording.current !== null);
+    const isPastLimit = useFirstPastLimit();
     const [expanded, setExpanded] = useState(false);
     if (expanded && !isOnWalk) setExpanded(false);
     const panels = (
-        <Covering style={[styles.panels, isShort && styles.shortPanels]}>
-            <WelcomeCard />
-            <WalkPanel expanded={expanded} onToggle={() => setExpanded(!expanded)} />
+        <Covering style={[styles.panels, isLandscape && styles.sidePanels]}>
+            <WelcomeCard isPastLimit={isPastLimit} />
+            {!hidesWalkPanel && (
+                <WalkPanel expanded={expanded} onToggle={() => setExpanded(!expanded)} />
+            )}
         </Covering>
     );
     return (
@@ -69,7 +72,7 @@ export function MapControls() {
                     <DownloadPill />
                     <SyncPill />
                     <ErrorPills />
-                    {!isOnWalk && <OfferPill />}
+                    {!isOnWalk && !isPastLimit && <OfferPill />}
                 </Covering>
                 <View style={styles.foot}>
                     <View

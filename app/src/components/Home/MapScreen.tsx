@@ -23,7 +23,10 @@ function DistantSheets() {
     ));
 }
 
-export function MapScreen({ children }: PropsWithChildren) {
+export function MapScreen({
+    hidesWalkPanel,
+    children,
+}: PropsWithChildren<{ hidesWalkPanel?: boolean }>) {
     const { store } = useServices();
     const [map, setMap] = useState<LayeredMapHandle | null>(null);
     const chosenLayer = useAppSelector((state) => state.map.saved.chosenLayer);
@@ -51,7 +54,7 @@ export function MapScreen({ children }: PropsWithChildren) {
                 onPan={() => store.dispatch(centredOnUserChanged(false))}
                 onPress={() => store.dispatch(pinChanged(null))}
                 onLongPress={(at) => openPoint({ name: DROPPED_PIN, at })}
-                overlay={<MapControls />}
+                overlay={<MapControls hidesWalkPanel={hidesWalkPanel} />}
             >
                 <DistantSheets />
                 <ShownLine kind="route" />

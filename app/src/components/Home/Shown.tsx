@@ -4,13 +4,13 @@ import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { useRecordQuery, useWaypointsQuery } from '../../queries/library.queries';
 import { shownChanged } from '../../reducer/map.reducer';
-import { dotted } from '../../services/format/text';
 import { DAMAGED } from '../../services/library/Library';
 import { Button, IconButton } from '../Common/Button';
 import { Icon } from '../Common/Icon';
 import type { Query } from '../Common/QueryState';
 import { useUnits } from '../Common/useUnits';
 import { useFollow } from '../Following/useFollow';
+import { describeSummary } from '../Library/describeSummary';
 import { ItemOnMap } from '../Library/ItemOnMap';
 import type { LineKind } from '../Map/MapLine';
 import { PanelRow } from '../Walking/PanelRow';
@@ -64,15 +64,11 @@ export function ShownRow({ kind }: { kind: LineKind }) {
     const isDesktop = useIsDesktop();
     const { summary, item } = useShown(kind).currentData ?? {};
     if (!summary || summary.kind === 'waypoint') return null;
-    const figures = dotted(
-        units.distance(summary.distance_m),
-        summary.ascent_m !== null && `${units.height(summary.ascent_m)} up`,
-    );
     return (
         <PanelRow
             icon={<Icon name={kind === 'route' ? 'map-marker-path' : 'shoe-print'} tone="good" />}
             title={summary.name}
-            detail={item ? figures : DAMAGED}
+            detail={item ? describeSummary(summary, units) : DAMAGED}
             onPress={() => go.page('Detail', { id: summary.id })}
         >
             {item && item.kind !== 'waypoint' && !isDesktop && (

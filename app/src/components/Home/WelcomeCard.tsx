@@ -25,7 +25,7 @@ function selectFirstPastLimit({ map: { saved }, installs }: State): boolean {
 }
 
 /** True the first time that the user zooms in past the basic map, until they leave or dismiss it. */
-function useFirstPastLimit(): boolean {
+export function useFirstPastLimit(): boolean {
     const dispatch = useDispatch();
     const { mapboxToken } = useServices().device;
     const isPast = useAppSelector((state) => {
@@ -41,10 +41,9 @@ function useFirstPastLimit(): boolean {
 }
 
 /** Says what the basic map lacks: once at the first launch, and once on zooming in past it. */
-export function WelcomeCard() {
+export function WelcomeCard({ isPastLimit }: { isPastLimit: boolean }) {
     const go = useGo();
     const dispatch = useDispatch();
-    const isPastLimit = useFirstPastLimit();
     const isNew = useAppSelector((state) => !selectIsOnWalk(state) && selectIsNew(state));
     const sheet = useAppSelector((state) => (isPastLimit ? selectOffer(state) : undefined));
     const action = sheet
@@ -54,8 +53,8 @@ export function WelcomeCard() {
     if (isPastLimit)
         return (
             <MapCard
-                title="No more detail here"
-                message="The basic map is not one to find your way by. A walking map adds paths and streams."
+                title="Too coarse to walk by"
+                message="The basic map has no more detail here. A walking map adds paths and streams."
                 action={action}
                 onDismiss={() => dispatch(basicLimitSeen())}
             />

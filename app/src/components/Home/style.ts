@@ -75,12 +75,14 @@ export const useStyles = themedStyles(({ colors, card, lifted }) => ({
         pointerEvents: 'none',
     },
     panels: { flexShrink: 1, width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
-    shortPanels: { maxWidth: 358 },
+    // Clear of the walker, who is at the map's centre.
+    sidePanels: { maxWidth: 358 },
     walkPanel: { ...card, ...lifted, flexShrink: 1, marginTop: 8, paddingVertical: 2 },
     walkDetails: { flexGrow: 0 },
     afterRule: { borderTopWidth: 1, borderColor: colors.rule },
     wayBack: { paddingHorizontal: GAP, paddingVertical: 8 },
     welcome: { marginTop: 8 },
+    smallWelcome: { marginTop: 8, alignSelf: 'flex-start' },
     titled: { ...row(8), marginRight: -GAP, marginVertical: -GAP },
 
     layer: {

@@ -93,14 +93,6 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                 )}
                 <Card>
                     {!isDesktop && <RecordOverview item={item} markM={markM} onMark={onMark} />}
-                    {item.kind === 'track' ? (
-                        <TrackTimes track={item.record} />
-                    ) : (
-                        <Text type="detail" tone="muted">
-                            Changed {formatMoment(item.record.updated_at)}
-                        </Text>
-                    )}
-                    <SyncBadge summary={summary} />
                     {!isDesktop && (
                         <ButtonRow>
                             <Button label="Show on map" disabled={!sketch} onPress={showOnMap} />
@@ -115,7 +107,7 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                     <ButtonRow>
                         {item.kind === 'route' && (
                             <Button
-                                look="quiet"
+                                look={isDesktop ? 'main' : 'quiet'}
                                 label="Edit"
                                 onPress={() => openEditor(item.record)}
                             />
@@ -133,6 +125,14 @@ function Detail({ summary, item }: { summary: Summary; item: LineItem }) {
                         )}
                         <Button look="quiet" label="Export GPX" {...exporting} />
                     </ButtonRow>
+                    {item.kind === 'track' ? (
+                        <TrackTimes track={item.record} />
+                    ) : (
+                        <Text type="detail" tone="muted">
+                            Changed {formatMoment(item.record.updated_at)}
+                        </Text>
+                    )}
+                    <SyncBadge summary={summary} />
                 </Card>
                 {item.kind === 'route' && item.record.points.length > 1 && (
                     <>

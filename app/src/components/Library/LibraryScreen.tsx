@@ -14,8 +14,9 @@ const Tab = createMaterialTopTabNavigator<LibraryTabs>();
 export function LibraryScreen() {
     // The next account must not inherit this one's search.
     const userId = useAppSelector(selectUserId);
+    const sync = useSync({ besideReport: true });
     return (
-        <Page isTab title="Routes & Tracks" action={<SquareButton {...useSync()} />}>
+        <Page isTab title="Routes & Tracks" action={<SquareButton {...sync} />}>
             <Tab.Navigator
                 keyboardDismissMode={useTabsKeyboardMode()}
                 tabBar={(props) => <TabStrip {...props} />}

@@ -22,6 +22,7 @@ import type { LineKind } from '../Map/MapLine';
 import { useOpenEditor } from '../RouteEditor/useOpenEditor';
 import { SyncReport } from '../Sync/SyncReport';
 import { useStartRecording } from '../Walking/useLocationAccess';
+import { describeSummary } from './describeSummary';
 import { ListTools } from './ListTools';
 import { SketchThumbnail } from './SketchThumbnail';
 import { useStyles } from './style';
@@ -49,14 +50,14 @@ function dateOf(summary: Summary<LineKind>): string {
 }
 
 function RecordRow({ summary }: { summary: Summary<LineKind> }) {
-    const { id, kind, name, sketch, distance_m, damaged } = summary;
+    const { id, kind, name, sketch, damaged } = summary;
     const go = useGo();
     const units = useUnits();
     return (
         <RowCard
             picture={<SketchThumbnail kind={kind} sketch={sketch} />}
             title={name}
-            detail={dotted(formatDay(dateOf(summary)), !damaged && units.distance(distance_m))}
+            detail={dotted(formatDay(dateOf(summary)), !damaged && describeSummary(summary, units))}
             onPress={() =>
                 go.page(summary.sync_state === 'conflict' ? 'Conflict' : 'Detail', { id })
             }
@@ -112,7 +113,7 @@ export function RecordList({ kind }: { kind: LineKind }) {
 
     const nothing = search ? (
         <EmptyState icon="magnify" title={`No ${kind} has that name`}>
-            <Button look="quiet" label={`Show all ${kind}s`} onPress={() => setSearch('')} />
+            <Button look="onPage" label={`Show all ${kind}s`} onPress={() => setSearch('')} />
         </EmptyState>
     ) : (
         query.currentData && (
@@ -124,7 +125,7 @@ export function RecordList({ kind }: { kind: LineKind }) {
     );
     const header = (
         <>
-            <SyncReport />
+            <SyncReport onPage />
             {kind === 'route' && <DraftRow />}
             {kind === 'route' && <DamagedWaypoints />}
             <View style={styles.links}>

@@ -1,3 +1,4 @@
+import { GLUE } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { DAMAGED } from '../../services/library/Library';
 import type { Summary, SyncState } from '../../storage/summaries';
@@ -22,5 +23,5 @@ export function SyncBadge({ summary }: { summary: Summary }) {
         summary.kind === 'route' &&
         summary.origin === 'desktop' &&
         summary.sync_state !== 'conflict';
-    return <Status {...badge} text={dotted(badge.text, fromDesktop && 'from desktop')} />;
+    return <Status {...badge} text={dotted(badge.text, fromDesktop && `from${GLUE}desktop`)} />;
 }

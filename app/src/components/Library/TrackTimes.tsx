@@ -19,13 +19,15 @@ export function TrackTimes({ track: { segments, started_at, max_speed_ms } }: { 
         <>
             <View>
                 <Text type="detail" tone="muted">
-                    Started {formatMoment(started_at)}
+                    {dotted(
+                        `Started ${formatMoment(started_at)}`,
+                        !!tally?.timeMs && `${formatDuration(tally.timeMs / 1000)} with rests`,
+                    )}
                 </Text>
                 {averageMPerS !== null && (
                     <Text type="detail" tone="muted">
                         {tally
                             ? dotted(
-                                  formatDuration(tally.timeMs / 1000),
                                   `${units.speed(averageMPerS!)} on average`,
                                   max_speed_ms > 0 && `${units.speed(max_speed_ms)} at most`,
                               )

@@ -25,16 +25,10 @@ export function Attribution() {
     return (
         <>
             <Touchable hitSlop={16} onPress={() => setOpen(true)} style={styles.credit}>
-                <Text
-                    type="credit"
-                    tone="mapInk"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.2}
-                    style={styles.shrink}
-                >
-                    {credits[0]?.split(', ')[0]}
+                <Text type="credit" tone="mapInk" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+                    {credits[0]?.split(', ')[0]}{' '}
+                    <Icon name="information-outline" tone="mapInk" size={11} />
                 </Text>
-                <Icon name="information-outline" tone="mapInk" size={13} />
             </Touchable>
             {open && (
                 <BottomPanel title="Map credits" onClose={() => setOpen(false)}>

@@ -55,7 +55,7 @@ function cameraFor(request: MapRequest, size: Size, covers: Rect[] = []): Camera
         request.bbox,
         size,
         covers,
-        FIT_MARGIN_PT,
+        Math.min(FIT_MARGIN_PT, size.height / 8),
         FIT_MAX_ZOOM,
     );
     return { centre, zoom: Math.max(zoom, request.minZoom ?? 0) };

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { NAME_ROOM } from '../../services/maps/bareGround';
-import { CARD_RADIUS, centredBox, GUTTER, row, themedStyles } from '../../theme/theme';
+import { CARD_RADIUS, centredBox, GUTTER, themedStyles } from '../../theme/theme';
 
 const PLACE_DOT = 8;
 
@@ -47,11 +47,8 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         textAlign: 'center',
         backgroundColor: colors.mapVeil,
     },
-    shrink: { flexShrink: 1 },
     credit: {
-        ...row(4),
         maxWidth: '100%',
-
         paddingHorizontal: 5,
         paddingVertical: 1,
         borderRadius: 4,

@@ -31,8 +31,8 @@ export function HazardsCard({ points }: { points: RoutePoint[] }) {
             ))}
             {unchecked_m > 0 && (
                 <Text type="detail">
-                    {units.distance(unchecked_m)} was not checked for scrambles or glaciers, as none
-                    of your maps carries paths there.
+                    {units.distance(unchecked_m)} was not checked for scrambles or glaciers, as your
+                    maps have no routing data there.
                 </Text>
             )}
             <Text type="detail" tone="muted">

@@ -21,7 +21,7 @@ export function RouteFigureRow({ figures, travel }: { figures: RouteFigures; tra
             <Figure compact label="Descent" value={height(figures.descent_m)} />
             <Figure
                 compact
-                label={figures.distance_m > 0 && lacksAscent(figures) ? 'Time, at least' : 'Time'}
+                label={figures.distance_m > 0 && lacksAscent(figures) ? 'At least' : 'Time'}
                 value={formatDuration(estimateTimeS(figures, paceKmh, travel))}
             />
         </Figures>

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
@@ -41,7 +42,7 @@ export function ShareCardPanel({ card, onClose }: { card: RouteCard; onClose(): 
 
     return (
         <BottomPanel title="Share route card" onClose={onClose}>
-            <Text tone="muted">
+            <Text type="detail" tone="muted">
                 Leave it with someone who will call for help if you are late. The time back allows
                 for rests, and an hour in hand.
             </Text>
@@ -58,7 +59,6 @@ export function ShareCardPanel({ card, onClose }: { card: RouteCard; onClose(): 
             />
             <Stepper
                 label="Starting"
-                hint={dayOf(startMs)}
                 value={format(startMs, 'HH:mm')}
                 less={{
                     label: 'Start earlier',
@@ -71,7 +71,7 @@ export function ShareCardPanel({ card, onClose }: { card: RouteCard; onClose(): 
             />
             <Stepper
                 label="Due back"
-                hint={dayOf(backMs)}
+                hint={isSameDay(startMs, backMs) ? undefined : dayOf(backMs)}
                 value={format(backMs, 'HH:mm')}
                 less={{
                     label: 'Back earlier',

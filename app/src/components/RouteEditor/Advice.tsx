@@ -13,17 +13,17 @@ const HAZARDS_NAMED = 2;
 const MOUSE_HINTS = [
     'Click the map where the route starts.',
     'Now click where you want to go.',
-    'Click to go on. Drag a stop to move it, or a small dot to add one between.',
+    'Click to add a stop. Drag one to move it, or a small dot to add one between.',
 ];
 const TOUCH_HINTS = [
     'Tap the map where the route starts.',
     'Now tap where you want to go.',
-    'Tap to go on. Hold a stop to move it, or a small dot to add one between.',
+    'Tap to add a stop. Hold one to move it, or a small dot to add one between.',
 ];
 
 function noteText({ reason }: LegNote, way: string, longestLeg: string): string {
     return {
-        no_data: 'Straight, as none of your maps carries paths here.',
+        no_data: 'Straight, as your maps have no routing data here.',
         too_far: `Straight: paths are followed for up to ${longestLeg} a leg.`,
         no_path_near: `Straight, as one end has no ${way} near it.`,
         not_connected: `Straight, as no ${way} joins these stops.`,

@@ -48,7 +48,7 @@ export function StopRow({ stop, order, alongM, onRemove }: StopRowProps) {
                         {stop.name ?? reference}
                     </Text>
                     <Text type="label" tone="muted" numberOfLines={1}>
-                        {dotted(!!alongM && units.distance(alongM), arrival)}
+                        {dotted(!!alongM && `At ${units.distance(alongM)}`, arrival)}
                     </Text>
                 </View>
             </Touchable>

@@ -45,7 +45,7 @@ export const useStyles = themedStyles(({ colors, edge, lifted }) => ({
     list: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.rule },
     stop: { ...row(0), borderRadius: CONTROL_RADIUS },
     stopBody: { ...row(8), flex: 1, minHeight: TARGET, paddingLeft: 8 },
-    selectedStop: { backgroundColor: colors.well },
+    selectedStop: { backgroundColor: colors.well, ...edge },
     number: { minWidth: 20 },
 
     grip: centredBox(40),

@@ -1,6 +1,7 @@
 import { toLatLon } from '@hachure/core';
 import { format } from 'date-fns/format';
 import type { Fix } from '../../ports/Sensors';
+import { useFrame } from '../../providers/FrameProvider';
 import { useAppSelector, useServices } from '../../providers/services';
 import { useSurroundingsQuery } from '../../queries/places.queries';
 import { noticeShown } from '../../reducer/notice.reducer';
@@ -51,6 +52,7 @@ function Actions({ fix: { lat, lon, t }, message }: { fix: Fix; message: string 
 
 function Reading({ fix: gpsFix }: { fix: Fix }) {
     const units = useUnits();
+    const { isNarrow } = useFrame();
     const settings = useAppSelector((state) => state.settings);
     const { heightM = null, nearest = null } = useSurroundingsQuery(gpsFix).data ?? {};
     // The map's height stands in where the GPS has no good one.
@@ -59,7 +61,11 @@ function Reading({ fix: gpsFix }: { fix: Fix }) {
     return (
         <>
             <FixWarning fix={fix} />
-            <ReferenceRow type="reference" label={GRID_NAMES[grid]} text={text} />
+            <ReferenceRow
+                type={isNarrow ? 'figure' : 'reference'}
+                label={GRID_NAMES[grid]}
+                text={text}
+            />
             {nearest && <Text type="row">{relativeToPlace(fix, nearest, units)}</Text>}
             <Figures>
                 <Height fix={fix} />
@@ -76,8 +82,9 @@ function Reading({ fix: gpsFix }: { fix: Fix }) {
 /** The walker's own reference, large enough to read out to a rescuer. */
 export function OwnPositionPanel({ onClose }: { onClose(): void }) {
     const fix = useAppSelector((state) => state.position.fix);
+    const isOld = useAppSelector((state) => state.position.stale) && fix !== null;
     return (
-        <BottomPanel title="You are at" onClose={onClose}>
+        <BottomPanel title={isOld ? 'You were at' : 'You are at'} onClose={onClose}>
             {fix ? <Reading fix={fix} /> : <AwaitingFix />}
             {!fix && <Status icon="phone" tone="text" text={emergencyAdvice(null)} />}
         </BottomPanel>

@@ -72,6 +72,7 @@ export function RecordingRow({ recording, toggle, withHeight }: RecordingRowProp
                 <Figure compact ticking label={long.name} value={distance} />
                 {withHeight && <CurrentHeight />}
             </PanelFigures>
+            {toggle}
             {recording.state === 'paused' ? (
                 <IconButton icon="play-circle" size={CONTROL_PT} label="Resume" onPress={resume} />
             ) : (
@@ -84,7 +85,6 @@ export function RecordingRow({ recording, toggle, withHeight }: RecordingRowProp
                 label="Stop"
                 onPress={stop}
             />
-            {toggle}
         </View>
     );
 }
@@ -102,7 +102,7 @@ export function InterruptionQuestion({ recording }: { recording: Recording }) {
     return (
         <View role="alert" style={styles.block}>
             <View>
-                <Text type="row">Recording stopped at {format(at_ms, 'HH:mm')}</Text>
+                <Text type="row">Recording broke off at {format(at_ms, 'HH:mm')}</Text>
                 <Text type="detail" tone="muted">
                     There was no position for {formatDuration(length_ms / 1000)}.
                     {loss && ` ${loss}`}

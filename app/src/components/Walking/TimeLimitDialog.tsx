@@ -12,7 +12,7 @@ export function TimeLimitDialog() {
     return (
         <Dialog title="Recording stopped after 24 hours" onClose={close}>
             <Text tone="muted">
-                That is the longest that a track can be. It is saved as {name}.
+                That is the longest that a track can be. It is saved as ‘{name}’.
             </Text>
             <Button label="OK" onPress={close} />
         </Dialog>

@@ -15,7 +15,7 @@ const ACCESS_PROBLEMS = {
 const OFFER_ALWAYS = {
     title: 'Allow location always?',
     message:
-        'iOS sometimes closes apps during a long walk, and can reopen only those that are always allowed location. Hachure still reads it only while it is open, recording or following a route.',
+        'iOS sometimes closes apps during a long walk, and can reopen only those that are always allowed location. Hachure still uses your location only while open, recording or following a route.',
     yes: 'Continue',
     no: 'Not now',
 };

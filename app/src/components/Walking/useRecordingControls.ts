@@ -34,7 +34,7 @@ export function useRecordingControls() {
         });
     }
     async function endThere(loss: string | null) {
-        const question = { title: 'End the track there?', yes: 'Delete', no: 'Keep', danger: true };
+        const question = { title: 'End the track there?', yes: 'End it', danger: true };
         if (loss && !(await confirm({ ...question, message: loss }))) return;
         await control(() => recorder.endAtInterruption().then(stop))();
     }

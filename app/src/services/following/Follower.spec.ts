@@ -39,7 +39,7 @@ test('it says when the walker strays, is back and has arrived, and then lets the
     expect([titles(), leftM()]).toEqual([[], expect.closeTo(400, 0)]);
 
     await walker.to([90, 200]);
-    expect(phone.notifications.sounded[0].body).toMatch(/^It is (65|70)\sm away · 270° true$/);
+    expect(phone.notifications.sounded[0].body).toMatch(/^It is (65|70)\sm away · 270°\strue$/);
     await walker.to([0, 200], [0, 600]);
     walker.northUnseen(600);
     expect([titles(), phone.gps.background]).toEqual([[OFF, BACK, ARRIVED], null]);

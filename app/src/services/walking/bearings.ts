@@ -1,6 +1,7 @@
 import { bearingDeg, distanceM, type Position } from '@hachure/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
+import { GLUE } from '../format/quantities';
 import { dotted } from '../format/text';
 import { UNITS } from '../format/units';
 
@@ -53,6 +54,6 @@ export function describeWay(state: State, from: Position, to: Position, away = '
     const north = selectNorth(state);
     return dotted(
         `${UNITS[state.settings.units].distance(distanceM(from, to))} ${away}`,
-        `${formatBearing(north.bearingDeg(from, to))} ${north.name}`,
+        `${formatBearing(north.bearingDeg(from, to))}${GLUE}${north.name}`,
     );
 }

@@ -28,7 +28,7 @@ export function MapPane({ openId }: { openId: string | null }) {
 
     return (
         <>
-            <MapScreen>
+            <MapScreen hidesWalkPanel={openId !== null}>
                 {lines && markM !== null && <ProfileMarker lines={lines} markM={markM} />}
             </MapScreen>
             {/* There from the start, and of one height, so that the fit is to the map's final size. */}
