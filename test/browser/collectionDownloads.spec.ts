@@ -52,7 +52,7 @@ test('a collection is downloaded for a route, then by sheet, then whole, and del
     await test.step('one more is tapped on the map', async () => {
         await phone.tap('Choose sheets');
         await phone.mapDrawn();
-        await phone.text('NY21').click();
+        await phone.text('Borrowdale').click();
         await expect(phone.text(/^1 sheet/)).toBeVisible();
         await capture(phone, 'collection-choose');
         await phone.tap('Download');

@@ -68,7 +68,7 @@ test('on mobile data a size warning comes first; then pause, resume, update and 
     await phone.visit('My Maps', 'Bought');
     await phone.toggle('Download on Wi-Fi only');
     await phone.tap('Download');
-    await expect(phone.text(/will use up to [\d.]+.MB of mobile data/)).toBeVisible();
+    await expect(phone.text(/can use about [\d.]+.MB of mobile data/)).toBeVisible();
     await phone.tap('Download');
     await phone.button('Pause').click({ delay: 500 });
     const row = phone.group('Wasdale');

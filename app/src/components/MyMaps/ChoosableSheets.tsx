@@ -49,7 +49,7 @@ const ChoosableSheet = memo(function ChoosableSheet({
         return map ? (map.version > 0 ? 'installed' : 'queued') : 'absent';
     });
     const { ownership, icon } = LOOKS[look];
-    const tone = chosen ? 'onSlate' : 'slate';
+    const tone = chosen ? 'onSlate' : 'mapInk';
     return (
         <>
             <SheetOutline outline={sheet.outline} ownership={ownership} />
@@ -70,13 +70,13 @@ const ChoosableSheet = memo(function ChoosableSheet({
                         <Icon name={icon} tone={tone} size={16} />
                         {named && (
                             <Text
-                                type="tag"
+                                type="credit"
                                 tone={tone}
-                                numberOfLines={1}
+                                numberOfLines={2}
                                 maxFontSizeMultiplier={1.2}
                                 style={styles.shrink}
                             >
-                                {sheet.code || sheet.name}
+                                {sheet.name}
                             </Text>
                         )}
                     </View>

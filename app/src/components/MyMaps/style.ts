@@ -37,7 +37,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
     tag: {
         ...row(3),
         ...edge,
-        maxWidth: 100,
+        maxWidth: 112,
         paddingHorizontal: 5,
         paddingVertical: 4,
         borderRadius: CONTROL_RADIUS,

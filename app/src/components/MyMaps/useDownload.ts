@@ -24,7 +24,7 @@ export function useDownload() {
         const what = sheets.length === 1 ? sheets[0]!.name : formatCount(sheets.length, 'map');
         return confirm({
             title: 'Use mobile data?',
-            message: `You are not on Wi-Fi. Downloading ${what} will use up to ${formatBytes(bytes)} of mobile data, or a little more on a poor signal.`,
+            message: `You are not on Wi-Fi. Downloading ${what} can use about ${formatBytes(bytes)} of mobile data.`,
             yes: 'Download',
             no: 'Not now',
         });
@@ -63,7 +63,7 @@ export function useNextStep(status: MapStatus, sheets: Sheet[]): MenuItem | unde
         not_installed: downloadAs('Download', 'download'),
         paused: downloadAs('Resume', 'play'),
         mobile_data: downloadAs('Download now', 'download'),
-        outdated: downloadAs('Update', 'update'),
+        outdated: downloadAs('Update', 'download'),
         failed: downloadAs('Retry', 'refresh'),
         import_stopped: downloadAs('Download the rest', 'download'),
         signed_out: { label: 'Sign in', icon: 'login', onPress: () => go.page('SignIn') },

@@ -75,7 +75,7 @@ export function Checkout({ orders, alsoDownload = [] }: CheckoutProps) {
         return (
             <Status
                 icon="store-off-outline"
-                text="No store is connected to this build, so maps cannot be bought here. Maps on your account download as usual."
+                text="Maps cannot be bought in this version, which has no store connected. Those on your account download as usual."
             />
         );
     }

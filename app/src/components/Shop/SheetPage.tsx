@@ -5,6 +5,7 @@ import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { formatBytes } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
+import { spaceFor } from '../../services/maps/space';
 import type { State } from '../../store/store';
 import { Button } from '../Common/Button';
 import { Icon } from '../Common/Icon';
@@ -54,10 +55,16 @@ function SheetPicture({ sheet }: { sheet: Sheet }) {
     );
 }
 
-function selectDownloadForecast({ device: { connection, space }, settings }: State): string {
+function selectDownloadForecast(state: State, sheet: Sheet): string {
+    const { settings, device } = state;
+    const { connection, space } = device;
     const mobile = settings.wifi_only ? 'Downloads when on Wi-Fi' : 'Asks before using mobile data';
     const when = { wifi: 'Downloads now on Wi-Fi', mobile, offline: 'You are offline' }[connection];
-    return dotted(when, space && `${formatBytes(space.freeBytes)} free`);
+    const fits = !space || space.freeBytes >= spaceFor(state, [sheet]).neededBytes;
+    return dotted(
+        fits ? when : 'Not enough space to download it',
+        space && `${formatBytes(space.freeBytes)} free`,
+    );
 }
 
 export function SheetPage({ sheet }: { sheet: Sheet }) {
@@ -66,7 +73,7 @@ export function SheetPage({ sheet }: { sheet: Sheet }) {
     const forecast = useAppSelector((state) =>
         isDesktop || sheet.id in state.installs.maps || !(canBuy || sheet.id in state.shop.owned)
             ? null
-            : selectDownloadForecast(state),
+            : selectDownloadForecast(state, sheet),
     );
     return (
         <ProductPage

@@ -51,7 +51,7 @@ export function ShopList({ products, origin, notice, onSwitchView }: ShopViewPro
                 <View style={styles.fill}>
                     <SearchBox
                         label="Search maps"
-                        placeholder="Place or grid reference"
+                        placeholder="Place or grid ref"
                         value={query.text}
                         onChangeText={(text) => setQuery({ ...query, text })}
                     />

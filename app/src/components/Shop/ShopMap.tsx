@@ -21,7 +21,7 @@ import { Attribution } from '../Map/Attribution';
 import { Covering } from '../Map/Covering';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { MapOverlay } from '../Map/MapFrame';
-import { ProductRow } from './ProductRow';
+import { PriceOrStatus, ProductRow } from './ProductRow';
 import { ShopGuide } from './ShopGuide';
 import type { ShopViewProps } from './ShopList';
 import { ShopSheets } from './ShopSheets';
@@ -53,16 +53,23 @@ function openingOf(products: MapProduct[], origin: ShopOrigin) {
 
 function Selection({ product }: { product: MapProduct }) {
     const [neighbours] = describeNeighbours(product, useAppSelector(selectMySheets));
+    // With no room for the Buy button, the row leads to the page that has it.
+    if (useFrame().isShort)
+        return (
+            <ProductRow inset product={product}>
+                <PriceOrStatus product={product} />
+            </ProductRow>
+        );
     return (
         <>
             <ProductRow inset product={product}>
                 {neighbours && (
-                    <Text type="status" tone="good" numberOfLines={1}>
+                    <Text type="status" tone="good" numberOfLines={2}>
                         {neighbours}
                     </Text>
                 )}
             </ProductRow>
-            {!useFrame().isShort && <PurchasePanel product={product} />}
+            <PurchasePanel product={product} />
         </>
     );
 }

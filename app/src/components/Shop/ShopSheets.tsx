@@ -53,13 +53,19 @@ function SheetTag({ product, onSelect }: ShopSheetProps) {
                     ownership === 'installed' && styles.installedTag,
                 ]}
             >
-                <Text type="credit" tone="slate" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                <Text
+                    type="credit"
+                    tone="mapInk"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.2}
+                    style={styles.centred}
+                >
                     {product.name}
                 </Text>
                 {label && (
                     <View style={styles.ownership}>
-                        {ownership === 'installed' && <Icon name="check" tone="slate" size={14} />}
-                        <Text type="tag" tone="slate">
+                        {ownership === 'installed' && <Icon name="check" tone="mapInk" size={14} />}
+                        <Text type="tag" tone="mapInk">
                             {label}
                         </Text>
                     </View>

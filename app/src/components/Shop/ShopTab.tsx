@@ -39,7 +39,7 @@ const SAVED_COPY_NOTICES: Partial<Record<keyof typeof NOTHING_TO_SHOW, StatusPro
 
 const NOT_LOCATED: StatusProps = {
     icon: 'crosshairs-question',
-    text: 'For maps near you, use Locate on the map.',
+    text: 'For maps near you, open Map and Locate.',
 };
 
 export function ShopTab() {

@@ -33,7 +33,7 @@ export const useStyles = themedStyles(({ colors, edge }) => ({
         borderRadius: CONTROL_RADIUS,
         backgroundColor: colors.mapHalo,
     },
-    sheetTag: { flexDirection: 'column', gap: 0, maxWidth: 130 },
+    sheetTag: { flexDirection: 'column', gap: 0, maxWidth: 104 },
     ownership: row(4),
     installedTag: { backgroundColor: colors.mint },
     key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GUTTER },

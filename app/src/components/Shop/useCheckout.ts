@@ -7,7 +7,7 @@ import { selectSignedIn } from '../../reducer/account.reducer';
 import { selectOwns, signInAwaited } from '../../reducer/shop.reducer';
 import { formatBytes, formatCount } from '../../services/format/quantities';
 import { selectMapStatus } from '../../services/maps/mapStatus';
-import { missingBytes } from '../../services/maps/space';
+import { missingBytes, SPARE_BYTES } from '../../services/maps/space';
 import { selectOpenCollections } from '../../services/shop/checkoutState';
 import { selectSheetsOf } from '../../services/shop/collections';
 import { useDownload } from '../MyMaps/useDownload';
@@ -36,7 +36,7 @@ export function useCheckout(orders: Order[], alsoDownload: Sheet[]) {
         const later = wanted.length === 1 ? 'it once there is room' : 'sheets as you have room';
         return confirm({
             title: 'Not enough space',
-            message: `To download ${what}, this device needs another ${formatBytes(bytes)} free. You can still buy now, and download ${later}.`,
+            message: `To download ${what} with ${formatBytes(SPARE_BYTES)} to spare, this device needs another ${formatBytes(bytes)} free. You can still buy now, and download ${later}.`,
             yes: 'Buy anyway',
             no: 'Not now',
         });

@@ -1,12 +1,13 @@
 import { deviceChanged } from '../../reducer/device.reducer';
 import type { InstalledMap } from '../../storage/installedMaps';
+import type { State } from '../../store/store';
 import type { Context } from '../Context';
 import { UserError } from '../errors';
 import { formatBytes } from '../format/quantities';
 import { isUnderWay } from './mapStatus';
 
 /** Left free for the phone's own needs, and for the parts in flight. */
-const SPARE_BYTES = 200_000_000;
+export const SPARE_BYTES = 200_000_000;
 
 /** An update replaces tiles in place, so only growth counts. */
 export function remainingBytes(sizeBytes: number, map: InstalledMap | undefined): number {
@@ -25,9 +26,7 @@ export async function hasSpaceFor(context: Context, map: InstalledMap): Promise<
 
 type Wanted = { id: string; size_bytes: number }[];
 
-async function spaceFor(context: Context, wanted: Wanted) {
-    const freeBytes = await measureFreeBytes(context);
-    const { maps } = context.store.getState().installs;
+export function spaceFor({ installs: { maps } }: State, wanted: Wanted) {
     const ids = new Set(wanted.map(({ id }) => id));
     const wantedBytes = wanted.reduce(
         (sum, { id, size_bytes }) => sum + remainingBytes(size_bytes, maps[id]),
@@ -37,7 +36,6 @@ async function spaceFor(context: Context, wanted: Wanted) {
         .filter((map) => isUnderWay(map) && !ids.has(map.product_id))
         .reduce((sum, map) => sum + remainingBytes(map.size_bytes, map), 0);
     return {
-        freeBytes,
         wantedBytes,
         queuedBytes,
         neededBytes: wantedBytes + queuedBytes + SPARE_BYTES,
@@ -46,13 +44,15 @@ async function spaceFor(context: Context, wanted: Wanted) {
 
 /** How much must be cleared for these maps to fit as well as those already queued. */
 export async function missingBytes(context: Context, wanted: Wanted): Promise<number> {
-    const { neededBytes, freeBytes } = await spaceFor(context, wanted);
+    const freeBytes = await measureFreeBytes(context);
+    const { neededBytes } = spaceFor(context.store.getState(), wanted);
     return Math.max(0, neededBytes - freeBytes);
 }
 
 /** Refuses, showing the sum, unless these maps fit as well as those already queued. */
 export async function requireSpace(context: Context, wanted: Wanted): Promise<void> {
-    const { freeBytes, wantedBytes, queuedBytes, neededBytes } = await spaceFor(context, wanted);
+    const freeBytes = await measureFreeBytes(context);
+    const { wantedBytes, queuedBytes, neededBytes } = spaceFor(context.store.getState(), wanted);
     if (freeBytes >= neededBytes) return;
 
     const terms = [

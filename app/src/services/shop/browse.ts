@@ -10,7 +10,6 @@ import {
 } from '@hachure/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { State } from '../../store/store';
-import { formatList } from '../format/quantities';
 import { covers } from '../maps/covers';
 
 export const COUNTRY_NAMES = { GB: 'Great Britain', FR: 'France' };
@@ -106,7 +105,7 @@ export function describeNeighbours(sheet: Sheet, mine: Sheet[]): string[] {
         const names = near
             .filter((other) => relateOutlines(sheet.outline, other.outline) === relation)
             .map(({ name }) => name);
-        return names.length > 0 ? [`${verb} ${formatList(names)}`] : [];
+        return names.length > 0 ? [`${verb} ${names.join(', ')}`] : [];
     });
 }
 
