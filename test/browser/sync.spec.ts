@@ -126,7 +126,7 @@ test('signing out warns of unsynced work; after a deletion it stays, and the nex
     await expect(phone.text(/^1 change will stay unsynced/)).toBeVisible();
     await phone.tap('Cancel');
     await phone.tap('Request data deletion');
-    await expect(phone.text(/^Your bought maps/)).toBeVisible();
+    await expect(phone.text('What goes, within 30 days')).toBeVisible();
     await capture(phone, 'deletion-choice');
     await phone.tap('Request data deletion');
     await phone.tap('Delete');

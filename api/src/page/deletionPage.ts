@@ -4,6 +4,7 @@ import { layout } from './layout';
 export const DELETION_SCRIPT = `
 const form = document.querySelector('form');
 const outcome = document.querySelector('output');
+const refusal = document.querySelector('[role=alert]');
 
 async function post(path, body, headers) {
     const request = { method: 'POST', body: JSON.stringify(body), headers: { 'Content-Type': 'application/json', ...headers } };
@@ -17,13 +18,15 @@ async function post(path, body, headers) {
 form.onsubmit = async (event) => {
     event.preventDefault();
     outcome.value = 'Sending…';
+    refusal.textContent = '';
     try {
         const { token } = await post('/auth/signin', Object.fromEntries(new FormData(form)));
         await post('/account/deletion', {}, { Authorization: 'Bearer ' + token });
         form.hidden = true;
         outcome.value = 'Your account is closed, and will be removed within 30 days.';
     } catch (error) {
-        outcome.value = error.message;
+        outcome.value = '';
+        refusal.textContent = error.message;
     }
 };`;
 
@@ -36,6 +39,7 @@ const BODY = `
 <form method="post">
 <label>E-mail <input name="email" type="email" autocomplete="username" required></label>
 <label>Password <input name="password" type="password" autocomplete="current-password" required></label>
+<p role="alert"></p>
 <button>Delete my account</button>
 <p>If you have forgotten your password, <a href="/sign-in">reset it</a> first.</p>
 </form>

@@ -12,7 +12,8 @@ export const PAGE_STYLE = `
     input, button { box-sizing: border-box; width: 100%; height: 48px; border-radius: 6px; font: inherit; }
     input { padding: 0 12px; border: 1px solid gray; }
     button { border: 0; background: #be2f5b; color: white; font-weight: bold; cursor: pointer; }
-    output { font-weight: bold; }`;
+    output { font-weight: bold; }
+    [role=alert] { color: light-dark(#be2f5b, #f0789b); }`;
 
 export function layout(title: string, operator: string, bodyHtml: string): string {
     return `<!doctype html>

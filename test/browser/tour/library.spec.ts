@@ -74,5 +74,6 @@ test('screens: statistics, settings and account', async ({ phone, backend }) => 
     await phone.visit('Account');
     await capture(phone, 'account');
     await phone.tap('Request data deletion');
+    await expect(phone.text(/^The list of maps that you bought/)).toBeVisible();
     await capture(phone, 'deletion');
 });

@@ -36,14 +36,14 @@ test('screens: setbacks with maps', async ({ phone, backend, signedIn }) => {
     await phone.visit('My Maps', 'Shop');
     await phone.tap('Show as a list');
     await phone.group('Chamonix').click();
-    await phone.set({ storeAnswer: 'awaiting_approval' });
+    await phone.set({ vendorAnswer: 'awaiting_approval' });
     await phone.tap('Buy for €2.49');
     await expect(phone.button('Check again')).toBeVisible();
     await capture(phone, 'product-awaiting-approval');
     await phone.tap('Back');
     await phone.page.evaluate('hachure.services.device.billing.connected = false');
     await phone.group('Chamonix').click();
-    await expect(phone.text(/^No store is connected/)).toBeVisible();
+    await expect(phone.text(/no store connected/)).toBeVisible();
     await capture(phone, 'product-no-store');
 });
 
@@ -82,6 +82,6 @@ test('screens: setbacks on the hill', async ({ phone, backend }) => {
     await capture(phone, 'attach-guest-data');
     await phone.set({ connection: 'offline' });
     await phone.tap('Keep apart');
-    await expect(phone.button('Attach 2 kept on this device')).toBeVisible();
+    await expect(phone.button('Attach 1 route and 1 track')).toBeVisible();
     await capture(phone, 'account-sync-failed');
 });

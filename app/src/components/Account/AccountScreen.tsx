@@ -15,7 +15,7 @@ import { usePrompts } from '../Prompts/usePrompts';
 import { SyncReport } from '../Sync/SyncReport';
 import { useSync } from '../Sync/useSync';
 import { useStyles } from './style';
-import { useOfferAttach } from './useOfferAttach';
+import { describeGuestData, useOfferAttach } from './useOfferAttach';
 import { useSignOut } from './useSignOut';
 
 function SignedIn({ user }: { user: User }) {
@@ -23,11 +23,8 @@ function SignedIn({ user }: { user: User }) {
     const go = useGo();
     const signOut = useSignOut();
     const { attempt } = usePrompts();
-    const sync = useSync();
-    const keptApart = Object.values(useGuestRecordsQuery('local').data ?? {}).reduce(
-        (sum, count) => sum + count,
-        0,
-    );
+    const sync = useSync({ besideReport: true });
+    const keptApart = describeGuestData(useGuestRecordsQuery('local').data ?? {});
     const offerAttach = useOfferAttach();
     const expired = useAppSelector((state) => state.account.expired);
 
@@ -64,10 +61,10 @@ function SignedIn({ user }: { user: User }) {
             <Card title="Route Sync">
                 <SyncReport />
                 <Button {...sync} label="Sync now" />
-                {keptApart > 0 && (
+                {keptApart !== '' && (
                     <Button
                         look="quiet"
-                        label={`Attach ${keptApart} kept on this device`}
+                        label={`Attach ${keptApart}`}
                         onPress={() =>
                             attempt('They were not attached', () => offerAttach('local'))
                         }
@@ -95,7 +92,7 @@ export function AccountScreen() {
                     <EmptyState
                         icon="account-outline"
                         title="You are not signed in"
-                        message="A free account keeps your maps, routes and tracks on all your devices. Everything else works without one."
+                        message="A free account lets you buy maps, and keeps them and your walks on all your devices. Everything else works without one."
                     >
                         <Button label="Sign in or sign up" onPress={() => go.page('SignIn')} />
                     </EmptyState>

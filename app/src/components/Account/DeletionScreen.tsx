@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useAppSelector, useServices } from '../../providers/services';
-import { formatCount } from '../../services/format/quantities';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Column, Page } from '../Common/Page';
@@ -11,6 +10,8 @@ import { useServerPage } from '../Common/useServerPage';
 import { usePrompts, useTask } from '../Prompts/usePrompts';
 
 const FINAL = 'This cannot be undone. You will be signed out on every device.';
+const PURCHASES_GO =
+    'The list of maps that you bought. ‘Restore purchases’ can put them on another account.';
 const RECORDS_STAY =
     'The routes, tracks and waypoints on this device. They show only while nobody is signed in. Sync first if you want them all here.';
 
@@ -18,7 +19,7 @@ export function DeletionScreen() {
     const go = useGo();
     const { account } = useServices();
     const { confirm } = usePrompts();
-    const ownedCount = useAppSelector((state) => Object.keys(state.shop.owned).length);
+    const ownsMaps = useAppSelector((state) => Object.keys(state.shop.owned).length > 0);
     const [eraseHere, setEraseHere] = useState(false);
     const request = useTask('The request was not sent', async () => {
         const message = eraseHere ? `${FINAL} This device's copies will be erased too.` : FINAL;
@@ -28,7 +29,7 @@ export function DeletionScreen() {
     const going = [
         'Your account and e-mail address',
         'The routes, tracks and waypoints on our server',
-        `Your bought maps (${formatCount(ownedCount, 'sheet')}). Restore purchases can put them on another account.`,
+        ...(ownsMaps ? [PURCHASES_GO] : []),
     ];
     const staying = [...(eraseHere ? [] : [RECORDS_STAY]), 'The maps that are already installed'];
     return (

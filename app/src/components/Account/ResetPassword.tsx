@@ -65,7 +65,7 @@ function EnterCode({ email, code }: Step) {
                 {code === 'sent'
                     ? `If ${email} has an account, a code is on its way.`
                     : `Enter the newest code that was sent to ${email}.`}{' '}
-                Your other devices will be signed out.
+                A new password signs out your other devices.
             </Text>
             <Card style={styles.form}>
                 {form.field('code', CODE_INPUT)}

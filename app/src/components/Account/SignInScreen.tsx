@@ -89,13 +89,13 @@ export function SignInScreen({ route, navigation }: NativeStackScreenProps<Pages
                     {form.submitButton(submit)}
                     {mode === 'signIn' && (
                         <Button
-                            look="quiet"
+                            look="plain"
                             label="Reset password"
                             onPress={() => setResetting(true)}
                         />
                     )}
                 </Card>
-                <Button look="plain" label={other} onPress={switchMode} />
+                <Button look="onPage" label={other} onPress={switchMode} />
                 {mode === 'signUp' && <Button look="plain" {...privacy} />}
             </Column>
         </Page>

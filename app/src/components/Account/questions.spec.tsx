@@ -28,7 +28,7 @@ function answering(answer: boolean | null, useHook) {
 
 test.each([
     [null, 'Synced, except for 1 route that you have not attached.'],
-    [true, 'Synced: 1 sent.'],
+    [true, 'Synced: 1\u00a0sent.'],
 ])(
     'Route Sync asks an unanswered attach question again, and on %s says "%s"',
     async (answer, text) => {

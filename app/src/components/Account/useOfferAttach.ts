@@ -4,7 +4,7 @@ import type { GuestState } from '../../storage/recordOwners';
 import { usePrompts } from '../Prompts/usePrompts';
 
 /** Such as "2 routes and 1 track". Empty if there is nothing. */
-function describeGuestData(counts: Record<string, number>): string {
+export function describeGuestData(counts: Record<string, number>): string {
     const present = Object.entries(counts).filter(([, count]) => count > 0);
     return formatList(present.map(([noun, count]) => formatCount(count, noun)));
 }
@@ -18,7 +18,7 @@ export function useOfferAttach() {
         if (!what) return;
         const attach = await confirm({
             title: 'Attach to your account?',
-            message: `This device has ${what} on no account. What you attach is synced. Otherwise it stays here only.`,
+            message: `This device has ${what} that no account holds. What you attach is synced. Otherwise it stays here only.`,
             yes: 'Attach',
             no: 'Keep apart',
         });

@@ -8,7 +8,6 @@ import { useAppSelector, useServices } from '../../providers/services';
 import { useConflictQuery } from '../../queries/library.queries';
 import { formatMoment } from '../../services/format/dates';
 import { bestReference } from '../../services/format/references';
-import { dotted } from '../../services/format/text';
 import type { ConflictSide } from '../../services/sync/merge';
 import { linesOf } from '../../storage/recordLines';
 import { Button } from '../Common/Button';
@@ -49,13 +48,11 @@ function VersionCard({
     return (
         <Card role="group" aria-label={SIDES[side]}>
             <View>
+                <Text type="row">{SIDES[side]}</Text>
+                <Text>{name}</Text>
                 <Text type="detail" tone="muted">
-                    {dotted(
-                        SIDES[side],
-                        `${deleted ? 'deleted' : 'changed'} ${formatMoment(updated_at)}`,
-                    )}
+                    {deleted ? 'Deleted' : 'Changed'} {formatMoment(updated_at)}
                 </Text>
-                <Text type="row">{name}</Text>
             </View>
             {!deleted && bbox && (
                 <InsetMap bbox={bbox} heightPt={160}>
@@ -102,7 +99,8 @@ function Versions({ mine, theirs }: Record<ConflictSide, SyncItem>) {
     return (
         <>
             <Text tone="muted">
-                This {mine.kind} was changed in two places. Keep one. The later is first.
+                This {mine.kind} was changed on two devices. Choose which version to keep. The newer
+                is on top.
             </Text>
             {versions.map((version) => (
                 <VersionCard

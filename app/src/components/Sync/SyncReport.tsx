@@ -19,7 +19,7 @@ function useCancel() {
 }
 
 /** Route Sync's progress, its result and when it last ran. */
-export function SyncReport() {
+export function SyncReport({ onPage }: { onPage?: boolean }) {
     const styles = useStyles();
     const go = useGo();
     const sync = useAppSelector((state) => state.sync);
@@ -39,7 +39,7 @@ export function SyncReport() {
                         : describeProgress(sync)
                 }
             />
-            {cancel && <Button look="quiet" {...cancel} />}
+            {cancel && <Button look={onPage ? 'onPage' : 'quiet'} {...cancel} />}
             {first && (
                 <Button
                     icon="call-split"

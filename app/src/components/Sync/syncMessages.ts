@@ -1,12 +1,12 @@
 import { formatMoment } from '../../services/format/dates';
-import { formatCount, formatWhole } from '../../services/format/quantities';
+import { formatCount, formatWhole, GLUE } from '../../services/format/quantities';
 import type { State } from '../../store/store';
 
 type Sync = State['sync'];
 
 export function describeProgress({ phase, counts: { sent, toSend, received } }: Sync): string {
     if (phase === 'pushing' && toSend > 0)
-        return `Sent ${formatWhole(sent)} of ${formatWhole(Math.max(sent, toSend))}`;
+        return `Sending ${formatWhole(Math.min(sent + 1, toSend))} of ${formatWhole(toSend)}`;
     return received > 0 ? `Received ${formatWhole(received)}` : 'Checking for changes';
 }
 
@@ -14,7 +14,7 @@ export function describeProgress({ phase, counts: { sent, toSend, received } }: 
 export function describeCounts({ counts }: Sync): string {
     return (['sent', 'received'] as const)
         .filter((what) => counts[what] > 0)
-        .map((what) => `${formatWhole(counts[what])} ${what}`)
+        .map((what) => `${formatWhole(counts[what])}${GLUE}${what}`)
         .join(', ');
 }
 
