@@ -9,8 +9,14 @@ const WHY_ALWAYS =
     'Hachure can then be reopened by iOS, if it is closed while you record or follow a route.';
 
 const GPX_UTI = 'com.topografix.gpx';
-/** Mail and messaging apps that do not know GPX call it by the last of these. */
-const GPX_MIME_TYPES = ['application/gpx+xml', 'application/gpx', 'application/octet-stream'];
+const GPX_MIME_TYPES = [
+    'application/gpx+xml',
+    'application/gpx',
+    // What it is called by mail and messaging apps that do not know GPX.
+    'application/xml',
+    'text/xml',
+    'application/octet-stream',
+];
 
 const config: ExpoConfig = {
     name: 'Hachure',
@@ -108,6 +114,7 @@ const config: ExpoConfig = {
         './plugins/withBackgroundLaunch.js',
         './plugins/withoutBackup.js',
         './plugins/withAndroidBackup.js',
+        './plugins/withCurrentIntent.js',
     ],
 };
 

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { execFileSync } from 'node:child_process';
 import withAndroidBackup from '../../app/plugins/withAndroidBackup';
 import withBackgroundLaunch from '../../app/plugins/withBackgroundLaunch';
+import withCurrentIntent from '../../app/plugins/withCurrentIntent';
 import withoutBackup from '../../app/plugins/withoutBackup';
 import { secureAddress } from '../../app/src/services/api/secureAddress';
 import { scratchFolders } from '../support/scratch';
@@ -67,7 +68,9 @@ test('Android offers Hachure to open or share GPX files, in the window that is a
     const [activity] = manifest.application[0].activity;
     const actions = activity['intent-filter']
         .filter(({ data }) =>
-            data?.some(({ $ }) => $['android:mimeType'] === 'application/gpx+xml'),
+            ['application/gpx+xml', 'text/xml'].every((type) =>
+                data?.some(({ $ }) => $['android:mimeType'] === type),
+            ),
         )
         .map(({ action }) => action[0].$['android:name'].split('.').pop());
     expect(actions.sort()).toEqual(['SEND', 'SEND_MULTIPLE', 'VIEW']);
@@ -94,6 +97,7 @@ test('Android backs up records and settings, and neither maps nor secrets', asyn
         return [...xml.matchAll(/<include .*path="(.*)"/g)].map(([, path]) => path);
     }
     const kept = ['SQLite/hachure.db', 'SQLite/hachure.db-wal', 'RKStorage'];
+    expect(manifest.application[0].$['android:allowBackup']).toBe('true');
     expect(pathsIn('android:fullBackupContent')).toEqual(kept);
     expect(pathsIn('android:dataExtractionRules')).toEqual([...kept, ...kept]);
 });
@@ -107,21 +111,27 @@ test("iOS has a scene manifest, and follows the system's theme", () => {
     expect(plist.UIUserInterfaceStyle).toBe('Automatic');
 });
 
-/** Expo's own app delegate, after the project has been generated twice with this plugin. */
-async function appDelegateWith(plugin) {
-    const contents = execFileSync(
-        'tar',
-        [
-            'xzOf',
-            `${ROOT}/node_modules/expo/template.tgz`,
-            'package/ios/HelloWorld/AppDelegate.swift',
-        ],
-        { encoding: 'utf8' },
-    );
-    const apply = plugin({}).mods.ios.appDelegate;
+/** A file of Expo's own template, after the project has been generated twice. */
+async function generatedTwice(path, apply) {
+    const template = `${ROOT}/node_modules/expo/template.tgz`;
+    const contents = execFileSync('tar', ['xzOf', template, `package/${path}`]).toString();
     const once = await apply({ modRequest: {}, mods: {}, modResults: { contents } });
     return (await apply(once)).modResults.contents;
 }
+
+const appDelegateWith = (plugin) =>
+    generatedTwice('ios/HelloWorld/AppDelegate.swift', plugin({}).mods.ios.appDelegate);
+
+test('Android keeps a new intent for JavaScript, and drops an old one before anything reads it', async () => {
+    const kotlin = await generatedTwice(
+        'android/app/src/main/java/com/helloworld/MainActivity.kt',
+        withCurrentIntent({}).mods.android.mainActivity,
+    );
+    expect(kotlin.match(/setIntent|fun on\w+|super\.on\w+|ACTION_MAIN/g)).toEqual([
+        ...['fun onNewIntent', 'setIntent', 'super.onNewIntent'],
+        ...['fun onCreate', 'ACTION_MAIN', 'super.onCreate'],
+    ]);
+});
 
 test("iOS leaves the maps' folder out of backups", async () => {
     const swift = await appDelegateWith(withoutBackup);

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -9,6 +10,7 @@ import { pickFile } from './picker';
 import { shareFile } from './share';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'copy' }));
+jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-network', () => ({
@@ -23,7 +25,6 @@ jest.mock('expo-file-system', () => {
         exists: true,
         create() {},
         write() {},
-        copy: jest.fn(),
         move: jest.fn(),
         delete: jest.fn(),
         open: jest.fn(() => ({ size: 9, close() {}, writeBytes: jest.fn() })),
@@ -93,7 +94,7 @@ test.each([
 });
 
 test('a copy that fills the disk is deleted, and the original is not', async () => {
-    File.prototype.copy.mockRejectedValueOnce(new Error('No space left'));
+    copyAsync.mockRejectedValueOnce(new Error('No space left'));
     await expect(pickOn('android')).rejects.toThrow('No space left');
     expect(urisOf(File.prototype.delete)).toEqual(['file:///Caches/copy']);
 });

@@ -25,9 +25,13 @@ function nameOf(uri: string): string {
     return /[^/:]+\.(gpx|gz|zip|kmz)$/i.exec(decodeURIComponent(uri))?.[0] ?? '';
 }
 
-export const watchOpenedFiles: Device['watchOpenedFiles'] = (listener) =>
-    watchLinks((link) => {
+export const watchOpenedFiles: Device['watchOpenedFiles'] = (listener) => {
+    function onLink(link: string) {
         const uris = urisFor(link).filter(isHandedOver);
         if (uris.length > 0)
             listener(Promise.all(uris.map(async (uri) => openCopy(uri, nameOf(uri)))));
-    });
+    }
+    // A share that restarts the process comes with no link, as JavaScript is not yet running.
+    onLink(SHARE_LINK);
+    return watchLinks(onLink);
+};

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { OpenFile } from '../ports/Files';
 import { openForReading } from './files';
@@ -17,7 +18,8 @@ export async function openCopy(uri: string, name: string): Promise<OpenFile> {
     // A handle on Android's original lasts only until its descriptor is garbage-collected.
     const copy = Platform.OS === 'android' ? new File(Paths.cache, randomUUID()) : given;
     try {
-        if (copy !== given) await given.copy(copy);
+        // `File.copy` goes by the length, and so copies nothing from a provider that streams.
+        if (copy !== given) await copyAsync({ from: uri, to: copy.uri });
         return openForReading(copy, name);
     } finally {
         // An open file outlives its name, and its space comes back even if the app is killed.
