@@ -14,8 +14,8 @@ const NO_TRUE_HEADING = -1;
 const RESTART_AFTER_MS = 1000;
 /** The Earth's field is within this everywhere, and about 48 µT in Britain and France. */
 const EARTH_FIELD_UT = { least: 22, most: 67 };
-/** Android 12 gives no readings faster than this without a further permission. */
-const SAMPLE_MS = 200;
+/** Android reads about every 200 ms. A throttle as long as that would drop each early reading. */
+const THROTTLE_MS = 100;
 /** How much of the way to the newest heading each sample moves. */
 const SMOOTHING_SHARE = 0.35;
 
@@ -65,7 +65,7 @@ async function watchOnAndroid(listener: Listener): Promise<Cancel> {
     let raw: Heading | undefined;
     let smoothed: Heading | undefined;
     const headings = await watchHeadingAsync((reading) => (raw = toHeading(reading)));
-    Magnetometer.setUpdateInterval(SAMPLE_MS);
+    Magnetometer.setUpdateInterval(THROTTLE_MS);
     const samples = Magnetometer.addListener(({ x, y, z }) => {
         if (!raw) return;
         const fieldUt = Math.hypot(x, y, z);

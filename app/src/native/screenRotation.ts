@@ -4,7 +4,7 @@ import {
     Orientation,
 } from 'expo-screen-orientation';
 import { DeviceMotion } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Cancel } from '../ports/Clock';
 
 type Listener = (rotationDeg: number) => void;
@@ -17,6 +17,13 @@ const IOS_ROTATIONS_DEG = {
     [Orientation.PORTRAIT_DOWN]: 180,
     [Orientation.LANDSCAPE_LEFT]: 270,
 };
+
+// Once it has been used, DeviceMotion restarts its sensors at each return to the app, even with no
+// listener. Only losing its last listener stops them again.
+AppState.addEventListener('change', (state) => {
+    if (state === 'active' && Platform.OS === 'android')
+        DeviceMotion.addListener(() => undefined).remove();
+});
 
 /**
  * The orientation will not do here, since many tablets have their top on a long edge. DeviceMotion

@@ -6,7 +6,7 @@ import {
 } from 'expo-screen-orientation';
 import { DeviceMotion, Magnetometer } from 'expo-sensors';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { compass } from './compass';
 import { defineLocationTask, gps } from './gps';
 
@@ -21,6 +21,8 @@ jest.mock('expo-sensors', () => ({
     },
     DeviceMotion: { addListener: jest.fn(() => ({ remove: jest.fn() })) },
 }));
+
+const [, changeAppState] = AppState.addEventListener.mock.lastCall;
 
 async function fixOn(os: string, coords) {
     jest.replaceProperty(Platform, 'OS', os);
@@ -149,6 +151,13 @@ test("Android's motion sensors run for one sample after each turn of the screen"
     expect(sample().magneticDeg).toBe(271);
     expect(motion.results).toHaveLength(2);
     for (const { value } of motion.results) expect(value.remove).toHaveBeenCalled();
+});
+
+test("Android's motion sensors are stopped again on a return to any screen", () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    ['background', 'active'].forEach(changeAppState);
+    const { results } = DeviceMotion.addListener.mock;
+    expect(results.map(({ value }) => value.remove.mock.calls.length)).toEqual([1]);
 });
 
 test('a compass that iOS stops is marked unreliable and started again, until it is not wanted', async () => {

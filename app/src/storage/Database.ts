@@ -73,6 +73,8 @@ export class Database implements Sql {
         }
         // Builds of SQLite differ in the size of their cache. This is 2 MB.
         await sqlite.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -2000');
+        // Or the log stays as big as the largest import, and counts towards Android's 25 MB backup.
+        await sqlite.exec('PRAGMA journal_size_limit = 1000000');
         await migrate(sqlite);
         this.isOpen = true;
     }

@@ -72,12 +72,12 @@ export function PlatformMap({
     const echoUntilMs = useRef(0);
     const [ready, setReady] = useState(false);
 
-    // The library mutes its events during an animation. MapKit will not animate a long move, and
-    // the library then mutes the final event too. So such a move jumps, and we report every move.
+    // The library mutes its events until an animation ends, and MapKit starts none for a long move
+    // or for no move at all. So those jump, and we report every move.
     function moveOnIos(next: Camera, durationMs: number) {
         const awayPt = distanceM(camera.centre, next.centre) / metresPerPoint(next);
-        const isShort = awayPt < size.width && Math.abs(next.zoom - camera.zoom) < 1;
-        map.current?.animateToRegion(toRegion(next, size), isShort ? durationMs : 0);
+        const glides = awayPt >= 1 && awayPt < size.width && Math.abs(next.zoom - camera.zoom) < 1;
+        map.current?.animateToRegion(toRegion(next, size), glides ? durationMs : 0);
         onMove(next, true);
     }
     function moveTo(next: Camera, durationMs = 0) {

@@ -181,6 +181,7 @@ test.each([
 test.each([
     ['long', 56.8, 0],
     ['short', 54.46, 300],
+    ['standing', 54.45, 0],
 ])('on iOS, a %s move is reported even if no event follows', (_, lat, durationMs) => {
     open('ios', 'backdrop');
     const next = { ...CAMERA, centre: { ...CAMERA.centre, lat } };
