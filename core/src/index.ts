@@ -1,4 +1,5 @@
 export * from './following/followRoute';
+export * from './following/restartLoop';
 export * from './following/routeAhead';
 export * from './geo/camera';
 export * from './geo/fitAround';
@@ -36,7 +37,7 @@ export * from './paths';
 export * from './places/NameIndex';
 export * from './places/place';
 export * from './places/pointSchema';
-export { foldLines, queryKeys, searchKey } from './places/searchKey';
+export { foldLines, queryKeys, saysWhere, searchKey } from './places/searchKey';
 export * from './records';
 export * from './routes';
 export * from './steps';

@@ -37,6 +37,7 @@ function buildServices(device: Device, getServices: () => unknown) {
     const account = new Account(context, session, library, recorder, guestData);
     const placeNames = new PlaceNames(context);
     const terrain = new Terrain(context);
+    const follower = new Follower(context, terrain);
 
     return {
         ...context,
@@ -51,12 +52,12 @@ function buildServices(device: Device, getServices: () => unknown) {
         account,
         guestData,
         routeSync: new RouteSync(context, session, library),
-        drafts: new Drafts(context, library, terrain),
+        drafts: new Drafts(context, library, terrain, follower),
         planner: new RoutePlanner(context, terrain, placeNames),
         location,
         compass: new CompassService(context),
         recorder,
-        follower: new Follower(context, terrain),
+        follower,
         catalogue,
         prices: new Prices(context),
         purchases: new Purchases(context, session, catalogue, entitlements, maps.myMaps),

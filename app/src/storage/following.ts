@@ -54,7 +54,7 @@ const guidance = z.object({
     lostAlertAtMs: z.number(),
 });
 
-/** A copy of the line being followed, so that no edit, deletion or sync changes it on the hill. */
+/** A copy of the line being followed, so that no deletion or sync changes it on the hill. */
 export type FollowedRoute = z.infer<typeof followedRoute>;
 /** The part of following that changes with each fix. */
 export type Guidance = z.infer<typeof guidance>;

@@ -1,6 +1,8 @@
 import { distanceM, METRES_PER_DEG, type Position, RADIANS_PER_DEG } from '../geo/position';
 import { lineDistanceM } from '../tracks/lines';
 
+/** A route whose ends are this close is a loop. */
+export const LOOP_ENDS_M = 200;
 const STEP_M = 10;
 const STEPS_MAX = 100_000;
 /** Flat-earth distances overstate long ones a little, so a skip stops short by this share. */
@@ -20,6 +22,7 @@ export class RouteLine {
     readonly lengthM: number;
     /** How far the route gets from its start. */
     readonly reachM: number;
+    readonly isLoop: boolean;
     private readonly stepM: number;
     private readonly lats: Float64Array;
     private readonly lons: Float64Array;
@@ -29,6 +32,7 @@ export class RouteLine {
         if (!start) throw new RangeError('A route needs at least one point to be followed.');
         this.lengthM = lineDistanceM(points);
         this.reachM = points.reduce((most, point) => Math.max(most, distanceM(start, point)), 0);
+        this.isLoop = distanceM(start, points.at(-1)!) <= LOOP_ENDS_M;
         const steps = Math.min(STEPS_MAX, Math.ceil(this.lengthM / STEP_M) || 1);
         this.stepM = this.lengthM / steps;
         this.lats = new Float64Array(steps + 1).fill(points.at(-1)!.lat);

@@ -13,8 +13,6 @@ const STRIDE_M = 15;
 const DROPOUT_MS = 25_000;
 /** How fast the walker may have gone between two fixes. */
 const UNSEEN_M_PER_S = 2;
-/** A route whose ends are this close is a loop. */
-const LOOP_ENDS_M = 200;
 /** What counts as having set out: round a loop, and along any other route. */
 const SET_OUT_M = { loop: 1000, linear: 60 };
 
@@ -126,8 +124,7 @@ function search(line: RouteLine, match: RouteProgress['match'], fix: RouteFix, o
 /** Being at the finish is not arriving, for someone who joined the route there. */
 function hasSetOut(line: RouteLine, match: NonNullable<RouteProgress['match']>, place: RoutePlace) {
     if (match.farthestM >= Math.min(SET_OUT_M.loop, line.reachM / 2)) return true;
-    const isLoop = distanceM(line.positionAt(0), line.positionAt(line.lengthM)) <= LOOP_ENDS_M;
     // A short walk back to the start is how people reach it from where they parked.
-    if (isLoop || place.reversed) return false;
+    if (line.isLoop || place.reversed) return false;
     return distanceM(match.joinedAt, line.positionAt(place.alongM)) >= SET_OUT_M.linear;
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { matchOf, NAME_MATCHES, NameIndex, queryKeys, searchKey } from '..';
+import { matchOf, NAME_MATCHES, NameIndex, queryKeys, saysWhere, searchKey } from '..';
 
 it.each([
     ['Cairngorm', 'Cairn Gorm', 'whole'],
@@ -26,6 +26,11 @@ it.each([
     ['Keswick, Lake District', ['keswick lake district', 'keswick']],
     ['🥾', []],
 ])('looks "%s" up as %j', (typed, keys) => expect(queryKeys(typed)).toEqual(keys));
+
+it('knows a name that says where it is', () => {
+    const qualified = ['Newport, Isle of Wight', 'Newport Wales', 'Newport PO30 1AA'];
+    expect([...qualified, 'Newport', 'Newport, ', 'PO30 1AA'].filter(saysWhere)).toEqual(qualified);
+});
 
 it('finds in a list just the rows that match alone', () => {
     const text = fc.string({ unit: fc.constantFrom('a', 'b', 'é', '1', ' ', '-', '\n', '\t') });

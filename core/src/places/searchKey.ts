@@ -36,3 +36,9 @@ export function queryKeys(text: string): string[] {
         .flatMap((key) => ['mt ', 'mont ', 'mount '].map((word) => key.replace(/\bmt /, word)));
     return [...new Set(keys)].filter(Boolean);
 }
+
+/** Whether a typed name comes with a county, country or postcode, to tell it from its namesakes. */
+export function saysWhere(text: string): boolean {
+    const key = searchKey(text);
+    return /,\s*\S/.test(text) || COUNTRY.test(key) || key.search(POSTCODE) > 0;
+}

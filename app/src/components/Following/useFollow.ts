@@ -6,6 +6,14 @@ import { gapWarning } from '../../services/following/alerts';
 import { usePrompts } from '../Prompts/usePrompts';
 import { useLocationAccess, useOfferAlways } from '../Walking/useLocationAccess';
 
+const WHERE_TO_FINISH = {
+    title: 'Where will you finish?',
+    message:
+        'You are partway round this circular route. You can go all the way round, or only to its own finish.',
+    yes: 'Back here',
+    no: 'At its finish',
+};
+
 /** Starts following, and says at once if Hachure will be unable to warn from a pocket. */
 export function useFollow() {
     const go = useGo();
@@ -40,7 +48,7 @@ export function useFollow() {
     return {
         follow: (record: Route | Track) =>
             start(async () => {
-                await follower.follow(record);
+                await follower.follow(record, () => confirm(WHERE_TO_FINISH));
                 return 'segments' in record ? record.segments : [];
             }),
         retrace: () =>

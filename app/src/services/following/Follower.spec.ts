@@ -3,6 +3,7 @@ import { fakePhones } from '../../../../test/support/fakePhones';
 import { offsetBy } from '../../../../test/support/gpsWalk';
 import { TestWalker } from '../../../../test/support/TestWalker';
 import { newRoute } from '../../../../test/support/walks';
+import { draftStarted } from '../../reducer/draft.reducer';
 import { settingsChanged } from '../../reducer/settings.reducer';
 import { gapWarning } from './alerts';
 import { sunsetBeforeMs, timeLeftS } from './arrival';
@@ -87,6 +88,25 @@ test('the alert repeats until it is silenced, and sounds again at the next stray
     await phone.restart();
     await walker.to([200, 300], [0, 300], [80, 300]);
     expect(titles()).toEqual([OFF, OFF, BACK, OFF]);
+});
+
+test('the alert is not repeated with a bearing from a poor fix', async () => {
+    await follow(0, 2000);
+    await walker.to([0, 50], [80, 50]);
+    await walker.north(200, { acc_m: 800 });
+    expect(titles()).toEqual([OFF, LOST]);
+});
+
+test('saving an edit of the followed route follows the new line', async () => {
+    await follow(0, 600);
+    const { library, store, planner, drafts } = phone.app;
+    const { item } = await library.open(phone.state.following.route.id);
+    store.dispatch(draftStarted(item.record));
+    planner.move(1, offsetBy(300, 0));
+    await planner.settled();
+    await drafts.save('Escape');
+    await walker.to([0, 0], [200, 0]);
+    expect([titles(), leftM()]).toEqual([[], expect.closeTo(100, 0)]);
 });
 
 test('silencing does not switch off the alert for a lost GPS', async () => {

@@ -4,6 +4,7 @@ import {
     isAccurateFix,
     lineToRoute,
     measureRoute,
+    restartLoop,
     type Route,
     routeFigures,
     type RoutePoint,
@@ -13,6 +14,7 @@ import {
 } from '@hachure/core';
 import type { Fix } from '../../ports/Sensors';
 import { followingChanged, NO_GUIDANCE, selectIsGuiding } from '../../reducer/following.reducer';
+import { selectFreshFix } from '../../reducer/position.reducer';
 import { isDiskFull } from '../../storage/diskErrors';
 import {
     type FollowedRoute,
@@ -54,8 +56,12 @@ export class Follower {
         store.dispatch(followingChanged({ route, guidance }));
     }
 
-    async follow(record: Route | Track): Promise<void> {
-        const line = 'segments' in record ? await lineAlong(record.segments) : record;
+    /** Partway round a loop, the walker may have parked here or at its start, so they are asked. */
+    async follow(record: Route | Track, askToFinishHere?: () => Promise<unknown>): Promise<void> {
+        const drawn = 'segments' in record ? await lineAlong(record.segments) : record;
+        const fix = selectFreshFix(this.context.store.getState());
+        const fromHere = fix && drawn.points.length > 1 && restartLoop(drawn, fix);
+        const line = fromHere && (await askToFinishHere?.()) ? fromHere : drawn;
         await this.begin({ ...line, id: record.id, name: record.name });
     }
 

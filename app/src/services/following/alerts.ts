@@ -1,4 +1,10 @@
-import { distanceM, OFF_ROUTE_M, type Position, type RouteProgress } from '@hachure/core';
+import {
+    distanceM,
+    isAccurateFix,
+    OFF_ROUTE_M,
+    type Position,
+    type RouteProgress,
+} from '@hachure/core';
 import type { Notification } from '../../ports/Notifications';
 import type { Fix } from '../../ports/Sensors';
 import type { State } from '../../store/store';
@@ -30,7 +36,8 @@ export function routeAlert(
     if (!straying.offRoute) return wasOff ? alert('Back on the route', route!.name) : null;
 
     const isDue = !guidance.silenced && nowMs - guidance.warnedAtMs >= REPEAT_AFTER_MS;
-    return !wasOff || isDue
+    // From a poor fix, the way back would be a guess. The lost-GPS alert sounds instead.
+    return !wasOff || (isDue && isAccurateFix(fix))
         ? alert('You are off the route', `It is ${describeWay(state, fix, nearest)}`)
         : null;
 }

@@ -6,6 +6,7 @@ import type { Sql } from '../../storage/Database';
 import { draftOf, takeGuestDraft } from '../../storage/drafts';
 import { watch } from '../../store/store';
 import type { Context } from '../Context';
+import type { Follower } from '../following/Follower';
 import type { Library } from '../library/Library';
 import { routeFromDraft } from './routeFromDraft';
 import type { Terrain } from './Terrain';
@@ -18,6 +19,7 @@ export class Drafts {
         private readonly context: Context,
         private readonly library: Library,
         private readonly terrain: Terrain,
+        private readonly follower: Follower,
     ) {}
 
     async start(signal: AbortSignal): Promise<void> {
@@ -27,7 +29,7 @@ export class Drafts {
         await this.load();
     }
 
-    /** The saved route becomes the current one. */
+    /** The saved route becomes the current one, and is followed if the old one was. */
     async save(name: string): Promise<void> {
         const { store } = this.context;
         const draft = store.getState().draft.current!;
@@ -39,6 +41,8 @@ export class Drafts {
             : await this.library.add([item], forget);
         store.dispatch(shownChanged({ route: id }));
         store.dispatch(draftOpened(null));
+        if (basedOn && basedOn.id === store.getState().following.route?.id)
+            await this.follower.follow({ ...basedOn, ...item.record, id: id! });
     }
 
     private async load(): Promise<void> {
