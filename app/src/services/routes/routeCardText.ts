@@ -4,6 +4,7 @@ import {
     estimateTimeS,
     type HazardReport,
     hazardTotals,
+    type Route,
     type RouteFigures,
     type Travel,
 } from '@hachure/core';
@@ -34,8 +35,11 @@ export function nextQuarterHourMs(timeMs: number): number {
 export const HAZARD_CAUTION =
     'Map data misses many crags, scrambles and river crossings. Unmarked ground can be dangerous too.';
 
-export function lacksAscent({ ascent_m, ascent_partial }: RouteFigures): boolean {
-    return ascent_m === null || ascent_partial;
+export function lacksAscent({
+    ascent_m,
+    ascent_partial,
+}: Pick<Route, 'ascent_m' | 'ascent_partial'>): boolean {
+    return ascent_m === null || !!ascent_partial;
 }
 
 function movingTimeS({ figures, travel }: RouteCard, { pace_kmh }: Settings): number {

@@ -12,7 +12,7 @@ import { buyAndSideLoad } from '../../../../test/support/buyAndSideLoad';
 import { fakePhones } from '../../../../test/support/fakePhones';
 import { writeNoiseSheet } from '../../../../test/support/packages';
 import { newRoute } from '../../../../test/support/walks';
-import { draftOpened } from '../../reducer/draft.reducer';
+import { draftOpened, draftStarted } from '../../reducer/draft.reducer';
 import { routesServedBy, totalM, uncovered } from './coverage';
 
 const { api, newPhone, scratch } = fakePhones();
@@ -109,4 +109,19 @@ test("a guest's draft follows them when they sign in, and is hidden when they si
     await phone.app.account.signOut();
     await phone.restart();
     expect(phone.state.draft.current).toBeNull();
+});
+
+test('naming a stop, on a device without its maps, loses none of its figures', async () => {
+    const { library, store, planner, drafts } = phone.app;
+    const { kind, record } = newRoute('Ridge', [at(-3.25), at(-3.19)]);
+    const figures = { distance_m: 4100, ascent_m: 900 };
+    const [id] = await library.add([{ kind, record: { ...record, ...figures } }]);
+    store.dispatch(draftStarted((await library.open(id)).item.record));
+    planner.rename(1, 'Inn');
+    await planner.settled();
+    await drafts.save('Ridge');
+    expect((await library.open(id)).item.record).toMatchObject({
+        ...figures,
+        stops: [{}, { name: 'Inn' }],
+    });
 });
