@@ -21,7 +21,7 @@ const CHILDREN: Record<string, string[] | undefined> = {
     document: ['gpx'],
     gpx: ['wpt', 'rte', 'trk', 'metadata', 'name'],
     metadata: ['name'],
-    wpt: ['ele', 'name', ...NOTES],
+    wpt: ['ele', 'time', 'name', ...NOTES],
     rte: ['rtept', 'name', ...NOTES],
     rtept: ['ele', 'name', ...NOTES],
     trk: ['trkseg', 'name', 'trkpt', ...NOTES],
@@ -151,7 +151,9 @@ export class GpxCollector {
 
     private openExtension(tag: string, attributes: () => Attributes): void {
         if (!this.ancestors.includes('rtept')) {
-            if (tag === 'hachure:figures') Object.assign(this.item, readFigures(attributes()));
+            // Another program may keep our figures, and yet change the line.
+            if (tag === 'hachure:figures' && this.contents.isOwnExport)
+                Object.assign(this.item, readFigures(attributes()));
             else if (!this.contents.hasSensorData && SENSOR_TAG.test(tag))
                 this.contents.hasSensorData = true;
         } else if (tag === 'hachure:stop') {
@@ -183,7 +185,7 @@ export class GpxCollector {
         const name = this.item.name ?? this.note;
         if (this.point)
             this.contents.waypoints.push({ name, lat: this.point.lat, lon: this.point.lon });
-        if (this.point?.ele) this.contents.hasWaypointHeights = true;
+        if (this.point?.ele || this.point?.t) this.contents.hasWaypointReadings = true;
         if (this.note && this.note !== name) this.contents.hasNotes = true;
         this.item = this.contents;
     }

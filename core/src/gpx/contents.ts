@@ -37,8 +37,8 @@ export interface GpxContents extends GpxItems {
     hasNotes?: true;
     /** It has heart rate, cadence, power or temperature, which are not read. */
     hasSensorData?: true;
-    /** Its waypoints have heights, which are not kept. */
-    hasWaypointHeights?: true;
+    /** Its waypoints have heights or times, which are not kept. */
+    hasWaypointReadings?: true;
     isOwnExport?: true;
 }
 

@@ -283,6 +283,22 @@ describe("a planner's file", () => {
     });
 });
 
+it('a loop with a gap at its far end still starts where the file does', () => {
+    const at = (lat, lon) => ({ lat, lon, ele: null });
+    const up = [at(54, -3), at(54.01, -3.01), at(54.02, -3)];
+    const down = [at(54.02, -2.999), at(54.01, -2.98), at(54, -3)];
+    expect(importOf(trk('Round', up, down)).routes).toMatchObject([{ points: [...up, ...down] }]);
+});
+
+it("our export's figures are not believed once another program has saved it", () => {
+    const route = { name: 'Round', points: line, distance_m: 1234, ascent_m: 56 };
+    const written = writeGpx({ routes: [route], tracks: [], waypoints: [] });
+    const distances = [written, written.replace('creator="Hachure"', 'creator="Editor"')].map(
+        (text) => planImport(readGpx(Buffer.from(text)), 'a.gpx').routes[0].distance_m,
+    );
+    expect(distances).toEqual([1234, expect.closeTo(lineDistanceM(line), 0)]);
+});
+
 describe('a long trail in 29 pieces', () => {
     const trail = Array.from({ length: 29 * 20 }, (_, step) => ({
         lat: 54 + step / 1000,

@@ -72,11 +72,16 @@ function* joinNearest(loose: Chain[], withinM: number): Steps<Chain[]> {
     return chains;
 }
 
-function joinInOrder(loose: Chain[]): Chain[] {
+function carriesOn(first: Chain, second: Chain, withinM: number): boolean {
+    const gapM = distanceM(endOf(first), startOf(second));
+    const backwardsM = distanceM(endOf(first), endOf(second));
+    return gapM <= Math.max(JUNCTION_M, Math.min(withinM, backwardsM));
+}
+
+function joinInOrder(loose: Chain[], withinM: number): Chain[] {
     const chains: Chain[] = [];
     for (const chain of loose) {
-        const follows =
-            chains.length > 0 && distanceM(endOf(chains.at(-1)!), startOf(chain)) <= JUNCTION_M;
+        const follows = chains.length > 0 && carriesOn(chains.at(-1)!, chain, withinM);
         chains.push(follows ? joined(chains.pop()!, chain) : chain);
     }
     return chains;
@@ -94,9 +99,12 @@ export function* joinPieces(pieces: RoutePoint[][]): Steps<Chain[]> {
         forwardM: lengthM,
         widestJoinM: 0,
     }));
-    const chains = joinInOrder(loose);
+    const chains = joinInOrder(loose, JUNCTION_M);
     if (chains.length > REORDER_MAX_PIECES) return chains;
     const totalM = chains.reduce((sum, { lengthM }) => sum + lengthM, 0);
     const gapM = Math.min(GAP.mostM, Math.max(GAP.leastM, totalM * GAP.share));
+    // Joining the nearest ends first would close a loop at its start, and leave it open at a gap.
+    const inOrder = joinInOrder(chains, gapM);
+    if (inOrder.length === 1) return inOrder;
     return yield* joinNearest(yield* joinNearest(chains, JUNCTION_M), gapM);
 }

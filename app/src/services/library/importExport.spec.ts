@@ -81,7 +81,7 @@ test('the report says whatever is left out', async () => {
         'The second copy of 1 route.',
         '1 line with fewer than two points.',
         'Descriptions and comments.',
-        'Waypoints’ heights.',
+        'Waypoints’ heights and times.',
         'Heart rate and other sensors’ readings.',
     ]);
 });

@@ -32,12 +32,12 @@ export class ImportReport {
     private readonly remarks = new Set<string>();
     private readonly refusedByReason = new Map<string, string[]>();
 
-    addFile({ hasNotes, hasSensorData, hasWaypointHeights }: GpxContents, plan: ImportPlan): void {
+    addFile({ hasNotes, hasSensorData, hasWaypointReadings }: GpxContents, plan: ImportPlan): void {
         for (const key of Object.keys(this.counts) as (keyof LeftOut)[])
             this.counts[key] += plan[key];
         if (hasNotes) this.remarks.add('Descriptions and comments.');
-        if (hasWaypointHeights && plan.waypoints.length > 0)
-            this.remarks.add('Waypoints’ heights.');
+        if (hasWaypointReadings && plan.waypoints.length > 0)
+            this.remarks.add('Waypoints’ heights and times.');
         if (hasSensorData) this.remarks.add('Heart rate and other sensors’ readings.');
     }
 
