@@ -106,6 +106,19 @@ test.each([
     },
 );
 
+test("both tracks of a guest's interrupted recording are kept apart", async () => {
+    await phone.app.account.signOut();
+    await record();
+    await signInAndSync(phone, credentials);
+    await phone.app.guestData.decide('pending', false);
+    const walker = new TestWalker(phone);
+    walker.northUnseen(3600);
+    await walker.north(300);
+    await phone.app.recorder.save('Walk');
+    const tracks = await phone.app.library.newest('track');
+    expect(tracks.map(({ user_id }) => user_id)).toEqual([null, null]);
+});
+
 describe('a route with a draft', () => {
     let id;
     beforeEach(async () => {

@@ -34,7 +34,7 @@ import type { Context } from '../Context';
 import { UserError } from '../errors';
 import { yieldToUi } from '../../concurrency/yieldToUi';
 import { statisticsOf } from './statistics';
-import { type NewItem, writeEdit } from './writeEdit';
+import { type Edit, type NewItem, writeEdit } from './writeEdit';
 
 /** More work for the same transaction. */
 type TransactionWork = (sql: Sql) => Promise<void>;
@@ -93,7 +93,7 @@ export class Library {
             const ids = items.map(() => this.context.device.newId());
             for (const [index, item] of items.entries()) {
                 if (index > 0) await yieldToUi();
-                await this.write(sql, ids[index]!, item);
+                await this.write(sql, ids[index]!, item, { firstItem: items[0] });
             }
             await moreWork?.(sql);
             return ids;
@@ -146,7 +146,7 @@ export class Library {
             const summary = await this.summary(id, sql);
             if (!summary) return;
             const serverMayHaveIt = isOnServer(summary) || (await isInOutbox(sql, summary));
-            if (serverMayHaveIt) await this.write(sql, id, itemOf(summary, []), true);
+            if (serverMayHaveIt) await this.write(sql, id, itemOf(summary, []), { deleted: true });
             else await eraseRecord(sql, summary);
         };
         return this.context.reserve.use(() => this.change(remove));
@@ -169,12 +169,14 @@ export class Library {
             const item = await readItem(sql, summary);
             if (!item) throw new UserError(DAMAGED, `A damaged ${summary.kind} cannot be changed.`);
             const record = { ...item.record, ...(await changesTo(item)) };
-            await this.write(sql, id, { kind: item.kind, record } as NewItem, summary.deleted);
+            await this.write(sql, id, { kind: item.kind, record } as NewItem, {
+                deleted: summary.deleted,
+            });
         });
     }
 
-    private write(sql: RecordTransaction, id: string, item: NewItem, deleted = false) {
+    private write(sql: RecordTransaction, id: string, item: NewItem, more?: Partial<Edit>) {
         const { userId } = this.session;
-        return writeEdit(sql, this.context.device, { id, item, deleted, userId });
+        return writeEdit(sql, this.context.device, { id, item, userId, deleted: false, ...more });
     }
 }

@@ -18,12 +18,17 @@ export interface Edit {
     deleted: boolean;
     /** Null for a guest. */
     userId: string | null;
+    /** The item that decides whose it is, where several are added together. */
+    firstItem?: NewItem;
 }
 
 /** A new record is the signed-in account's, unless it is a recording that the guest began. */
-async function newMetadata(sql: Sql, { item, userId }: Edit): Promise<SyncMetadata> {
-    const guests = item.kind === 'track' && (await guestRecordingDocument(sql).read());
-    return guests && guests.started_at === item.record.started_at
+async function newMetadata(
+    sql: Sql,
+    { item, firstItem = item, userId }: Edit,
+): Promise<SyncMetadata> {
+    const guests = firstItem.kind === 'track' && (await guestRecordingDocument(sql).read());
+    return guests && guests.started_at === firstItem.record.started_at
         ? { user_id: null, sync_state: guests.sync_state, server_version: null }
         : { user_id: userId, sync_state: 'pending', server_version: null };
 }
