@@ -95,3 +95,18 @@ test('the search key waits for the server, and never jumps to what is uncertain'
     await capture(phone, 'find-postcode-offline');
     await expectCamera(phone, 51.48, 10.7);
 });
+
+test('a name with its county never leads to a nearer namesake', async ({ phone, backend }) => {
+    const newport = { source: 'test', key: 'newport', name: 'Newport', kind: 'town', weight: 2 };
+    await backend.operator.gazetteer.load([
+        { ...newport, county: 'Isle of Wight', lat: 50.7, lon: -1.29 },
+    ]);
+    await (await phone.open()).basicMapUnpacked();
+    await submit(phone, 'Newport, Isle of Wight');
+    await expectCamera(phone, 50.7, 10.7);
+
+    await phone.set({ connection: 'offline' });
+    await submit(phone, 'Newport, Shropshire');
+    await expect(phone.group('Newport').nth(1)).toBeVisible();
+    await expect(phone.field(SEARCH)).toBeVisible();
+});

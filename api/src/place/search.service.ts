@@ -16,6 +16,8 @@ import { type Postcode, postcodeInAddress, readPostcode } from './postcodes';
 const RESULTS = 12;
 /** In anything shorter, two edits would match nearly everything. */
 const TYPO_MIN_CHARS = 4;
+/** PostgreSQL's `levenshtein` refuses much more, and a key can be longer than its text. */
+const TYPO_MAX_CHARS = 200;
 const COUNTY_MAX_WORDS = 3;
 /** Added to a place's weight. */
 const MATCH_WEIGHTS: Record<NameMatch, number> = { whole: 4, firstWords: 2, start: 1.5, words: 0 };
@@ -84,7 +86,10 @@ export class SearchService {
             for (let count = 1; count <= COUNTY_MAX_WORDS && count < words.length; count++) {
                 const named = await this.byKey(words.slice(0, -count).join(' '));
                 const wanted = ` ${words.slice(-count).join(' ')}`;
-                yield named.filter(({ county }) => ` ${searchKey(county ?? '')}`.includes(wanted));
+                const counties = (await this.places.withCounties(named)).map(
+                    ({ county }) => county,
+                );
+                yield named.filter((_, at) => ` ${searchKey(counties[at] ?? '')}`.includes(wanted));
             }
         }
     }
@@ -100,7 +105,7 @@ export class SearchService {
     }
 
     private async guesses(key: string): Promise<FoundPlace[]> {
-        if (key.length < TYPO_MIN_CHARS) return [];
+        if (key.length < TYPO_MIN_CHARS || key.length > TYPO_MAX_CHARS) return [];
         // "Yrok" has no trigram in common with York.
         const swapped = await this.places.namesAmong(withNeighboursSwapped(key));
         const places = swapped.length > 0 ? swapped : await this.places.namesResembling(key);

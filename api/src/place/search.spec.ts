@@ -62,6 +62,13 @@ describe('searching the bundled places', () => {
         });
     });
 
+    it('finds a landmark by the county that it is listed with', () =>
+        expectFirst('Scafell Pike Cumbria', `Scafell Pike, ${PIKE.kind}, Cumbria`));
+
+    it('answers text that grows as it is spelt out', async () => {
+        expect((await search('&'.repeat(100))).places).toEqual([]);
+    });
+
     it('forgets a landmark that a new edition drops', async () => {
         await backend.publishNoise({ id: 'gb.50k.ny10', version: 2 });
         expect((await search('Wast Water')).places).not.toContainEqual(

@@ -6,6 +6,7 @@ import {
     PLACE_QUERY_MAX_CHARS,
     type PlaceResults,
     type Position,
+    saysWhere,
 } from '@hachure/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
@@ -57,10 +58,13 @@ function useServerPlaces(text: string): { answer: Answer; retry(): void } {
     return { answer: text ? answer : NOTHING, retry: () => setTries(tries + 1) };
 }
 
-function merged(local: FoundPlace[], fromServer: FoundPlace[], origin: Position): FoundPlace[] {
+function merged(text: string, local: FoundPlace[], fromServer: FoundPlace[], origin: Position) {
+    // Only the server knows counties, so it alone can tell which of several namesakes is meant.
+    const chosen = saysWhere(text) ? fromServer.filter(({ match }) => match !== 'guess') : [];
+    const others = local.filter(({ name }) => !chosen.some((place) => place.name === name));
     // The server's copy of a place comes first, as it has the county.
     const matches = distinctPlaces(
-        [...fromServer, ...local].filter(({ match }) => match !== 'guess'),
+        [...fromServer, ...others].filter(({ match }) => match !== 'guess'),
         Infinity,
     );
     const rankOf = ({ match }: FoundPlace) => PLACE_MATCHES.indexOf(match);
@@ -91,8 +95,8 @@ export function usePlaces(typed: string): PlaceSearch {
     const { answer, retry } = useServerPlaces(text);
     const { places: fromServer, caveat } = typeof answer === 'object' ? answer : NOTHING;
     const places = useMemo(
-        () => (origin ? merged(local.data ?? [], fromServer, origin) : []),
-        [local.data, fromServer, origin],
+        () => (origin ? merged(text, local.data ?? [], fromServer, origin) : []),
+        [text, local.data, fromServer, origin],
     );
     const isCurrent = !text || local.currentData !== undefined || local.isError;
     const status = typeof answer === 'object' ? 'done' : answer;

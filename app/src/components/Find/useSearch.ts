@@ -1,4 +1,4 @@
-import { type ClassifiedQuery, classifyQuery } from '@hachure/core';
+import { type ClassifiedQuery, classifyQuery, saysWhere } from '@hachure/core';
 import { useAppSelector } from '../../providers/services';
 import { useWaypointsQuery } from '../../queries/library.queries';
 import { useUnits } from '../Common/useUnits';
@@ -22,11 +22,18 @@ function wholeNamesFirst(results: SearchResult[]): SearchResult[] {
     return results.sort((a, b) => Number(b.match === 'whole') - Number(a.match === 'whole'));
 }
 
-function destinationOf(query: ClassifiedQuery, [first]: SearchResult[], found: PlaceSearch) {
+function destinationOf(
+    query: ClassifiedQuery,
+    [first, second]: SearchResult[],
+    found: PlaceSearch,
+) {
     if (query.kind === 'ambiguous') return null;
     const isPlain = query.kind !== 'referenceOrPostcode';
-    if (isPlain && found.isCurrent && first?.match === 'whole') return first;
+    // The nearest Newport will not do for "Newport, Isle of Wight".
+    const meansOne = query.kind === 'words' && saysWhere(query.text);
+    if (isPlain && !meansOne && found.isCurrent && first?.match === 'whole') return first;
     if (found.status === 'searching') return undefined;
+    if (meansOne && second?.match === 'whole') return null;
     // SE10 is taken for a grid square only once the server has said that it is no postcode.
     if (!isPlain && (found.status !== 'done' || found.caveat === 'no_british_postcodes'))
         return null;
