@@ -36,6 +36,7 @@ const WAITING_FOR_USER: MapStatus[] = [
     'paused',
     'mobile_data',
     'failed',
+    'import_stopped',
     'signed_out',
 ];
 

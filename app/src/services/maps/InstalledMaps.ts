@@ -39,7 +39,8 @@ export function newRecord(sheet: Sheet): InstalledMap {
 function afterRestart(map: InstalledMap): InstalledMap {
     if (map.state !== 'downloading') return map;
     if (map.source === 'cloud') return { ...map, state: 'queued' };
-    return { ...map, state: stoppedState(map), problem: 'import_stopped' };
+    const state = stoppedState(map);
+    return { ...map, state, problem: state === 'installed' ? null : 'import_stopped' };
 }
 
 /** The records of the sheets on this device, in SQLite and in redux. */

@@ -170,6 +170,27 @@ describe('downloading', () => {
         expect(phone.state.notice.text).toMatch(/^2.maps did not finish/);
     });
 
+    test('a package that is corrupt on the server is not fetched again each minute', async () => {
+        const { download: real } = phone.files;
+        phone.files.download = async (request) => {
+            await real(request);
+            const { length } = await phone.files.read(request.toPath);
+            await phone.files.write(request.toPath, new Uint8Array(length));
+        };
+        await download();
+        await reaches(phone, id, 'failed');
+        const changes = jest.spyOn(phone.app.installedMaps, 'changeAll');
+        phone.clock.advance(60_000);
+        expect([held().problem, changes.mock.lastCall[0]]).toEqual(['corrupt', []]);
+    });
+
+    test('a refund fails the download for good, and takes the sheet off the list of those owned', async () => {
+        await world.backend.sql('DELETE FROM entitlements WHERE product_id = $1', id);
+        await download();
+        await reaches(phone, id, 'failed');
+        expect([held().problem, id in phone.state.shop.owned]).toEqual(['not_owned', false]);
+    });
+
     test('after a long outage the queue tries again by itself', async () => {
         allowParts(3, 'drop');
         await download();

@@ -103,3 +103,13 @@ test('an import that is killed says so, and importing again finishes it and mend
     await importFile(sheet.path);
     expect(filesOn(phone)).toEqual(filesOf(sheet));
 });
+
+test('an import that is killed over a sound map leaves it with no problem', async () => {
+    await importFile(sheet.path);
+    await phone.app.installedMaps.change(sheet.id, { state: 'downloading' });
+    await phone.restart();
+    expect(phone.state.installs.maps[sheet.id]).toMatchObject({
+        state: 'installed',
+        problem: null,
+    });
+});

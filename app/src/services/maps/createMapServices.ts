@@ -27,7 +27,7 @@ export function createMapServices(context: Context, session: Session, entitlemen
     const unflushed = new UnflushedParts(context, maps, records, inspector);
     const sheets = new SheetInstaller(context, maps, records, installer, placement, unflushed);
     const checks = new SheetChecks(context, maps, records, inspector, unflushed, sheets);
-    const downloader = new SheetDownloader(context, session, maps, sheets, checks);
+    const downloader = new SheetDownloader(context, session, entitlements, maps, sheets, checks);
 
     return {
         partRecords: records,

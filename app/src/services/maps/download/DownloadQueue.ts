@@ -13,6 +13,9 @@ import { isTransient, type Outcome, type SheetDownloader } from './SheetDownload
 
 const REQUEUE_EVERY_MS = 60_000;
 
+const isOutage = ({ problem }: { problem: Outcome | null }) =>
+    problem === 'connection' || problem === 'server';
+
 const selectRunnable = createSelector([selectUnderWay, selectConditions], (maps, conditions) =>
     maps
         .filter((map) => map.source === 'cloud' && !waitReasonOf(map, conditions))
@@ -44,7 +47,7 @@ export class DownloadQueue {
 
     start(signal: AbortSignal): void {
         const { device, store, reportFailure } = this.context;
-        const retry = () => reportFailure(this.requeueFailed());
+        const retry = () => reportFailure(this.requeueFailed((map) => this.mayHaveCleared(map)));
         watch(store, selectConditions, retry, signal);
         watch(store, (state) => state.shop.owned, retry, signal);
         watch(
@@ -55,23 +58,24 @@ export class DownloadQueue {
         );
         watch(store, selectRunnable, () => this.advance(signal), signal);
         onAbort(signal, () => this.running?.stop.abort());
-        repeat(device.clock, REQUEUE_EVERY_MS, retry, signal);
+        // Waiting does not mend a corrupt package, which would be fetched again without end.
+        const retryOutages = () => reportFailure(this.requeueFailed(isOutage));
+        repeat(device.clock, REQUEUE_EVERY_MS, retryOutages, signal);
         retry();
         this.advance(signal);
     }
 
-    /** Queues failed downloads again where the cause may have cleared. */
-    private requeueFailed(): Promise<void> {
-        const { owned } = this.context.store.getState().shop;
+    private requeueFailed(isWorthTrying: (map: InstalledMap) => boolean): Promise<void> {
         const ids = this.installedMaps
             .all()
-            .filter(({ state }) => state !== 'deleting')
-            .filter(
-                ({ problem, product_id }) =>
-                    isTransient(problem) || (problem === 'not_owned' && product_id in owned),
-            )
+            .filter((map) => map.state !== 'deleting' && isWorthTrying(map))
             .map((map) => map.product_id);
         return this.installedMaps.changeAll(ids, () => ({ state: 'queued', problem: null }));
+    }
+
+    private mayHaveCleared({ problem, product_id }: InstalledMap): boolean {
+        const { owned } = this.context.store.getState().shop;
+        return isTransient(problem) || (problem === 'not_owned' && product_id in owned);
     }
 
     private advance(signal: AbortSignal): void {
@@ -131,7 +135,7 @@ export class DownloadQueue {
     /** Spares a long queue from failing in the same way, sheet after sheet. */
     private wouldFailToo(id: string, problem: Outcome): boolean {
         if (problem === 'not_owned') return !(id in this.context.store.getState().shop.owned);
-        return problem === 'connection' || problem === 'server' || problem === 'no_space';
+        return isOutage({ problem }) || problem === 'no_space';
     }
 
     private announceFinished(): void {

@@ -4,6 +4,7 @@ import { isDiskFull } from '../../../storage/diskErrors';
 import type { MapProblem } from '../../../storage/installedMaps';
 import type { Session } from '../../account/Session';
 import type { Context } from '../../Context';
+import type { Entitlements } from '../../shop/Entitlements';
 import type { SheetChecks } from '../checks/SheetChecks';
 import type { InstalledMaps } from '../InstalledMaps';
 import type { SheetInstaller } from '../SheetInstaller';
@@ -41,6 +42,7 @@ export class SheetDownloader {
     constructor(
         private readonly context: Context,
         private readonly session: Session,
+        private readonly entitlements: Entitlements,
         private readonly installedMaps: InstalledMaps,
         private readonly sheetInstaller: SheetInstaller,
         private readonly checks: SheetChecks,
@@ -60,6 +62,8 @@ export class SheetDownloader {
             const beforeBytes = heldBytes();
             const outcome = await this.outcomeOf(this.tryOnce(id, pacer, signal), signal);
             if (outcome !== 'done') await this.sheetInstaller.recount(id);
+            // It may have been refunded, with the rest of its collection.
+            if (outcome === 'not_owned') await this.entitlements.refresh('unasked');
             if (!isTransient(outcome)) return outcome;
 
             if (heldBytes() > beforeBytes) triesWithoutProgress = 0;

@@ -2,6 +2,7 @@ import { ThrottledLink } from '../../../../../test/support/ThrottledLink';
 import { filesOf, filesOn, realWorld, reaches, statusOn } from '../../../../../test/support/world';
 import { settingsChanged } from '../../../reducer/settings.reducer';
 import { watch } from '../../../store/store';
+import { waitToRetry } from './waitToRetry';
 
 /** About 21 MB, in parts of up to 4 MB, as a real sheet is. */
 const REAL_SIZE = { max_zoom: 15, tileBytes: 68_000 };
@@ -129,6 +130,17 @@ test('hidden, with every timer stopped as on Android, it finishes even through a
     timers.mockRestore();
     phone.setForeground(true);
     expect(filesOn(phone)).toEqual(filesOf(sheet));
+});
+
+test('a hidden browser tab waits on its timer, and does not spin', async () => {
+    await begin();
+    phone.setForeground(false);
+    const current = jest.spyOn(phone.app.device.network, 'current');
+    const device = { ...phone.app.device, desktop: {} };
+    const waiting = waitToRetry({ ...phone.app, device }, 20, new AbortController().signal);
+    phone.clock.advance(20);
+    await waiting;
+    expect(current).not.toHaveBeenCalled();
 });
 
 test('hidden, it outlasts a long outage as it does in view', async () => {

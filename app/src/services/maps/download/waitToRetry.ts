@@ -10,7 +10,8 @@ export async function waitToRetry(
 ) {
     const { clock, network } = device;
     if (signal.aborted) return;
-    if (!store.getState().device.inForeground) {
+    // A hidden tab keeps its timers, and its calls return at once, so the loop would freeze it.
+    if (!store.getState().device.inForeground && !device.desktop) {
         // Android runs no timers for a hidden app, but native calls still return.
         const untilMs = clock.nowMs() + delayMs;
         const isHidden = () => !store.getState().device.inForeground;
