@@ -2,7 +2,7 @@ import type { Sheet } from '@hachure/core';
 import { useAppSelector, useServices } from '../../providers/services';
 import type { Purchase } from '../../reducer/shop.reducer';
 import { formatCount } from '../../services/format/quantities';
-import { selectPurchaseOf } from '../../services/shop/checkoutState';
+import { selectPurchaseOf, selectRelatedIds } from '../../services/shop/checkoutState';
 import { totalPriceOf } from '../../services/shop/Prices';
 import { Button, ButtonRow } from '../Common/Button';
 import { Status, type StatusProps } from '../Common/Status';
@@ -56,17 +56,16 @@ interface CheckoutProps {
 /** The Buy button and all that can follow it. Nothing else in the app takes a payment. */
 export function Checkout({ orders, alsoDownload = [] }: CheckoutProps) {
     const styles = useStyles();
-    const { purchases, device } = useServices();
+    const { purchases, device, store } = useServices();
     const products = orders.map(({ product }) => product);
     const total = totalPriceOf(products, useLocalPrices(products));
-    const purchase = useAppSelector((state) =>
-        selectPurchaseOf(
-            state,
-            products.map(({ id }) => id),
-        ),
-    );
+    const productIds = products.map(({ id }) => id);
+    const purchase = useAppSelector((state) => selectPurchaseOf(state, productIds));
     const buy = useCheckout(orders, alsoDownload);
     const check = useTask('The purchase could not be checked', () => purchases.resume());
+    const dismiss = useTask('The request is still shown', () =>
+        purchases.stopAwaiting(selectRelatedIds(store.getState(), productIds)),
+    );
     const verb = orders.length > 1 ? `Buy ${formatCount(orders.length, 'map')}` : 'Buy';
     const label = total ? `${verb} for ${total.text}` : verb;
 
@@ -101,6 +100,7 @@ export function Checkout({ orders, alsoDownload = [] }: CheckoutProps) {
                     />
                 </ButtonRow>
             )}
+            {awaiting && <Button look="plain" label="It was turned down" {...dismiss} />}
             {orders.length > 1 && (
                 <Text type="detail" tone="muted" style={styles.centred}>
                     The store asks you to confirm each one.

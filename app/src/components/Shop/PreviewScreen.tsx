@@ -23,7 +23,7 @@ import { Attribution } from '../Map/Attribution';
 import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { MapOverlay } from '../Map/MapFrame';
 import { SheetOutline } from '../Map/SheetOutline';
-import { NoLongerOnSale } from './ProductScreen';
+import { UnknownProduct } from './ProductScreen';
 import { useStyles } from './style';
 import { useShopTiles } from './useShopTiles';
 
@@ -104,5 +104,5 @@ export function PreviewScreen({ route }: NativeStackScreenProps<Pages, 'Preview'
     const catalogue = useAppSelector((state) => state.shop.catalogue);
     const sheet = catalogue.find(({ id }) => id === route.params.id);
     const tile = useMemo(() => sheet && previewTileOf(sheet), [sheet]);
-    return sheet && tile ? <PreviewMap sheet={sheet} tile={tile} /> : <NoLongerOnSale />;
+    return sheet && tile ? <PreviewMap sheet={sheet} tile={tile} /> : <UnknownProduct />;
 }

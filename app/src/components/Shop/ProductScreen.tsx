@@ -1,17 +1,21 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import type { Pages } from '../../navigation/routes';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useServices } from '../../providers/services';
 import { selectProduct } from '../../services/shop/browse';
 import { selectCollection } from '../../services/shop/collections';
-import { EmptyState } from '../Common/EmptyState';
 import { Page } from '../Common/Page';
 import { CollectionPage } from './CollectionPage';
+import { NotInCatalogue } from './NotInCatalogue';
 import { SheetPage } from './SheetPage';
 
-export function NoLongerOnSale() {
+/** A link can name a product that is newer than the saved catalogue. */
+export function UnknownProduct() {
+    const { catalogue } = useServices();
+    useEffect(() => void catalogue.refresh(), [catalogue]);
     return (
         <Page title="Map">
-            <EmptyState
+            <NotInCatalogue
                 icon="map-marker-off-outline"
                 title="No longer on sale"
                 message="Go back to the shop to see what covers this place now."
@@ -27,5 +31,5 @@ export function ProductScreen({ route }: NativeStackScreenProps<Pages, 'Product'
     );
     const collection = useAppSelector((state) => selectCollection(state, id));
     if (collection) return <CollectionPage collection={collection} />;
-    return sheet ? <SheetPage sheet={sheet} /> : <NoLongerOnSale />;
+    return sheet ? <SheetPage sheet={sheet} /> : <UnknownProduct />;
 }

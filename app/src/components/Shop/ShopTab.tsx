@@ -2,34 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useAppSelector, useServices } from '../../providers/services';
 import { selectShopOrigin } from '../../services/shop/browse';
-import { Button } from '../Common/Button';
-import { EmptyState } from '../Common/EmptyState';
+import type { State } from '../../store/store';
 import { Column } from '../Common/Page';
 import { Status, type StatusProps } from '../Common/Status';
+import { NotInCatalogue } from './NotInCatalogue';
 import { ShopList } from './ShopList';
 import { ShopMap } from './ShopMap';
 
-const NOTHING_TO_SHOW = {
-    loading: { icon: 'busy', title: 'Opening the shop' },
-    stale: {
-        icon: 'cloud-off-outline',
-        title: 'Needs a connection',
-        message:
-            'The shop has to be online the first time that it opens. After that it opens anywhere.',
-    },
-    failed: {
-        icon: 'alert-circle-outline',
-        title: 'The shop is not working just now',
-        message: 'The fault is ours. Please try again later.',
-    },
-    fresh: {
-        icon: 'map-outline',
-        title: 'No maps on sale yet',
-        message: 'Please look again soon.',
-    },
-} as const;
-
-const SAVED_COPY_NOTICES: Partial<Record<keyof typeof NOTHING_TO_SHOW, StatusProps>> = {
+const SAVED_COPY_NOTICES: Partial<Record<State['shop']['catalogueStatus'], StatusProps>> = {
     stale: { icon: 'cloud-off-outline', text: 'Offline. This is the shop as you last saw it.' },
     failed: {
         icon: 'alert-circle-outline',
@@ -59,11 +39,11 @@ export function ShopTab() {
     if (products.length === 0) {
         return (
             <Column>
-                <EmptyState {...NOTHING_TO_SHOW[status]}>
-                    {status !== 'loading' && (
-                        <Button label="Try again" onPress={() => catalogue.refresh()} />
-                    )}
-                </EmptyState>
+                <NotInCatalogue
+                    icon="map-outline"
+                    title="No maps on sale yet"
+                    message="Please look again soon."
+                />
             </Column>
         );
     }

@@ -64,6 +64,24 @@ describe('paying', () => {
         await reaches(phone, id, 'installed');
     });
 
+    test('a request that was turned down stops waiting, but still brings the map if approved', async () => {
+        vendor.decide.mockResolvedValue('awaiting_approval');
+        await buy();
+        await phone.app.purchases.stopAwaiting([id]);
+        await phone.app.purchases.resume();
+        expect(purchase()).toBeUndefined();
+        await phone.billing.approveAll();
+        await phone.app.purchases.resume();
+        await reaches(phone, id, 'installed');
+    });
+
+    test('after the vendor fails midway, a declined card is still said to be declined', async () => {
+        vendor.decide.mockRejectedValueOnce(new Error('Lost')).mockResolvedValue('declined');
+        await buy();
+        await buy();
+        expect([purchase(), openIntents()]).toEqual([{ step: 'declined' }, 1]);
+    });
+
     test('after the vendor fails midway, a cancelled second try still allows for a charge', async () => {
         vendor.decide.mockRejectedValueOnce(new Error('Lost')).mockResolvedValue('cancelled');
         await buy();
@@ -254,6 +272,22 @@ describe('a collection', () => {
         await phone.app.purchases.resume();
         await expect(buy()).rejects.toMatchObject({ title: 'Already paid for' });
         expect(vendor.decide).toHaveBeenCalledTimes(1);
+    });
+
+    test('that is paid for stops a charge for a smaller collection within it', async () => {
+        const { collection, sheets } = await world.publishCollection([small, small]);
+        const { id: smallerId } = await world.backend.operator.collections.create(
+            { ...collection, id: `${collection.id}.part` },
+            await world.backend.operator.catalogue.list([sheets[0].id]),
+        );
+        await phone.until(async () => {
+            await phone.app.catalogue.refresh();
+            return phone.state.shop.collections.some((each) => each.id === smallerId);
+        });
+        failReceipts(503);
+        await phone.app.purchases.buy(collection);
+        id = smallerId;
+        await expect(buy()).rejects.toMatchObject({ title: 'Already paid for' });
     });
 
     test('that only the vendor knows of is restored on a new phone, beside the account’s maps', async () => {

@@ -75,6 +75,16 @@ export class Purchases {
         );
     }
 
+    /** No vendor says when approval is refused. The intent stays open, in case it does come. */
+    async stopAwaiting(productIds: string[]): Promise<void> {
+        for (const intent of await this.intents.of(this.session.userId)) {
+            if (intent.receipt || !intent.awaiting_approval) continue;
+            if (!productIds.includes(intent.product_id)) continue;
+            await this.intents.save({ ...intent, awaiting_approval: false });
+            this.receipts.show(intent, null);
+        }
+    }
+
     /** Gathers maps from the account and from the vendor. It downloads only what was waiting to. */
     async restore(): Promise<Restored> {
         const { store, device } = this.context;
@@ -129,7 +139,9 @@ export class Purchases {
         // This try or an earlier one may have charged, or may yet, so the intent stays open.
         const receipt = await this.receipts.find(intent);
         if (!receipt) {
-            const step = earlier?.awaiting_approval ? 'awaiting_approval' : 'unanswered';
+            const failure =
+                status === 'declined' || status === 'unavailable' ? status : 'unanswered';
+            const step = earlier?.awaiting_approval ? 'awaiting_approval' : failure;
             return this.receipts.show(intent, { step });
         }
         const refusal = await this.redeem(intent, receipt, 'asked');

@@ -1,7 +1,7 @@
 import type { Collection } from '@hachure/core';
 import { type Purchase, selectOpenPurchases } from '../../reducer/shop.reducer';
 import type { State } from '../../store/store';
-import { selectCollection } from './collections';
+import { holds, selectCollection } from './collections';
 
 /** Steps at which money is or may be taken. They are shown in preference to any other. */
 const PRIORITY_STEPS: Purchase['step'][] = [
@@ -12,17 +12,28 @@ const PRIORITY_STEPS: Purchase['step'][] = [
     'unanswered',
 ];
 
-/** The collections with any of these sheets that are paid for or awaiting approval. */
-export function selectOpenCollections(state: State, sheetIds: string[]): Collection[] {
+/** The collections, paid for or awaiting approval, that give the whole of one of these products. */
+export function selectOpenCollections(state: State, productIds: string[]): Collection[] {
+    const gives = (open: Collection, productId: string) =>
+        open.id !== productId &&
+        (selectCollection(state, productId)?.sheet_ids ?? [productId]).every((id) =>
+            holds(open, { id }),
+        );
     return selectOpenPurchases(state)
         .flatMap(({ id }) => selectCollection(state, id) ?? [])
-        .filter(({ sheet_ids }) => sheetIds.some((id) => sheet_ids.includes(id)));
+        .filter((open) => productIds.some((productId) => gives(open, productId)));
 }
 
-/** The one purchase to show, among those of these products and of collections that give them. */
+/** These products, and the open collections that give them. */
+export function selectRelatedIds(state: State, productIds: string[]): string[] {
+    return [...productIds, ...selectOpenCollections(state, productIds).map(({ id }) => id)];
+}
+
+/** The one purchase to show for these products. */
 export function selectPurchaseOf(state: State, productIds: string[]): Purchase | undefined {
-    const ids = [...productIds, ...selectOpenCollections(state, productIds).map(({ id }) => id)];
-    const purchases = ids.flatMap((id) => state.shop.purchases[id] ?? []);
+    const purchases = selectRelatedIds(state, productIds).flatMap(
+        (id) => state.shop.purchases[id] ?? [],
+    );
     const [priority] = PRIORITY_STEPS.flatMap((step) =>
         purchases.filter((each) => each.step === step),
     );

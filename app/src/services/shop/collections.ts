@@ -22,7 +22,7 @@ export const selectSheetsOf = createSelector(
         isCollection(product) ? product.sheet_ids.flatMap((id) => sheets.get(id) ?? []) : [product],
 );
 
-export function holds(collection: Collection, { id }: Sheet): boolean {
+export function holds(collection: Collection, { id }: Pick<Sheet, 'id'>): boolean {
     if (!members.has(collection)) members.set(collection, new Set(collection.sheet_ids));
     return members.get(collection)!.has(id);
 }
