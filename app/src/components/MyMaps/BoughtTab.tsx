@@ -20,6 +20,7 @@ import { OpenPurchases } from '../Shop/OpenPurchases';
 import { type BoughtItem, groupedItems, matchingItems, outsideCollections } from './boughtItems';
 import { BoughtRow } from './BoughtRow';
 import { CollectionRow } from './CollectionRow';
+import { RemoveUnowned } from './RemoveUnowned';
 import { StorageCard } from './StorageCard';
 import { useStyles } from './style';
 import { useDownload } from './useDownload';
@@ -140,6 +141,7 @@ export function BoughtTab() {
             {sheets.length > 0 && !query && <StorageCard />}
             <OpenPurchases />
             {!query && <DownloadAll sheets={sheets} />}
+            {!query && <RemoveUnowned />}
         </>
     );
     const noMatch = (
