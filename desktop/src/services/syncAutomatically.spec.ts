@@ -21,7 +21,7 @@ async function signedInDesktop() {
         await timer?.action();
         return timer?.delayMs;
     }
-    return { library: desktop.app.library, nextSync };
+    return { ...desktop.app, nextSync };
 }
 
 test('it syncs once after a burst of edits, and backs off while the server fails', async () => {
@@ -34,6 +34,18 @@ test('it syncs once after a burst of edits, and backs off while the server fails
     push.mockRestore();
     expect([await nextSync(), await nextSync()]).toEqual([16_000, undefined]);
     expect((await library.summary(id)).sync_state).toBe('synced');
+});
+
+test('once a sync by hand has worked, the next edit does not wait out the back-off', async () => {
+    const { library, routeSync, nextSync } = await signedInDesktop();
+    const push = jest.spyOn(api, 'push').mockRejectedValue(new ApiError('server_error'));
+    const [id] = await library.add([newRoute('Corridor')]);
+    expect([await nextSync(), await nextSync()]).toEqual([2000, 4000]);
+
+    push.mockRestore();
+    await routeSync.run('asked');
+    await library.rename(id, 'Corridor Route');
+    expect(await nextSync()).toBe(2000);
 });
 
 test('a refused record is not sent again in a loop', async () => {

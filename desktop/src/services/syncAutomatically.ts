@@ -32,15 +32,21 @@ export function syncAutomatically(services: Services, signal: AbortSignal): () =
         const delayMs = Math.min(SYNC_DELAY_MS * 2 ** failures, LONGEST_DELAY_MS);
         if (!signal.aborted) cancelTimer ??= device.clock.after(delayMs, sync);
     }
-    function scheduleAfresh() {
+    function stopBackingOff() {
         cancelTimer?.();
         [cancelTimer, failures] = [undefined, 0];
+    }
+    function scheduleAfresh() {
+        stopBackingOff();
         schedule();
     }
     // A sync changes records too, so an edit made during one is looked for once it has ended.
     async function scheduleIfEdited() {
         const { userId } = session;
-        if (!userId || store.getState().sync.phase !== 'idle') return;
+        const { phase, failure } = store.getState().sync;
+        if (!userId || phase !== 'idle') return;
+        // The user's own Route Sync has shown that the fault is over.
+        if (!failure && failures > 0) stopBackingOff();
         if ((await findPushable(database, userId, 1)).length > 0) schedule();
     }
     const onChange = () => reportFailure(scheduleIfEdited());
