@@ -38,7 +38,9 @@ export class EntitlementController {
     @Refuses('not_found', 'map_unavailable')
     async offer(@Caller() user: UserEntity, @Param() { id }: ProductParams): Promise<Offer> {
         const product = await this.catalogue.findProduct(id);
-        if (!isCollection(product)) await this.packages.require(product, 'package.zip');
+        if (!isCollection(product))
+            for (const file of ['package.zip', 'manifest.json'] as const)
+                await this.packages.require(product, file);
         return {
             for_sale: product.for_sale,
             owned: !!(await this.entitlements.find(user.id, product)),

@@ -41,6 +41,12 @@ it.each([
     await expectRestored();
 });
 
+it('a sheet that has lost only its manifest is not sold either', async () => {
+    await rm(`${dirname(stored)}/manifest.json`);
+    await owner.calls.get(`/maps/${SHEET.id}/offer`).expect(503);
+    await expectRestored();
+});
+
 it('replaces a package with damaged bytes, even one that the first release published', async () => {
     await backend.sql('UPDATE map_products SET contents_sha256 = NULL');
     await writeFile(stored, (await readFile(stored)).fill(0, 100, 110));

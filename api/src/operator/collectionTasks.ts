@@ -30,6 +30,7 @@ async function chooseSheets(
     ids: string[],
     area: AreaOptions,
 ): Promise<MapProduct[]> {
+    if (area.feature && !area.outline) throw new Error('--feature needs --outline.');
     const sheets = area.outline || area.country ? await sheetsInArea(operator, area) : [];
     for (const id of ids) sheets.push(await operator.catalogue.find(id));
     if (sheets.length === 0) throw new Error('Name some sheets, or give --outline or --country.');

@@ -94,6 +94,9 @@ describe('making a collection', () => {
         expect(await idsOf(...area, '--feature', 'west')).toEqual([A, C]);
         expect(await idsOf(...area, '--scale', '50000')).toEqual(['gb.50k.a']);
         expect(await idsOf('--country', 'GB')).toEqual([A, B, C, D]);
+        await expect(idsOf('--country', 'GB', '--feature', 'west')).rejects.toThrow(
+            'needs --outline',
+        );
     });
 
     it.each([

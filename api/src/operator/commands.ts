@@ -11,7 +11,12 @@ function withSheetChoice(command: Command): Command {
         .argument('[sheets...]', 'ids of published sheets')
         .option('--outline <file>', 'also every sheet that overlaps this GeoJSON area')
         .option('--feature <name>', "use only the outline's features of this name")
-        .addOption(new Option('--country <code>', 'also every sheet of it').choices(['GB', 'FR']))
+        .addOption(
+            new Option(
+                '--country <code>',
+                "also every sheet of it, or of the outline's part of it",
+            ).choices(['GB', 'FR']),
+        )
         .addOption(
             new Option('--scale <scale>', 'of the sheets that an outline or a country takes')
                 .choices(['25000', '50000'])

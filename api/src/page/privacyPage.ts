@@ -30,7 +30,7 @@ const BODY = `
 </section>
 <section>
 <h2>Taking your data, or deleting it</h2>
-<p>Export everything, in the app, gives you all your records as GPX. You can <a href="/delete-account">request deletion</a> here or under Account. The account closes at once, and is removed from the server within 30 days, and from its backups as they expire. Only the references of purchases remain, linked to nobody.</p>
+<p>Export everything, in the app, gives you all your records as GPX. You can <a href="/delete-account">request deletion</a> here or under Account. The account closes at once, and is removed from the server within 30 days, and from its backups as they expire. Only the references of purchases remain, linked to nobody, and a hash of the account’s random id, so that its devices can be told that it has gone.</p>
 </section>`;
 
 export const privacyPage = (operator: string) => layout('Privacy', operator, BODY);

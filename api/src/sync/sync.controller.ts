@@ -9,6 +9,7 @@ import { ReadsOwnBody } from '../http/jsonBody.interceptor';
 import { Answers, referTo, Refuses } from '../http/openApi';
 import { spool } from '../http/spool';
 import { Caller, SignedIn } from '../session/session.guard';
+import { AccountSlots } from './accountSlots';
 import {
     pullPageSchema,
     PullQuery,
@@ -32,6 +33,7 @@ export class SyncController {
         private readonly pulls: PullService,
         private readonly records: RecordRepository,
         private readonly memory: MemoryBudget,
+        private readonly slots: AccountSlots,
     ) {}
 
     @Post('push')
@@ -41,6 +43,7 @@ export class SyncController {
     @Answers('Store edits, with a result for each', pushResultsSchema)
     @Refuses('too_large', 'storage_full')
     async push(@Caller() user: UserEntity, @Query() query: SyncQuery, @Res() response: Response) {
+        await this.slots.take(user.id, response);
         await this.refuseIfRestored(user, query);
         const body = await receivePush(response.req);
         const reply = await this.memory.run(body.sizeBytes, async () =>
@@ -52,6 +55,7 @@ export class SyncController {
     @Get('pull')
     @Answers('The next page of changes after a cursor', pullPageSchema)
     async pull(@Caller() user: UserEntity, @Query() query: PullQuery, @Res() response: Response) {
+        await this.slots.take(user.id, response);
         await this.refuseIfRestored(user, query);
         await this.send(
             response,

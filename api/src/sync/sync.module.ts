@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { SessionModule } from '../session/session.module';
+import { AccountSlots } from './accountSlots';
 import { ENTITY_OF } from './interfaces/record.entity';
 import { MemoryBudget } from './memoryBudget';
 import { PullService } from './pull.service';
@@ -11,6 +12,6 @@ import { SyncController } from './sync.controller';
 @Module({
     imports: [TypeOrmModule.forFeature(Object.values(ENTITY_OF)), SessionModule],
     controllers: [SyncController],
-    providers: [MemoryBudget, PullService, PushService, RecordRepository],
+    providers: [AccountSlots, MemoryBudget, PullService, PushService, RecordRepository],
 })
 export class SyncModule {}
