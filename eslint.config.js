@@ -54,7 +54,7 @@ module.exports = defineConfig(
     forbid(['core/**'], frameworks),
     forbid(['core/src/node.ts']),
     forbid(['app/src/**'], layers('native')),
-    forbid(['app/src/{services,reducer,store}/**'], layers('native', ...screens)),
+    forbid(['app/src/{queries,services,reducer,store}/**'], layers('native', ...screens)),
     forbid(
         ['app/src/{storage,ports}/**'],
         layers('native', ...screens, 'services', 'reducer', 'store'),
