@@ -5,6 +5,7 @@ import { heightAtM, HEIGHTS_ZOOM, heightsFile, slopeAtDeg } from '../mapPackage/
 import { type Pause, sheetCovers, type SheetFiles } from '../mapPackage/SheetFiles';
 import type { RoutePoint } from '../records';
 import { lineDistanceM, pointsAlong } from '../tracks/lines';
+import { LONG_STEP_M } from './figures';
 
 const STEP_M = 25;
 const SAMPLES_MAX = 4000;
@@ -60,7 +61,8 @@ export class GroundHeights {
     private async hidesGround(from: RoutePoint, to: RoutePoint): Promise<boolean> {
         const isFromMap = async (point: RoutePoint) =>
             Math.abs((await this.aboveGroundM(point)) ?? Infinity) <= SAME_HEIGHT_M;
-        return from.ele === null || ((await isFromMap(from)) && (await isFromMap(to)));
+        if (from.ele === null || distanceM(from, to) > LONG_STEP_M) return true;
+        return (await isFromMap(from)) && (await isFromMap(to));
     }
 
     private async aboveGroundM(point: RoutePoint): Promise<number | null> {

@@ -4,6 +4,8 @@ import { ascentM } from '../tracks/ascent';
 
 /** A shorter stretch without heights can hide no climb worth mentioning. */
 const UNKNOWN_STRETCH_M = 110;
+/** A longer step may cross a hill, even with a height at each end. */
+export const LONG_STEP_M = 500;
 
 export interface RouteFigures {
     distance_m: number;
@@ -14,7 +16,7 @@ export interface RouteFigures {
 }
 
 /** The figures of a line that has had its heights filled in, as far as they are known. */
-export function routeFigures(line: RoutePoint[]): RouteFigures {
+export function routeFigures(line: RoutePoint[], longStepM = LONG_STEP_M): RouteFigures {
     const heightsM: number[] = [];
     let distance_m = 0;
     let unknownM = 0;
@@ -23,7 +25,7 @@ export function routeFigures(line: RoutePoint[]): RouteFigures {
         const from = line[index - 1] ?? to;
         const stepM = distanceM(from, to);
         distance_m += stepM;
-        if (from.ele === null || to.ele === null) unknownM += stepM;
+        if (from.ele === null || to.ele === null || stepM > longStepM) unknownM += stepM;
         hasGap ||= unknownM > UNKNOWN_STRETCH_M;
         if (to.ele === null) return;
         heightsM.push(to.ele);
@@ -42,7 +44,8 @@ export function routeFigures(line: RoutePoint[]): RouteFigures {
 export function bestFigures(route: Route, measured: RouteFigures | undefined): RouteFigures {
     const { distance_m, ascent_m, ascent_partial = false } = route;
     const isWhole = ascent_m !== null && !ascent_partial;
-    if (measured && !isWhole && (measured.ascent_m ?? -1) >= (ascent_m ?? 0)) return measured;
+    const moreM = (measured?.ascent_m ?? -1) - (ascent_m ?? 0);
+    if (measured && (isWhole ? moreM > 0 : moreM >= 0)) return { ...measured, distance_m };
     const descent_m = measured && !measured.ascent_partial ? measured.descent_m : null;
     return { distance_m, ascent_m, ascent_partial, descent_m };
 }

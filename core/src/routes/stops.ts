@@ -8,6 +8,10 @@ export function isSamePlace(a: Position, b: Position): boolean {
     return Math.abs(a.lat - b.lat) < SAME_PLACE_DEG && Math.abs(a.lon - b.lon) < SAME_PLACE_DEG;
 }
 
+export function isSameLine(a: Position[], b: Position[]): boolean {
+    return a.length === b.length && a.every((point, index) => isSamePlace(point, b[index]!));
+}
+
 function fitsLine(stops: RouteStop[], points: Position[]): boolean {
     return (
         stops[0]?.index === 0 &&

@@ -1,7 +1,7 @@
 import { distanceM } from '../geo/position';
 import { ROUTE_MAX_POINTS } from '../limits';
 import type { Route, RoutePoint, RouteStop } from '../records';
-import { routeFigures } from '../routes/figures';
+import { LONG_STEP_M, routeFigures } from '../routes/figures';
 import { stopsOf } from '../routes/stops';
 import { eachPoint, type Steps } from '../steps';
 import { ascentM } from './ascent';
@@ -44,7 +44,11 @@ export function* lineToRoute(
             if (stop || corners.has(point)) points.push(point);
         });
     }
-    const { ascent_m, ascent_partial } = routeFigures(points);
+    // Simplifying makes long steps, but the heights between their ends are still counted.
+    const { ascent_m, ascent_partial } = routeFigures(
+        points,
+        points === line ? LONG_STEP_M : Infinity,
+    );
     return {
         points,
         ...(stops.length > 0 && { stops: stopsOf({ points, stops }) }),

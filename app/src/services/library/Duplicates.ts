@@ -1,5 +1,6 @@
 import {
     type ImportPlan,
+    isSameLine,
     isSamePlace,
     lineDistanceM,
     type PlannedRoute,
@@ -76,11 +77,7 @@ export class Duplicates {
         const [fromM, toM] = [lineDistanceM(points) - ROUNDING_M, distance_m + ROUNDING_M];
         for (const saved of await findRoutesOfLength(this.sql, this.userId, fromM, toM)) {
             const [line = []] = (await readLines(this.sql, saved.key)) ?? [];
-            if (
-                line.length === points.length &&
-                line.every((point, index) => isSamePlace(point, points[index]!))
-            )
-                return saved.name;
+            if (isSameLine(line, points)) return saved.name;
         }
         return asTrack ? this.ofTrack(asTrack, name) : this.offer(name, points[0], distance_m);
     }

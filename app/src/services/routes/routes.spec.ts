@@ -72,7 +72,8 @@ test("ascent comes from the points' own heights, or from along the legs, and is 
     expect(await savedAscentM(across)).toBeNull();
     await installRidge();
     expect(Math.abs((await savedAscentM(across)) - 300)).toBeLessThan(5);
-    expect(await savedAscentM([at(-3.25, 100), at(-3.19, 140)])).toBe(40);
+    expect(await savedAscentM([at(-3.222, 100), at(-3.218, 140)])).toBe(40);
+    expect(await savedAscentM([at(-3.25, 100), at(-3.19, 100)])).toBeCloseTo(300, -1);
     expect(Math.abs((await savedAscentM([...across, at(-3)])) - 300)).toBeLessThan(5);
 });
 
