@@ -1,4 +1,4 @@
-import type { Route, TrackFigures, Travel } from '../records';
+import type { Route, Track, Travel } from '../records';
 
 /** Naismith's rule: 5 km in an hour, and another hour for every 600 m climbed. */
 export const NAISMITH_PACE_KMH = 5;
@@ -9,6 +9,8 @@ const CYCLING_SPEEDUP = 3;
 /** A track outside these paces was a ride, a run or mostly standing about. */
 export const WALKING_PACE_KMH = { least: 2, most: 8 };
 const PACE_MIN_DISTANCE_M = 2000;
+/** Ten minutes' rest for each hour on the move. */
+export const RESTS_SHARE = 1 / 6;
 
 interface Effort {
     distance_m: number;
@@ -29,11 +31,19 @@ export function estimateTimeS(effort: Effort, paceKmh: number, travel: Travel = 
     return (levelEquivalentM(effort, travel) / paceKmh) * 3.6;
 }
 
-/** The median pace at which the rule gives these walks' moving times. Null if none is a walk. */
-export function ownPaceKmh(tracks: Omit<TrackFigures, 'max_speed_ms'>[]): number | null {
+type Walk = Effort & Pick<Track, 'moving_s' | 'started_at' | 'ended_at'>;
+
+/** Moving time leaves out a steep climb, which is slower than 0.5 m/s, so it is only the least. */
+function timeOnTheMoveS({ moving_s, started_at, ended_at }: Walk): number {
+    const elapsedS = (Date.parse(ended_at ?? started_at) - Date.parse(started_at)) / 1000;
+    return Math.max(moving_s, elapsedS / (1 + RESTS_SHARE));
+}
+
+/** The median pace at which the rule, with rests, gives these walks' times. Null if none is a walk. */
+export function ownPaceKmh(tracks: Walk[]): number | null {
     const paces = tracks
         .filter(({ distance_m }) => distance_m >= PACE_MIN_DISTANCE_M)
-        .map((track) => (levelEquivalentM(track) / track.moving_s) * 3.6)
+        .map((track) => (levelEquivalentM(track) / timeOnTheMoveS(track)) * 3.6)
         .filter((pace) => pace >= WALKING_PACE_KMH.least && pace <= WALKING_PACE_KMH.most)
         .sort((a, b) => a - b);
     const median = paces[(paces.length - 1) >> 1];

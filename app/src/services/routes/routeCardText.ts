@@ -4,7 +4,7 @@ import {
     estimateTimeS,
     type HazardReport,
     hazardTotals,
-    type Route,
+    RESTS_SHARE,
     type RouteFigures,
     type Travel,
 } from '@hachure/core';
@@ -16,8 +16,7 @@ import { dotted } from '../format/text';
 import { UNITS } from '../format/units';
 
 export const QUARTER_HOUR_MS = 15 * 60_000;
-/** Ten minutes' rest for each hour on the move, and an hour in hand before anyone need worry. */
-const RESTS_SHARE = 1 / 6;
+/** An hour in hand before anyone need worry. */
 const IN_HAND_S = 3600;
 
 export interface RouteCard {
@@ -35,11 +34,8 @@ export function nextQuarterHourMs(timeMs: number): number {
 export const HAZARD_CAUTION =
     'Map data misses many crags, scrambles and river crossings. Unmarked ground can be dangerous too.';
 
-export function lacksAscent({
-    ascent_m,
-    ascent_partial,
-}: Pick<Route, 'ascent_m' | 'ascent_partial'>): boolean {
-    return ascent_m === null || !!ascent_partial;
+export function lacksAscent({ ascent_m, ascent_partial }: RouteFigures): boolean {
+    return ascent_m === null || ascent_partial;
 }
 
 function movingTimeS({ figures, travel }: RouteCard, { pace_kmh }: Settings): number {
