@@ -46,10 +46,10 @@ async function main(): Promise<void> {
     const results = [];
     for (const leg of legs) {
         const found = await pathLeg(ground, { ...leg, travel: 'walk' });
-        const points = typeof found === 'string' ? [leg.from, leg.to] : found;
+        const points = typeof found === 'string' ? [leg.from, leg.to] : found.points;
         const { stretches } = await hazardsAlong(ground, points);
         results.push({
-            length_m: typeof found === 'string' ? 'none' : lineDistanceM(found),
+            length_m: typeof found === 'string' ? 'none' : lineDistanceM(points),
             warnings: hazardTotals(stretches).map(({ title }) => title),
         });
     }

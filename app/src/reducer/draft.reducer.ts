@@ -1,5 +1,5 @@
 import {
-    isSamePlace,
+    isSameLine,
     type NoPath,
     planOf,
     type Route,
@@ -18,7 +18,7 @@ import type { Draft, LineEdit } from '../storage/drafts';
 /** What the user should know of the leg that leads to a stop: why it is straight, or that it is long. */
 export interface LegNote {
     stop: number;
-    reason: NoPath | 'detour';
+    reason: NoPath | 'detour' | 'off_path';
 }
 
 interface DraftState {
@@ -77,11 +77,7 @@ function isChanged(draft: Draft): boolean {
     const saved = draft.basedOn ?? { points: [] };
     const stopsText = (line: Pick<Route, 'points' | 'stops'>) =>
         JSON.stringify(stopsOf(line), ['index', 'leg', 'name']);
-    return (
-        draft.points.length !== saved.points.length ||
-        !draft.points.every((point, index) => isSamePlace(point, saved.points[index]!)) ||
-        stopsText(draft) !== stopsText(saved)
-    );
+    return !isSameLine(draft.points, saved.points) || stopsText(draft) !== stopsText(saved);
 }
 
 const selectDraft = ({ current }: DraftState) => current;

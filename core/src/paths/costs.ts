@@ -1,6 +1,7 @@
 // What the router minimises. A cost is in decimetres of level path, and never less than the length.
 // It is a whole number because, with no JIT, every fraction is an object to allocate.
 import type { Travel } from '../records';
+import type { EdgePoint } from './nearestPoints';
 import { ACCESS, EDGE_KINDS, hazardNameOf, type PathCell } from './PathCell';
 
 const KIND_FACTORS: Record<Travel, Record<(typeof EDGE_KINDS)[number], number>> = {
@@ -17,12 +18,14 @@ export const NO_WAY = 2 ** 29;
 /** The cost of a link, or `NO_WAY` where this traveller may not go. */
 export type LinkCost = (cell: PathCell, link: number) => number;
 
-/** Hazards are avoided, except for those named in `wanted`. */
-export function linkCosts(travel: Travel, wanted: string[] = []): LinkCost {
+/** Hazards are avoided, except for the `wanted` edges and any others of the same name. */
+export function linkCosts(travel: Travel, wanted: EdgePoint[] = []): LinkCost {
     const factors = EDGE_KINDS.map((kind) => KIND_FACTORS[travel][kind]);
     const { [travel]: allowed, unrecorded } = ACCESS;
+    const names = wanted.flatMap(({ cell, edge }) => hazardNameOf(cell, edge) ?? []);
     const isWanted = (cell: PathCell, edge: number) =>
-        wanted.length > 0 && wanted.includes(hazardNameOf(cell, edge) ?? '');
+        wanted.some((point) => point.cell === cell && point.edge === edge) ||
+        (names.length > 0 && names.includes(hazardNameOf(cell, edge) ?? ''));
     return (cell, link) => {
         const edge = link >> 1;
         const access = cell.access[edge]!;

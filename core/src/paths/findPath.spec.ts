@@ -78,6 +78,24 @@ test('a scramble is avoided unless it is tapped, or is the only way', async () =
     expect(await lengthM([sheetOf([scramble])], atA, atB)).toBe(1000);
 });
 
+test('a scramble with no name can be chosen too, but not by a tap that is far from it', async () => {
+    const sheets = [sheetOf([way([A, B], { hazard: 'scramble' }), longWay()])];
+    expect(await lengthM(sheets, at(800, 500), atB)).toBe(700);
+    expect(await lengthM(sheets, atA, { ...at(1280, 680), snapM: 40 })).toBe(1820);
+});
+
+test('a short rock step is marked on a line along it, but not on one that passes its foot', async () => {
+    const [foot, top] = [B, [1520, 500]];
+    const edges = [way([A, foot]), way([foot, top], { hazard: 'scramble' }), longWay()];
+    const ground = {
+        paths: new PathNetwork([sheetOf(edges)]),
+        heights: { slopeDeg: async () => 0 },
+    };
+    const stretchesOf = async (...points) => (await hazardsAlong(ground, points)).stretches;
+    expect(await stretchesOf(atA, atB, at(...top))).toMatchObject([{ kind: 'scramble' }]);
+    expect(await stretchesOf(atA, atB, at(1500, 1000))).toEqual([]);
+});
+
 test('a narrow crag is marked on a line that cuts across its path, but not on the path', async () => {
     const ground = {
         paths: new PathNetwork([sheetOf([way([A, B])])]),

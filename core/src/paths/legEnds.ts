@@ -1,12 +1,13 @@
 import type { Position } from '../geo/position';
 import type { Travel } from '../records';
 import { type EdgePoint, nearestPoints } from './nearestPoints';
-import { hazardNameOf } from './PathCell';
 import type { PathNetwork } from './PathNetwork';
 
 /** An end farther than this from every path is out on open ground. */
 export const PATH_REACH_M = 250;
 const CLEARLY_NEARER_M = 5;
+/** An end farther than this from a hazard, and than it snaps, does not ask for it. */
+const ON_HAZARD_M = 30;
 
 export interface LegEnd extends Position {
     /** It moves on to a path that is this near. From one farther off, it is reached straight. */
@@ -15,7 +16,7 @@ export interface LegEnd extends Position {
 
 export interface PathsMeant {
     points: EdgePoint[];
-    hazards: string[];
+    hazards: EdgePoint[];
 }
 
 /**
@@ -33,9 +34,10 @@ export async function pathsMeant(
     if (!nearest && reachM < PATH_REACH_M) return pathsMeant(network, end, travel, PATH_REACH_M);
     const easy = points.filter(({ cell, edge }) => !cell.hazards[edge]);
     const doubtM = Math.max(CLEARLY_NEARER_M, (end.snapM ?? 0) / 3);
-    if (!nearest || (easy[0] && easy[0].offM - nearest.offM < doubtM)) {
-        return { points: easy, hazards: [] };
-    }
-    const name = hazardNameOf(nearest.cell, nearest.edge);
-    return { points, hazards: name ? [name] : [] };
+    const isAskedFor =
+        nearest &&
+        nearest.offM <= Math.max(ON_HAZARD_M, end.snapM ?? 0) &&
+        (easy[0]?.offM ?? Infinity) - nearest.offM >= doubtM;
+    if (isAskedFor) return { points, hazards: [nearest] };
+    return { points: easy.length > 0 ? easy : points, hazards: [] };
 }

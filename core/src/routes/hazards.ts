@@ -13,6 +13,8 @@ const ON_PATH_M = 25;
 const STEEP_GROUND_DEG = 35;
 /** Less than this is a line brushing past the foot of a scramble, or a wobble of the GPS. */
 const LEAST_LENGTHS_M = { scramble: 30, glacier: 10, steep: 10 };
+/** A line this near a scramble was routed along it, so even a single rock step is marked. */
+const ROUTED_M = 1;
 /** A line within 45° of a path runs along it. */
 const ALONG_COSINE = Math.SQRT1_2;
 /** Stretches of one hazard with less than this between them count as one. */
@@ -74,7 +76,10 @@ function runsAlong({ cell, afterPoint }: EdgePoint, { from, to }: Stretch): bool
     return Math.abs(Math.cos(turnDeg * RADIANS_PER_DEG)) >= ALONG_COSINE;
 }
 
-async function hazardOf(ground: Ground, at: Stretch): Promise<Hazard | null> {
+async function hazardOf(
+    ground: Ground,
+    at: Stretch,
+): Promise<(Hazard & { isRouted?: boolean }) | null> {
     const [risky] = await nearestPoints(ground.paths, at, ON_PATH_M, 'hazard');
     const ifOffPath = await openGroundHazard(ground, at);
     if (!risky && !ifOffPath) return null;
@@ -84,7 +89,8 @@ async function hazardOf(ground: Ground, at: Stretch): Promise<Hazard | null> {
         return near.some((point) => runsAlong(point, at)) ? null : ifOffPath;
     }
     const { cell, edge } = risky;
-    return { kind: EDGE_HAZARDS[cell.hazards[edge]!]!, name: hazardNameOf(cell, edge) };
+    const isRouted = risky.offM <= ROUTED_M && at.lengthM > 4 * ROUTED_M && runsAlong(risky, at);
+    return { kind: EDGE_HAZARDS[cell.hazards[edge]!]!, name: hazardNameOf(cell, edge), isRouted };
 }
 
 /** The dangerous ground that the sheets know of under any line. Finding none does not make it safe. */
@@ -94,6 +100,7 @@ export async function hazardsAlong(
     pause?: Pause,
 ): Promise<HazardReport> {
     const found: HazardStretch[] = [];
+    const routed = new Set<HazardStretch>();
     const sinceLastHazard: Position[] = [];
     let [count, endM, unchecked_m] = [0, 0, 0];
     for (const stretch of stretchesOf(points, STEP_M, SAMPLES_MAX)) {
@@ -102,9 +109,10 @@ export async function hazardsAlong(
         endM += lengthM;
         if (!ground.paths.covers(stretch)) unchecked_m += lengthM;
         if (++count % 10 === 0) await pause?.();
-        const hazard = await hazardOf(ground, stretch);
+        const under = await hazardOf(ground, stretch);
         sinceLastHazard.push(to);
-        if (!hazard) continue;
+        if (!under) continue;
+        const { isRouted, ...hazard } = under;
         const onward = sinceLastHazard.splice(0);
         const before = found.at(-1);
         const carriesOn =
@@ -115,9 +123,12 @@ export async function hazardsAlong(
             before.length_m = endM - before.start_m;
             before.points.push(...onward);
         } else found.push({ ...hazard, start_m, length_m: lengthM, points: [from, to] });
+        if (isRouted) routed.add(found.at(-1)!);
     }
     return {
-        stretches: found.filter(({ kind, length_m }) => length_m >= LEAST_LENGTHS_M[kind]),
+        stretches: found.filter(
+            (each) => routed.has(each) || each.length_m >= LEAST_LENGTHS_M[each.kind],
+        ),
         unchecked_m,
     };
 }

@@ -15,19 +15,20 @@ export function roundedPosition({ lat, lon }: Position): Position {
 
 /**
  * A leg along paths, with both its ends. Its points carry their heights, so it keeps its ascent
- * on a device that lacks the sheets.
+ * on a device that lacks the sheets. `offPathM` is how much of it is straight, to reach its ends.
  */
 export async function pathLeg(
     { paths, heights }: Ground,
     leg: Leg,
     pause?: Pause,
-): Promise<RoutePoint[] | NoPath> {
+): Promise<{ points: RoutePoint[]; offPathM: number } | NoPath> {
     const path = await findPath(paths, leg, pause);
     if (typeof path === 'string') return path;
     await pause?.();
     const offPath = (end: LegEnd, onPath: Position) =>
         distanceM(end, onPath) > Math.max(end.snapM ?? 0, SAME_POINT_M) ? [end] : [];
     const line = [...offPath(leg.from, path[0]!), ...path, ...offPath(leg.to, path.at(-1)!)];
+    const offPathM = distanceM(line[0]!, path[0]!) + distanceM(line.at(-1)!, path.at(-1)!);
     const end = line.pop()!;
     const distinct = line.filter(
         (at, index) => index === 0 || distanceM(at, line[index + 1] ?? end) > SAME_POINT_M,
@@ -38,5 +39,5 @@ export async function pathLeg(
         const ele = heightM === null ? null : Math.round(heightM * 10) / 10;
         if (points.push({ ...roundedPosition(at), ele }) % 100 === 0) await pause?.();
     }
-    return points;
+    return { points, offPathM };
 }

@@ -36,7 +36,7 @@ async function route(packages: string[], options: { from: LonLat; to: LonLat; cy
     if (leg === 'no_data' || leg === 'too_far') throw new InputError(REASONS[leg]);
 
     const followsPaths = typeof leg !== 'string';
-    const points = followsPaths ? leg : [from, to];
+    const points = followsPaths ? leg.points : [from, to];
     const figures = routeFigures(await ground.heights.along(points));
     const hazards = hazardTotals((await hazardsAlong(ground, points)).stretches);
     const report = {

@@ -27,6 +27,7 @@ function noteText({ reason }: LegNote, way: string, longestLeg: string): string 
         too_far: `Straight: paths are followed for up to ${longestLeg} a leg.`,
         no_path_near: `Straight, as one end has no ${way} near it.`,
         not_connected: `Straight, as no ${way} joins these stops.`,
+        off_path: `An end of this leg is straight, with no ${way} to follow.`,
         detour: 'The paths go a long way round.',
     }[reason];
 }

@@ -12,6 +12,8 @@ import { yieldToUi } from '../../concurrency/yieldToUi';
 
 /** A way round that is this much longer than the straight line may be down to a gap in the data. */
 const DETOUR = { times: 3, leastExtraM: 500 };
+/** A longer straight line to a stop may cross a river or a crag. */
+const OFF_PATH_M = 30;
 
 /** A point that did not move keeps its own height. */
 const keepIfUnmoved = (was: RoutePoint, now: RoutePoint) =>
@@ -37,13 +39,14 @@ export class PlanEdit {
         if (to.leg === 'straight') return;
 
         const ends = { from: this.endAt(order - 1), to: this.endAt(order) };
-        const points = await pathLeg(this.ground, { ...ends, travel: to.leg }, yieldToUi);
-        if (typeof points === 'string') {
+        const leg = await pathLeg(this.ground, { ...ends, travel: to.leg }, yieldToUi);
+        if (typeof leg === 'string') {
             // Where there are paths it keeps its mode, and follows them if a stop is moved to one.
-            if (points === 'no_data') this.stops[order].leg = 'straight';
-            this.note = { stop: order, reason: points };
+            if (leg === 'no_data') this.stops[order].leg = 'straight';
+            this.note = { stop: order, reason: leg };
             return;
         }
+        const { points, offPathM } = leg;
         this.stops[order - 1] = { ...from, point: keepIfUnmoved(from.point, points[0]!) };
         this.stops[order] = {
             ...to,
@@ -56,6 +59,7 @@ export class PlanEdit {
         const straightM = distanceM(from.point, to.point);
         const longM = Math.max(DETOUR.times * straightM, straightM + DETOUR.leastExtraM);
         if (lineDistanceM(points) > longM) this.note = { stop: order, reason: 'detour' };
+        else if (offPathM > OFF_PATH_M) this.note = { stop: order, reason: 'off_path' };
     }
 
     /** Snaps a route's only stop, which has no leg to do that. */
@@ -63,8 +67,8 @@ export class PlanEdit {
         const stop = this.stops[0]!;
         if (stop.leg === 'straight') return;
         const end = this.endAt(0);
-        const points = await pathLeg(this.ground, { from: end, to: end, travel: stop.leg });
-        if (typeof points !== 'string') this.stops[0] = { ...stop, point: points[0]! };
+        const leg = await pathLeg(this.ground, { from: end, to: end, travel: stop.leg });
+        if (typeof leg !== 'string') this.stops[0] = { ...stop, point: leg.points[0]! };
     }
 
     private endAt(order: number) {

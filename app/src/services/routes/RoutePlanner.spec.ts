@@ -191,6 +191,14 @@ describe('on a sheet with paths', () => {
         expect(draft().points).toHaveLength(2);
     });
 
+    test('a stop away from the paths is reached straight, and that is said', async () => {
+        await tap('village', 'pass');
+        expect(phone.state.draft.note).toBeNull();
+        phone.app.planner.move(1, { ...at('pass'), lat: at('pass').lat - 0.001 }, 10);
+        await phone.app.planner.settled();
+        expect(phone.state.draft.note).toEqual({ stop: 1, reason: 'off_path' });
+    });
+
     test('a straight leg between two paths counts the hill between them', async () => {
         await tap('shoulder', 'pass');
         await edit('setLeg', 1, 'straight');
