@@ -109,6 +109,16 @@ test('saving an edit of the followed route follows the new line', async () => {
     expect([titles(), leftM()]).toEqual([[], expect.closeTo(100, 0)]);
 });
 
+test('renaming the followed route leaves its alert in force', async () => {
+    await follow(0, 600);
+    await walker.to([0, 50], [80, 50]);
+    const { library, store, drafts } = phone.app;
+    const { item } = await library.open(phone.state.following.route.id);
+    store.dispatch(draftStarted(item.record));
+    await drafts.save('Renamed');
+    expect(phone.state.following.guidance.progress.straying.offRoute).toBe(true);
+});
+
 test('silencing does not switch off the alert for a lost GPS', async () => {
     await follow(0, 600);
     await walker.to([0, 50], [80, 50]);

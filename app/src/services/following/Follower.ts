@@ -60,7 +60,8 @@ export class Follower {
     async follow(record: Route | Track, askToFinishHere?: () => Promise<unknown>): Promise<void> {
         const drawn = 'segments' in record ? await lineAlong(record.segments) : record;
         const fix = selectFreshFix(this.context.store.getState());
-        const fromHere = fix && drawn.points.length > 1 && restartLoop(drawn, fix);
+        const fromHere =
+            fix && isAccurateFix(fix) && drawn.points.length > 1 && restartLoop(drawn, fix);
         const line = fromHere && (await askToFinishHere?.()) ? fromHere : drawn;
         await this.begin({ ...line, id: record.id, name: record.name });
     }

@@ -1,6 +1,8 @@
+import { isSameLine, type Route } from '@hachure/core';
 import { onAbort } from '../../ports/Clock';
 import { selectUserId } from '../../reducer/account.reducer';
 import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
+import { selectIsGuiding } from '../../reducer/following.reducer';
 import { shownChanged } from '../../reducer/map.reducer';
 import type { Sql } from '../../storage/Database';
 import { draftOf, takeGuestDraft } from '../../storage/drafts';
@@ -29,7 +31,7 @@ export class Drafts {
         await this.load();
     }
 
-    /** The saved route becomes the current one, and is followed if the old one was. */
+    /** The saved route becomes the current one, and a new line is followed if the old one was. */
     async save(name: string): Promise<void> {
         const { store } = this.context;
         const draft = store.getState().draft.current!;
@@ -41,8 +43,13 @@ export class Drafts {
             : await this.library.add([item], forget);
         store.dispatch(shownChanged({ route: id }));
         store.dispatch(draftOpened(null));
-        if (basedOn && basedOn.id === store.getState().following.route?.id)
+        if (basedOn && this.isGuidingAlong(basedOn) && !isSameLine(draft.points, basedOn.points))
             await this.follower.follow({ ...basedOn, ...item.record, id: id! });
+    }
+
+    private isGuidingAlong({ id }: Route): boolean {
+        const state = this.context.store.getState();
+        return selectIsGuiding(state) && state.following.route?.id === id;
     }
 
     private async load(): Promise<void> {
