@@ -44,6 +44,11 @@ export function classifyQuery(text: string, mapCentre?: Position): ClassifiedQue
             ? { kind: 'referenceOrPostcode', ...first }
             : { kind: 'words', text };
     }
+    // This comes first, as ten figures also read as metres from the grid's origin, off Scilly.
+    if (mapCentre && FIGURES_ALONE.test(tidied)) {
+        const [lettered] = referencesIn(withNearestLetters(tidied, mapCentre) ?? '');
+        if (lettered) return { kind: 'lettersAssumed', ...lettered };
+    }
     if (references.length > 1) return { kind: 'ambiguous', references };
     if (first) return { kind: 'reference', ...first };
 
@@ -51,10 +56,6 @@ export function classifyQuery(text: string, mapCentre?: Position): ClassifiedQue
     if (link) {
         const words = queryInLink(link);
         return words ? { kind: 'words', text: words } : { kind: 'linkWithoutPosition' };
-    }
-    if (mapCentre && FIGURES_ALONE.test(tidied)) {
-        const [lettered] = referencesIn(withNearestLetters(tidied, mapCentre) ?? '');
-        if (lettered) return { kind: 'lettersAssumed', ...lettered };
     }
     if (IRISH_GRID.test(tidied)) return { kind: 'irishGrid' };
     return ATTEMPTS.some((form) => form.test(tidied))

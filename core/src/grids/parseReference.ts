@@ -20,7 +20,7 @@ export interface Reference {
 }
 
 const LETTERS = 'A-ZÀ-Ž';
-const QUANTITY = String.raw`(?<![\d.])\d{1,4}(?:\.\d+)? ?(?:K?M|FT|[AP]M)\b`;
+const QUANTITY = String.raw`(?<![\d.])\d{1,4}(?:\.\d+)? ?(?:K?M|FT|YDS?|YARDS?|MI|MILES?|METRES?|[AP]M)\b`;
 const REFERENCE_LETTERS = [
     String.raw`(?:LAT|LON|[NSEWOXY]|M[EN])(?![${LETTERS}'])`,
     String.raw`[HNST][A-Z] ?\d{3}`, // A National Grid square

@@ -18,6 +18,8 @@ it.each([
     'https://osmand.net/map?pin=54.4542,-3.2116#15/54.4/-3.3',
     'https://www.google.com/maps/dir/54.1,-3.1/54.4542,-3.2116/@54.3,-3.15,11z',
     'Lat: 54.4542 Lon: -3.2116 Alt: 978 m',
+    '54.45420, -3.21160\n1.2 mi south of Lingmell',
+    '54.45420, -3.21160\n440 yd south of Lingmell',
     '54.4542, -3.2116, 978m',
     '54-27.252N 003-12.696W',
     '54°27′15″N 3°12′42″W / 54.4542°N 3.2116°W',
@@ -29,6 +31,7 @@ it.each([
     'NY 215 072 (summit)',
     'NY 215 072 West Wall',
     'Scafell Pike - NY215072 - 978 m',
+    'Start NY 215 072 3.5 miles',
     'go to ny 215 072 10am!',
 ])('finds the square in %j', readsAs(NY_215_072));
 
@@ -53,6 +56,7 @@ it.each([
 });
 
 it.each([
+    ['71110 13030', { kind: 'lettersAssumed', text: 'NX 71110 13030' }],
     ['215072', { kind: 'lettersAssumed', text: 'NY 215072' }],
     ['272 978', { kind: 'lettersAssumed', text: 'SD 272 978' }],
     ['ny 215 072', { kind: 'reference', text: 'NY 215 072', grid: 'osgb' }],

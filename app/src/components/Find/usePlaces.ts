@@ -6,7 +6,7 @@ import {
     PLACE_QUERY_MAX_CHARS,
     type PlaceResults,
     type Position,
-    saysWhere,
+    searchKey,
 } from '@hachure/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
@@ -60,7 +60,13 @@ function useServerPlaces(text: string): { answer: Answer; retry(): void } {
 
 function merged(text: string, local: FoundPlace[], fromServer: FoundPlace[], origin: Position) {
     // Only the server knows counties, so it alone can tell which of several namesakes is meant.
-    const chosen = saysWhere(text) ? fromServer.filter(({ match }) => match !== 'guess') : [];
+    const lastWord = searchKey(text).split(' ').at(-1)!;
+    const chosen = fromServer.filter(
+        ({ name, county }) =>
+            searchKey(county ?? '')
+                .split(' ')
+                .includes(lastWord) && !searchKey(name).includes(lastWord),
+    );
     const others = local.filter(({ name }) => !chosen.some((place) => place.name === name));
     // The server's copy of a place comes first, as it has the county.
     const matches = distinctPlaces(

@@ -30,7 +30,7 @@ function destinationOf(
     if (query.kind === 'ambiguous') return null;
     const isPlain = query.kind !== 'referenceOrPostcode';
     // The nearest Newport will not do for "Newport, Isle of Wight".
-    const meansOne = query.kind === 'words' && saysWhere(query.text);
+    const meansOne = query.kind === 'words' && saysWhere(query.text) && !first?.waypointId;
     if (isPlain && !meansOne && found.isCurrent && first?.match === 'whole') return first;
     if (found.status === 'searching') return undefined;
     if (meansOne && second?.match === 'whole') return null;
