@@ -290,6 +290,12 @@ it('a loop with a gap at its far end still starts where the file does', () => {
     expect(importOf(trk('Round', up, down)).routes).toMatchObject([{ points: [...up, ...down] }]);
 });
 
+it('a short first piece that is written backwards is turned round', () => {
+    const [start, join, end] = [54, 54.003, 54.1].map((lat) => ({ lat, lon: -3, ele: null }));
+    const [route] = importOf(trk('Way', [join, start], [join, end])).routes;
+    expect(route.distance_m).toBeCloseTo(distanceM(start, end));
+});
+
 it("our export's figures are not believed once another program has saved it", () => {
     const route = { name: 'Round', points: line, distance_m: 1234, ascent_m: 56 };
     const written = writeGpx({ routes: [route], tracks: [], waypoints: [] });

@@ -74,8 +74,8 @@ function* joinNearest(loose: Chain[], withinM: number): Steps<Chain[]> {
 
 function carriesOn(first: Chain, second: Chain, withinM: number): boolean {
     const gapM = distanceM(endOf(first), startOf(second));
-    const backwardsM = distanceM(endOf(first), endOf(second));
-    return gapM <= Math.max(JUNCTION_M, Math.min(withinM, backwardsM));
+    const ifOneIsBackwardsM = [startOf, endOf].map((end) => distanceM(end(first), end(second)));
+    return gapM <= Math.max(JUNCTION_M, Math.min(withinM, ...ifOneIsBackwardsM));
 }
 
 function joinInOrder(loose: Chain[], withinM: number): Chain[] {

@@ -56,19 +56,16 @@ export function ImportScreen({ navigation }: NativeStackScreenProps<Pages, 'Impo
         else if (has('waypoint')) go.tab('Find');
         else go.back();
     });
-    useEffect(
-        () => navigation.addListener('beforeRemove', () => reportFailure(gpxImporter.close())),
-        [navigation, gpxImporter, reportFailure],
-    );
+    useEffect(() => () => reportFailure(gpxImporter.close()), [gpxImporter, reportFailure]);
 
     const empty =
-        phase === 'choosing' ? (
+        phase === 'choosing' || phase === 'closed' ? (
             <EmptyState
                 icon="file-alert-outline"
                 title="Nothing to import"
                 message={failure ?? undefined}
             >
-                <Button label="Choose another file" {...picking} />
+                <Button label={failure ? 'Choose another file' : 'Choose a file'} {...picking} />
             </EmptyState>
         ) : (
             <EmptyState icon="busy" title="Reading the file">
@@ -86,7 +83,7 @@ export function ImportScreen({ navigation }: NativeStackScreenProps<Pages, 'Impo
                 items={rows}
                 renderRow={(row) => <ImportCard row={row} />}
                 header={explanation}
-                empty={phase !== 'closed' && empty}
+                empty={empty}
                 footer={report.length > 0 && <LeftOut report={report} />}
             />
             {rows.length > 0 && (
