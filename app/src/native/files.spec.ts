@@ -107,6 +107,11 @@ test('an export that fails leaves no file, and is not shared', async () => {
     expect(shareAsync).not.toHaveBeenCalled();
 });
 
+test('an export does not delete one that is still being written', async () => {
+    await shareFile('all.zip', () => shareFile('one.gpx', async () => undefined));
+    expect(urisOf(File.prototype.delete)).toEqual(['file:///Caches/export']);
+});
+
 test('an export is written in pieces, and its name is escaped in its address', async () => {
     const pieces = [Uint8Array.of(1), Uint8Array.of(2)];
     await shareFile('Crête [2].gpx', async (write) => pieces.forEach((piece) => write(piece)));

@@ -5,15 +5,18 @@ import type { Device } from '../ports/Device';
 const GPX = { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' };
 const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
 
+let writingCount = 0;
+
 export const shareFile: Device['shareFile'] = async (fileName, fill) => {
     // Another app may read the file long after sharing ends, so only the next export deletes it.
     const folder = new Directory(Paths.cache, 'export');
-    if (folder.exists) folder.delete();
-    folder.create();
+    if (folder.exists && writingCount === 0) folder.delete();
+    folder.create({ idempotent: true });
     // Joining would leave square brackets as they are, and Android refuses them in a file's address.
     const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
     file.create();
     const handle = file.open(FileMode.WriteOnly);
+    writingCount++;
     try {
         await fill((bytes) => handle.writeBytes(bytes));
     } catch (error) {
@@ -21,6 +24,7 @@ export const shareFile: Device['shareFile'] = async (fileName, fill) => {
         file.delete();
         throw error;
     } finally {
+        writingCount--;
         handle.close();
     }
     await shareAsync(file.uri, fileName.endsWith('.zip') ? ZIP : GPX);

@@ -6,10 +6,13 @@ import type { Context } from './Context';
 import { setUiVisible } from '../concurrency/yieldToUi';
 
 /** iOS soon suspends an app whose screen is off, and its downloads with it. */
-const selectStayAwake = createSelector(
+const selectWantsScreenOn = createSelector(
     [(state: State) => state.settings.keep_awake, (state: State) => state.installs.maps],
     (chosen, maps) => chosen || Object.values(maps).some((map) => map.state === 'downloading'),
 );
+
+/** Android ties it to one window, and may open another, so it is asked for at each return. */
+const selectStayAwake = (state: State) => state.device.inForeground && selectWantsScreenOn(state);
 
 /** Tells redux of the network and of whether the app is in view, and keeps the screen on. */
 export async function watchDevice(context: Context, signal: AbortSignal): Promise<void> {
