@@ -7,7 +7,7 @@ it("an account's extra requests wait for one of its own to end, even one already
     const begun = [];
     function request(userId, name) {
         const response = new PassThrough();
-        void slots.take(userId, response).then(() => name && begun.push(name));
+        void slots.run(userId, response, async () => name && begun.push(name));
         return response;
     }
     const [first] = Array.from({ length: SLOTS_AN_ACCOUNT }, () => request('busy'));

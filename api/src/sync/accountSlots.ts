@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Semaphore } from 'async-mutex';
 import type { Response } from 'express';
-import { finished } from 'node:stream';
+import { finished } from 'node:stream/promises';
 
 /** Enough for all of one person's devices, beside requests that a lost signal left hanging. */
 export const SLOTS_AN_ACCOUNT = 8;
@@ -11,14 +11,18 @@ export const SLOTS_AN_ACCOUNT = 8;
 export class AccountSlots {
     private readonly semaphores = new Map<string, Semaphore>();
 
-    /** Waits for a slot, and holds it until the response has ended or been dropped. */
-    async take(userId: string, response: Response): Promise<void> {
+    /** Waits for a slot, and holds it until both the work and its response have ended. */
+    async run(userId: string, response: Response, work: () => Promise<void>): Promise<void> {
         const semaphore = this.semaphores.get(userId) ?? new Semaphore(SLOTS_AN_ACCOUNT);
         this.semaphores.set(userId, semaphore);
-        const [, release] = await semaphore.acquire();
-        finished(response, () => {
-            release();
+        try {
+            await semaphore.runExclusive(async () => {
+                await work();
+                // A dropped response is no fault of ours.
+                await finished(response).catch(() => undefined);
+            });
+        } finally {
             if (semaphore.getValue() === SLOTS_AN_ACCOUNT) this.semaphores.delete(userId);
-        });
+        }
     }
 }

@@ -43,24 +43,26 @@ export class SyncController {
     @Answers('Store edits, with a result for each', pushResultsSchema)
     @Refuses('too_large', 'storage_full')
     async push(@Caller() user: UserEntity, @Query() query: SyncQuery, @Res() response: Response) {
-        await this.slots.take(user.id, response);
-        await this.refuseIfRestored(user, query);
-        const body = await receivePush(response.req);
-        const reply = await this.memory.run(body.sizeBytes, async () =>
-            this.pushes.push(user.id, await parsePush(body), query.run_id),
-        );
-        await this.send(response, reply);
+        await this.slots.run(user.id, response, async () => {
+            await this.refuseIfRestored(user, query);
+            const body = await receivePush(response.req);
+            const reply = await this.memory.run(body.sizeBytes, async () =>
+                this.pushes.push(user.id, await parsePush(body), query.run_id),
+            );
+            await this.send(response, reply);
+        });
     }
 
     @Get('pull')
     @Answers('The next page of changes after a cursor', pullPageSchema)
     async pull(@Caller() user: UserEntity, @Query() query: PullQuery, @Res() response: Response) {
-        await this.slots.take(user.id, response);
-        await this.refuseIfRestored(user, query);
-        await this.send(
-            response,
-            await this.pulls.pull(user.id, query.since || null, query.run_id),
-        );
+        await this.slots.run(user.id, response, async () => {
+            await this.refuseIfRestored(user, query);
+            await this.send(
+                response,
+                await this.pulls.pull(user.id, query.since || null, query.run_id),
+            );
+        });
     }
 
     private async refuseIfRestored(user: UserEntity, { newest_version }: SyncQuery): Promise<void> {
