@@ -56,6 +56,8 @@ test('screens: a sheet of a pending collection, and an import that is cut off', 
     await expect(phone.text('You may pay twice')).toBeVisible();
     await capture(phone, 'pay-twice');
     await phone.tap('Wait');
+    await phone.tap('It was turned down');
+    await expect(phone.button('Check again')).toBeHidden();
 
     await phone.visit('My Maps', 'Bought');
     await phone.page.evaluate(

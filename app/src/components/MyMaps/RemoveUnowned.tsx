@@ -12,7 +12,7 @@ export function RemoveUnowned() {
     const { confirm } = usePrompts();
     const maps = useAppSelector((state) => state.installs.maps);
     const owned = useAppSelector((state) => state.shop.owned);
-    const ids = Object.keys(maps).filter((id) => !(id in owned));
+    const ids = Object.keys(maps).filter((id) => !(id in owned) && maps[id]!.state !== 'deleting');
     const label = `Delete ${formatCount(ids.length, 'sheet')}`;
     const remove = useTask('They could not be deleted', async () => {
         const message =

@@ -64,15 +64,14 @@ describe('paying', () => {
         await reaches(phone, id, 'installed');
     });
 
-    test('a request that was turned down stops waiting, but still brings the map if approved', async () => {
+    test('a request that was turned down is forgotten, and can be restored if it is approved', async () => {
         vendor.decide.mockResolvedValue('awaiting_approval');
         await buy();
         await phone.app.purchases.stopAwaiting([id]);
         await phone.app.purchases.resume();
-        expect(purchase()).toBeUndefined();
+        expect([purchase(), openIntents()]).toEqual([undefined, 0]);
         await phone.billing.approveAll();
-        await phone.app.purchases.resume();
-        await reaches(phone, id, 'installed');
+        expect((await phone.app.purchases.restore()).addedCount).toBe(1);
     });
 
     test('after the vendor fails midway, a declined card is still said to be declined', async () => {

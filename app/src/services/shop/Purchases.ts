@@ -75,12 +75,11 @@ export class Purchases {
         );
     }
 
-    /** No vendor says when approval is refused. The intent stays open, in case it does come. */
+    /** No vendor says when approval is refused. If it does come after all, Restore brings the map. */
     async stopAwaiting(productIds: string[]): Promise<void> {
         for (const intent of await this.intents.of(this.session.userId)) {
-            if (intent.receipt || !intent.awaiting_approval) continue;
-            if (!productIds.includes(intent.product_id)) continue;
-            await this.intents.save({ ...intent, awaiting_approval: false });
+            if (!intent.awaiting_approval || !productIds.includes(intent.product_id)) continue;
+            await this.intents.close(intent);
             this.receipts.show(intent, null);
         }
     }

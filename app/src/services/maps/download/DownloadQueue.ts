@@ -13,8 +13,7 @@ import { isTransient, type Outcome, type SheetDownloader } from './SheetDownload
 
 const REQUEUE_EVERY_MS = 60_000;
 
-const isOutage = ({ problem }: { problem: Outcome | null }) =>
-    problem === 'connection' || problem === 'server';
+const isOutage = (outcome: Outcome | null) => outcome === 'connection' || outcome === 'server';
 
 const selectRunnable = createSelector([selectUnderWay, selectConditions], (maps, conditions) =>
     maps
@@ -59,7 +58,8 @@ export class DownloadQueue {
         watch(store, selectRunnable, () => this.advance(signal), signal);
         onAbort(signal, () => this.running?.stop.abort());
         // Waiting does not mend a corrupt package, which would be fetched again without end.
-        const retryOutages = () => reportFailure(this.requeueFailed(isOutage));
+        const retryOutages = () =>
+            reportFailure(this.requeueFailed(({ problem }) => isOutage(problem)));
         repeat(device.clock, REQUEUE_EVERY_MS, retryOutages, signal);
         retry();
         this.advance(signal);
@@ -103,7 +103,7 @@ export class DownloadQueue {
     private async conclude(before: InstalledMap, outcome: Outcome): Promise<void> {
         const id = before.product_id;
         if (outcome === 'done') this.finished.push(before);
-        this.isFailing &&= isTransient(outcome);
+        this.isFailing &&= isOutage(outcome);
         if (outcome === 'done' || this.installedMaps.get(id)!.state !== 'downloading') return;
         if (outcome === 'stopped') return this.installedMaps.change(id, { state: 'queued' });
 
@@ -125,7 +125,7 @@ export class DownloadQueue {
         // A later notice that others are ready would hide this one.
         this.finished.length = 0;
         if (!this.isFailing) dispatch(noticeShown(`${what} did not finish downloading.`));
-        this.isFailing = isTransient(outcome);
+        this.isFailing = isOutage(outcome);
         await this.installedMaps.changeAll([...new Set([id, ...failed])], (map) => ({
             state: stoppedState(map),
             problem: outcome,
@@ -135,7 +135,7 @@ export class DownloadQueue {
     /** Spares a long queue from failing in the same way, sheet after sheet. */
     private wouldFailToo(id: string, problem: Outcome): boolean {
         if (problem === 'not_owned') return !(id in this.context.store.getState().shop.owned);
-        return isOutage({ problem }) || problem === 'no_space';
+        return isOutage(problem) || problem === 'no_space';
     }
 
     private announceFinished(): void {
