@@ -11,6 +11,8 @@ import { createPortal } from 'react-dom';
 import type { AreaProps, LineProps, MapView, MarkerProps } from '../../../app/src/ports/MapView';
 import { CanvasContext, Surface, toCoordinate, toPosition } from './Surface';
 
+/** A click moves the mouse this far without meaning to. */
+const SLIP_PX = 4;
 const MAIN_BUTTON = 0;
 
 function useShape(geometry: Geometry, style: Style): null {
@@ -62,6 +64,7 @@ function Marker({
         () => new Overlay({ element: document.createElement('div'), positioning: 'center-center' }),
     );
     const dragged = useRef(false);
+    const pressedAt = useRef({ x: 0, y: 0 });
 
     useEffect(() => {
         map.addOverlay(overlay);
@@ -75,14 +78,16 @@ function Marker({
         });
     }, [overlay, lat, lon, level, touchable]);
 
-    function onPointerDown({ currentTarget, pointerId, button }: PointerEvent) {
+    function onPointerDown({ currentTarget, pointerId, button, clientX, clientY }: PointerEvent) {
         dragged.current = false;
+        pressedAt.current = { x: clientX, y: clientY };
         if (button === MAIN_BUTTON) currentTarget.setPointerCapture(pointerId);
     }
     function onPointerMove({ currentTarget, pointerId, nativeEvent }: PointerEvent) {
         if (!onDrop || !currentTarget.hasPointerCapture(pointerId)) return;
-        dragged.current = true;
-        overlay.setPosition(map.getEventCoordinate(nativeEvent));
+        const { x, y } = pressedAt.current;
+        dragged.current ||= Math.hypot(nativeEvent.clientX - x, nativeEvent.clientY - y) > SLIP_PX;
+        if (dragged.current) overlay.setPosition(map.getEventCoordinate(nativeEvent));
     }
     function onPointerUp({ button }: PointerEvent) {
         if (dragged.current) onDrop?.(toPosition(overlay.getPosition()!));

@@ -7,8 +7,12 @@ const channel = new BroadcastChannel(NAME);
 
 /** Resolves once no other tab is using the app's storage. This one has it until it unloads. */
 export async function becomeWorkingTab(ask: (why: 'elsewhere') => Promise<void>): Promise<void> {
-    if (sessionStorage.getItem(HANDED_OVER_KEY)) await ask('elsewhere');
-    sessionStorage.removeItem(HANDED_OVER_KEY);
+    if (sessionStorage.getItem(HANDED_OVER_KEY)) {
+        await ask('elsewhere');
+        sessionStorage.removeItem(HANDED_OVER_KEY);
+        // The other tab may have brought a new version meanwhile, and upgraded the storage.
+        return new Promise(() => location.reload());
+    }
     // More than once, since the other tab may still be starting.
     const asking = setInterval(() => channel.postMessage(null), ASK_EVERY_MS);
     await new Promise((granted) =>

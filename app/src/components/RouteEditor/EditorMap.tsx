@@ -14,6 +14,7 @@ import { LayeredMap, type LayeredMapHandle } from '../Map/LayeredMap';
 import { PointsOnMap } from '../Points/PointsOnMap';
 import { HazardMarks } from '../Route/HazardMarks';
 import { ProfileMarker } from '../Route/ProfileMarker';
+import { useCompass } from '../Walking/useCompass';
 import { WalkerOnMap } from '../Walking/WalkerOnMap';
 import { Handles } from './Handles';
 import { snapDistanceM } from './snapping';
@@ -37,6 +38,7 @@ export function EditorMap({ points, markM, overlay }: EditorMapProps) {
     const [map, setMap] = useState<LayeredMapHandle | null>(null);
     const [opensOn] = useState(() => openingView(points, store.getState()));
     useMapCamera(map);
+    useCompass();
     useEffect(() => {
         store.dispatch(mapRequested(opensOn));
         return () => void store.dispatch(mapRequested(store.getState().map.camera));

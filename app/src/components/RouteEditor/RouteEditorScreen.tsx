@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -59,8 +59,10 @@ export function RouteEditorScreen() {
         if (await confirm(LEAVING)) dispatch(draftOpened(null));
     });
     // Saving and discarding both end the draft, and the screen goes with it.
+    const isFocused = useIsFocused();
     useEffect(() => {
-        if (!draft) navigation.goBack();
-    }, [draft, navigation]);
+        // While it is covered, going back would close the page on top.
+        if (!draft && isFocused) navigation.goBack();
+    }, [draft, isFocused, navigation]);
     return draft && <Editor draft={draft} />;
 }

@@ -26,6 +26,8 @@ export function useStopMenu() {
                     ? { label: 'Remove the name', onPress: () => planner.rename(order, undefined) }
                     : undefined,
             });
+        // For those who cannot drag: with a keyboard, a screen reader or gloves.
+        const moveToCentre = () => planner.move(order, store.getState().map.camera.centre);
         function insert() {
             const points = legPoints(plan, order);
             planner.insertBefore(order, positionAtDistance(points)(lineDistanceM(points) / 2));
@@ -40,6 +42,7 @@ export function useStopMenu() {
         ];
         return menu(name ?? `Stop ${order + 1}`, [
             { label: name ? 'Rename' : 'Name', icon: 'form-textbox', onPress: rename },
+            { label: 'Move to the map’s centre', icon: 'crosshairs', onPress: moveToCentre },
             ...(order > 0 ? legItems : []),
             { label: 'Remove', icon: 'close', danger: true, onPress: () => planner.remove(order) },
         ]);

@@ -1,6 +1,5 @@
 import { viewBbox } from '@hachure/core';
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../app/src/components/Common/Button';
@@ -9,13 +8,13 @@ import { Chips } from '../../../../app/src/components/Common/Chips';
 import { Column, Page } from '../../../../app/src/components/Common/Page';
 import { Status } from '../../../../app/src/components/Common/Status';
 import { useAppSelector, useServices } from '../../../../app/src/providers/services';
-import { useRecordQuery } from '../../../../app/src/queries/library.queries';
 import { formatCount, formatScale } from '../../../../app/src/services/format/quantities';
 import { linesOf } from '../../../../app/src/storage/recordLines';
 import { RAIL_PT, SIDE_PANEL_PT, useStyles } from '../Layout/style';
 import { MAX_PAGES, pagesAlong, pagesOver, type Paper } from './pageLayout';
 import { pagesDrawn } from './pagesDrawn';
 import { PrintedPages } from './PrintedPages';
+import { useLineToPrint } from './useLineToPrint';
 
 const SCALES = ([25000, 50000] as const).map((scale) => [scale, formatScale(scale)] as const);
 const ORIENTATIONS = [
@@ -27,8 +26,8 @@ const ORIENTATIONS = [
 export function PrintScreen() {
     const styles = useStyles();
     const { store } = useServices();
-    const { shown, restingCamera } = useAppSelector((state) => state.map.saved);
-    const item = useRecordQuery(shown.route ?? shown.track ?? skipToken).currentData?.item;
+    const restingCamera = useAppSelector((state) => state.map.saved.restingCamera);
+    const item = useLineToPrint();
     const [paper, setPaper] = useState<Paper>({ scale: 25000, orientation: 'portrait' });
     const [subject, setSubject] = useState<'line' | 'view'>('line');
     // As it was when this opened, since printing resizes the window.

@@ -1,0 +1,25 @@
+import type { SyncItem } from '@hachure/core';
+import { useNavigationState } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+import { useAppSelector } from '../../../../app/src/providers/services';
+import { useRecordQuery } from '../../../../app/src/queries/library.queries';
+import { routeFromDraft } from '../../../../app/src/services/routes/routeFromDraft';
+
+const UNSAVED = { id: 'draft', updated_at: '', deleted: false };
+
+/** The route in the editor, as it now stands, or else the route or track that is shown on the map. */
+export function useLineToPrint(): SyncItem | null | undefined {
+    const isEditing = useNavigationState(({ routes }) =>
+        routes.some(({ name }) => name === 'RouteEditor'),
+    );
+    const draft = useAppSelector((state) => (isEditing ? state.draft.current : null));
+    const { route, track } = useAppSelector((state) => state.map.saved.shown);
+    const shown = useRecordQuery(route ?? track ?? skipToken).currentData?.item;
+    return useMemo(() => {
+        if (!draft) return shown;
+        if (draft.points.length < 2) return null;
+        const { kind, record } = routeFromDraft(draft, draft.basedOn?.name ?? 'Unsaved route');
+        return { kind, record: { ...record, ...UNSAVED } };
+    }, [draft, shown]);
+}
