@@ -13,7 +13,7 @@ import { TimeLimitDialog } from '../Walking/TimeLimitDialog';
 import { ControlColumn } from './ControlColumn';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { LocatingPill } from './LocatingPill';
-import { DownloadPill, OfferPill } from './Pills';
+import { BasicMapPill, DownloadPill, OfferPill } from './Pills';
 import { Readout } from './Readout';
 import { ScaleBar } from './ScaleBar';
 import { ErrorPills } from './Shown';
@@ -69,6 +69,7 @@ export function MapControls({ hidesWalkPanel }: { hidesWalkPanel?: boolean }) {
                 <Covering style={[styles.top, isShort && styles.topAcross]}>
                     <Readout />
                     <LocatingPill />
+                    <BasicMapPill />
                     <DownloadPill />
                     <SyncPill />
                     <ErrorPills />

@@ -3,6 +3,7 @@ import { useGo } from '../../navigation/useGo';
 import { useAppSelector } from '../../providers/services';
 import { formatBytes, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
+import { BASIC_IDS } from '../../services/maps/basicLayers';
 import { selectNotReady } from '../../services/maps/mapStatus';
 import { selectOffer } from '../../services/shop/browse';
 import { type Action, IconButton } from '../Common/Button';
@@ -41,6 +42,20 @@ export function Pill({ icon, tone = 'good', title, detail, onPress, close }: Pil
             </Touchable>
             {close && <IconButton {...close} icon="close" tone="muted" />}
         </View>
+    );
+}
+
+/** On a desktop's first visit the basic map has to be fetched, and until then the map is blank. */
+export function BasicMapPill() {
+    const go = useGo();
+    if (useAppSelector((state) => BASIC_IDS.world in state.installs.tileSources)) return null;
+    return (
+        <Pill
+            icon="map-clock-outline"
+            title="The basic map is on its way"
+            detail="It is stored once, and then works offline"
+            onPress={() => go.tab('MyMaps', { screen: 'Bought' })}
+        />
     );
 }
 
