@@ -6,7 +6,10 @@
 node_keys = { "place", "natural", "mountain_pass", "barrier", "amenity", "tourism", "railway", "aerialway" }
 
 local NAME_TAGS = { "name", "name:en", "name:fr", "alt_name" }
-local WAY_TAGS = { "ref", "designation", "access", "foot", "bicycle", "sac_scale", "footway", "service" }
+local WAY_TAGS = {
+    "ref", "designation", "access", "foot", "vehicle", "bicycle", "motorroad",
+    "oneway", "oneway:bicycle", "junction", "sac_scale", "footway", "service",
+}
 
 -- From a list of each class's tag values, a table of each value's class.
 local function classes(values_by_class)

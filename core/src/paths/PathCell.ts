@@ -16,8 +16,11 @@ export const ICE_COLUMNS = 64;
 
 export const EDGE_KINDS = ['path', 'track', 'road', 'main_road'] as const;
 export const EDGE_HAZARDS = [null, 'scramble', 'glacier'] as const;
-/** Bits. `unrecorded` is a way that is no right of way, where the data records those that are. */
-export const ACCESS = { walk: 1, cycle: 2, unrecorded: 4 } as const;
+/**
+ * Bits. `unrecorded` is a way that is no right of way, where the data records those that are.
+ * A rider may take a `oneWay` edge only in the direction of its line.
+ */
+export const ACCESS = { walk: 1, cycle: 2, unrecorded: 4, oneWay: 8 } as const;
 
 /** One cell of the graph. Edges run between nodes, and either way. */
 export interface PathCell extends TilePoint {
@@ -52,6 +55,8 @@ export interface PathCell extends TilePoint {
     /** Rows from the north-west, lowest bit first. Empty where there is no glacier. */
     ice: Uint8Array;
 }
+
+export const isSameCell = (a: TilePoint, b: TilePoint) => a.x === b.x && a.y === b.y;
 
 /** A position in cell units, counted from the world's corner. */
 export function toPathUnits(at: Position): TilePoint {

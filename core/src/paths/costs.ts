@@ -2,7 +2,7 @@
 // It is a whole number because, with no JIT, every fraction is an object to allocate.
 import type { Travel } from '../records';
 import type { EdgePoint } from './nearestPoints';
-import { ACCESS, EDGE_KINDS, hazardNameOf, type PathCell } from './PathCell';
+import { ACCESS, EDGE_KINDS, hazardNameOf, isSameCell, type PathCell } from './PathCell';
 
 const KIND_FACTORS: Record<Travel, Record<(typeof EDGE_KINDS)[number], number>> = {
     walk: { path: 1, track: 1, road: 1, main_road: 1.1 },
@@ -22,14 +22,15 @@ export type LinkCost = (cell: PathCell, link: number) => number;
 export function linkCosts(travel: Travel, wanted: EdgePoint[] = []): LinkCost {
     const factors = EDGE_KINDS.map((kind) => KIND_FACTORS[travel][kind]);
     const { [travel]: allowed, unrecorded } = ACCESS;
+    const notBackwards = travel === 'cycle' ? ACCESS.oneWay : 0;
     const names = wanted.flatMap(({ cell, edge }) => hazardNameOf(cell, edge) ?? []);
     const isWanted = (cell: PathCell, edge: number) =>
-        wanted.some((point) => point.cell === cell && point.edge === edge) ||
+        wanted.some((point) => point.edge === edge && isSameCell(point.cell, cell)) ||
         (names.length > 0 && names.includes(hazardNameOf(cell, edge) ?? ''));
     return (cell, link) => {
         const edge = link >> 1;
         const access = cell.access[edge]!;
-        if (!(access & allowed)) return NO_WAY;
+        if (!(access & allowed) || (access & notBackwards && link & 1)) return NO_WAY;
         let factor = factors[cell.kinds[edge]!]!;
         if (access & unrecorded) factor *= UNRECORDED_FACTOR;
         if (cell.hazards[edge] && !isWanted(cell, edge)) factor *= HAZARD_FACTOR;

@@ -1,7 +1,7 @@
 // How a leg gets on to the graph and off it again, since its ends lie part of the way along edges.
-import type { TilePoint } from '../geo/tiles';
 import { COST_PER_M, HAZARD_FACTOR, type LinkCost } from './costs';
 import type { EdgePoint } from './nearestPoints';
+import { isSameCell } from './PathCell';
 import type { Step } from './Search';
 
 /** Open ground costs more than any hazard, so a path other than the nearest must be far better. */
@@ -15,8 +15,6 @@ export interface Entrance {
     link: number;
     cost: number;
 }
-
-const isSameCell = (a: TilePoint, b: TilePoint) => a.x === b.x && a.y === b.y;
 
 const offPathCost = (point: EdgePoint, nearest: EdgePoint) =>
     (point.offM + (point.offM - nearest.offM) * OFF_PATH_FACTOR) * COST_PER_M;

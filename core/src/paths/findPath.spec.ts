@@ -112,6 +112,17 @@ test('a rider goes round a footpath', async () => {
     expect(await lengthM(sheets, atA, atB, 'cycle')).toBe(2000);
 });
 
+test('a rider keeps to a one-way road, which a walker may take either way', async () => {
+    const access = ACCESS.walk | ACCESS.cycle;
+    const sheets = [
+        sheetOf([way([A, B], { access: access | ACCESS.oneWay }), longWay({ access })]),
+    ];
+    const [west, east] = [at(800, 500), at(1200, 500)];
+    expect(await lengthM(sheets, west, east, 'cycle')).toBe(400);
+    expect(await lengthM(sheets, east, west, 'cycle')).toBe(2600);
+    expect(await lengthM(sheets, east, west)).toBe(400);
+});
+
 test('a tap on a scrap of path that joins nothing uses the next nearest', async () => {
     const sheets = [
         sheetOf([

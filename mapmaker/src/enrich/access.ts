@@ -35,5 +35,6 @@ export function accessOf(way: Way, hasRightsOfWay: boolean): number {
         hasRightsOfWay &&
         edgeKindOf(way) === 'track' &&
         !(way.rightOfWay ?? way.access ?? way.trail);
-    return bits && bits | (isDoubtful ? ACCESS.unrecorded : 0);
+    const oneWay = way.oneWay && bits & ACCESS.cycle ? ACCESS.oneWay : 0;
+    return bits && bits | oneWay | (isDoubtful ? ACCESS.unrecorded : 0);
 }

@@ -40,7 +40,7 @@ export function joinChains<Edge extends { line: Line }>(
     };
     return edges.flatMap((edge) => {
         if (!loose.delete(edge)) return [];
-        const line = extended(edge, extended(edge, edge.line).toReversed());
+        const line = extended(edge, extended(edge, edge.line.toReversed()).toReversed());
         return { ...edge, line: withoutSparePoints(line) };
     });
 }

@@ -104,6 +104,13 @@ test.each([
     [{ kind: 'lane', bicycle: false }, 1],
     [wayProperties('track', { access: 'private', foot: 'yes' }), 1],
     [{ kind: 'track', access: 'private' }, 0],
-])('%j is open to walkers (1) and riders (2): %i', (way, access) => {
+    [wayProperties('track', { access: 'military' }), 0],
+    [wayProperties('path', { designation: 'public_footpath', foot: 'no' }), 0],
+    [wayProperties('primary', { motorroad: 'yes' }), 0],
+    [wayProperties('street', { subclass: 'pedestrian' }), 1],
+    [wayProperties('lane', { bicycle: 'use_sidepath' }), 1],
+    [wayProperties('lane', { oneway: 1 }), 11],
+    [wayProperties('lane', { oneway: 'yes', 'oneway:bicycle': 'no' }), 3],
+])('%j is open to walkers (1) and riders (2), one way (8): %i', (way, access) => {
     expect(accessOf(way, false)).toBe(access);
 });

@@ -1,4 +1,5 @@
 import {
+    ACCESS,
     ascentM,
     CELL_UNITS,
     ICE_COLUMNS,
@@ -26,8 +27,13 @@ const SEAM_UNITS = CELL_UNITS / 8;
 type Edge = Omit<PathEdge, 'climbsM'>;
 
 const isOnSeam = ([x, y]: Point) => x % SEAM_UNITS === 0 || y % SEAM_UNITS === 0;
+/** Joining can turn a line round, so one-way edges stay apart. */
 const areAlike = (a: Edge, b: Edge) =>
-    a.kind === b.kind && a.access === b.access && a.hazard === b.hazard && a.name === b.name;
+    !(a.access & ACCESS.oneWay) &&
+    a.kind === b.kind &&
+    a.access === b.access &&
+    a.hazard === b.hazard &&
+    a.name === b.name;
 
 /** One cell of the path graph. It depends on nothing but the sources, so every sheet's copy agrees. */
 export async function pathsFor({ vectors, terrain }: Sources, cell: Tile): Promise<PackageFile> {
@@ -49,7 +55,7 @@ export async function pathsFor({ vectors, terrain }: Sources, cell: Tile): Promi
     const hasRightsOfWay = features.ways.some(({ rightOfWay }) => rightOfWay);
     const open = features.ways.filter((way) => edgeKindOf(way) && accessOf(way, hasRightsOfWay));
     const pieces = (await markSteepPaths(open, terrain)).map((way) => ({
-        line: way.line.map(toUnits),
+        line: (way.oneWay === 'backwards' ? way.line.toReversed() : way.line).map(toUnits),
         structure: way.structure,
         kind: edgeKindOf(way)!,
         access: accessOf(way, hasRightsOfWay),

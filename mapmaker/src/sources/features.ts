@@ -63,6 +63,8 @@ export interface Way extends Named {
     /** On foot. A right of way has neither. */
     access?: 'permissive' | 'private';
     bicycle?: boolean;
+    /** The only way along its line that a rider may go. */
+    oneWay?: 'forwards' | 'backwards';
     steps?: boolean;
     /** A footway that only runs beside a road, or crosses one. */
     pavement?: boolean;

@@ -63,6 +63,11 @@ const WAYS = [
         { kind: 'primary', structure: 'tunnel', ref: 'A66' },
     ],
     [{ highway: 'footway', footway: 'sidewalk' }, { pavement: true }],
+    [{ highway: 'primary', junction: 'roundabout' }, { oneWay: 'forwards' }],
+    [
+        { highway: 'trunk', motorroad: 'yes' },
+        { access: 'private', bicycle: false },
+    ],
     [{ barrier: 'wall' }, { kind: 'wall' }],
     [{ barrier: 'fence' }, { kind: 'fence' }],
     [{ barrier: 'hedge' }, { kind: 'hedge' }],

@@ -30,21 +30,43 @@ const SCRAMBLE_NAMES = [
     /^(Via ferrata|Arête)\b|\b(Scramble|Ar[eê]te)$/i,
 ];
 
-const isBarred = (value: Tags[string]) => value === 'no' || value === 'private';
+const BARRED: Tags[string][] = ['no', 'private', 'military', 'permit'];
+/** OpenMapTiles gives numbers, and OpenStreetMap text. */
+const ONE_WAYS: Record<string, Way['oneWay']> = {
+    yes: 'forwards',
+    1: 'forwards',
+    '-1': 'backwards',
+};
 
-function accessOf({ foot, access, designation }: Tags): Way['access'] {
-    const onFoot = foot ?? access;
+const isBarred = (value: Tags[string]) => BARRED.includes(value);
+
+function accessOf({ foot, access, motorroad, designation }: Tags): Way['access'] {
+    const onFoot = foot ?? (motorroad === 'yes' ? 'no' : access);
     if (isBarred(onFoot)) return 'private';
     const isPermissive = onFoot === 'permissive' || String(designation).startsWith('permissive');
     return isPermissive ? 'permissive' : undefined;
 }
 
+function bicycleOf(tags: Tags, rightOfWay: RightOfWay | undefined): Way['bicycle'] {
+    const { bicycle, vehicle, access, motorroad, subclass } = tags;
+    if (bicycle) return !isBarred(bicycle) && bicycle !== 'dismount' && bicycle !== 'use_sidepath';
+    // A private way that is opened to walkers stays closed to riders.
+    const isClosed =
+        isBarred(vehicle ?? access) || motorroad === 'yes' || subclass === 'pedestrian';
+    return isClosed && !rightOfWay ? false : undefined;
+}
+
+function oneWayOf(tags: Tags): Way['oneWay'] {
+    const implied = tags.junction === 'roundabout' ? 'yes' : 'no';
+    return ONE_WAYS[String(tags['oneway:bicycle'] ?? tags.oneway ?? implied)];
+}
+
 export function wayProperties(kind: WayKind, tags: Tags): Omit<Way, 'line'> {
     const { brunnel, designation } = tags;
     const names = namesOf(tags);
-    const rightOfWay = DESIGNATIONS.find(([name]) => String(designation).includes(name))?.[1];
-    // A private way that is opened to walkers stays closed to riders.
-    const bicycle = tags.bicycle ?? (!rightOfWay && isBarred(tags.access) ? 'no' : undefined);
+    const designated = DESIGNATIONS.find(([name]) => String(designation).includes(name))?.[1];
+    // A right of way overrides `access`, but can itself be closed by an order.
+    const rightOfWay = isBarred(tags.foot) ? undefined : designated;
     const sacScale = SAC_SCALE.indexOf(String(tags.sac_scale)) + 1;
     const isScramble =
         sacScale >= SCRAMBLE_SAC_SCALE ||
@@ -57,7 +79,8 @@ export function wayProperties(kind: WayKind, tags: Tags): Omit<Way, 'line'> {
         structure: brunnel === 'bridge' || brunnel === 'tunnel' ? brunnel : undefined,
         rightOfWay,
         access: rightOfWay ? undefined : accessOf(tags),
-        bicycle: bicycle ? !isBarred(bicycle) && bicycle !== 'dismount' : undefined,
+        bicycle: bicycleOf(tags, rightOfWay),
+        oneWay: oneWayOf(tags),
         steps: tags.subclass === 'steps' || undefined,
         pavement: tags.footway === 'sidewalk' || tags.footway === 'crossing' || undefined,
         sacScale: sacScale || undefined,
