@@ -7,6 +7,8 @@ import { GazetteerService } from '../place/gazetteer.service';
 import { priceColumns, priceOf, ProductEntity } from './interfaces/product.entity';
 import { PackageStorage } from './package.storage';
 
+export class AlreadyPublished extends Error {}
+
 function contentsHashOf({ parts }: SheetManifest): string {
     return hash('sha256', parts.map(({ sha256 }) => sha256).join());
 }
@@ -71,7 +73,7 @@ export class PublisherService {
         if (isSameEdition && !(await this.packages.isSound(sheetOf(manifest)))) return;
         const differs =
             manifest.version === version && !isSameEdition ? ' with other contents' : '';
-        throw new Error(
+        throw new (isSameEdition ? AlreadyPublished : Error)(
             `${id} is already at edition ${version}, and this package is edition ` +
                 `${manifest.version}${differs}. A new edition needs a higher number.`,
         );

@@ -37,6 +37,14 @@ describe('publishing', () => {
         );
     });
 
+    it('carries on past what an interrupted batch had already published', async () => {
+        const zips = [await zipOf({ id: 'gb.25k.first' }), await zipOf({ id: 'gb.25k.second' })];
+        await operator('publish', zips[0], '--price', '£1.99');
+        expect(await operator('publish', ...zips, '--price', '£1.99')).toMatch(
+            /already published.*gb.25k.second +edition 1/s,
+        );
+    });
+
     it.each([
         ['needs a price', {}, (zip) => zip],
         ['has no preview/page.jpg', { leftOut: (name) => name === PREVIEW_FILE }, (zip) => zip],

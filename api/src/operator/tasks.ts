@@ -1,5 +1,6 @@
 import { PackageError, type Price } from '@hachure/core';
 import { writeFile } from 'node:fs/promises';
+import { AlreadyPublished } from '../map/publisher.service';
 import { PLACE_READERS, type PlaceFormat } from '../place/sources/imports';
 import { describeOwned } from './accountTasks';
 import type { OperatorContext } from './context';
@@ -17,11 +18,15 @@ export async function* publish(
         const sheet = await operator.publisher
             .publish(path, price, { collectionsOnly })
             .catch((error: Error) => {
+                // So that an interrupted batch can be run again.
+                if (error instanceof AlreadyPublished && paths.length > 1) return null;
                 const detail =
                     error instanceof PackageError && error.detail ? ` (${error.detail})` : '';
                 throw new Error(`${path} was not published. ${error.message}${detail}`);
             });
-        yield* await describeProducts(operator, [sheet]);
+        yield* sheet
+            ? await describeProducts(operator, [sheet])
+            : [`${path} was already published, and is unchanged.`];
     }
 }
 

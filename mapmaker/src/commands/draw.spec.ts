@@ -43,17 +43,15 @@ it('draws each sheet of a region that the data covers, and says which it skipped
     expect(region.stderr).toMatch(/NY20 \(2 of 3\): (\d+) of \1 tiles/);
 });
 
-it('resumes a region without drawing its finished sheets again', async () => {
+it('resumes a region without drawing its finished sheets again, unless they are of another edition', async () => {
     const folder = scratch();
     copyFileSync(join(apart, 'gb.25k.ny10.zip'), join(folder, 'gb.25k.ny10.zip'));
-    const { stdout } = await draw({
-        region: 'NY10:NY20',
-        out: folder,
-        resume: true,
-        'max-zoom': 10,
-        'no-heights': true,
-    });
-    expect(stdout.trim().split('\n')).toEqual([expect.stringMatching(/^gb.25k.ny20 /)]);
+    async function resume(options) {
+        const { stdout } = await draw({ out: folder, resume: true, 'no-enrich': true, ...options });
+        return stdout.match(/^gb\S+/gm);
+    }
+    expect(await resume({ region: 'NY10:NY20' })).toEqual(['gb.25k.ny20']);
+    expect(await resume({ region: 'NY10:NY10', edition: 2 })).toEqual(['gb.25k.ny10']);
 });
 
 it('describes a sheet for the shop, and names it after its landmarks', async () => {

@@ -1,4 +1,4 @@
-import type { Landmark, Scale } from '@hachure/core';
+import { type Landmark, openPackage, type Scale } from '@hachure/core';
 import { Command, Option } from 'commander';
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
@@ -16,6 +16,7 @@ import { gridNamed } from '../grid/Grid';
 import { InputError } from '../InputError';
 import { withSourceCredits } from '../package/credits';
 import { inOrder } from '../package/inOrder';
+import { withPackageFile } from '../package/withPackageFile';
 import { drawSheet, type SheetOptions } from '../sheet/drawSheet';
 import { type RenderPool, withRenderPool } from '../sheet/renderPool';
 import { ZOOMS } from '../sheet/style/look';
@@ -65,6 +66,13 @@ function extentsFor({ sheet, region, scale, id }: Options): Extent[] {
     return [{ ...squares[0]!, eastM, northM }];
 }
 
+/** The folder may also hold an earlier edition, or a proof with fewer zooms. */
+async function isDrawn(path: string, { edition, maxZoom, scale }: Options): Promise<boolean> {
+    if (!existsSync(path)) return false;
+    const { manifest } = await withPackageFile(path, openPackage);
+    return manifest.version === edition && manifest.max_zoom === (maxZoom ?? ZOOMS[scale][1]);
+}
+
 /** Says whether there was anything to draw. */
 async function drawOne(
     renderPool: RenderPool,
@@ -73,7 +81,7 @@ async function drawOne(
     title: string,
 ): Promise<boolean> {
     const file = `${productIdOf(extent, options.scale)}.zip`;
-    if (options.resume && existsSync(join(options.out, file))) return true;
+    if (options.resume && (await isDrawn(join(options.out, file), options))) return true;
     const found = await renderPool.checkSources(extent);
     if ('problem' in found) {
         if (options.sheet) throw new InputError(`Cannot draw ${title}: ${found.problem}.`);
