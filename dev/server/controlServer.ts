@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import type { LocalAppStore } from '../../test/vendors/appStore';
 import { allowLocalOrigins } from './crossOrigin';
 import { DESKTOP_ACTIONS } from './desktop';
-import { publishNextEdition } from './editions';
+import { publishAsEdition, publishNextEdition } from './editions';
 import type { Mailbox } from './mailbox';
 import { ISLAND_SHEET, islandPackage, islandPosition } from './madeUpIsland';
 import { publishAtSamplePrice, type Sample } from './samples';
@@ -61,9 +61,10 @@ export async function startControlServer({
     });
     control.post('/island', async (_request, response) => {
         const published = await operator.catalogue.list();
-        if (!published.some(({ id }) => id === ISLAND_SHEET.id)) {
-            await publishAtSamplePrice(operator, await islandPackage());
-        }
+        const current = published.find(({ id }) => id === ISLAND_SHEET.id);
+        if (!current) await publishAtSamplePrice(operator, await islandPackage());
+        else if (!(await operator.packages.isPresent(current)))
+            await publishAsEdition(operator, await islandPackage(), current.version + 1);
         response.json({ ...ISLAND_SHEET, centre: islandPosition([0, 0]) });
     });
     control.post('/desktop/routes', async ({ body }, response) => {

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { OPEN_DATA_DIR } from '../../test/support/openDataDir';
@@ -56,7 +57,15 @@ function startupMessage({ apiUrl, controlUrl }: Backend): string {
     ].join('\n');
 }
 
+/** Expo would ask for another port, where nobody can answer. */
+async function requireFreePort(port: number): Promise<void> {
+    const probe = createServer().listen(port);
+    await once(probe, 'listening');
+    await once(probe.close(), 'close');
+}
+
 async function main(): Promise<void> {
+    await requireFreePort(Number(APP_PORT));
     const databaseUrl = devDatabaseUrl();
     await ensureDatabase(databaseUrl);
     console.log('Preparing the database, the sample maps, the gazetteer and the test logins…');
@@ -85,7 +94,9 @@ async function main(): Promise<void> {
 main().catch((error: NodeJS.ErrnoException) => {
     console.error(`\n${error.message}`);
     if (error.code === 'EADDRINUSE') {
-        console.error('Stop whatever has that port, or set DEV_API_PORT and DEV_DESK_PORT.');
+        console.error(
+            'Stop whatever has that port, or set DEV_APP_PORT, DEV_API_PORT and DEV_DESK_PORT.',
+        );
     }
     process.exit(1);
 });

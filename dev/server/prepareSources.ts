@@ -15,7 +15,10 @@ find terrain50 -name '*.zip' -exec unzip -qoj {} '*.asc' -d terrain50 ';'
 gdalbuildvrt -a_srs EPSG:27700 terrain50.vrt terrain50/*.asc
 gdal_translate -co TILED=YES terrain50.vrt terrain.tif`;
 
-export const canPrepareSources = () => PROGRAMS.every((name) => !spawnSync(name, ['--help']).error);
+/** The profile is written for tilemaker 2, and version 3 cannot run it. */
+export const canPrepareSources = () =>
+    PROGRAMS.every((name) => !spawnSync(name, ['--help']).error) &&
+    !/tilemaker v?3\./.test(String(spawnSync('tilemaker', ['--help']).stdout));
 
 /** Turns the producers' downloads into what mapmaker reads, for as long as `work` runs. */
 export async function withPreparedSources(

@@ -38,9 +38,10 @@ export async function publishSamples(
         const current = published.find(({ id }) => id === manifest.id);
         const stamp = hash('sha256', JSON.stringify(manifest));
         const stampPath = join(dataDir, `${manifest.id}.published`);
+        const isStamped = existsSync(stampPath) && (await readFile(stampPath, 'utf8')) === stamp;
 
         if (!current) await publishAtSamplePrice(operator, zipPath);
-        else if (!existsSync(stampPath) || (await readFile(stampPath, 'utf8')) !== stamp) {
+        else if (!isStamped || !(await operator.packages.isPresent(current))) {
             await publishAsEdition(operator, zipPath, current.version + 1);
         }
         await writeFile(stampPath, stamp);
