@@ -12,10 +12,12 @@ test('heights at the two ends of a long leg give only a partial ascent', () => {
     expect(routeFigures(lineOf(300, [80, 125])).ascent_partial).toBe(false);
 });
 
-test('the long legs that simplifying makes do not', () => {
+test('the long legs that simplifying makes do not, but a real one still does', () => {
     const heightsM = Array.from({ length: 3000 }, (_, index) => index / 10);
     const line = [...lineOf(10, heightsM), { ...offsetBy(400, 30_000), ele: 300 }];
     expect(runSteps(lineToRoute([line])).ascent_partial).toBeUndefined();
+    line.push({ ...offsetBy(6000, 30_000), ele: 300 });
+    expect(runSteps(lineToRoute([line])).ascent_partial).toBe(true);
 });
 
 test.each([
@@ -29,4 +31,12 @@ test.each([
         distance_m: 812,
         ascent_m,
     });
+});
+
+test('an ascent is partial only if neither the route nor the maps know the whole of it', () => {
+    const [whole, partial] = [400, 600].map((stepM) => routeFigures(lineOf(stepM, [80, 125])));
+    const isPartial = (saved, measured) => bestFigures(saved, measured).ascent_partial;
+    expect(isPartial({ ...partial, ascent_m: 46 }, whole)).toBe(false);
+    expect(isPartial({ ...whole, ascent_m: 44 }, partial)).toBe(false);
+    expect(isPartial(partial, partial)).toBe(true);
 });

@@ -40,12 +40,15 @@ export function routeFigures(line: RoutePoint[], longStepM = LONG_STEP_M): Route
     };
 }
 
-/** The saved figures, unless this device's maps know more of the ascent than was known then. */
+/** The saved figures, with whatever more this device's maps know of the ascent. */
 export function bestFigures(route: Route, measured: RouteFigures | undefined): RouteFigures {
-    const { distance_m, ascent_m, ascent_partial = false } = route;
-    const isWhole = ascent_m !== null && !ascent_partial;
-    const moreM = (measured?.ascent_m ?? -1) - (ascent_m ?? 0);
-    if (measured && (isWhole ? moreM > 0 : moreM >= 0)) return { ...measured, distance_m };
-    const descent_m = measured && !measured.ascent_partial ? measured.descent_m : null;
-    return { distance_m, ascent_m, ascent_partial, descent_m };
+    const known = [route, measured].flatMap((each) => (each && each.ascent_m !== null ? each : []));
+    const ascent_m = known.length > 0 ? Math.max(...known.map((each) => each.ascent_m!)) : null;
+    const hasDescent = measured && (!measured.ascent_partial || measured.ascent_m === ascent_m);
+    return {
+        distance_m: route.distance_m,
+        ascent_m,
+        descent_m: hasDescent ? measured.descent_m : null,
+        ascent_partial: known.length > 0 && known.every((each) => each.ascent_partial),
+    };
 }

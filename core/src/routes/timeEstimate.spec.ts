@@ -22,7 +22,7 @@ const lasting = (effort, movingH, elapsedH = movingH) => ({
 
 test("a user's own pace is the median of their walks, leaving out rides and strolls", () => {
     const walks = [2, 2.5, 4].map((hours) => lasting(uphill, hours));
-    const ride = lasting({ distance_m: 40_000, ascent_m: null }, 2);
+    const ride = lasting({ distance_m: 20_000, ascent_m: null }, 1.2, 3.2);
     const stroll = lasting({ distance_m: 500, ascent_m: 0 }, 0.1);
     const untimed = lasting(uphill, 0);
     expect(ownPaceKmh([ride, ride, stroll, untimed, ...walks])).toBe(4);

@@ -43,6 +43,10 @@ function timeOnTheMoveS({ moving_s, started_at, ended_at }: Walk): number {
 export function ownPaceKmh(tracks: Walk[]): number | null {
     const paces = tracks
         .filter(({ distance_m }) => distance_m >= PACE_MIN_DISTANCE_M)
+        // A ride with a long stop would otherwise pass for a brisk walk.
+        .filter(
+            ({ distance_m, moving_s }) => (distance_m / moving_s) * 3.6 <= WALKING_PACE_KMH.most,
+        )
         .map((track) => (levelEquivalentM(track) / timeOnTheMoveS(track)) * 3.6)
         .filter((pace) => pace >= WALKING_PACE_KMH.least && pace <= WALKING_PACE_KMH.most)
         .sort((a, b) => a - b);

@@ -27,8 +27,11 @@ export function* lineToRoute(
 ): Steps<MeasuredRoute> {
     const line: RoutePoint[] = [];
     let distance_m = 0;
+    let hasLongStep = false;
     yield* eachPoint(segments, (point) => {
-        distance_m += distanceM(line[line.length - 1] ?? point, point);
+        const stepM = distanceM(line[line.length - 1] ?? point, point);
+        distance_m += stepM;
+        hasLongStep ||= stepM > LONG_STEP_M;
         line.push({ lat: point.lat, lon: point.lon, ele: point.ele });
     });
     let [points, stops] = [line, allStops];
@@ -45,10 +48,7 @@ export function* lineToRoute(
         });
     }
     // Simplifying makes long steps, but the heights between their ends are still counted.
-    const { ascent_m, ascent_partial } = routeFigures(
-        points,
-        points === line ? LONG_STEP_M : Infinity,
-    );
+    const { ascent_m, ascent_partial } = routeFigures(points, hasLongStep ? LONG_STEP_M : Infinity);
     return {
         points,
         ...(stops.length > 0 && { stops: stopsOf({ points, stops }) }),
