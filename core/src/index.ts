@@ -37,7 +37,7 @@ export * from './paths';
 export * from './places/NameIndex';
 export * from './places/place';
 export * from './places/pointSchema';
-export { foldLines, queryKeys, saysWhere, searchKey } from './places/searchKey';
+export { foldLines, namesCounty, queryKeys, saysWhere, searchKey } from './places/searchKey';
 export * from './records';
 export * from './routes';
 export * from './steps';

@@ -102,7 +102,7 @@ test('a name with its county never leads to a nearer namesake', async ({ phone, 
         { ...newport, county: 'Isle of Wight', lat: 50.7, lon: -1.29 },
     ]);
     await (await phone.open()).basicMapUnpacked();
-    await submit(phone, 'Newport, Isle of Wight');
+    await submit(phone, 'Newport, Isle of Wight, England');
     await expectCamera(phone, 50.7, 10.7);
 
     await phone.set({ connection: 'offline' });

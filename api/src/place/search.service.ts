@@ -3,10 +3,10 @@ import {
     type FoundPlace,
     matchOf,
     type NameMatch,
+    namesCounty,
     type Place,
     type PlaceResults,
     queryKeys,
-    searchKey,
 } from '@hachure/core';
 import { Injectable } from '@nestjs/common';
 import { UNPLACED_WEIGHT } from './interfaces/entry';
@@ -85,11 +85,9 @@ export class SearchService {
             const words = key.split(' ');
             for (let count = 1; count <= COUNTY_MAX_WORDS && count < words.length; count++) {
                 const named = await this.byKey(words.slice(0, -count).join(' '));
-                const wanted = ` ${words.slice(-count).join(' ')}`;
-                const counties = (await this.places.withCounties(named)).map(
-                    ({ county }) => county,
-                );
-                yield named.filter((_, at) => ` ${searchKey(counties[at] ?? '')}`.includes(wanted));
+                const wanted = words.slice(-count).join(' ');
+                const placed = await this.places.withCounties(named);
+                yield named.filter((_, at) => namesCounty(wanted, placed[at]!.county));
             }
         }
     }

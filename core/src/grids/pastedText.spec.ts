@@ -18,6 +18,7 @@ it.each([
     'https://osmand.net/map?pin=54.4542,-3.2116#15/54.4/-3.3',
     'https://www.google.com/maps/dir/54.1,-3.1/54.4542,-3.2116/@54.3,-3.15,11z',
     'Lat: 54.4542 Lon: -3.2116 Alt: 978 m',
+    '54.4542, -3.2116 Miles Platting',
     '54.45420, -3.21160\n1.2 mi south of Lingmell',
     '54.45420, -3.21160\n440 yd south of Lingmell',
     '54.4542, -3.2116, 978m',
@@ -32,6 +33,7 @@ it.each([
     'NY 215 072 West Wall',
     'Scafell Pike - NY215072 - 978 m',
     'Start NY 215 072 3.5 miles',
+    'NY 215 072 Mile End',
     'go to ny 215 072 10am!',
 ])('finds the square in %j', readsAs(NY_215_072));
 

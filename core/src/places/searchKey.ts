@@ -42,3 +42,8 @@ export function saysWhere(text: string): boolean {
     const key = searchKey(text);
     return /,\s*\S/.test(text) || COUNTRY.test(key) || key.search(POSTCODE) > 0;
 }
+
+/** Whether these words, of a search key, begin some of a county's name. */
+export function namesCounty(words: string, county: string | null): boolean {
+    return ` ${searchKey(county ?? '')}`.includes(` ${words}`);
+}

@@ -2,10 +2,12 @@ import {
     distanceM,
     distinctPlaces,
     type FoundPlace,
+    namesCounty,
     PLACE_MATCHES,
     PLACE_QUERY_MAX_CHARS,
     type PlaceResults,
     type Position,
+    queryKeys,
     searchKey,
 } from '@hachure/core';
 import { skipToken } from '@reduxjs/toolkit/query';
@@ -60,12 +62,9 @@ function useServerPlaces(text: string): { answer: Answer; retry(): void } {
 
 function merged(text: string, local: FoundPlace[], fromServer: FoundPlace[], origin: Position) {
     // Only the server knows counties, so it alone can tell which of several namesakes is meant.
-    const lastWord = searchKey(text).split(' ').at(-1)!;
-    const chosen = fromServer.filter(
-        ({ name, county }) =>
-            searchKey(county ?? '')
-                .split(' ')
-                .includes(lastWord) && !searchKey(name).includes(lastWord),
+    const lastWords = queryKeys(text).map((key) => key.split(' ').at(-1)!);
+    const chosen = fromServer.filter(({ name, county }) =>
+        lastWords.some((word) => namesCounty(word, county) && !searchKey(name).includes(word)),
     );
     const others = local.filter(({ name }) => !chosen.some((place) => place.name === name));
     // The server's copy of a place comes first, as it has the county.
