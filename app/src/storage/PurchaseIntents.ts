@@ -8,6 +8,8 @@ const intentSchema = z.object({
     product_id: z.string(),
     begun_at_ms: z.number(),
     awaiting_approval: z.boolean(),
+    /** The user has said that approval was refused. */
+    turned_down: z.boolean().optional(),
     receipt: receiptSchema.nullable(),
     /** The sheets to download once it is owned, if not just the product itself. */
     download_ids: z.array(z.string()).optional(),

@@ -64,14 +64,23 @@ describe('paying', () => {
         await reaches(phone, id, 'installed');
     });
 
-    test('a request that was turned down is forgotten, and can be restored if it is approved', async () => {
+    test('a request that was turned down stops waiting, but still brings the map if approved', async () => {
         vendor.decide.mockResolvedValue('awaiting_approval');
         await buy();
         await phone.app.purchases.stopAwaiting([id]);
         await phone.app.purchases.resume();
-        expect([purchase(), openIntents()]).toEqual([undefined, 0]);
+        expect(purchase()).toBeUndefined();
         await phone.billing.approveAll();
-        expect((await phone.app.purchases.restore()).addedCount).toBe(1);
+        await phone.app.purchases.resume();
+        await reaches(phone, id, 'installed');
+    });
+
+    test('after a request that was turned down, a cancelled try is said to be cancelled', async () => {
+        vendor.decide.mockResolvedValueOnce('awaiting_approval').mockResolvedValue('cancelled');
+        await buy();
+        await phone.app.purchases.stopAwaiting([id]);
+        await buy();
+        expect(purchase()).toEqual({ step: 'cancelled' });
     });
 
     test('after the vendor fails midway, a declined card is still said to be declined', async () => {

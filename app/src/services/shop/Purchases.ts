@@ -58,7 +58,10 @@ export class Purchases {
         await this.unlessBusy(intent, async () => {
             const open = await this.intents.of(intent.user_id);
             const earlier = open.find(
-                ({ product_id, granted }) => product_id === product.id && !granted,
+                (each) =>
+                    each.product_id === product.id &&
+                    !each.granted &&
+                    (each.receipt || !each.turned_down),
             );
             if (earlier?.receipt) return this.redeem(earlier, earlier.receipt, 'asked');
             if ((await this.offers.check(product)) === 'owned')
@@ -75,11 +78,13 @@ export class Purchases {
         );
     }
 
-    /** No vendor says when approval is refused. If it does come after all, Restore brings the map. */
+    /** No vendor says when approval is refused. The intent stays open, in case it does come. */
     async stopAwaiting(productIds: string[]): Promise<void> {
         for (const intent of await this.intents.of(this.session.userId)) {
             if (!intent.awaiting_approval || !productIds.includes(intent.product_id)) continue;
-            await this.intents.close(intent);
+            if (intent.receipt)
+                throw new UserError('Still pending', 'The store has not yet settled this payment.');
+            await this.intents.save({ ...intent, awaiting_approval: false, turned_down: true });
             this.receipts.show(intent, null);
         }
     }

@@ -47,19 +47,19 @@ export class DownloadQueue {
     start(signal: AbortSignal): void {
         const { device, store, reportFailure } = this.context;
         const retry = () => reportFailure(this.requeueFailed((map) => this.mayHaveCleared(map)));
+        // Waiting does not mend a corrupt package, which would be fetched again without end.
+        const retryOutages = () =>
+            reportFailure(this.requeueFailed(({ problem }) => isOutage(problem)));
         watch(store, selectConditions, retry, signal);
         watch(store, (state) => state.shop.owned, retry, signal);
         watch(
             store,
             (state) => state.device.inForeground,
-            (shown) => shown && retry(),
+            (shown) => shown && retryOutages(),
             signal,
         );
         watch(store, selectRunnable, () => this.advance(signal), signal);
         onAbort(signal, () => this.running?.stop.abort());
-        // Waiting does not mend a corrupt package, which would be fetched again without end.
-        const retryOutages = () =>
-            reportFailure(this.requeueFailed(({ problem }) => isOutage(problem)));
         repeat(device.clock, REQUEUE_EVERY_MS, retryOutages, signal);
         retry();
         this.advance(signal);
