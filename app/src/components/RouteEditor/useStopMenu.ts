@@ -2,6 +2,7 @@ import { LEG_MODES, legPoints, lineDistanceM, positionAtDistance } from '@hachur
 import { useServices } from '../../providers/services';
 import { selectPlan } from '../../reducer/draft.reducer';
 import { type MenuItem, usePrompts } from '../Prompts/usePrompts';
+import { snapDistanceM } from './snapping';
 import { LEG_ICONS } from './LegMode';
 
 const LEG_LABELS = {
@@ -27,7 +28,10 @@ export function useStopMenu() {
                     : undefined,
             });
         // For those who cannot drag: with a keyboard, a screen reader or gloves.
-        const moveToCentre = () => planner.move(order, store.getState().map.camera.centre);
+        function moveToCentre() {
+            const { camera } = store.getState().map;
+            planner.move(order, camera.centre, snapDistanceM(camera));
+        }
         function insert() {
             const points = legPoints(plan, order);
             planner.insertBefore(order, positionAtDistance(points)(lineDistanceM(points) / 2));

@@ -1,4 +1,4 @@
-import { isSameLine, type Route } from '@hachure/core';
+import { isSameLine } from '@hachure/core';
 import { onAbort } from '../../ports/Clock';
 import { selectUserId } from '../../reducer/account.reducer';
 import { draftOpened, selectUnsavedDraft } from '../../reducer/draft.reducer';
@@ -43,13 +43,11 @@ export class Drafts {
             : await this.library.add([item], forget);
         store.dispatch(shownChanged({ route: id }));
         store.dispatch(draftOpened(null));
-        if (basedOn && this.isGuidingAlong(basedOn) && !isSameLine(draft.points, basedOn.points))
-            await this.follower.follow({ ...basedOn, ...item.record, id: id! });
-    }
-
-    private isGuidingAlong({ id }: Route): boolean {
-        const state = this.context.store.getState();
-        return selectIsGuiding(state) && state.following.route?.id === id;
+        const isFollowed = basedOn && basedOn.id === store.getState().following.route?.id;
+        if (!isFollowed || isSameLine(draft.points, basedOn.points)) return;
+        // After arriving, the old line is only taken off the map.
+        if (!selectIsGuiding(store.getState())) return this.follower.stop();
+        await this.follower.follow({ ...basedOn, ...item.record, id: id! });
     }
 
     private async load(): Promise<void> {

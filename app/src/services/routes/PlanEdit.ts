@@ -59,7 +59,7 @@ export class PlanEdit {
         const straightM = distanceM(from.point, to.point);
         const longM = Math.max(DETOUR.times * straightM, straightM + DETOUR.leastExtraM);
         if (lineDistanceM(points) > longM) this.note = { stop: order, reason: 'detour' };
-        else if (offPathM > OFF_PATH_M) this.note = { stop: order, reason: 'off_path' };
+        else if (offPathM > OFF_PATH_M) this.note ??= { stop: order, reason: 'off_path' };
     }
 
     /** Snaps a route's only stop, which has no leg to do that. */

@@ -2,14 +2,13 @@ import type { SyncItem } from '@hachure/core';
 import { useNavigationState } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { useAppSelector } from '../../../../app/src/providers/services';
+import { useAppSelector, useServices } from '../../../../app/src/providers/services';
 import { useRecordQuery } from '../../../../app/src/queries/library.queries';
-import { routeFromDraft } from '../../../../app/src/services/routes/routeFromDraft';
-
-const UNSAVED = { id: 'draft', updated_at: '', deleted: false };
+import { draftAsRecord } from '../../../../app/src/services/routes/routeFromDraft';
 
 /** The route in the editor, as it now stands, or else the route or track that is shown on the map. */
 export function useLineToPrint(): SyncItem | null | undefined {
+    const { device } = useServices();
     const isEditing = useNavigationState(({ routes }) =>
         routes.some(({ name }) => name === 'RouteEditor'),
     );
@@ -18,8 +17,6 @@ export function useLineToPrint(): SyncItem | null | undefined {
     const shown = useRecordQuery(route ?? track ?? skipToken).currentData?.item;
     return useMemo(() => {
         if (!draft) return shown;
-        if (draft.points.length < 2) return null;
-        const { kind, record } = routeFromDraft(draft, draft.basedOn?.name ?? 'Unsaved route');
-        return { kind, record: { ...record, ...UNSAVED } };
-    }, [draft, shown]);
+        return draft.points.length < 2 ? null : draftAsRecord(draft, device, draft.basedOn?.name);
+    }, [draft, device, shown]);
 }
