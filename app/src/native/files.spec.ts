@@ -103,7 +103,7 @@ test('an export that fails leaves no file, and is not shared', async () => {
     await expect(
         shareFile('a.zip', () => Promise.reject(new Error('No space left'))),
     ).rejects.toThrow('No space');
-    expect(urisOf(File.prototype.delete)).toContain('file:///Caches/export/a.zip');
+    expect(urisOf(File.prototype.delete)).toContain('file:///Caches/export/copy/a.zip');
     expect(shareAsync).not.toHaveBeenCalled();
 });
 
@@ -116,7 +116,7 @@ test('an export is written in pieces, and its name is escaped in its address', a
     const pieces = [Uint8Array.of(1), Uint8Array.of(2)];
     await shareFile('Crête [2].gpx', async (write) => pieces.forEach((piece) => write(piece)));
     expect(File.prototype.open.mock.results[0].value.writeBytes.mock.calls.flat()).toEqual(pieces);
-    expect(shareAsync.mock.lastCall[0]).toBe('file:///Caches/export/Cr%C3%AAte%20%5B2%5D.gpx');
+    expect(shareAsync.mock.lastCall[0]).toBe('file:///Caches/export/copy/Cr%C3%AAte%20%5B2%5D.gpx');
 });
 
 test.each([

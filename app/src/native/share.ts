@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Device } from '../ports/Device';
@@ -9,9 +10,10 @@ let writingCount = 0;
 
 export const shareFile: Device['shareFile'] = async (fileName, fill) => {
     // Another app may read the file long after sharing ends, so only the next export deletes it.
-    const folder = new Directory(Paths.cache, 'export');
-    if (folder.exists && writingCount === 0) folder.delete();
-    folder.create({ idempotent: true });
+    const allExports = new Directory(Paths.cache, 'export');
+    if (allExports.exists && writingCount === 0) allExports.delete();
+    const folder = new Directory(allExports, randomUUID());
+    folder.create({ intermediates: true });
     // Joining would leave square brackets as they are, and Android refuses them in a file's address.
     const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
     file.create();
