@@ -18,9 +18,9 @@ test('a first visit to the import page offers a file, and says why the map is st
     const held = [];
     await desktop.page.context().route('**/*.zip', (route) => held.push(route));
     await desktop.open('/import');
-    await expect(desktop.text('The basic map is on its way')).toBeVisible();
+    await expect(desktop.text('No basic map yet')).toBeVisible();
     await expect(desktop.button('Choose a file')).toBeVisible();
     await desktop.capture('import-empty');
     for (const route of held) await route.continue();
-    await expect(desktop.text('The basic map is on its way')).toBeHidden();
+    await expect(desktop.text('No basic map yet')).toBeHidden();
 });

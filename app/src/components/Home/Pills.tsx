@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useAppSelector } from '../../providers/services';
+import { useAppSelector, useIsDesktop } from '../../providers/services';
 import { formatBytes, formatScale } from '../../services/format/quantities';
 import { dotted } from '../../services/format/text';
 import { BASIC_IDS } from '../../services/maps/basicLayers';
@@ -16,29 +16,41 @@ import { useCanBuy } from '../Shop/useCanBuy';
 import { usePriceText } from '../Shop/usePrices';
 import { useStyles } from './style';
 
-interface PillProps {
+interface PillContentProps {
     icon: IconName;
     tone?: Tone;
     title: string;
     detail: string;
+}
+
+interface PillProps extends PillContentProps {
     onPress(): void;
     close?: Action;
 }
 
-export function Pill({ icon, tone = 'good', title, detail, onPress, close }: PillProps) {
+function PillContent({ icon, tone = 'good', title, detail }: PillContentProps) {
+    const styles = useStyles();
+    return (
+        <>
+            <Icon name={icon} tone={tone} size={22} />
+            <View style={styles.shrink}>
+                <Text type="tag" numberOfLines={1}>
+                    {title}
+                </Text>
+                <Text type="label" tone="muted">
+                    {detail}
+                </Text>
+            </View>
+        </>
+    );
+}
+
+export function Pill({ onPress, close, ...content }: PillProps) {
     const styles = useStyles();
     return (
         <View style={styles.pill}>
             <Touchable onPress={onPress} style={[styles.pillBody, close && styles.beforeClose]}>
-                <Icon name={icon} tone={tone} size={22} />
-                <View style={styles.shrink}>
-                    <Text type="tag" numberOfLines={1}>
-                        {title}
-                    </Text>
-                    <Text type="label" tone="muted">
-                        {detail}
-                    </Text>
-                </View>
+                <PillContent {...content} />
             </Touchable>
             {close && <IconButton {...close} icon="close" tone="muted" />}
         </View>
@@ -47,15 +59,17 @@ export function Pill({ icon, tone = 'good', title, detail, onPress, close }: Pil
 
 /** On a desktop's first visit the basic map has to be fetched, and until then the map is blank. */
 export function BasicMapPill() {
-    const go = useGo();
-    if (useAppSelector((state) => BASIC_IDS.world in state.installs.tileSources)) return null;
+    const styles = useStyles();
+    const hasAny = useAppSelector((state) => BASIC_IDS.world in state.installs.tileSources);
+    if (!useIsDesktop() || hasAny) return null;
     return (
-        <Pill
-            icon="map-clock-outline"
-            title="The basic map is on its way"
-            detail="It is stored once, and then works offline"
-            onPress={() => go.tab('MyMaps', { screen: 'Bought' })}
-        />
+        <View style={[styles.pill, styles.pillBody]}>
+            <PillContent
+                icon="map-clock-outline"
+                title="No basic map yet"
+                detail="It is fetched once, and then works offline"
+            />
+        </View>
     );
 }
 
