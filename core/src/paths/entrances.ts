@@ -1,5 +1,5 @@
 // How a leg gets on to the graph and off it again, since its ends lie part of the way along edges.
-import { COST_PER_M, HAZARD_FACTOR, type LinkCost } from './costs';
+import { COST_PER_M, HAZARD_FACTOR, type LinkCost, NO_WAY } from './costs';
 import type { EdgePoint } from './nearestPoints';
 import { isSameCell } from './PathCell';
 import type { Step } from './Search';
@@ -19,6 +19,10 @@ export interface Entrance {
 const offPathCost = (point: EdgePoint, nearest: EdgePoint) =>
     (point.offM + (point.offM - nearest.offM) * OFF_PATH_FACTOR) * COST_PER_M;
 
+/** Part of a barred link is barred too. */
+const partCost = (share: number, linkCost: number) =>
+    linkCost === NO_WAY && share > 0 ? NO_WAY : share * linkCost;
+
 export function entrancesOf(
     points: EdgePoint[],
     costOf: LinkCost,
@@ -27,7 +31,10 @@ export function entrancesOf(
     return points.flatMap((point) =>
         [point.share, 1 - point.share].map((share, side) => {
             const link = 2 * point.edge + side;
-            const alongCost = share * costOf(point.cell, end === 'start' ? link ^ 1 : link);
+            const alongCost = partCost(
+                share,
+                costOf(point.cell, end === 'start' ? link ^ 1 : link),
+            );
             const cost = Math.ceil(offPathCost(point, points[0]!) + alongCost);
             return { point, node: point.cell.linkStarts[link]!, link, cost };
         }),
@@ -50,8 +57,10 @@ export function alongOneEdge(starts: EdgePoint[], finishes: EdgePoint[], costOf:
         if (!to) continue;
         const link = 2 * from.edge + Number(to.share < from.share);
         const offCost = offPathCost(from, starts[0]!) + offPathCost(to, finishes[0]!);
-        const cost = Math.ceil(offCost + Math.abs(to.share - from.share) * costOf(from.cell, link));
-        if (!best || cost < best.cost) best = { from, to, cost };
+        const cost = Math.ceil(
+            offCost + partCost(Math.abs(to.share - from.share), costOf(from.cell, link)),
+        );
+        if (cost < (best?.cost ?? NO_WAY)) best = { from, to, cost };
     }
     return best;
 }

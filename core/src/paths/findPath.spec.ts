@@ -121,6 +121,10 @@ test('a rider keeps to a one-way road, which a walker may take either way', asyn
     expect(await lengthM(sheets, west, east, 'cycle')).toBe(400);
     expect(await lengthM(sheets, east, west, 'cycle')).toBe(2600);
     expect(await lengthM(sheets, east, west)).toBe(400);
+
+    const alone = [sheetOf([way([A, B], { access: access | ACCESS.oneWay })])];
+    expect(await lengthM(alone, east, west, 'cycle')).toBe('not_connected');
+    expect(await lengthM(alone, at(1510, 500), at(490, 500), 'cycle')).toBe('not_connected');
 });
 
 test('a tap on a scrap of path that joins nothing uses the next nearest', async () => {

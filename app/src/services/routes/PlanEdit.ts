@@ -62,6 +62,15 @@ export class PlanEdit {
         else if (offPathM > OFF_PATH_M) this.note ??= { stop: order, reason: 'off_path' };
     }
 
+    /** For legs that have been turned round: a rider cannot go back along a one-way road. */
+    async rerouteRidesFrom(firstOrder: number): Promise<void> {
+        for (let order = firstOrder; order < this.stops.length; order++) {
+            const ends = this.stops.slice(order - 1, order + 1);
+            const hasPaths = ends.every(({ point }) => this.ground.paths.covers(point));
+            if (ends[1]!.leg === 'cycle' && hasPaths) await this.routeLegTo(order);
+        }
+    }
+
     /** Snaps a route's only stop, which has no leg to do that. */
     async snapOnlyStop(): Promise<void> {
         const stop = this.stops[0]!;

@@ -191,6 +191,19 @@ describe('on a sheet with paths', () => {
         expect(draft().points).toHaveLength(2);
     });
 
+    test.each([
+        ['cycle', true],
+        ['walk', false],
+    ])('turning a %s leg round asks the paths afresh: %s', async (mode, isAsked) => {
+        setMode(mode);
+        await tap('village', 'hamlet');
+        const cellsNear = jest.spyOn(phone.app.terrain.ground.paths, 'cellsNear');
+        await edit('reverse');
+        expect(cellsNear.mock.calls.length > 0).toBe(isAsked);
+        expect(distanceM(draft().points[0], at('hamlet'))).toBeLessThan(50);
+        expect(draft().points.length).toBeGreaterThan(10);
+    });
+
     test('a stop away from the paths is reached straight, and that is said', async () => {
         await tap('village', 'pass');
         expect(phone.state.draft.note).toBeNull();

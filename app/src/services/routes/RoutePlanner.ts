@@ -88,11 +88,18 @@ export class RoutePlanner {
     }
 
     reverse(): void {
-        this.edit((edit) => (edit.stops = reversedPlan(edit.stops)));
+        this.edit((edit) => {
+            edit.stops = reversedPlan(edit.stops);
+            return edit.rerouteRidesFrom(1);
+        });
     }
 
     returnSameWay(): void {
-        this.edit(({ stops }) => stops.push(...reversedPlan(stops).slice(1)));
+        this.edit((edit) => {
+            const outCount = edit.stops.length;
+            edit.stops.push(...reversedPlan(edit.stops).slice(1));
+            return edit.rerouteRidesFrom(outCount);
+        });
     }
 
     undo(): void {
