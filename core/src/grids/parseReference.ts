@@ -21,8 +21,8 @@ export interface Reference {
 
 const LETTERS = 'A-ZÀ-Ž';
 /** Few figures, so that a reference keeps its last ones before "Miles Platting". */
-const MILES = String.raw`\d\d?(?:\.\d)? ?MI(?:LES)?`;
-const QUANTITY = String.raw`(?<![\d.])(?:\d{1,4}(?:\.\d+)? ?(?:K?M|FT|YD|[AP]M)|${MILES})\b`;
+const MILES = String.raw`\d\d?(?:\.\d\d?)? ?MI(?:LES?)?`;
+const QUANTITY = String.raw`(?<![\d.])(?:\d{1,4}(?:\.\d+)? ?(?:K?M|METRES|FT|YDS?|YARDS|[AP]M)|${MILES})\b`;
 const REFERENCE_LETTERS = [
     String.raw`(?:LAT|LON|[NSEWOXY]|M[EN])(?![${LETTERS}'])`,
     String.raw`[HNST][A-Z] ?\d{3}`, // A National Grid square

@@ -34,6 +34,8 @@ it.each([
     'Scafell Pike - NY215072 - 978 m',
     'Start NY 215 072 3.5 miles',
     'NY 215 072 Mile End',
+    'NY 215 072 978 metres',
+    'NY 215 072 0.25 mi south',
     'go to ny 215 072 10am!',
 ])('finds the square in %j', readsAs(NY_215_072));
 
