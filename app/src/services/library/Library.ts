@@ -34,7 +34,7 @@ import type { Context } from '../Context';
 import { UserError } from '../errors';
 import { yieldToUi } from '../../concurrency/yieldToUi';
 import { statisticsOf } from './statistics';
-import { type Edit, type NewItem, writeEdit } from './writeEdit';
+import { type Edit, type NewItem, newMetadata, writeEdit } from './writeEdit';
 
 /** More work for the same transaction. */
 type TransactionWork = (sql: Sql) => Promise<void>;
@@ -91,9 +91,11 @@ export class Library {
     add(items: NewItem[], moreWork?: TransactionWork): Promise<string[]> {
         return this.change(async (sql) => {
             const ids = items.map(() => this.context.device.newId());
+            // They all have one owner: an interrupted recording is saved as two tracks.
+            const ifNew = await newMetadata(sql, this.session.userId, items[0]);
             for (const [index, item] of items.entries()) {
                 if (index > 0) await yieldToUi();
-                await this.write(sql, ids[index]!, item, { firstItem: items[0] });
+                await this.write(sql, ids[index]!, item, { ifNew });
             }
             await moreWork?.(sql);
             return ids;

@@ -18,17 +18,18 @@ export interface Edit {
     deleted: boolean;
     /** Null for a guest. */
     userId: string | null;
-    /** The item that decides whose it is, where several are added together. */
-    firstItem?: NewItem;
+    /** For a record that is new. By default, its own `newMetadata`. */
+    ifNew?: SyncMetadata;
 }
 
 /** A new record is the signed-in account's, unless it is a recording that the guest began. */
-async function newMetadata(
+export async function newMetadata(
     sql: Sql,
-    { item, firstItem = item, userId }: Edit,
+    userId: string | null,
+    item?: NewItem,
 ): Promise<SyncMetadata> {
-    const guests = firstItem.kind === 'track' && (await guestRecordingDocument(sql).read());
-    return guests && guests.started_at === firstItem.record.started_at
+    const guests = item?.kind === 'track' && (await guestRecordingDocument(sql).read());
+    return guests && guests.started_at === item.record.started_at
         ? { user_id: null, sync_state: guests.sync_state, server_version: null }
         : { user_id: userId, sync_state: 'pending', server_version: null };
 }
@@ -47,7 +48,7 @@ export async function writeEdit(sql: RecordTransaction, { clock, desktop }: Devi
         deleted,
         ...(item.kind === 'route' && { origin }),
     };
-    const metadata = saved ?? (await newMetadata(sql, edit));
+    const metadata = saved ?? edit.ifNew ?? (await newMetadata(sql, userId, item));
     const sync_state = metadata.sync_state === 'synced' ? 'pending' : metadata.sync_state;
     await writeItem(sql, { kind: item.kind, record } as SyncItem, { ...metadata, sync_state });
 }
