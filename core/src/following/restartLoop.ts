@@ -16,13 +16,14 @@ type Line = Pick<Route, 'points' | 'stops'>;
  */
 export function restartLoop(route: Line, walker: Position): Line | null {
     const line = new RouteLine(route.points);
+    if (!line.isLoop) return null;
     const { alongM, offsetM } = line.nearestPass(walker, 0);
     const start = { ...line.positionAt(alongM), ele: null };
     const isPartway = offsetM <= JOINING_M && distanceM(start, route.points[0]!) > LOOP_ENDS_M;
     const isPassedTwice = line
         .passesNear(start, SAME_PATH_M)
         .some((pass) => Math.abs(pass.alongM - alongM) > JOINING_M);
-    if (!line.isLoop || !isPartway || isPassedTwice) return null;
+    if (!isPartway || isPassedTwice) return null;
 
     const cut = distancesAlong(route.points).findIndex((reachedM) => reachedM > alongM);
     const points = [start, ...route.points.slice(cut), ...route.points.slice(0, cut), start];
