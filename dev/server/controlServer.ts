@@ -5,10 +5,10 @@ import type { AddressInfo } from 'node:net';
 import type { LocalAppStore } from '../../test/vendors/appStore';
 import { allowLocalOrigins } from './crossOrigin';
 import { DESKTOP_ACTIONS } from './desktop';
-import { publishAsEdition, publishNextEdition } from './editions';
+import { publishNextEdition } from './editions';
 import type { Mailbox } from './mailbox';
 import { ISLAND_SHEET, islandPackage, islandPosition } from './madeUpIsland';
-import { publishAtSamplePrice, type Sample } from './samples';
+import { ensurePublished, type Sample } from './samples';
 import { LOGINS } from './seed/logins';
 import { vendorRoutes } from './vendorRoutes';
 
@@ -60,11 +60,7 @@ export async function startControlServer({
         response.json({ version });
     });
     control.post('/island', async (_request, response) => {
-        const published = await operator.catalogue.list();
-        const current = published.find(({ id }) => id === ISLAND_SHEET.id);
-        if (!current) await publishAtSamplePrice(operator, await islandPackage());
-        else if (!(await operator.packages.isPresent(current)))
-            await publishAsEdition(operator, await islandPackage(), current.version + 1);
+        await ensurePublished(operator, await islandPackage());
         response.json({ ...ISLAND_SHEET, centre: islandPosition([0, 0]) });
     });
     control.post('/desktop/routes', async ({ body }, response) => {

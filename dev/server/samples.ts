@@ -21,7 +21,19 @@ export function publishAtSamplePrice(operator: OperatorContext, zipPath: string)
     return withSheet(zipPath, (manifest) => operator.publisher.publish(zipPath, priceOf(manifest)));
 }
 
-/** Publishes what is new. A sample that was redrawn, or whose copy is gone, becomes a next edition. */
+/** Publishes a sheet that is new. One that has changed, or whose copy is gone, becomes a next edition. */
+export async function ensurePublished(
+    operator: OperatorContext,
+    zipPath: string,
+    { hasChanged = false } = {},
+) {
+    const [current] = await withSheet(zipPath, ({ id }) => operator.catalogue.list([id]));
+    if (!current) await publishAtSamplePrice(operator, zipPath);
+    else if (hasChanged || !(await operator.packages.isPresent(current)))
+        await publishAsEdition(operator, zipPath, current.version + 1);
+}
+
+/** A stamp in `dataDir` tells a sample that was redrawn from the one that was published. */
 export async function publishSamples(
     operator: OperatorContext,
     samplesDir: string,
@@ -29,21 +41,16 @@ export async function publishSamples(
     openDataDir?: string,
 ) {
     const files = existsSync(samplesDir) ? await readdir(samplesDir) : [];
-    const published = await operator.catalogue.list();
     const samples: Sample[] = [];
     for (const file of files.filter((name) => name.endsWith('.zip')).sort()) {
         const plainPath = join(samplesDir, file);
         const zipPath = openDataDir ? await enrichedSample(plainPath, openDataDir) : plainPath;
         const manifest = await withSheet(zipPath, async (manifest) => manifest);
-        const current = published.find(({ id }) => id === manifest.id);
         const stamp = hash('sha256', JSON.stringify(manifest));
         const stampPath = join(dataDir, `${manifest.id}.published`);
         const isStamped = existsSync(stampPath) && (await readFile(stampPath, 'utf8')) === stamp;
 
-        if (!current) await publishAtSamplePrice(operator, zipPath);
-        else if (!isStamped || !(await operator.packages.isPresent(current))) {
-            await publishAsEdition(operator, zipPath, current.version + 1);
-        }
+        await ensurePublished(operator, zipPath, { hasChanged: !isStamped });
         await writeFile(stampPath, stamp);
         samples.push({ id: manifest.id, name: manifest.name });
     }
